@@ -1,0 +1,2 @@
+/** @type {import('./index.js').OfficialBlank[]} */
+export const STUDENT_BLANKS = [];

@@ -1,0 +1,2 @@
+/** @type {import('../types.js').Sheet[]} */
+export const PERMANENT_SHEETS = [];

@@ -1,0 +1,2 @@
+/** @type {import('../types.js').Sheet[]} */
+export const WORK_SHEETS = [];
