@@ -1,0 +1,14 @@
+import { readFile } from 'node:fs/promises';
+
+import { createPostalTable } from '@sorotta/domain/postal/postalTable.js';
+
+export const POSTAL_DATA_URL = new URL('../../app/data/postalData.json', import.meta.url);
+
+/**
+ * Reads the app's bundled postal table in Node.
+ *
+ * @returns {Promise<import('@sorotta/domain/postal/postalTable.js').PostalTable>}
+ */
+export async function loadPostalTable() {
+  return createPostalTable(JSON.parse(await readFile(POSTAL_DATA_URL, 'utf8')));
+}
