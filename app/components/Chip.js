@@ -1,0 +1,60 @@
+import { Icon } from './Icon.js';
+import { XStack } from './Stacks.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * A short status label.
+ *
+ * @param {import('@tamagui/core').ViewProps & { label: string, tone?: import('../theme/themes.js').Tone,
+ *   icon?: import('./Icon.js').IconName }} props
+ * @returns {import('react').ReactNode}
+ */
+export function Chip({ label, tone = 'neutral', icon, ...props }) {
+  return (
+    <XStack
+      alignSelf="flex-start"
+      alignItems="center"
+      gap="$xs"
+      maxWidth="100%"
+      paddingHorizontal={10}
+      paddingVertical="$xs"
+      borderRadius="$card"
+      backgroundColor={`$${tone}Tint`}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={14} color={`$${tone}`} />}
+      <Text variant="caption" weight="semibold" color={`$${tone}`}>
+        {label}
+      </Text>
+    </XStack>
+  );
+}
+
+/**
+ * A pressable pill: a radio when `isSelected` is a boolean, and otherwise a button.
+ *
+ * @param {Parameters<typeof Touchable>[0] & { label: string, isSelected?: boolean, language?: string }} props
+ * @returns {import('react').ReactNode}
+ */
+export function ChoiceChip({ label, isSelected, language, ...props }) {
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      justifyContent="center"
+      maxWidth="100%"
+      paddingHorizontal="$lg"
+      paddingVertical="$sm"
+      borderRadius="$sheet"
+      borderWidth={1}
+      borderColor={isSelected ? '$primary' : '$inputBorder'}
+      backgroundColor={isSelected ? '$primaryTint' : '$card'}
+      {...props}
+    >
+      <Text variant="label" language={language} color={isSelected ? '$primary' : '$color'} textAlign="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

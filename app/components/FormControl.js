@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Icon } from './Icon.js';
+import { Input } from './Input.js';
+import { XStack, YStack } from './Stacks.js';
+import { JapaneseName, Text } from './Text.js';
+
+/**
+ * @typedef {{ label: string, japaneseName?: string, hint?: string, error?: string, isOptional?: boolean }} ControlText
+ */
+
+/**
+ * @param {{ message?: string }} props
+ * @returns {import('react').ReactNode}
+ */
+export function InlineError({ message }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <XStack gap={6}>
+      <YStack paddingTop={2}>
+        <Icon name="circle-alert" size={16} color="$error" />
+      </YStack>
+      <Text role="alert" aria-live="polite" variant="secondary" color="$error">
+        {message}
+      </Text>
+    </XStack>
+  );
+}
+
+/**
+ * Puts a label and a hint above a control, and its error below.
+ *
+ * @param {ControlText & import('@tamagui/core').ViewProps} props
+ * @returns {import('react').ReactNode}
+ */
+export function FormControl({ label, japaneseName, hint, error, isOptional, children, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <YStack gap={6} {...props}>
+      <XStack flexWrap="wrap" alignItems="baseline" columnGap="$sm">
+        <Text variant="label">{label}</Text>
+        <JapaneseName variant="caption">{japaneseName}</JapaneseName>
+        {isOptional && (
+          <Text variant="caption" style={{ marginLeft: 'auto' }}>
+            {t('optional')}
+          </Text>
+        )}
+      </XStack>
+      {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
+      {children}
+      <InlineError message={error} />
+    </YStack>
+  );
+}
+
+/**
+ * A labelled text box.
+ *
+ * @param {ControlText & Parameters<typeof Input>[0]} props
+ * @returns {import('react').ReactNode}
+ */
+export function TextField({ label, japaneseName, hint, error, isOptional, ...inputProps }) {
+  return (
+    <FormControl label={label} japaneseName={japaneseName} hint={hint} error={error} isOptional={isOptional}>
+      <Input aria-label={label} hasError={Boolean(error)} {...inputProps} />
+    </FormControl>
+  );
+}

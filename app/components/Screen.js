@@ -1,0 +1,155 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useContext, useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_MAX_WIDTH, SPACE, WIDE_CONTENT_MAX_WIDTH } from '../theme/tokens.js';
+import { useColors } from '../theme/useColors.js';
+import { useLayout } from '../theme/useLayout.js';
+import { GradientHeader, TopBar } from './ScreenHeader.js';
+import { YStack } from './Stacks.js';
+
+/** Space under the caret for the rest of the focused field and two lines of its error. */
+const FOCUSED_FIELD_MARGIN = 80;
+
+function useRefreshControl(onRefresh) {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        colors={[colors.primary]}
+        tintColor={colors.placeholderText}
+        style={{ zIndex: 1 }}
+      />
+    )
+  );
+}
+
+/**
+ * @typedef {object} ScreenProps
+ * @property {string} [title]
+ * @property {'plain' | 'navy'} [variant]
+ * @property {import('react').ReactNode} [headerAccessory] Right of the title.
+ * @property {import('react').ReactNode} [headerContent] Under the title: fixed when plain, on the gradient when navy.
+ * @property {import('react').ReactNode} [footer] The main action, fixed at the bottom and kept above the keyboard.
+ * @property {boolean} [isScrollable] False gives `children` the whole area, unpadded, for a list or a chat.
+ * @property {boolean} [isWide] Allows the width of two columns.
+ * @property {() => Promise<unknown>} [onRefresh] Enables pull to refresh.
+ * @property {import('react').Ref<import('react-native').ScrollView>} [scrollRef]
+ * @property {string} [testID]
+ * @property {import('react').ReactNode} children
+ */
+
+/**
+ * The scaffold of every screen: header, safe areas, scrolling, keyboard handling and the fixed action.
+ *
+ * @param {ScreenProps} props
+ * @returns {import('react').ReactNode}
+ */
+export function Screen({
+  title,
+  variant = 'plain',
+  headerAccessory,
+  headerContent,
+  footer,
+  isScrollable = true,
+  isWide = false,
+  onRefresh,
+  scrollRef,
+  testID,
+  children,
+}) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const layout = useLayout();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isTab = tabBarHeight !== undefined;
+  const [hasBackButton] = useState(() => !isTab && navigation.canGoBack());
+
+  const isNavy = variant === 'navy';
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const columnProps = {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: isWide ? WIDE_CONTENT_MAX_WIDTH : CONTENT_MAX_WIDTH,
+    paddingHorizontal: layout.isWide ? '$xl' : '$lg',
+  };
+  const gradientHeader = isNavy && headerContent && (
+    <GradientHeader columnProps={columnProps}>{headerContent}</GradientHeader>
+  );
+
+  return (
+    <YStack testID={testID} flex={1} backgroundColor="$background">
+      {isFocused && <StatusBar style={isNavy ? 'light' : 'auto'} />}
+      <TopBar
+        title={title}
+        isNavy={isNavy}
+        hasBackButton={hasBackButton}
+        columnProps={columnProps}
+        accessory={headerAccessory}
+      >
+        {!isNavy && headerContent}
+      </TopBar>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          testID="screen-scroll-view"
+          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={{ flex: 1 }}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          {gradientHeader}
+          <YStack
+            {...columnProps}
+            flexGrow={1}
+            gap="$lg"
+            paddingTop="$lg"
+            paddingBottom={SPACE.xl + (footer ? 0 : bottomInset)}
+          >
+            {children}
+          </YStack>
+        </KeyboardAwareScrollView>
+      ) : (
+        <YStack flex={1} overflow="hidden">
+          {gradientHeader}
+          {children}
+        </YStack>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
+          <YStack paddingBottom={bottomInset} borderTopWidth={1} borderColor="$divider" backgroundColor="$card">
+            <YStack
+              {...columnProps}
+              maxWidth={CONTENT_MAX_WIDTH}
+              gap="$sm"
+              paddingVertical="$md"
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </YStack>
+          </YStack>
+        </KeyboardStickyView>
+      )}
+    </YStack>
+  );
+}

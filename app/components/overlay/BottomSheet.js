@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANIMATION_DURATION_MS, RADIUS, SPACE } from '../../theme/tokens.js';
+import { useColors } from '../../theme/useColors.js';
+import { IconButton } from '../Button.js';
+import { XStack, YStack } from '../Stacks.js';
+import { Text } from '../Text.js';
+import { Overlay } from './Overlay.js';
+
+const ENTRY_OFFSET = 320;
+const DISMISS_DRAG_DISTANCE = 100;
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  panel: {
+    width: '100%',
+    maxWidth: 600,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
+});
+
+function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, children }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }), [offset]);
+  const resetOffset = () => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(SPACE.sm)
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => (translationY > DISMISS_DRAG_DISTANCE ? onClose() : resetOffset()));
+  const panelStyle = {
+    flexGrow: isScrollable ? 0 : 1,
+    marginTop: insets.top + SPACE.xxl,
+    paddingBottom: insets.bottom,
+    backgroundColor: colors.card,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
+      <Animated.View onLayout={resetOffset} style={[styles.panel, panelStyle, offsetStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <YStack
+              alignSelf="center"
+              width={36}
+              height={4}
+              marginTop="$sm"
+              borderRadius="$full"
+              backgroundColor="$inputBorder"
+            />
+            <XStack alignItems="flex-start" paddingLeft="$lg" paddingRight="$xs" paddingBottom="$xs">
+              <YStack flex={1} paddingVertical={10}>
+                <Text variant="heading" role="heading" aria-level={2}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+              </YStack>
+              <IconButton icon="x" label={t('close')} onPress={onClose} />
+            </XStack>
+          </View>
+        </GestureDetector>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <YStack flex={1}>{children}</YStack>
+        )}
+        {footer && (
+          <YStack gap="$sm" padding="$lg" paddingTop="$sm">
+            {footer}
+          </YStack>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A sheet as tall as its content, which scrolls. With `isScrollable={false}` it takes the full height, for a list.
+ *
+ * @param {{ isOpen: boolean, title: string, subtitle?: string, onClose: () => void, isScrollable?: boolean,
+ *   footer?: import('react').ReactNode, children: import('react').ReactNode }} props
+ * @returns {import('react').ReactNode}
+ */
+export function BottomSheet({ isOpen, ...panelProps }) {
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <Overlay label={panelProps.title} onClose={panelProps.onClose}>
+      <SheetPanel {...panelProps} />
+    </Overlay>
+  );
+}

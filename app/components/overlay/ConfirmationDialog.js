@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { SPACE } from '../../theme/tokens.js';
+import { Button } from '../Button.js';
+import { YStack } from '../Stacks.js';
+import { Text } from '../Text.js';
+import { Overlay } from './Overlay.js';
+import { useOverlayStore } from './overlayStore.js';
+
+/**
+ * Shows the pending request of `useConfirm`.
+ *
+ * @returns {import('react').ReactNode}
+ */
+export function ConfirmationDialog() {
+  const { t } = useTranslation();
+  const confirmation = useOverlayStore((state) => state.confirmation);
+  const resolveConfirmation = useOverlayStore((state) => state.resolveConfirmation);
+  if (!confirmation) {
+    return null;
+  }
+  const { title, message, confirmLabel, cancelLabel = t('cancel'), isDestructive } = confirmation;
+
+  return (
+    <Overlay role="alertdialog" label={title} onClose={() => resolveConfirmation(false)}>
+      <YStack width="88%" maxWidth={400} maxHeight="84%" margin="auto" borderRadius="$sheet" backgroundColor="$card">
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ gap: SPACE.sm, padding: SPACE.xl }}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="$secondaryText">{message}</Text>}
+          <Button
+            testID="confirm-button"
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            marginTop="$md"
+            onPress={() => resolveConfirmation(true)}
+          />
+          <Button label={cancelLabel} variant="outline" onPress={() => resolveConfirmation(false)} />
+        </ScrollView>
+      </YStack>
+    </Overlay>
+  );
+}

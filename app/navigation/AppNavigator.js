@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { APP_ROUTES } from './routes.js';
+import { TAB_ICONS, TabBar } from './TabBar.js';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const TAB_ROUTES = Object.keys(TAB_ICONS).flatMap((tabName) => APP_ROUTES.filter(({ name }) => name === tabName));
+const STACK_ROUTES = APP_ROUTES.filter((route) => !TAB_ROUTES.includes(route));
+// A screen under the current one does not re-render until it is shown again.
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+
+function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {TAB_ROUTES.map((route) => (
+        <Tab.Screen key={route.name} {...route} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/**
+ * @returns {import('react').ReactNode}
+ */
+export function AppNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {STACK_ROUTES.map((route) => (
+        <Stack.Screen key={route.name} {...route} />
+      ))}
+    </Stack.Navigator>
+  );
+}
