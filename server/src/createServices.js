@@ -1,0 +1,59 @@
+import { createLogger } from './createLogger.js';
+import { deriveKey } from './crypto/deriveKey.js';
+import { createDatabase } from './database/createDatabase.js';
+import { migrateDatabase } from './database/migrateDatabase.js';
+import { createFileStorage } from './file-storage/createFileStorage.js';
+import { createPdfParser } from './files/createPdfParser.js';
+import { createMailer } from './mail/createMailer.js';
+import { createRealtime } from './realtime/createRealtime.js';
+import { createCodeSenders } from './sign-in/createCodeSenders.js';
+
+/**
+ * @typedef {object} Services
+ * @property {import('./settings.js').Settings} settings
+ * @property {import('pino').Logger} logger
+ * @property {{ now: () => Date }} clock
+ * @property {Record<'token' | 'hash', import('node:crypto').KeyObject>} keys
+ * @property {import('./database/createDatabase.js').Database} database
+ * @property {import('./realtime/createRealtime.js').Realtime} realtime
+ * @property {import('./mail/createMailer.js').Mailer} mailer
+ * @property {import('./sign-in/createCodeSenders.js').CodeSenders} codeSenders
+ * @property {import('./file-storage/createFileStorage.js').FileStorage} fileStorage
+ * @property {import('./files/createPdfParser.js').PdfParser} pdfParser
+ */
+
+/**
+ * Migrates the database and creates the production services.
+ *
+ * @param {import('./settings.js').Settings} settings
+ * @param {Partial<Services>} [overrides] Services that the entry point supplies itself.
+ * @returns {Promise<Services>}
+ */
+export async function createServices(settings, overrides = {}) {
+  const { logger = createLogger(settings.LOG_LEVEL), mailer = createMailer(settings) } = overrides;
+  await migrateDatabase(settings.DATABASE_URL, logger);
+  return {
+    settings,
+    logger,
+    clock: { now: () => new Date() },
+    keys: { token: deriveKey(settings.SESSION_SECRET, 'token'), hash: deriveKey(settings.SESSION_SECRET, 'hash') },
+    database: createDatabase({ databaseUrl: settings.DATABASE_URL, poolSize: settings.DATABASE_POOL_SIZE, logger }),
+    realtime: createRealtime(settings, logger),
+    mailer,
+    codeSenders: createCodeSenders(mailer, settings.SMS_GATEWAY_DOMAIN),
+    fileStorage: await createFileStorage(settings),
+    pdfParser: createPdfParser(logger),
+    ...overrides,
+  };
+}
+
+/**
+ * Closes every service that has a `close` method. `realtime` is first, because it waits for requests in progress.
+ *
+ * @param {Services} services
+ * @returns {Promise<void>}
+ */
+export async function closeServices({ realtime, ...otherServices }) {
+  await realtime.close();
+  await Promise.all(Object.values(otherServices).map((service) => service.close?.()));
+}

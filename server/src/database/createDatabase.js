@@ -1,0 +1,84 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MILLISECONDS = 10_000;
+
+/**
+ * Runs SQL. Column names are returned in camelCase.
+ *
+ * @typedef {object} Queryable
+ * @property {(sql: string, values?: unknown[]) => Promise<any[]>} query
+ * @property {(sql: string, values?: unknown[]) => Promise<any>} queryOne Returns the first row, or undefined.
+ */
+
+/**
+ * @typedef {Queryable & {
+ *   runTransaction: <Result>(callback: (transaction: Queryable) => Promise<Result>) => Promise<Result>,
+ *   close: () => Promise<void>,
+ * }} Database
+ */
+
+const types = new pg.TypeOverrides();
+// pg parses a date as local midnight, which moves it by a day when serialised.
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+function toCamelCase(columnName) {
+  return columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+}
+
+function createQueryable(client) {
+  async function query(sql, values) {
+    const { fields, rows } = await client.query({ text: sql, values, rowMode: 'array' });
+    const keys = fields.map((field) => toCamelCase(field.name));
+    return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])));
+  }
+  return { query, queryOne: async (sql, values) => (await query(sql, values))[0] };
+}
+
+/**
+ * Creates a connection pool that survives the loss of any of its connections.
+ *
+ * @param {{ databaseUrl: string, poolSize: number, logger: import('pino').Logger }} options
+ * @returns {pg.Pool}
+ */
+export function createPool({ databaseUrl, poolSize, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
+    keepAlive: true,
+    types,
+  });
+  // An 'error' event with no listener ends the process. The pool repeats the errors of its idle clients.
+  pool.on('connect', (client) => client.on('error', ({ code }) => logger.warn({ code }, 'database connection lost')));
+  pool.on('error', () => {});
+  return pool;
+}
+
+/**
+ * @param {{ databaseUrl: string, poolSize: number, logger: import('pino').Logger }} options
+ * @returns {Database}
+ */
+export function createDatabase(options) {
+  const pool = createPool(options);
+
+  async function runTransaction(callback) {
+    const client = await pool.connect();
+    let isConnectionBroken = false;
+    try {
+      await client.query('BEGIN');
+      const result = await callback(createQueryable(client));
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(() => {
+        isConnectionBroken = true;
+      });
+      throw error;
+    } finally {
+      client.release(isConnectionBroken);
+    }
+  }
+
+  return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
+}

@@ -1,0 +1,21 @@
+import { registerAccountHandlers } from './account/handlers.js';
+import { registerFileHandlers } from './files/handlers.js';
+import { registerHealthHandlers } from './health/handlers.js';
+import { registerSessionHandlers } from './sessions/handlers.js';
+import { registerSignInHandlers } from './sign-in/handlers.js';
+import { registerStaffHandlers } from './staff/handlers.js';
+
+/**
+ * Registers the handlers of every resource. A registration only stores `services`; it calls none of them.
+ *
+ * @param {import('@hono/zod-openapi').OpenAPIHono} app
+ * @param {import('./createServices.js').Services} services
+ */
+export function registerResources(app, services) {
+  registerHealthHandlers(app, services);
+  registerSignInHandlers(app, services);
+  registerSessionHandlers(app, services);
+  registerAccountHandlers(app, services);
+  registerFileHandlers(app, services);
+  registerStaffHandlers(app, services);
+}

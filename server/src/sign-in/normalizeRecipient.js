@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { ApiError } from '../http/ApiError.js';
+
+const DEVANAGARI_ZERO = 0x0966;
+const E164_NUMBER = /^\+[1-9]\d{7,14}$/;
+const JAPANESE_MOBILE_NUMBER = /^(?:\+810?|0)([6-9]0\d{8})$/;
+
+/**
+ * Converts full-width and Devanagari digits to ASCII, and removes the separators that people type between digits.
+ *
+ * @param {string} text
+ * @returns {string}
+ */
+export function normalizeDigits(text) {
+  return text
+    .normalize('NFKC')
+    .replace(/[०-९]/g, (digit) => String(digit.codePointAt(0) - DEVANAGARI_ZERO))
+    .replace(/[\s\p{Dash}\p{Cf}ー().]/gu, '');
+}
+
+function normalizeEmail(text) {
+  const email = text.normalize('NFKC').trim().toLowerCase();
+  // Japanese carriers issued addresses with consecutive dots, which only the HTML pattern accepts.
+  return z.regexes.html5Email.test(email) && /@.+\./.test(email) ? email : undefined;
+}
+
+function normalizePhone(text) {
+  const number = normalizeDigits(text);
+  const [, subscriberNumber] = number.match(JAPANESE_MOBILE_NUMBER) ?? [];
+  if (subscriberNumber) {
+    return `+81${subscriberNumber}`;
+  }
+  return E164_NUMBER.test(number) && !number.startsWith('+81') ? number : undefined;
+}
+
+/**
+ * Returns a lower-case e-mail address or an E.164 phone number. A number with no country code is a Japanese one.
+ *
+ * @param {{ channel: 'email' | 'phone', recipient: string }} identity As typed.
+ * @returns {string}
+ */
+export function normalizeRecipient({ channel, recipient }) {
+  const normalizedRecipient = channel === 'email' ? normalizeEmail(recipient) : normalizePhone(recipient);
+  if (!normalizedRecipient) {
+    throw new ApiError(400, `invalid_${channel}`, `recipient is not valid for channel ${channel}`);
+  }
+  return normalizedRecipient;
+}

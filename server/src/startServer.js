@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { createAdaptorServer } from '@hono/node-server';
+import { createApp } from './createApp.js';
+import { closeServices } from './createServices.js';
+import { acceptSockets } from './realtime/acceptSockets.js';
+import { SECOND } from './time.js';
+
+const SHUTDOWN_TIMEOUT = 20 * SECOND;
+const IDLE_CHECK_INTERVAL = 50;
+// Above the 60-second idle timeout of common load balancers, so that they close an idle connection first.
+const KEEP_ALIVE_TIMEOUT = 65 * SECOND;
+
+/**
+ * Serves HTTP and Socket.IO. `stop` lets requests in progress finish, then closes `services`.
+ *
+ * @param {import('./createServices.js').Services} services
+ * @param {import('hono').Hono} [app]
+ * @returns {Promise<{ port: number, stop: () => Promise<void> }>}
+ */
+export async function startServer(services, app = createApp(services)) {
+  const { settings, realtime, logger } = services;
+  const httpServer = createAdaptorServer({ fetch: app.fetch, serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT } });
+  realtime.io.attach(httpServer);
+  acceptSockets(services, []);
+
+  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
+  const { port } = httpServer.address();
+  logger.info({ port }, 'server started');
+
+  async function stop() {
+    // A keep-alive connection stays open after its last response, and would delay the shutdown.
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL);
+    const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT);
+    await closeServices(services);
+    clearInterval(idleTimer);
+    clearTimeout(timeoutTimer);
+    logger.info('server stopped');
+  }
+
+  return { port, stop };
+}
