@@ -14,7 +14,7 @@ export function Card({ isSelected = false, ...props }) {
   const Container = props.onPress ? Touchable : YStack;
   const boxShadow = isSelected ? `0 0 0 2px ${colors.primary}` : `0 1px 4px ${colors.shadow}`;
 
-  return <Container padding="$lg" borderRadius="$card" backgroundColor="$card" style={{ boxShadow }} {...props} />;
+  return <Container padding="$lg" borderRadius="$large" backgroundColor="$card" style={{ boxShadow }} {...props} />;
 }
 
 /**

@@ -19,7 +19,7 @@ export function Chip({ label, tone = 'neutral', icon, ...props }) {
       maxWidth="100%"
       paddingHorizontal={10}
       paddingVertical="$xs"
-      borderRadius="$card"
+      borderRadius="$large"
       backgroundColor={`$${tone}Tint`}
       {...props}
     >

@@ -48,7 +48,7 @@ export function ListRow({
         {children}
         {isLargeText && action}
       </YStack>
-      {trailing}
+      {trailing && <YStack maxWidth="50%">{trailing}</YStack>}
       {!isLargeText && action}
       {hasChevron && <Icon name="chevron-right" color="$secondaryText" />}
     </Container>

@@ -1,5 +1,5 @@
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
-export const RADIUS = { small: 8, input: 12, card: 16, sheet: 24, full: 999 };
+export const RADIUS = { small: 8, input: 12, large: 16, sheet: 24, full: 999 };
 
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 50;

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { ConfirmationDialog } from './ConfirmationDialog.js';
-import { createOverlayStore, OverlayStoreContext } from './overlayStore.js';
+import { createOverlayStore, OverlayStoreContext, useOverlayStore } from './overlayStore.js';
 import { Toast } from './Toast.js';
 
 function Layer({ isCovered, children }) {
@@ -10,6 +9,20 @@ function Layer({ isCovered, children }) {
     <View collapsable={false} aria-hidden={isCovered} inert={isCovered} style={StyleSheet.absoluteFill}>
       {children}
     </View>
+  );
+}
+
+function LayerStack({ children }) {
+  const layers = Object.entries(useOverlayStore((state) => state.layers));
+  return (
+    <>
+      <Layer isCovered={layers.length > 0}>{children}</Layer>
+      {layers.map(([id, element], index) => (
+        <Layer key={id} isCovered={index < layers.length - 1}>
+          {element}
+        </Layer>
+      ))}
+    </>
   );
 }
 
@@ -22,16 +35,10 @@ function Layer({ isCovered, children }) {
  */
 export function OverlayProvider({ children }) {
   const [store] = useState(createOverlayStore);
-  const layers = Object.entries(useStore(store, (state) => state.layers));
 
   return (
     <OverlayStoreContext value={store}>
-      <Layer isCovered={layers.length > 0}>{children}</Layer>
-      {layers.map(([id, element], index) => (
-        <Layer key={id} isCovered={index < layers.length - 1}>
-          {element}
-        </Layer>
-      ))}
+      <LayerStack>{children}</LayerStack>
       <ConfirmationDialog />
       <Toast />
     </OverlayStoreContext>

@@ -56,7 +56,7 @@ export function Toast() {
         maxWidth="100%"
         paddingHorizontal="$lg"
         paddingVertical="$md"
-        borderRadius="$card"
+        borderRadius="$large"
         backgroundColor={toast.tone === 'error' ? '$error' : '$color'}
       >
         <Icon name={TONE_ICONS[toast.tone] ?? 'info'} color="$card" />
