@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { createPostalTable } from '@sorotta/domain/postal/postalTable.js';
 
-export const POSTAL_DATA_URL = new URL('../../app/data/postalData.json', import.meta.url);
+export const POSTAL_DATA_URL = new URL('../../packages/domain/postal/postalData.json', import.meta.url);
 
 /**
- * Reads the app's bundled postal table in Node.
+ * Reads the bundled postal table in Node.
  *
  * @returns {Promise<import('@sorotta/domain/postal/postalTable.js').PostalTable>}
  */

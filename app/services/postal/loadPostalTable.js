@@ -6,6 +6,6 @@ import { createPostalTable } from '@sorotta/domain/postal/postalTable.js';
  * @returns {Promise<import('@sorotta/domain/postal/postalTable.js').PostalTable>}
  */
 export async function loadPostalTable() {
-  const { default: postalData } = await import('../../data/postalData.json');
+  const { default: postalData } = await import('@sorotta/domain/postal/postalData.json');
   return createPostalTable(postalData);
 }
