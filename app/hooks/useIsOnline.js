@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+import { useServices } from './useServices.js';
+
+/**
+ * @returns {boolean}
+ */
+export function useIsOnline() {
+  return useStore(useServices().environment.store, (state) => state.isOnline);
+}

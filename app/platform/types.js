@@ -1,0 +1,55 @@
+/**
+ * Every path is relative, because iOS moves the app's directory on an update.
+ *
+ * @typedef {object} FileAdapter
+ * @property {(path: string, bytes: Uint8Array) => Promise<void>} write Atomic: a reader never sees a partial file.
+ * @property {(path: string) => Promise<Uint8Array>} read
+ * @property {(path: string) => Promise<boolean>} exists
+ * @property {(path: string) => Promise<string>} getUri Valid until the app exits.
+ * @property {(directory: string) => Promise<string[]>} list The paths of the files in `directory`.
+ * @property {(path: string) => Promise<void>} remove Takes a file or a directory, present or not.
+ * @property {() => Promise<void>} clearTemporaryFiles Removes the copies that sharing, printing and capture leave.
+ */
+
+/**
+ * @typedef {{ id: string, fireAt: Date, title: string, body: string, data: Record<string, string> }} LocalNotification
+ * @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus
+ */
+
+/**
+ * @typedef {object} NotificationAdapter
+ * @property {() => Promise<PermissionStatus>} getPermission
+ * @property {() => Promise<PermissionStatus>} requestPermission
+ * @property {(name: string) => Promise<void>} setChannelName The name that Android's settings show.
+ * @property {() => Promise<string[]>} listScheduledIds
+ * @property {(notification: LocalNotification) => Promise<void>} schedule Replaces the notification with the same id.
+ * @property {(id: string) => Promise<void>} cancel
+ * @property {(listener: (data: Record<string, string>) => void) => () => void} subscribeToTaps Also reports the tap
+ *   that launched the app.
+ */
+
+/**
+ * Everything that differs between a phone and a browser. A `subscribe` function returns its unsubscribe function.
+ *
+ * @typedef {object} Platform
+ * @property {{ getItem(key: string): Promise<string | null>, setItem(key: string, value: string): Promise<void>,
+ *   removeItem(key: string): Promise<void> }} secureStorage
+ * @property {import('@react-native-async-storage/async-storage').AsyncStorageStatic} keyValueStorage
+ * @property {FileAdapter} files
+ * @property {{ readBytes(assetModule: number | string): Promise<Uint8Array> }} assets
+ * @property {{ shareFile(file: { fileName: string, mime: string, bytes: Uint8Array }): Promise<void>,
+ *   shareText(text: string): Promise<void> }} sharing
+ * @property {{ printPdf(bytes: Uint8Array): Promise<void> }} printing
+ * @property {{ savePhoto(photo: { fileName: string, bytes: Uint8Array }): Promise<'saved' | 'denied'> }} photoLibrary
+ * @property {NotificationAdapter} notifications
+ * @property {{ getIsOnline(): Promise<boolean>, subscribe(listener: (isOnline: boolean) => void): () => void }} network
+ * @property {{ subscribe(listener: (state: 'active' | 'inactive' | 'background') => void): () => void }} appState
+ * @property {{ openUrl(url: string): Promise<void>, openSettings(): Promise<void> }} links
+ * @property {{ playSelection(): void, playSuccess(): void, playWarning(): void }} haptics
+ * @property {{ createId(): string }} ids
+ * @property {{ isAvailable(): Promise<boolean>, authenticate(promptMessage: string): Promise<boolean> }} biometrics
+ * @property {{ setAccountId(accountId: string | null): void, reportError(error: Error): void }} crashReports
+ * @property {{ name: string, languageCodes: string[], appVersion: string }} device
+ */
+
+export {};

@@ -1,0 +1,46 @@
+import { getAccountDirectory } from './storage/accountPaths.js';
+
+/**
+ * Creates the steps that open, refresh and close the signed-in account's data.
+ *
+ * @param {Pick<import('./createServices.js').Services,
+ *   'platform' | 'queryClient' | 'accountStore' | 'documentFiles' | 'sync' | 'account'>} dependencies
+ * @returns {{
+ *   openAccount(accountId: string, options: { isSignIn: boolean }): Promise<void>,
+ *   refreshAccount(): Promise<unknown>,
+ *   closeAccount(signOutReason: 'expired' | 'revoked' | null): Promise<void>,
+ * }}
+ */
+export function createAccountLifecycle({ platform, queryClient, accountStore, documentFiles, sync, account }) {
+  const refreshAccount = () => Promise.all([sync.synchronize(), account.refresh()]);
+
+  async function openAccount(accountId, { isSignIn }) {
+    await accountStore.open(accountId);
+    platform.crashReports.setAccountId(accountId);
+    sync.start();
+    if (isSignIn) {
+      account.markLanguageChanged();
+      await refreshAccount();
+    }
+  }
+
+  // An expired session keeps everything, a revoked one keeps only unsent work, and signing out keeps nothing.
+  async function closeAccount(signOutReason) {
+    const { accountId } = accountStore.getState();
+    const shouldErase = signOutReason === null;
+    sync.stop();
+    queryClient.clear();
+    platform.crashReports.setAccountId(null);
+    if (signOutReason === 'revoked') {
+      accountStore.removeSyncedData();
+      await documentFiles.removeUnreferencedFiles();
+    }
+    await accountStore.close({ shouldErase });
+    if (shouldErase) {
+      await platform.files.remove(getAccountDirectory(accountId));
+    }
+    await platform.files.clearTemporaryFiles();
+  }
+
+  return { openAccount, refreshAccount, closeAccount };
+}

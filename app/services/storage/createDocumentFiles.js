@@ -1,0 +1,91 @@
+import { ApiError } from '../api/ApiError.js';
+import { downloadBytes } from '../api/downloadBytes.js';
+import { getDocumentDirectory, getDocumentPath } from './accountPaths.js';
+import { WriteError } from './WriteError.js';
+
+/**
+ * @typedef {{ fileId: string, mime: string }} FileReference
+ *
+ * @typedef {object} DocumentFiles
+ * @property {(document: FileReference, bytes: Uint8Array, onStored: (filePath: string) => void) => Promise<void>} storeFile
+ *   The file is safe from `removeUnreferencedFiles` until `onStored` returns.
+ * @property {(document: FileReference) => Promise<Uint8Array>} readDocumentBytes
+ * @property {(document: FileReference) => Promise<string>} getDocumentUri
+ * @property {() => Promise<void>} removeUnreferencedFiles
+ */
+
+function listReferencedDocuments({ cases, outbox, issues }) {
+  const entries = [...outbox, ...issues.map(({ entry }) => entry)];
+  return [
+    ...cases.flatMap(({ documents, snapshot }) => [...documents, ...(snapshot?.documents ?? [])]),
+    ...entries.flatMap(({ mutation }) => mutation.document ?? []),
+  ];
+}
+
+/**
+ * Keeps documents' bytes in the file system. A file that another device added is downloaded on first use.
+ *
+ * @param {Pick<import('../createServices.js').Services, 'platform' | 'api' | 'accountStore'>} dependencies
+ * @returns {DocumentFiles}
+ */
+export function createDocumentFiles({ platform: { files }, api, accountStore }) {
+  const pendingPaths = new Set();
+  const downloadsByPath = new Map();
+
+  const getPath = (document) => getDocumentPath(accountStore.getState().accountId, document);
+
+  async function writeFile(path, bytes) {
+    try {
+      await files.write(path, bytes);
+    } catch (error) {
+      throw new WriteError('storage_full', `writing ${bytes.byteLength} bytes failed: ${error.message}`);
+    }
+  }
+
+  async function downloadFile(document, path) {
+    const bytes = await downloadBytes(api, `/files/${document.fileId}`);
+    if (path !== getPath(document)) {
+      throw new ApiError({ code: 'cancelled', message: `the account of fileId ${document.fileId} signed out` });
+    }
+    await writeFile(path, bytes);
+  }
+
+  async function ensureLocalFile(document) {
+    const path = getPath(document);
+    if (!(await files.exists(path)) && !downloadsByPath.has(path)) {
+      downloadsByPath.set(
+        path,
+        downloadFile(document, path).finally(() => downloadsByPath.delete(path)),
+      );
+    }
+    await downloadsByPath.get(path);
+    return path;
+  }
+
+  return {
+    async storeFile(document, bytes, onStored) {
+      const path = getPath(document);
+      pendingPaths.add(path);
+      try {
+        await writeFile(path, bytes);
+        onStored(path);
+      } finally {
+        pendingPaths.delete(path);
+      }
+    },
+    readDocumentBytes: async (document) => files.read(await ensureLocalFile(document)),
+    getDocumentUri: async (document) => files.getUri(await ensureLocalFile(document)),
+    async removeUnreferencedFiles() {
+      const { accountId } = accountStore.getState();
+      const storedPaths = await files.list(getDocumentDirectory(accountId));
+      await accountStore.flush();
+      const state = accountStore.getState();
+      // After a failed save, the outbox on the device may still name files that the state in memory does not.
+      if (state.accountId !== accountId || state.hasStorageError) {
+        return;
+      }
+      const referencedPaths = new Set([...pendingPaths, ...listReferencedDocuments(state).map(getPath)]);
+      await Promise.all(storedPaths.filter((path) => !referencedPaths.has(path)).map((path) => files.remove(path)));
+    },
+  };
+}

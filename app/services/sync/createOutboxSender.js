@@ -1,0 +1,81 @@
+import { ApiError } from '../api/ApiError.js';
+
+const MAX_BATCH_SIZE = 100;
+// With these statuses the server refuses the content of a request, so repeating it cannot succeed.
+const REFUSAL_STATUSES = [400, 409, 413, 415, 422];
+
+function isRefusal(error) {
+  return error instanceof ApiError && REFUSAL_STATUSES.includes(error.status);
+}
+
+/**
+ * Creates the function that sends the outbox in order, and stores the changes that each response carries.
+ * Calls must not overlap.
+ *
+ * @param {Pick<import('../createServices.js').Services, 'platform' | 'api' | 'accountStore'>} dependencies
+ * @param {AbortSignal} signal Aborts when the account signs out.
+ * @returns {() => Promise<void>}
+ */
+export function createOutboxSender({ platform: { files }, api, accountStore }, signal) {
+  const uploadedMutationIds = new Set();
+
+  const needsUpload = ({ filePath, mutation }) => Boolean(filePath) && !uploadedMutationIds.has(mutation.mutationId);
+
+  function storeResponse(response) {
+    if (signal.aborted) {
+      throw new ApiError({ code: 'cancelled', message: 'the account signed out during the request' });
+    }
+    accountStore.applyResponse(response);
+  }
+
+  async function uploadFile({ filePath, mutation: { mutationId, document } }) {
+    // Without the local file the mutation is still sent, and the server reports whether it has the bytes.
+    if (await files.exists(filePath)) {
+      const headers = { 'Content-Type': document.mime };
+      await api.put(`/files/${document.fileId}`, await files.read(filePath), { headers, signal });
+    }
+    uploadedMutationIds.add(mutationId);
+  }
+
+  async function sendBatch(entries) {
+    const { deviceId, cursor } = accountStore.getState();
+    accountStore.markSent(entries);
+    /** @type {{ data: import('../api/schema.js').components['schemas']['SyncResponse'] }} */
+    const { data } = await api.post(
+      '/sync',
+      { deviceId, cursor, mutations: entries.map(({ mutation }) => mutation) },
+      { signal },
+    );
+    storeResponse(data);
+  }
+
+  // A batch ends before the next file, so that each upload is acknowledged before the next one starts.
+  function selectBatch(batchSize) {
+    const entries = accountStore.getState().outbox.slice(0, batchSize);
+    const uploadIndex = entries.findIndex(needsUpload);
+    return uploadIndex === -1 ? entries : entries.slice(0, Math.max(uploadIndex, 1));
+  }
+
+  return async function sendOutbox() {
+    // Entries added from here on wait for the next call, so that continuous typing cannot keep this one running.
+    const lastSequence = accountStore.getState().outbox.at(-1)?.sequence;
+    let batchSize = MAX_BATCH_SIZE;
+    do {
+      const entries = selectBatch(batchSize);
+      try {
+        await (entries.some(needsUpload) ? uploadFile(entries[0]) : sendBatch(entries));
+      } catch (error) {
+        if (!isRefusal(error) || entries.length === 0) {
+          throw error;
+        }
+        // Halving the batch isolates the entry that the server refuses.
+        batchSize = entries.length > 1 ? Math.ceil(entries.length / 2) : MAX_BATCH_SIZE;
+        if (entries.length === 1) {
+          storeResponse({
+            results: [{ mutationId: entries[0].mutation.mutationId, status: 'rejected', code: error.code }],
+          });
+        }
+      }
+    } while (accountStore.getState().outbox[0]?.sequence <= lastSequence);
+  };
+}

@@ -1,0 +1,45 @@
+const OPEN_STATES = ['draft', 'ready'];
+const OFFICE_STATES = ['sent', 'received'];
+const FILED_STATES = ['filed', 'decided'];
+
+/**
+ * @param {{ state: string }} caseRecord
+ * @returns {boolean} Whether the applicant is still preparing the case.
+ */
+export function isCaseOpen({ state }) {
+  return OPEN_STATES.includes(state);
+}
+
+/**
+ * A case that an office holds stays editable, for corrections and additional documents.
+ *
+ * @param {{ state: string }} caseRecord
+ * @returns {boolean}
+ */
+export function isCaseEditable({ state }) {
+  return OPEN_STATES.includes(state) || OFFICE_STATES.includes(state);
+}
+
+/**
+ * @param {{ state: string }} caseRecord
+ * @returns {boolean} False while an office works on the case.
+ */
+export function isCaseDeletable({ state }) {
+  return !OFFICE_STATES.includes(state);
+}
+
+/**
+ * @param {{ state: string }} caseRecord
+ * @returns {boolean} Whether the case is a past filing, which is read from its snapshot.
+ */
+export function isCaseFiled({ state }) {
+  return FILED_STATES.includes(state);
+}
+
+/**
+ * @param {{ state: string }} caseRecord
+ * @returns {boolean} Whether the case was sent or filed. Such a case has a snapshot and outlives its member.
+ */
+export function isCaseSubmitted({ state }) {
+  return OFFICE_STATES.includes(state) || FILED_STATES.includes(state);
+}

@@ -1,0 +1,44 @@
+const CHANGE_QUERIES = {
+  members: 'SELECT id FROM members WHERE account_id = $1 AND revision > $2',
+  memberValues: 'SELECT member_id, key, value, source FROM member_values WHERE account_id = $1 AND revision > $2',
+  cases: `
+    SELECT id, procedure_code, member_id, sponsor_member_id, state, office_id, outcome, milestones, created_at,
+      created_revision,
+      (SELECT case_input FROM case_snapshots WHERE account_id = $1 AND case_id = cases.id
+       ORDER BY version DESC LIMIT 1) AS snapshot
+    FROM cases WHERE account_id = $1 AND revision > $2`,
+  answers: 'SELECT case_id, key, value, source FROM answers WHERE account_id = $1 AND revision > $2',
+  documents: `
+    SELECT documents.id, case_id, doc_code, file_id, file_name, position, quality_issues, read_fields, issued_on,
+      mime, pages, byte_count, pixel_width, pixel_height
+    FROM documents JOIN files ON files.account_id = $1 AND files.id = file_id
+    WHERE documents.account_id = $1 AND revision > $2`,
+  tombstones: 'SELECT entity, id, case_id FROM tombstones WHERE account_id = $1 AND revision > $2',
+};
+
+/** @type {import('@sorotta/domain/sync/applyChanges.js').Changes} */
+export const NO_CHANGES = Object.fromEntries(Object.keys(CHANGE_QUERIES).map((name) => [name, []]));
+
+function omitNullValues(row) {
+  return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
+}
+
+/**
+ * Lists the rows that changed after `cursor`. Hold the account's lock, so that the rows belong to one revision.
+ *
+ * @param {import('../database/createDatabase.js').Queryable} transaction
+ * @param {string} accountId
+ * @param {number} cursor
+ * @returns {Promise<import('@sorotta/domain/sync/applyChanges.js').Changes>}
+ */
+export async function listChanges(transaction, accountId, cursor) {
+  const changes = {};
+  for (const [name, sql] of Object.entries(CHANGE_QUERIES)) {
+    changes[name] = await transaction.query(sql, [accountId, cursor]);
+  }
+  return {
+    ...changes,
+    cases: changes.cases.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    documents: changes.documents.map(omitNullValues),
+  };
+}
