@@ -25,13 +25,13 @@ function respondWithError(context, apiError) {
  * @returns {OpenAPIHono}
  */
 export function createApp(services) {
-  const { settings, logger } = services;
+  const { isOriginAllowed, logger } = services;
   const app = new OpenAPIHono({ defaultHook: throwOnInvalidRequest });
   app.openAPIRegistry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
 
   app.use(logRequests(logger));
   app.use(secureHeaders({ contentSecurityPolicy: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } }));
-  app.use(cors({ origin: settings.CORS_ORIGINS, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
+  app.use(cors({ origin: (origin) => (isOriginAllowed(origin) ? origin : null), maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
   app.use((context, next) => {
     context.set('services', services);
     context.header('Cache-Control', 'no-store');

@@ -1,3 +1,5 @@
+import { OFFICIAL_BLANKS } from '@sorotta/domain/forms/index.js';
+import { createHttpBlankSource } from './blanks/createHttpBlankSource.js';
 import { createLogger } from './createLogger.js';
 import { deriveKey } from './crypto/deriveKey.js';
 import { createDatabase } from './database/createDatabase.js';
@@ -13,6 +15,8 @@ import { createCodeSenders } from './sign-in/createCodeSenders.js';
  * @property {import('./settings.js').Settings} settings
  * @property {import('pino').Logger} logger
  * @property {{ now: () => Date }} clock
+ * @property {(origin: string) => boolean} isOriginAllowed
+ * @property {import('./blanks/createHttpBlankSource.js').BlankSource} blankSource
  * @property {Record<'token' | 'hash', import('node:crypto').KeyObject>} keys
  * @property {import('./database/createDatabase.js').Database} database
  * @property {import('./realtime/createRealtime.js').Realtime} realtime
@@ -36,6 +40,8 @@ export async function createServices(settings, overrides = {}) {
     settings,
     logger,
     clock: { now: () => new Date() },
+    isOriginAllowed: (origin) => settings.CORS_ORIGINS.includes(origin),
+    blankSource: createHttpBlankSource(OFFICIAL_BLANKS),
     keys: { token: deriveKey(settings.SESSION_SECRET, 'token'), hash: deriveKey(settings.SESSION_SECRET, 'hash') },
     database: createDatabase({ databaseUrl: settings.DATABASE_URL, poolSize: settings.DATABASE_POOL_SIZE, logger }),
     realtime: createRealtime(settings, logger),

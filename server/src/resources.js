@@ -1,4 +1,5 @@
 import { registerAccountHandlers } from './account/handlers.js';
+import { registerBlankHandlers } from './blanks/handlers.js';
 import { registerFileHandlers } from './files/handlers.js';
 import { registerHealthHandlers } from './health/handlers.js';
 import { registerSessionHandlers } from './sessions/handlers.js';
@@ -16,6 +17,7 @@ export function registerResources(app, services) {
   registerSignInHandlers(app, services);
   registerSessionHandlers(app, services);
   registerAccountHandlers(app, services);
+  registerBlankHandlers(app, services);
   registerFileHandlers(app, services);
   registerStaffHandlers(app, services);
 }

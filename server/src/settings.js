@@ -35,6 +35,7 @@ const environmentSchema = z.object({
   CORS_ORIGINS: originListSchema.default([]),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   SIGN_IN_CLIENT_LIMIT: z.coerce.number().int().min(1).default(120),
+  SIGN_IN_RECIPIENT_LIMIT: z.coerce.number().int().min(1).default(5),
   FILE_DIRECTORY: z.string().default('.data/files'),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: httpUrlSchema.optional(),
@@ -54,7 +55,7 @@ const settingsSchema = environmentSchema.refine(
 
 /** @typedef {z.infer<typeof environmentSchema>} Settings */
 
-/** A failure that the operator resolves by changing a setting. Entry points print its message without a stack. */
+/** A failure that the operator resolves by changing a setting or an argument. It is printed without a stack. */
 export class ConfigurationError extends Error {}
 
 /**

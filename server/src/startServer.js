@@ -2,7 +2,9 @@ import { once } from 'node:events';
 import { createAdaptorServer } from '@hono/node-server';
 import { createApp } from './createApp.js';
 import { closeServices } from './createServices.js';
+import { startPeriodicTasks } from './maintenance/startPeriodicTasks.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
+import { ConfigurationError } from './settings.js';
 import { SECOND } from './time.js';
 
 const SHUTDOWN_TIMEOUT = 20 * SECOND;
@@ -23,7 +25,12 @@ export async function startServer(services, app = createApp(services)) {
   realtime.io.attach(httpServer);
   acceptSockets(services, []);
 
-  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
+  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening').catch((error) => {
+    throw new ConfigurationError(
+      `Cannot listen on ${settings.HOST}:${settings.PORT} (${error.code}). Set HOST or PORT.`,
+    );
+  });
+  const periodicTasks = startPeriodicTasks(services);
   const { port } = httpServer.address();
   logger.info({ port }, 'server started');
 
@@ -31,6 +38,7 @@ export async function startServer(services, app = createApp(services)) {
     // A keep-alive connection stays open after its last response, and would delay the shutdown.
     const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL);
     const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT);
+    await periodicTasks.stop();
     await closeServices(services);
     clearInterval(idleTimer);
     clearTimeout(timeoutTimer);

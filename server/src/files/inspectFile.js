@@ -4,6 +4,7 @@ import { ApiError } from '../http/ApiError.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PDF_SIGNATURE = '%PDF-';
+const PDF_END_MARKER = '%%EOF';
 // PDF readers accept the header anywhere in the first kilobyte.
 const HEADER_BYTES = 1024;
 const PROBE_PIXEL_WIDTH = 32;
@@ -27,6 +28,10 @@ async function inspectJpeg(bytes) {
 }
 
 async function inspectPdf(pdfParser, bytes) {
+  // The parser recovers the page tree of a truncated file, whose pages would then be blank.
+  if (!bytes.includes(PDF_END_MARKER)) {
+    throwUnreadableFile();
+  }
   const { pageCount, isPasswordRequired } = await pdfParser.parsePdf(bytes);
   if (isPasswordRequired) {
     throw new ApiError(422, 'password_required', 'The PDF needs a password to open');
@@ -50,12 +55,13 @@ async function inspectPdf(pdfParser, bytes) {
  * @returns {Promise<import('./queries.js').FileProperties>}
  */
 export async function inspectFile({ pdfParser }, bytes) {
-  const header = Buffer.from(bytes.subarray(0, HEADER_BYTES));
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const header = buffer.subarray(0, HEADER_BYTES);
   if (header.indexOf(JPEG_SIGNATURE) === 0) {
-    return inspectJpeg(bytes);
+    return inspectJpeg(buffer);
   }
   if (header.includes(PDF_SIGNATURE)) {
-    return inspectPdf(pdfParser, bytes);
+    return inspectPdf(pdfParser, buffer);
   }
   throw new ApiError(422, 'unsupported_file_type', 'The file is neither a JPEG nor a PDF');
 }

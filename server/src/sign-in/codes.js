@@ -22,10 +22,13 @@ export const CODE_LIFETIME_MINUTES = 10;
 const CODE_LIFETIME = CODE_LIFETIME_MINUTES * MINUTE;
 const CODE_DIGIT_COUNT = 6;
 const MAX_ATTEMPT_COUNT = 5;
-const RECIPIENT_LIMITS = [
-  { name: 'codes_per_recipient', maxRequestCount: 5, windowMilliseconds: 15 * MINUTE },
-  { name: 'daily_codes_per_recipient', maxRequestCount: 20, windowMilliseconds: DAY },
-];
+
+function getRecipientLimits({ SIGN_IN_RECIPIENT_LIMIT }) {
+  return [
+    { name: 'codes_per_recipient', maxRequestCount: SIGN_IN_RECIPIENT_LIMIT, windowMilliseconds: 15 * MINUTE },
+    { name: 'daily_codes_per_recipient', maxRequestCount: 4 * SIGN_IN_RECIPIENT_LIMIT, windowMilliseconds: DAY },
+  ];
+}
 
 function hashCode({ keys }, { purpose, recipient }, code) {
   return {
@@ -65,7 +68,7 @@ export async function readCodeRequest(services, context, purpose) {
  * @returns {Promise<string>} The code.
  */
 export async function issueCode(services, request) {
-  for (const limit of RECIPIENT_LIMITS) {
+  for (const limit of getRecipientLimits(services.settings)) {
     await enforceRateLimit(services, limit, request.recipient);
   }
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');

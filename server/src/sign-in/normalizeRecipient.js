@@ -18,13 +18,21 @@ export function normalizeDigits(text) {
     .replace(/[\s\p{Dash}\p{Cf}ー().]/gu, '');
 }
 
-function normalizeEmail(text) {
+/**
+ * @param {string} text
+ * @returns {string | undefined} A lower-case address, or undefined when `text` is not an address.
+ */
+export function normalizeEmail(text) {
   const email = text.normalize('NFKC').trim().toLowerCase();
   // Japanese carriers issued addresses with consecutive dots, which only the HTML pattern accepts.
   return z.regexes.html5Email.test(email) && /@.+\./.test(email) ? email : undefined;
 }
 
-function normalizePhone(text) {
+/**
+ * @param {string} text A number with no country code is a Japanese one.
+ * @returns {string | undefined} An E.164 number, or undefined when `text` cannot receive a code.
+ */
+export function normalizePhone(text) {
   const number = normalizeDigits(text);
   const [, subscriberNumber] = number.match(JAPANESE_MOBILE_NUMBER) ?? [];
   if (subscriberNumber) {
@@ -34,7 +42,7 @@ function normalizePhone(text) {
 }
 
 /**
- * Returns a lower-case e-mail address or an E.164 phone number. A number with no country code is a Japanese one.
+ * Returns the stored form of `recipient`, or throws a 400 error.
  *
  * @param {{ channel: 'email' | 'phone', recipient: string }} identity As typed.
  * @returns {string}

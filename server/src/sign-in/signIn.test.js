@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { decodeJwt } from 'jose';
+import { createEmail } from '../../dev/createTestLogins.js';
 import { setUpTestServer } from '../../test/setUpTestServer.js';
-import { createEmail } from '../../test/startTestServer.js';
 import { insertStaff } from '../staff/queries.js';
 import { MINUTE } from '../time.js';
 

@@ -1,0 +1,39 @@
+import { setTimeout } from 'node:timers/promises';
+import { downloadAllBlanks } from '../blanks/downloadBlanks.js';
+import { deleteAbandonedFiles } from '../files/deleteFiles.js';
+import { disconnectStaleSockets } from '../realtime/acceptSockets.js';
+import { DAY, HOUR, SECOND } from '../time.js';
+import { deleteExpiredRows } from './deleteExpiredRows.js';
+
+// Every process runs every task, so each task must be safe to run concurrently.
+const PERIODIC_TASKS = [
+  { run: disconnectStaleSockets, interval: 10 * SECOND },
+  { run: deleteExpiredRows, interval: HOUR },
+  { run: deleteAbandonedFiles, interval: HOUR },
+  { run: downloadAllBlanks, interval: DAY },
+];
+
+async function repeatTask(services, { run, interval }, signal) {
+  while (await setTimeout(interval, true, { signal }).catch(() => false)) {
+    try {
+      await run(services, signal);
+    } catch (error) {
+      services.logger.error({ err: error, task: run.name }, 'periodic task failed');
+    }
+  }
+}
+
+/**
+ * @param {import('../createServices.js').Services} services
+ * @returns {{ stop: () => Promise<void> }} `stop` waits for the tasks that are running.
+ */
+export function startPeriodicTasks(services) {
+  const controller = new AbortController();
+  const loops = PERIODIC_TASKS.map((task) => repeatTask(services, task, controller.signal));
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(loops);
+    },
+  };
+}
