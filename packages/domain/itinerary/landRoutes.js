@@ -2,6 +2,8 @@ import { getDistanceKm } from '../postal/geometry.js';
 import { BARRIERS } from './barriers.js';
 
 const BARRIER_SEARCH_RADIUS_KM = 150;
+/** Roads along a coast or over a pass wind more than others. */
+const DETOUR_FACTOR = 1.15;
 
 function getCrossProduct(start, end, point) {
   return (
@@ -40,7 +42,7 @@ export function createLandRouter(origin) {
     return Math.min(
       ...waypoints
         .filter((waypoint) => isLegOpen(waypoint, destination))
-        .map((waypoint) => getDistanceKm(origin, waypoint) + getDistanceKm(waypoint, destination)),
+        .map((waypoint) => DETOUR_FACTOR * (getDistanceKm(origin, waypoint) + getDistanceKm(waypoint, destination))),
     );
   };
 }
