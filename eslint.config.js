@@ -58,6 +58,8 @@ export default [
     },
   },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
+  // Metro resolves assets and lazily loaded screens through require().
+  { files: ['app/**'], languageOptions: { globals: { require: 'readonly' } } },
   { files: BROWSER_FILES, languageOptions: { globals: globals.browser } },
   { files: ['app/**/*.test.js', 'app/test/**'], languageOptions: { globals: globals.jest } },
   {

@@ -9,3 +9,4 @@ export const MAX_MEMBER_COUNT = 30;
 export const MAX_VISIT_DAY_COUNT = 90;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_ANSWER_LENGTH = 10_000;
+export const MAX_LINE_LENGTH = 600;

@@ -98,6 +98,8 @@
  * @property {Record<string, string>} values The visible, valid, normalised values, by fieldKey.
  * @property {Record<string, string>} scopeValues The values of the same person, row or document, without a prefix.
  * @property {Member | null} person The member whom the field describes.
+ * @property {Map<string, Member>} storedMembers The members as stored, by id.
+ * @property {Map<string, Record<string, string>>} knownFacts Other cases' raw answers, by member id and key.
  */
 
 /**
@@ -110,6 +112,7 @@
  *   sections: import('../fields/types.js').ResolvedSection[],
  *   fields: Map<string, import('../fields/types.js').ResolvedField>,
  *   groups: Map<string, import('../fields/types.js').ResolvedGroup>,
+ *   answersByKey: Map<string, import('../fields/types.js').ResolvedField[]>,
  *   documentSlots: import('../documents/types.js').DocumentSlot[],
  * }} ResolvedCase
  */

@@ -29,6 +29,9 @@
  * @property {LocalizedText} title What holds when the rule passes.
  * @property {string} source A URL, or a description when the rule follows from the form itself.
  * @property {(resolvedCase: import('../cases/types.js').ResolvedCase, lookups: CheckLookups) => Finding[]} check
+ * @property {(resolvedCase: import('../cases/types.js').ResolvedCase) => boolean} [hasInput] A rule that had
+ *   nothing to examine is not listed as passed. Defaults to true.
+ * @property {keyof CheckLookups} [requiredLookup]
  * @property {Record<string, FindingMessage>} messages By finding code.
  */
 

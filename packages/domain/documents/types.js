@@ -44,7 +44,7 @@
  * @property {boolean} [mayShowMyNumber] Also set for pension and insurance numbers.
  * @property {boolean} [isOriginalShown] The original is shown at the counter.
  * @property {import('../fields/types.js').Field[]} [questions] Asked once a file is attached.
- * @property {string[]} [sheetIds] For `form`: its sheets in the filing-set package.
+ * @property {string[] | ((context: CaseContext) => string[])} [sheetIds] For `form`: its sheets.
  * @property {string[]} [sectionKeys] For `answerSheet`: the sections that it lists, in the official item order.
  * @property {string} [officialFormUrl] For `answerSheet`: the page that holds the form to copy the answers onto.
  * @property {string} [letterType] For `letter`.
@@ -66,7 +66,9 @@
  * @property {string | undefined} memberId Whose document it is.
  * @property {boolean} isRequired
  * @property {boolean} isWaived The user answered "I cannot get this".
+ * @property {string[]} sheetIds
  * @property {import('../cases/types.js').CaseDocument[]} files
+ * @property {import('../fields/types.js').ResolvedSection['items']} items
  * @property {import('../fields/types.js').ResolvedField[]} fields Questions keyed `documents.<docCode>.<key>`.
  * @property {Record<string, string>} values By question key.
  */

@@ -37,6 +37,7 @@
  * @property {boolean} [isCaseSpecific] The answer never pre-fills another case.
  * @property {boolean} [isPrinted] Defaults to true. False for an answer that only drives conditions or the check.
  * @property {'past' | 'notFuture' | 'future' | 'pastEntry'} [dateRule] `pastEntry` is also after the birth date.
+ * @property {string} [notBeforeKey] For a date: the key, in the same scope, of a date that it cannot precede.
  * @property {number} [digitCount] For `digits`.
  * @property {number} [maxValue] For `integer`.
  * @property {string} [addressKey] For `postalCode`: the key, in the same scope, of the address that it fills in.
@@ -54,6 +55,7 @@
  * @property {LocalizedText} [hint]
  * @property {Field[]} columns
  * @property {Condition} [isVisible]
+ * @property {boolean} [isCaseSpecific] For `rows`: no row is pre-filled from another case.
  * @property {boolean | Condition} [isRequired] For `rows`: at least one row. Defaults to false.
  * @property {(context: CaseContext) => import('../cases/types.js').Member[]} [selectMembers] For `members`.
  */
@@ -90,6 +92,8 @@
  * @property {string} [sectionKey] Absent for a question about a document.
  * @property {string} [docCode] Present for a question about a document.
  * @property {Binding} binding
+ * @property {string} [memberId] The member whom the field describes.
+ * @property {string} factKey The key relative to that member, under which other cases know the answer.
  * @property {Option[]} [options]
  * @property {string} rawValue As stored or pre-filled; '' when unanswered.
  * @property {string | undefined} value Normalised; undefined when unanswered or invalid.

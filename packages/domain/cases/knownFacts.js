@@ -1,0 +1,32 @@
+export const SPONSOR_PREFIX = 'sponsor.';
+
+/** Returns whom an answer describes, and its key relative to that person. */
+function locateFact(caseRecord, fieldKey, memberIds) {
+  if (fieldKey.startsWith(SPONSOR_PREFIX)) {
+    return { memberId: caseRecord.sponsorMemberId, factKey: fieldKey.slice(SPONSOR_PREFIX.length) };
+  }
+  const [, rowId, columnKey] = fieldKey.split('.');
+  return memberIds.includes(rowId)
+    ? { memberId: rowId, factKey: columnKey }
+    : { memberId: caseRecord.memberId, factKey: fieldKey };
+}
+
+/**
+ * Collects what `cases` say about each member, in whichever role. A later case overrides an earlier one.
+ * An applicant's `employerName` in one case is therefore `sponsor.employerName` in the case that they sponsor.
+ *
+ * @param {import('./types.js').CaseRecord[]} cases Oldest first.
+ * @param {string[]} memberIds
+ * @returns {Map<string, Record<string, string>>} Raw answers by member id, then by key.
+ */
+export function collectKnownFacts(cases, memberIds) {
+  const factsByMemberId = new Map(memberIds.map((memberId) => [memberId, {}]));
+  for (const caseRecord of cases) {
+    for (const [fieldKey, value] of Object.entries(caseRecord.answers)) {
+      const { memberId, factKey } = locateFact(caseRecord, fieldKey, memberIds);
+      const facts = factsByMemberId.get(memberId);
+      if (facts) facts[factKey] = value;
+    }
+  }
+  return factsByMemberId;
+}

@@ -1,0 +1,38 @@
+import { cleanLine } from '../../text/cleanText.js';
+import { isSameSpelling } from '../../text/romanize.js';
+import { YES_NO_OPTIONS } from '../options/yesNo.js';
+
+/** @typedef {import('../normalizeValue.js').Parser} Parser */
+
+/**
+ * @param {import('../types.js').Field} field
+ * @param {import('../../cases/types.js').CaseContext} context
+ * @returns {import('../types.js').Option[] | undefined} Undefined when the field is typed, not chosen.
+ */
+export function getFieldOptions(field, context) {
+  if (field.type === 'yesNo' || field.type === 'toggle') return YES_NO_OPTIONS;
+  return field.getOptions ? field.getOptions(context) : field.options;
+}
+
+/** Finds an option by its value or, for text from a case file or a photo, by one of its names. */
+function findOption(options, text) {
+  const listNames = ({ value, label, printedText = value }) => [value, printedText, ...Object.values(label)];
+  return (
+    options.find((option) => option.value === text) ??
+    options.find((option) => listNames(option).some((name) => isSameSpelling(cleanLine(name), text)))
+  );
+}
+
+/** @type {Parser} */
+export function parseChoice(text, field, context) {
+  const option = findOption(getFieldOptions(field, context), text);
+  return option ? { value: option.value } : { errorCode: 'choice_invalid' };
+}
+
+/** @type {Parser} */
+export function parseMultiChoice(text, field, context) {
+  const options = getFieldOptions(field, context);
+  const selectedOptions = [...new Set(text.split(',').map((item) => findOption(options, item.trim())))];
+  if (selectedOptions.includes(undefined)) return { errorCode: 'choice_invalid' };
+  return { value: selectedOptions.map((option) => option.value).join(',') };
+}

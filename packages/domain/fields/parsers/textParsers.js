@@ -1,0 +1,49 @@
+import { HYPHEN_PATTERN } from '../../text/cleanText.js';
+import { romanizeName } from '../../text/romanize.js';
+
+/** @typedef {import('../normalizeValue.js').Parser} Parser */
+
+const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9][a-z0-9-]*\.)+[a-z]{2,}$/;
+const HYPHEN_AFTER_DIGIT = new RegExp(`(\\d) ?${HYPHEN_PATTERN} ?(?=\\d)`, 'g');
+const LEADING_POSTAL_CODE = /^〒? ?\d{3}-?\d{4} ?/;
+const BLOCK_NUMBER = /\d|[一二三四五六七八九十百千〇無](番地|番(?![町丁])|号)/;
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+
+/** @type {Parser} */
+export function parseText(text) {
+  return { value: text };
+}
+
+/**
+ * Accepts a name in Roman letters. The value keeps its accents for the screen.
+ *
+ * @type {Parser}
+ */
+export function parseRomanName(text) {
+  return /^'?[A-Z][A-Z '.,/-]*$/.test(romanizeName(text)) ? { value: text } : { errorCode: 'name_not_roman' };
+}
+
+/** @type {Parser} */
+export function parseKatakana(text) {
+  const value = text.replace(/[ぁ-ゖ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
+  );
+  return /^[ァ-ヺー・ =]+$/.test(value) ? { value } : { errorCode: 'katakana_invalid' };
+}
+
+/** @type {Parser} */
+export function parseEmail(text) {
+  const value = text.toLowerCase().replace(/。/g, '.');
+  return EMAIL_PATTERN.test(value) ? { value } : { errorCode: 'email_invalid' };
+}
+
+/**
+ * Accepts an address in Japan that names its municipality in Japanese and has a block number.
+ *
+ * @type {Parser}
+ */
+export function parseAddress(text) {
+  const value = text.replace(HYPHEN_AFTER_DIGIT, '$1-').replace(LEADING_POSTAL_CODE, '');
+  if (!/.[市区町村]/.test(value)) return { errorCode: 'address_without_municipality' };
+  return BLOCK_NUMBER.test(value) ? { value } : { errorCode: 'address_without_number' };
+}

@@ -1,0 +1,1 @@
+export const SPECIFIED_SKILLED_PROCEDURES = [];

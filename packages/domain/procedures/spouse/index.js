@@ -1,0 +1,1 @@
+export const SPOUSE_PROCEDURES = [];

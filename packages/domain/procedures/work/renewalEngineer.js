@@ -1,0 +1,141 @@
+import { hasValue, matchAll } from '../../cases/conditions.js';
+import { RESIDENCE_APPLICATION_RULES, WORK_RULES } from '../../check/ruleSets.js';
+import {
+  APPLICANT_SIGNATURE,
+  createApplicationForm,
+  RENEWAL_FORM_NAME,
+} from '../../documents/templates/applicationForm.js';
+import { DISPATCH_CONTRACT_DOCUMENTS, DISPATCH_RECORD_DOCUMENTS } from '../../documents/templates/dispatchDocuments.js';
+import {
+  CATEGORY_PROOF,
+  COMPANY_BROCHURE,
+  COMPANY_REGISTRY,
+  EMPLOYER_SIGNATURE,
+  EMPLOYMENT_CONTRACT,
+  FINANCIAL_STATEMENTS,
+  FOR_CATEGORY_3_OR_4,
+  isCategory3Or4,
+  LANGUAGE_PROOF,
+  REPRESENTATIVE_DECLARATION,
+  RETURNED_EMPLOYER_SHEETS,
+  WITHHOLDING_RECORDS,
+} from '../../documents/templates/employerDocuments.js';
+import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
+import { TAX_CERTIFICATES } from '../../documents/templates/municipalDocuments.js';
+import { ENGINEER_JOB_TYPE_OPTIONS } from '../../fields/options/jobTypes.js';
+import { CONTACT_SECTION, createIdentitySection, RESIDENCE_SECTION } from '../../fields/sections/applicantSections.js';
+import { CAREER_SECTION } from '../../fields/sections/careerSection.js';
+import {
+  COMPANY_SECTION,
+  DISPATCH_SECTION,
+  EMPLOYER_SECTION,
+  isDispatchedWorker,
+  isEmployerFilling,
+} from '../../fields/sections/employerSections.js';
+import { FILING_SECTION } from '../../fields/sections/filingSection.js';
+import { createJobSection } from '../../fields/sections/jobSection.js';
+import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
+import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
+import { createRequestSection } from '../../fields/sections/requestSection.js';
+import { createSituationSection } from '../../fields/sections/situationSection.js';
+import { RENEWAL_TERMS } from '../filingTerms.js';
+import {
+  AFTER_JOB_CHANGE,
+  DUTIES_RELATED_FIELD,
+  LANGUAGE_WORK_FIELD,
+  WORK_RENEWAL_QUESTIONS,
+  WORK_RENEWAL_REASONS,
+} from './workQuestions.js';
+
+const APPLICANT_SHEET_IDS = ['extension-applicant-1', 'extension-n-applicant-2'];
+const EMPLOYER_SHEET_IDS = ['extension-n-employer-1', 'extension-n-employer-2'];
+
+export const RENEWAL_FORM_N = createApplicationForm({
+  name: RENEWAL_FORM_NAME,
+  sheetIds: (context) =>
+    isEmployerFilling(context) ? APPLICANT_SHEET_IDS : [...APPLICANT_SHEET_IDS, ...EMPLOYER_SHEET_IDS],
+  signatures: [APPLICANT_SIGNATURE, EMPLOYER_SIGNATURE],
+});
+
+/** @type {import('../types.js').Procedure} */
+export const RENEWAL_ENGINEER = {
+  ...RENEWAL_TERMS,
+  code: 'renewal-engineer',
+  title: {
+    ja: '技術・人文知識・国際業務の更新',
+    en: 'Engineer renewal',
+    vi: 'Gia hạn visa kỹ sư',
+    zh: '技术・人文知识・国际业务更新',
+    ne: 'इन्जिनियर भिसा नवीकरण',
+  },
+  officialName: '技術・人文知識・国際業務',
+  summary: {
+    ja: '技術者、通訳、事務・営業などの仕事を続ける方',
+    en: 'For engineers, interpreters and office professionals who keep working',
+    vi: 'Dành cho kỹ sư, phiên dịch, nhân viên văn phòng tiếp tục làm việc',
+    zh: '适用于继续工作的工程师、翻译、文职及销售人员',
+    ne: 'काम जारी राख्ने इन्जिनियर, दोभाषे र कार्यालय कर्मचारीका लागि',
+  },
+  sourceUrl: 'https://www.moj.go.jp/isa/applications/status/gijinkoku.html',
+  sourceCheckedAt: '2026-10-18',
+  applicantStatuses: ['engineer'],
+  onlineApplication: { workbook: 'extension', sheetLetter: 'N' },
+  sections: [
+    createIdentitySection(),
+    CONTACT_SECTION,
+    RESIDENCE_SECTION,
+    createRequestSection({ group: 'renewal', periodMonthCounts: [60, 36, 12, 3], reasonOptions: WORK_RENEWAL_REASONS }),
+    RELATIVES_SECTION,
+    EMPLOYER_SECTION,
+    COMPANY_SECTION,
+    createJobSection({ mainOptions: ENGINEER_JOB_TYPE_OPTIONS, otherOptions: ENGINEER_JOB_TYPE_OPTIONS }),
+    DISPATCH_SECTION,
+    CAREER_SECTION,
+    REPRESENTATIVE_SECTION,
+    createSituationSection([
+      ...WORK_RENEWAL_QUESTIONS,
+      DUTIES_RELATED_FIELD,
+      { ...LANGUAGE_WORK_FIELD, isVisible: isCategory3Or4 },
+    ]),
+    FILING_SECTION,
+  ],
+  documents: [
+    RENEWAL_FORM_N,
+    FACE_PHOTO,
+    PASSPORT,
+    RESIDENCE_CARD,
+    { ...TAX_CERTIFICATES, ...FOR_CATEGORY_3_OR_4 },
+    LANGUAGE_PROOF,
+    RETURNED_EMPLOYER_SHEETS,
+    CATEGORY_PROOF,
+    ...DISPATCH_CONTRACT_DOCUMENTS,
+    ...DISPATCH_RECORD_DOCUMENTS,
+    REPRESENTATIVE_DECLARATION,
+    {
+      ...EMPLOYMENT_CONTRACT,
+      isVisible: (context) => isDispatchedWorker(context) || AFTER_JOB_CHANGE.isVisible(context),
+      conditionText: {
+        ja: '派遣の場合、またはカテゴリー3・4の会社へ転職後の初回の更新',
+        en: 'If dispatched, or at the first renewal after moving to a category 3 or 4 employer',
+        vi: 'Nếu làm phái cử, hoặc gia hạn lần đầu sau khi chuyển sang công ty nhóm 3, 4',
+        zh: '派遣时，或转入第3、4类单位后首次更新时',
+        ne: 'डिस्प्याच भए, वा वर्ग 3/4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
+      },
+    },
+    { ...COMPANY_REGISTRY, ...AFTER_JOB_CHANGE },
+    { ...COMPANY_BROCHURE, ...AFTER_JOB_CHANGE },
+    { ...FINANCIAL_STATEMENTS, ...AFTER_JOB_CHANGE },
+    {
+      ...WITHHOLDING_RECORDS,
+      isVisible: matchAll(AFTER_JOB_CHANGE.isVisible, hasValue('employerCategory', '4')),
+      conditionText: {
+        ja: 'カテゴリー4の会社へ転職後の初回の更新',
+        en: 'At the first renewal after moving to a category 4 employer',
+        vi: 'Gia hạn lần đầu sau khi chuyển sang công ty nhóm 4',
+        zh: '转入第4类单位后首次更新时',
+        ne: 'वर्ग 4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
+      },
+    },
+  ],
+  rules: [...RESIDENCE_APPLICATION_RULES, ...WORK_RULES],
+};

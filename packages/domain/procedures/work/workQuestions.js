@@ -1,0 +1,91 @@
+import { hasValue, matchAll } from '../../cases/conditions.js';
+import { isCategory3Or4 } from '../../documents/templates/employerDocuments.js';
+import {
+  ADDRESS_ON_CARD_FIELD,
+  ARREARS_FIELD,
+  CHECK_QUESTION,
+  createBasisField,
+  createOrganizationChangeFields,
+} from '../../fields/sections/situationSection.js';
+
+/** @type {import('../../fields/types.js').Option[]} */
+export const WORK_RENEWAL_REASONS = [
+  {
+    value: 'continueWork',
+    label: {
+      ja: '現在の勤務先で引き続き就労するため',
+      en: 'To keep working for my present employer',
+      vi: 'Để tiếp tục làm việc tại công ty hiện tại',
+      zh: '为继续在现单位工作',
+      ne: 'अहिलेकै कम्पनीमा काम जारी राख्न',
+    },
+  },
+  {
+    value: 'newEmployer',
+    label: {
+      ja: '転職先で引き続き就労するため',
+      en: 'To keep working after changing jobs',
+      vi: 'Để tiếp tục làm việc sau khi chuyển việc',
+      zh: '为跳槽后继续工作',
+      ne: 'काम बदलेपछि पनि काम जारी राख्न',
+    },
+  },
+];
+
+/** @type {import('../../fields/types.js').Field[]} */
+export const WORK_RENEWAL_QUESTIONS = [
+  ADDRESS_ON_CARD_FIELD,
+  ARREARS_FIELD,
+  createBasisField({
+    ja: 'この勤務先で今後も働きますか',
+    en: 'Will you keep working for this employer?',
+    vi: 'Bạn sẽ tiếp tục làm việc tại công ty này chứ?',
+    zh: '今后是否继续在该单位工作？',
+    ne: 'तपाईं यही कम्पनीमा काम गरिरहने हो?',
+  }),
+  ...createOrganizationChangeFields({
+    ja: '前回の許可の後に転職しましたか',
+    en: 'Have you changed employer since your last permission?',
+    vi: 'Bạn có chuyển việc sau lần cấp phép trước không?',
+    zh: '上次获批后是否换过工作单位？',
+    ne: 'पछिल्लो अनुमतिपछि कम्पनी बदल्नुभएको हो?',
+  }),
+];
+
+/** @type {import('../../fields/types.js').Field} */
+export const DUTIES_RELATED_FIELD = {
+  ...CHECK_QUESTION,
+  key: 'areDutiesRelated',
+  label: {
+    ja: '仕事は、学んだことや経歴を生かす専門的な内容ですか',
+    en: 'Is your work specialised, and linked to your studies or career?',
+    vi: 'Công việc có tính chuyên môn và liên quan đến ngành học hoặc kinh nghiệm không?',
+    zh: '工作是否具有专业性，并与所学或经历相关？',
+    ne: 'तपाईंको काम पढाइ वा अनुभवसँग सम्बन्धित विशेषज्ञ काम हो?',
+  },
+};
+
+/** @type {import('../../fields/types.js').Field} */
+export const LANGUAGE_WORK_FIELD = {
+  ...CHECK_QUESTION,
+  key: 'hasLanguageWork',
+  label: {
+    ja: '通訳や接客など、主に語学力を使う対人業務に新たに就きますか',
+    en: 'Are you newly taking up work that mainly uses languages with people, such as interpreting?',
+    vi: 'Bạn có mới chuyển sang công việc chủ yếu dùng ngôn ngữ để giao tiếp, như phiên dịch không?',
+    zh: '是否新从事口译等主要运用语言的对人业务？',
+    ne: 'तपाईं दोभाषे जस्तो मुख्यतः भाषा प्रयोग गर्ने काम नयाँ सुरु गर्दै हो?',
+  },
+};
+
+/** The properties of a document needed at the first renewal after a move to a category 3 or 4 employer. */
+export const AFTER_JOB_CHANGE = {
+  isVisible: matchAll(isCategory3Or4, hasValue('hasChangedOrganization', 'yes')),
+  conditionText: {
+    ja: 'カテゴリー3・4の会社へ転職後の初回の更新',
+    en: 'At the first renewal after moving to a category 3 or 4 employer',
+    vi: 'Gia hạn lần đầu sau khi chuyển sang công ty nhóm 3, 4',
+    zh: '转入第3、4类单位后首次更新时',
+    ne: 'वर्ग 3 वा 4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
+  },
+};
