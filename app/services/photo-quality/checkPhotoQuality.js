@@ -1,0 +1,62 @@
+import jpeg from 'jpeg-js';
+
+import { createPolygonMask } from './createPolygonMask.js';
+import { findFingers } from './findFingers.js';
+import { findOutline } from './findOutline.js';
+import { measureTilt } from './measureTilt.js';
+import { getPercentile, removePrint, splitPlanes } from './planes.js';
+
+/**
+ * Coordinates are fractions of the image's width and height.
+ *
+ * @typedef {import('./findOutline.js').Point} Point
+ * @typedef {{ code: 'tilt', degrees: number } | { code: 'dark' } | { code: 'finger' | 'corner', points: Point[] }}
+ *   QualityIssue
+ * @typedef {{ corners: Point[], issues: QualityIssue[] }} QualityReport `corners` outline the document.
+ */
+
+/** The long side, in pixels, of the image that the check reads. Its pixel thresholds assume this size. */
+export const ANALYSIS_SIZE = 160;
+export const ANALYSIS_JPEG_QUALITY = 0.92;
+
+const MAX_TILT_DEGREES = 9;
+const HIGHLIGHT_PERCENTILE = 0.9;
+const MIN_HIGHLIGHT_LUMA = 155;
+const CORNER_TOLERANCE = 3;
+
+function findMissingCorners({ corners, sides }, { width, height }) {
+  return corners.filter(
+    ({ x, y }, cornerIndex) =>
+      sides[cornerIndex].isFrame ||
+      sides[(cornerIndex + 3) % 4].isFrame ||
+      Math.max(-x, -y, x - width, y - height) > CORNER_TOLERANCE,
+  );
+}
+
+/**
+ * Checks a photo of a document for tilt, low light, a finger and a missing corner.
+ *
+ * @param {Uint8Array} jpegBytes An upright JPEG whose long side is ANALYSIS_SIZE.
+ * @returns {QualityReport}
+ */
+export function checkPhotoQuality(jpegBytes) {
+  const image = splitPlanes(jpeg.decode(jpegBytes, { useTArray: true }));
+  const surfaces = removePrint(image);
+  const outline = findOutline(surfaces);
+  const normalizePoint = ({ x, y }) => ({ x: x / image.width, y: y / image.height });
+
+  const degrees = Math.round(measureTilt(image, outline));
+  const highlightLuma = getPercentile(image.luma, createPolygonMask(outline.corners, image, 0), HIGHLIGHT_PERCENTILE);
+  const fingers = findFingers(surfaces, outline);
+  const missingCorners = findMissingCorners(outline, image);
+
+  return {
+    corners: outline.corners.map(normalizePoint),
+    issues: [
+      Math.abs(degrees) > MAX_TILT_DEGREES && { code: 'tilt', degrees },
+      highlightLuma < MIN_HIGHLIGHT_LUMA && { code: 'dark' },
+      fingers.length > 0 && { code: 'finger', points: fingers.map(normalizePoint) },
+      missingCorners.length > 0 && { code: 'corner', points: missingCorners.map(normalizePoint) },
+    ].filter(Boolean),
+  };
+}
