@@ -4,14 +4,16 @@ import { getAccountDirectory } from './storage/accountPaths.js';
  * Creates the steps that open, refresh and close the signed-in account's data.
  *
  * @param {Pick<import('./createServices.js').Services,
- *   'platform' | 'queryClient' | 'accountStore' | 'documentFiles' | 'sync' | 'account'>} dependencies
+ *   'platform' | 'queryClient' | 'accountStore' | 'documentFiles' | 'sync' | 'account' | 'reminders' | 'appLock'
+ * >} dependencies
  * @returns {{
  *   openAccount(accountId: string, options: { isSignIn: boolean }): Promise<void>,
  *   refreshAccount(): Promise<unknown>,
  *   closeAccount(signOutReason: 'expired' | 'revoked' | null): Promise<void>,
  * }}
  */
-export function createAccountLifecycle({ platform, queryClient, accountStore, documentFiles, sync, account }) {
+export function createAccountLifecycle(dependencies) {
+  const { platform, queryClient, accountStore, documentFiles, sync, account, reminders, appLock } = dependencies;
   const refreshAccount = () => Promise.all([sync.synchronize(), account.refresh()]);
 
   async function openAccount(accountId, { isSignIn }) {
@@ -21,6 +23,8 @@ export function createAccountLifecycle({ platform, queryClient, accountStore, do
     if (isSignIn) {
       account.markLanguageChanged();
       await refreshAccount();
+    } else {
+      await appLock.load();
     }
   }
 
@@ -36,7 +40,11 @@ export function createAccountLifecycle({ platform, queryClient, accountStore, do
       await documentFiles.removeUnreferencedFiles();
     }
     await accountStore.close({ shouldErase });
+    if (signOutReason !== 'expired') {
+      await reminders.cancelAll();
+    }
     if (shouldErase) {
+      await appLock.reset();
       await platform.files.remove(getAccountDirectory(accountId));
     }
     await platform.files.clearTemporaryFiles();

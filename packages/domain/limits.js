@@ -10,3 +10,6 @@ export const MAX_VISIT_DAY_COUNT = 90;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_ANSWER_LENGTH = 10_000;
 export const MAX_LINE_LENGTH = 600;
+export const MAX_CASE_ANSWER_BYTES = BYTES_PER_MEGABYTE / 2;
+export const MAX_CASE_COUNT = 200;
+export const MAX_SYNC_BATCH_SIZE = 100;

@@ -5,6 +5,7 @@ import { registerHealthHandlers } from './health/handlers.js';
 import { registerSessionHandlers } from './sessions/handlers.js';
 import { registerSignInHandlers } from './sign-in/handlers.js';
 import { registerStaffHandlers } from './staff/handlers.js';
+import { registerSyncHandlers } from './sync/handlers.js';
 
 /**
  * Registers the handlers of every resource. A registration only stores `services`; it calls none of them.
@@ -19,5 +20,6 @@ export function registerResources(app, services) {
   registerAccountHandlers(app, services);
   registerBlankHandlers(app, services);
   registerFileHandlers(app, services);
+  registerSyncHandlers(app, services);
   registerStaffHandlers(app, services);
 }

@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Plan', getComponent: () => require('./PlanScreen.js').PlanScreen }];

@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Reminders', getComponent: () => require('./RemindersScreen.js').RemindersScreen }];

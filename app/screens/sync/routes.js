@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Sync', getComponent: () => require('./SyncScreen.js').SyncScreen }];

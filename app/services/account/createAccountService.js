@@ -15,7 +15,6 @@ import { ignoreApiError } from '../api/ApiError.js';
  * @property {(identityId: string) => Promise<Account>} unlinkIdentity
  * @property {() => Promise<object[]>} listSessions
  * @property {(sessionId: string) => Promise<unknown>} revokeSession
- * @property {() => Promise<unknown>} deleteAccount
  */
 
 /**
@@ -53,6 +52,5 @@ export function createAccountService({ api, accountStore, getLanguage }) {
     unlinkIdentity: (identityId) => storeResponse(api.delete(`/account/identities/${identityId}`)),
     listSessions: async () => (await api.get('/sessions')).data.sessions,
     revokeSession: (sessionId) => api.delete(`/sessions/${sessionId}`),
-    deleteAccount: () => api.delete('/account'),
   };
 }

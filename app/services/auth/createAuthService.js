@@ -21,7 +21,8 @@ const RENEWAL_AGE_SECONDS = 7 * 24 * 60 * 60;
  * @property {(attempt: { channel: string, recipient: string, code: string }) => Promise<{ isNewAccount: boolean }>} verifyCode
  * @property {() => Promise<void>} restoreSession
  * @property {() => Promise<void>} renewTokenIfDue
- * @property {() => Promise<void>} signOut
+ * @property {() => Promise<void>} signOut Removes the account's local data.
+ * @property {() => Promise<void>} deleteAccount
  * @property {(error: import('../api/ApiError.js').ApiError) => Promise<void>} handleUnauthorized
  */
 
@@ -40,6 +41,7 @@ export function createAuthService({ api, platform, clock, getLanguage, onSession
   const { secureStorage, device } = platform;
   const store = createStore(() => ({ status: 'loading', accountId: null, signOutReason: null }));
   let token = null;
+  let isDeletingAccount = false;
 
   const getEpochSeconds = () => clock.now().getTime() / 1000;
 
@@ -73,8 +75,7 @@ export function createAuthService({ api, platform, clock, getLanguage, onSession
   async function endSession(signOutReason) {
     token = null;
     store.setState({ status: 'signedOut', accountId: null, signOutReason });
-    await onSessionEnd(signOutReason);
-    await secureStorage.removeItem(TOKEN_KEY);
+    await Promise.all([secureStorage.removeItem(TOKEN_KEY), onSessionEnd(signOutReason)]);
   }
 
   return {
@@ -110,6 +111,20 @@ export function createAuthService({ api, platform, clock, getLanguage, onSession
       api.delete('/session', { headers: { Authorization: `Bearer ${token}` } }).catch(ignoreApiError);
       await endSession(null);
     },
-    handleUnauthorized: ({ code }) => endSession(code === 'session_revoked' ? 'revoked' : 'expired'),
+    async deleteAccount() {
+      isDeletingAccount = true;
+      try {
+        await api.delete('/account');
+        await endSession(null);
+      } finally {
+        isDeletingAccount = false;
+      }
+    },
+    async handleUnauthorized({ code }) {
+      // Deletion revokes this session too, and ending it as revoked would leave unsent work on the device.
+      if (token && !isDeletingAccount) {
+        await endSession(code === 'session_revoked' ? 'revoked' : 'expired');
+      }
+    },
   };
 }

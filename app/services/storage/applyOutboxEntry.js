@@ -1,4 +1,5 @@
-import { isCaseOpen, isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
+import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
+import { isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
 import {
   findCaseOfDocument,
   omitKey,
@@ -50,7 +51,7 @@ const MUTATION_REDUCERS = {
     const cases = Object.values(records.cases)
       .filter((caseRecord) => caseRecord.memberId !== memberId || isCaseSubmitted(caseRecord))
       .map((caseRecord) =>
-        caseRecord.sponsorMemberId === memberId && isCaseOpen(caseRecord)
+        caseRecord.sponsorMemberId === memberId && isInPreparation(caseRecord.state)
           ? { ...caseRecord, sponsorMemberId: null }
           : caseRecord,
       );

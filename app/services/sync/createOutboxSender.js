@@ -1,6 +1,6 @@
+import { MAX_SYNC_BATCH_SIZE } from '@sorotta/domain/limits.js';
 import { ApiError } from '../api/ApiError.js';
 
-const MAX_BATCH_SIZE = 100;
 // With these statuses the server refuses the content of a request, so repeating it cannot succeed.
 const REFUSAL_STATUSES = [400, 409, 413, 415, 422];
 
@@ -59,7 +59,7 @@ export function createOutboxSender({ platform: { files }, api, accountStore }, s
   return async function sendOutbox() {
     // Entries added from here on wait for the next call, so that continuous typing cannot keep this one running.
     const lastSequence = accountStore.getState().outbox.at(-1)?.sequence;
-    let batchSize = MAX_BATCH_SIZE;
+    let batchSize = MAX_SYNC_BATCH_SIZE;
     do {
       const entries = selectBatch(batchSize);
       try {
@@ -69,7 +69,7 @@ export function createOutboxSender({ platform: { files }, api, accountStore }, s
           throw error;
         }
         // Halving the batch isolates the entry that the server refuses.
-        batchSize = entries.length > 1 ? Math.ceil(entries.length / 2) : MAX_BATCH_SIZE;
+        batchSize = entries.length > 1 ? Math.ceil(entries.length / 2) : MAX_SYNC_BATCH_SIZE;
         if (entries.length === 1) {
           storeResponse({
             results: [{ mutationId: entries[0].mutation.mutationId, status: 'rejected', code: error.code }],

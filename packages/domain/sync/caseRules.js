@@ -1,14 +1,7 @@
-const OPEN_STATES = ['draft', 'ready'];
+import { canTransition, isInPreparation } from '../cases/caseStates.js';
+
 const OFFICE_STATES = ['sent', 'received'];
 const FILED_STATES = ['filed', 'decided'];
-
-/**
- * @param {{ state: string }} caseRecord
- * @returns {boolean} Whether the applicant is still preparing the case.
- */
-export function isCaseOpen({ state }) {
-  return OPEN_STATES.includes(state);
-}
 
 /**
  * A case that an office holds stays editable, for corrections and additional documents.
@@ -17,7 +10,7 @@ export function isCaseOpen({ state }) {
  * @returns {boolean}
  */
 export function isCaseEditable({ state }) {
-  return OPEN_STATES.includes(state) || OFFICE_STATES.includes(state);
+  return isInPreparation(state) || OFFICE_STATES.includes(state);
 }
 
 /**
@@ -42,4 +35,13 @@ export function isCaseFiled({ state }) {
  */
 export function isCaseSubmitted({ state }) {
   return OFFICE_STATES.includes(state) || FILED_STATES.includes(state);
+}
+
+/**
+ * @param {{ state: string, officeId: string | null }} caseRecord
+ * @param {import('../cases/types.js').CaseState} nextState 'ready' also needs a check with no errors.
+ * @returns {boolean}
+ */
+export function canApplicantChangeState({ state, officeId }, nextState) {
+  return !officeId && canTransition(state, nextState, nextState === 'ready' ? 'check' : 'applicant');
 }

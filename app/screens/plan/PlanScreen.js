@@ -1,0 +1,110 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { formatDate } from '@sorotta/domain/dates/formatDate.js';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  ErrorState,
+  IconTile,
+  ListCard,
+  ListRow,
+  Screen,
+  Section,
+  SkeletonList,
+  Text,
+  XStack,
+  YStack,
+} from '../../components/index.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { PurchaseActions } from './PurchaseActions.js';
+import { QuotaMeter } from './QuotaMeter.js';
+
+const BENEFITS = [
+  { key: 'advisor', icon: 'headset', tone: 'accent' },
+  { key: 'ai', icon: 'bot', tone: 'info' },
+  { key: 'photoRead', icon: 'scan-line', tone: 'primary' },
+  { key: 'family', icon: 'users', tone: 'warning' },
+];
+
+function TierSummary({ account: { tier, vipUntil } }) {
+  const { t } = useTranslation('plan');
+  const language = useLanguage();
+  const isPaid = tier === 'vip';
+  return (
+    <XStack alignItems="center" gap="$lg">
+      <IconTile icon={isPaid ? 'sparkles' : 'badge-check'} tone="primary" size={56} />
+      <YStack flex={1} gap={2}>
+        <Text testID="plan-tier" variant="title">
+          {t(`tier.${tier}`)}
+        </Text>
+        <Text variant="secondary">
+          {isPaid ? t('vipSummary', { date: formatDate(vipUntil, language) }) : t('freeSummary')}
+        </Text>
+      </YStack>
+    </XStack>
+  );
+}
+
+function PlanDetails({ account: { tier, vipUntil, quotas }, isPurchaseAvailable }) {
+  const { t } = useTranslation('plan');
+  const language = useLanguage();
+  return (
+    <>
+      {tier === 'free' && vipUntil && <Banner message={t('lapsed', { date: formatDate(vipUntil, language) })} />}
+      <Section title={t('usage.title')} description={t('usage.description')}>
+        <ListCard>
+          <QuotaMeter kind="ai" quota={quotas.ai} />
+          <QuotaMeter kind="photoRead" quota={quotas.photoRead} />
+        </ListCard>
+      </Section>
+      <Section title={t('benefits.title', { context: tier })}>
+        {tier === 'free' && !isPurchaseAvailable && <Banner message={t('outcome.unavailable')} />}
+        <ListCard>
+          {BENEFITS.map(({ key, icon, tone }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              tone={tone}
+              title={t(`benefits.${key}.title`)}
+              subtitle={t(`benefits.${key}.subtitle`)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+      <Text variant="caption">{t('samePapers')}</Text>
+    </>
+  );
+}
+
+/**
+ * @returns {import('react').ReactNode}
+ */
+export function PlanScreen() {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  // `getPlan` stores the account that it fetches, and the stored account is also there offline.
+  const account = useAccount();
+  const { isError, refetch } = useQuery({ queryKey: ['plan'], queryFn: billing.getPlan, enabled: false });
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
+  const placeholder = isError ? <ErrorState onRetry={refetch} /> : <SkeletonList rowCount={4} />;
+
+  return (
+    <Screen
+      testID="plan-screen"
+      title={t('tabs.Plan')}
+      variant="navy"
+      headerContent={account && <TierSummary account={account} />}
+      footer={account?.tier === 'free' && billing.isPurchaseAvailable && <PurchaseActions />}
+      onRefresh={refetch}
+    >
+      {account ? <PlanDetails account={account} isPurchaseAvailable={billing.isPurchaseAvailable} /> : placeholder}
+    </Screen>
+  );
+}
