@@ -1,5 +1,6 @@
 import { addMonths, getAge } from '../../dates/calendarDates.js';
 import { getRows } from '../../fields/rows.js';
+import { listFamilyInJapan } from '../../fields/sections/relativesSection.js';
 import { findSpouse } from '../../members/kinship.js';
 import { hasAnswer, listAnswers } from '../ruleFactories.js';
 import { APPLICATION_FORM_SOURCE, ENFORCEMENT_REGULATION_URL } from '../sources.js';
@@ -218,6 +219,51 @@ export const LEGAL_REPRESENTATIVE_RULE = {
         vi: 'Hãy bật mục người đại diện và nhập thông tin cha mẹ hoặc người giám hộ.',
         zh: '请开启法定代理人并填写父母或监护人。',
         ne: 'कानुनी प्रतिनिधि खोलेर अभिभावकको नाम लेख्नुहोस्।',
+      },
+    },
+  },
+};
+
+function checkRelativesDeclared(resolvedCase) {
+  if (resolvedCase.values.hasRelativesInJapan !== 'no' || listFamilyInJapan(resolvedCase).length === 0) return [];
+  return [{ severity: 'warning', code: 'relatives_not_declared', fieldKey: 'hasRelativesInJapan' }];
+}
+
+/** @type {Rule} */
+export const RELATIVES_DECLARED_RULE = {
+  code: 'relatives_declared',
+  source: APPLICATION_FORM_SOURCE,
+  check: checkRelativesDeclared,
+  hasInput: hasAnswer('hasRelativesInJapan'),
+  title: {
+    ja: '日本にいる家族は申請書に載っている',
+    en: 'Family in Japan is on the form',
+    vi: 'Người thân tại Nhật đã có trên đơn',
+    zh: '在日家人已列入申请表',
+    ne: 'जापानमा रहेको परिवार फारममा छ',
+  },
+  messages: {
+    relatives_not_declared: {
+      title: {
+        ja: '在日親族「無」ですが、日本に家族がいます',
+        en: 'You answered no relatives, but Family lists some in Japan',
+        vi: 'Bạn trả lời không có người thân, nhưng mục Gia đình có người ở Nhật',
+        zh: '您填写了无在日亲属，但家人中有人在日本',
+        ne: 'नातेदार छैन भन्नुभयो, तर परिवारमा जापान बस्ने मान्छे छन्',
+      },
+      reason: {
+        ja: '申請書には、日本にいる親族と同居者を記載します。',
+        en: 'The form asks for your relatives in Japan and anyone you live with.',
+        vi: 'Đơn yêu cầu ghi người thân tại Nhật và người ở cùng.',
+        zh: '申请表要求填写在日亲属及同住者。',
+        ne: 'फारममा जापानका नातेदार र सँगै बस्नेहरू लेख्नुपर्छ।',
+      },
+      remedy: {
+        ja: '「はい」に変えるか、その方を「海外に住んでいる」にしてください。',
+        en: 'Answer yes, or mark them in Family as living outside Japan.',
+        vi: 'Hãy chọn Có, hoặc đánh dấu họ đang sống ngoài Nhật Bản.',
+        zh: '请改为“是”，或在家人中标为住在日本境外。',
+        ne: '“हो” छान्नुहोस्, वा परिवारमा उहाँलाई जापानबाहिर बस्ने बनाउनुहोस्।',
       },
     },
   },

@@ -90,7 +90,7 @@ export const RELATIVES_SECTION = {
         KINSHIP_TO_APPLICANT_FIELD,
         MEMBER_FIELDS.familyName,
         MEMBER_FIELDS.givenName,
-        { ...MEMBER_FIELDS.nameKanji, isVisible: ({ person }) => Boolean(person.nameKanji) },
+        MEMBER_FIELDS.nameKanji,
         MEMBER_FIELDS.birthDate,
         MEMBER_FIELDS.nationality,
         {

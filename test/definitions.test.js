@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
+import { listDocumentQuestions } from '@sorotta/domain/documents/documentQuestions.js';
+import { FIELD_TYPES } from '@sorotta/domain/fields/normalizeValue.js';
+import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
+import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
+import { listSampleValues } from './support/randomCases.js';
+import { changeCase, loadScenario, SCENARIO_NAMES, setFieldValue } from './support/scenarios.js';
+
+const MAX_OPTIONS_TRIED = 40;
+
+function collectLocalizedTexts(value, texts = new Set(), visited = new Set()) {
+  if (value === null || typeof value !== 'object' || visited.has(value)) return texts;
+  visited.add(value);
+  if (typeof value.ja === 'string' || typeof value.en === 'string') texts.add(value);
+  for (const child of Object.values(value)) collectLocalizedTexts(child, texts, visited);
+  return texts;
+}
+
+const listFields = (section) => section.fields.flatMap((item) => item.columns ?? [item]);
+const findDuplicates = (keys) => keys.filter((key, index) => keys.indexOf(key) !== index);
+
+/** Lists the inputs that differ from `caseInput` by one answer to `field`, or by one new row of `group`. */
+function listNeighbours(caseInput, item) {
+  if (!item.group)
+    return listSampleValues(item)
+      .slice(0, MAX_OPTIONS_TRIED)
+      .map((value) => setFieldValue(caseInput, item, value));
+  return [changeCase(caseInput, { answers: { [`${item.fieldKey}.999.${item.group.columns[0].key}`]: 'x' } })];
+}
+
+/** Answers each question of a scenario in every way, following the questions that an answer reveals. */
+function collectReachableFields(caseInput, reachableFields) {
+  const visitedKeys = new Set();
+  const pendingInputs = [caseInput];
+  for (const input of pendingInputs) {
+    const { fields, groups } = resolveCase(input);
+    for (const item of [...fields.values(), ...groups.values()]) {
+      reachableFields.add(item.field);
+      if (!visitedKeys.has(item.fieldKey)) pendingInputs.push(...listNeighbours(input, item));
+      visitedKeys.add(item.fieldKey);
+    }
+  }
+}
+
+const allFields = PROCEDURES.flatMap(({ sections }) => sections.flatMap(listFields));
+const documentQuestions = PROCEDURES.flatMap(({ documents }) => documents).flatMap((template) =>
+  [true, false].flatMap((hasFiles) => listDocumentQuestions(template, { hasFiles, isRequired: true })),
+);
+const allTexts = [...collectLocalizedTexts([PROCEDURES, documentQuestions])];
+
+test('every text has five translations', () => {
+  assert.deepEqual(
+    allTexts.filter((text) => !LANGUAGES.every((language) => text[language]?.trim())),
+    [],
+  );
+});
+
+test('no translation names a parameter that the English text lacks', () => {
+  const listParameters = (text) => text.match(/\{\w+\}/g) ?? [];
+  const hasUnknownParameter = (text) =>
+    LANGUAGES.some((language) => listParameters(text[language]).some((name) => !text.en.includes(name)));
+
+  assert.deepEqual(allTexts.filter(hasUnknownParameter), []);
+});
+
+test('every field has a known type', () => {
+  assert.deepEqual(
+    allFields.filter(({ type }) => !FIELD_TYPES.includes(type)),
+    [],
+  );
+});
+
+test('a key that pre-fills other cases has one type', () => {
+  const reusableFields = PROCEDURES.flatMap(({ sections }) => sections.flatMap(({ fields }) => fields))
+    .flatMap((item) => (item.type === 'members' ? item.columns : [item]))
+    .filter((field) => !field.isCaseSpecific);
+  const keysWithTypes = [...new Set(reusableFields.map(({ key, type }) => `${key} ${type}`))];
+
+  assert.deepEqual(findDuplicates(keysWithTypes.map((entry) => entry.split(' ')[0])), []);
+});
+
+test('every field can be reached by answering questions', async () => {
+  const reachableFields = new Set();
+  for (const scenarioName of SCENARIO_NAMES)
+    collectReachableFields((await loadScenario(scenarioName)).caseInput, reachableFields);
+
+  assert.deepEqual([...new Set(allFields.filter((field) => !reachableFields.has(field)).map(({ key }) => key))], []);
+});
+
+for (const procedure of PROCEDURES) {
+  describe(procedure.code, () => {
+    test('names its source and the date it was checked', () => {
+      assert.match(procedure.sourceUrl, /^https:\/\//);
+      assert.match(procedure.sourceCheckedAt, /^\d{4}-\d{2}(-\d{2})?$/);
+    });
+
+    test('repeats no section, field or document', () => {
+      const fieldKeys = procedure.sections.flatMap(({ person = 'applicant', fields }) =>
+        fields.map(({ key }) => `${person}.${key}`),
+      );
+
+      assert.deepEqual(findDuplicates(procedure.sections.map(({ key }) => key)), []);
+      assert.deepEqual(findDuplicates(fieldKeys), []);
+      assert.deepEqual(findDuplicates(procedure.documents.map(({ code }) => code)), []);
+    });
+
+    test('says when each conditional attachment applies', () => {
+      const unexplainedTemplates = procedure.documents.filter(
+        ({ kind, isVisible, conditionText }) => kind === 'attachment' && isVisible && !conditionText,
+      );
+
+      assert.deepEqual(
+        unexplainedTemplates.map(({ code }) => code),
+        [],
+      );
+    });
+
+    test('never waives the form, the photo or the residence card', () => {
+      const essentialTemplates = procedure.documents.filter(
+        ({ kind, captureShape, code }) => kind === 'form' || captureShape === 'face' || code === 'residence-card',
+      );
+
+      assert.deepEqual(
+        essentialTemplates.filter(({ isWaivable }) => isWaivable),
+        [],
+      );
+    });
+  });
+}
