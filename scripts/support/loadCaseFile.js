@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { PDFDocument } from '@cantoo/pdf-lib';
 import { MAX_FILE_BYTES, MAX_PIXEL_COUNT } from '@sorotta/domain/limits.js';
+import { inspectPdf } from '@sorotta/filing-set/pdf/inspectPdf.js';
 import sharp from 'sharp';
 
 const MAX_PHOTO_SIDE_PIXELS = 2339;
@@ -24,8 +24,8 @@ async function importImage(sourceBytes) {
 }
 
 async function importPdf(sourceBytes) {
-  const pdf = await PDFDocument.load(sourceBytes, { password: '' });
-  return { bytes: new Uint8Array(sourceBytes), mime: 'application/pdf', pages: pdf.getPageCount() };
+  const { pageCount } = await inspectPdf(sourceBytes);
+  return { bytes: new Uint8Array(sourceBytes), mime: 'application/pdf', pages: pageCount };
 }
 
 async function importFile(filePath) {

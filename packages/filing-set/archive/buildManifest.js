@@ -1,0 +1,74 @@
+import { CHECKLIST_TEXTS } from '../documents/checklistTexts.js';
+import { layoutAnswerSheet } from '../documents/layoutAnswerSheet.js';
+import { layoutChecklist } from '../documents/layoutChecklist.js';
+import { layoutForm } from '../layout/layoutForm.js';
+
+/**
+ * One document of a set. An attached one has `files`, and a generated one has `layOut`.
+ *
+ * @typedef {object} ManifestEntry
+ * @property {string} id Unique in the set. A slot's own document has the slot's docCode.
+ * @property {import('@sorotta/domain/text/localizedText.js').LocalizedText} name
+ * @property {import('@sorotta/domain/documents/types.js').DocumentSlot} [slot]
+ * @property {import('@sorotta/domain/cases/types.js').CaseDocument[]} [files]
+ * @property {import('../layout/layoutPhotoPages.js').PhotoLayout} [photoLayout]
+ * @property {(context: import('../layout/types.js').LayoutContext) => import('../layout/types.js').DocumentLayout} [layOut]
+ *   Call it inside `fontSet.runLayout`.
+ */
+
+export const CHECKLIST_ENTRY_ID = 'checklist';
+
+const OWNER_ORDER = ['applicant', 'sponsor'];
+
+/** By template kind: `(slot, context) => DocumentLayout`. */
+const SLOT_LAYOUTS = { form: layoutForm, answerSheet: layoutAnswerSheet };
+
+function getPhotoLayout({ captureShape }, procedure) {
+  if (captureShape === 'face') {
+    return procedure.venue === 'missionAbroad' ? 'visaPhoto' : 'immigrationPhoto';
+  }
+  return captureShape === 'card' ? 'card' : 'page';
+}
+
+/** Returns what one slot adds to the set. A `physical` item and an attachment with no file add nothing. */
+function listSlotEntries(slot, resolvedCase) {
+  const { docCode, name, template, instance, files } = slot;
+  const layoutSlot = SLOT_LAYOUTS[template.kind];
+  if (layoutSlot) {
+    return [{ id: docCode, name, slot, layOut: (context) => layoutSlot(slot, { ...context, instance }) }];
+  }
+  const photoLayout = getPhotoLayout(template, resolvedCase.procedure);
+  return files.length > 0 ? [{ id: docCode, name, slot, files, photoLayout }] : [];
+}
+
+/**
+ * Lists the documents of a set in order: the applicant's, then the sponsor's, each in template order, then the
+ * submission checklist. Every output takes its order from here.
+ *
+ * @param {import('@sorotta/domain/cases/types.js').ResolvedCase} resolvedCase
+ * @returns {ManifestEntry[]}
+ */
+export function buildManifest(resolvedCase) {
+  const slots = OWNER_ORDER.flatMap((owner) =>
+    resolvedCase.documentSlots.filter((slot) => slot.template.owner === owner),
+  );
+  const entries = slots.flatMap((slot) => listSlotEntries(slot, resolvedCase));
+  const layOut = (context) => layoutChecklist(entries, context);
+  return [...entries, { id: CHECKLIST_ENTRY_ID, name: CHECKLIST_TEXTS.title, layOut }];
+}
+
+/**
+ * @param {ManifestEntry} entry
+ * @returns {boolean} Whether `entry` is a form, or an answer sheet that stands for one.
+ */
+export function isApplicationEntry({ id, slot }) {
+  return id === slot?.docCode && ['form', 'answerSheet'].includes(slot.template.kind);
+}
+
+/**
+ * @param {ManifestEntry} entry
+ * @returns {import('@sorotta/domain/cases/types.js').CaseDocument | undefined} The photo, if `entry` is a face photo.
+ */
+export function findFacePhoto({ slot, files }) {
+  return slot?.template.captureShape === 'face' ? files?.findLast((file) => file.mime === 'image/jpeg') : undefined;
+}

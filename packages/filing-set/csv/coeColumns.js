@@ -1,0 +1,42 @@
+import { readChoice, readDate, readPeriodPart, readText, readValue, readYesNo, scopeColumns } from './columns.js';
+import {
+  BACKGROUND_COLUMNS,
+  BIRTHPLACE_COLUMN,
+  createContactColumns,
+  createRelativesColumns,
+  CRIMINAL_RECORD_COLUMNS,
+  IDENTITY_COLUMNS,
+  OFFICE_COLUMNS,
+  PASSPORT_COLUMNS,
+} from './commonColumns.js';
+import { STATUS_LABELS } from './personLabels.js';
+
+export const COE_COLUMNS = [
+  ...IDENTITY_COLUMNS,
+  BIRTHPLACE_COLUMN,
+  ...BACKGROUND_COLUMNS,
+  ...scopeColumns(createContactColumns('居住地'), () => 'sponsor.'),
+  ...PASSPORT_COLUMNS,
+  { header: '入国目的', getValue: readChoice('desiredStatus', STATUS_LABELS) },
+  { header: '入国予定年月', getValue: readText('plannedEntryDate') },
+  { header: '上陸予定港', getValue: readText('portOfEntry') },
+  { header: '上陸予定港　その他' },
+  { header: '滞在予定期間(年数)', getValue: readPeriodPart('desiredPeriod', 'years') },
+  { header: '滞在予定期間(月数)', getValue: readPeriodPart('desiredPeriod', 'months') },
+  { header: '同伴者の有無', getValue: readYesNo('hasCompanions') },
+  { header: '査証申請予定地', getValue: readText('visaApplicationPlace') },
+  { header: '過去の出入国歴　有無', getValue: readYesNo('hasPastEntries') },
+  { header: '過去の出入国歴　回数', getValue: readValue('pastEntryCount') },
+  { header: '直近の出入国歴(始期)', getValue: readDate('lastEntryDate') },
+  { header: '直近の出入国歴(終期)', getValue: readDate('lastDepartureDate') },
+  { header: '過去の在留資格認定証明書交付申請歴　有無', getValue: readYesNo('hasPastCoeApplications') },
+  { header: '過去の在留資格認定証明書交付申請歴　回数', getValue: readValue('pastCoeApplicationCount') },
+  { header: '過去の在留資格認定証明書交付申請歴　うち不交付となった回数', getValue: readValue('coeRefusalCount') },
+  ...CRIMINAL_RECORD_COLUMNS,
+  { header: '退去強制又は出国命令による出国の有無', getValue: readYesNo('hasDeportation') },
+  { header: '退去強制又は出国命令による出国の有無　回数', getValue: readValue('deportationCount') },
+  { header: '退去強制又は出国命令による出国の有無　直近の送還歴', getValue: readDate('lastDeportationDate') },
+  ...createRelativesColumns('同居予定の有無'),
+  { header: '在留資格認定証明書の受領方法' },
+  ...OFFICE_COLUMNS,
+];

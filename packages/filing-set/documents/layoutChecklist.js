@@ -1,0 +1,152 @@
+import { findCaseBureau } from '@sorotta/domain/bureaus/findRegionalBureau.js';
+import { checkCase } from '@sorotta/domain/check/checkCase.js';
+import { describeFinding } from '@sorotta/domain/check/describeFinding.js';
+import { formatDate } from '@sorotta/domain/dates/formatDate.js';
+import { getPrintedName } from '@sorotta/domain/members/memberNames.js';
+import { getFee, summarizeFee } from '@sorotta/domain/procedures/fees.js';
+import { createLocalizedText, interpolateText } from '@sorotta/domain/text/localizedText.js';
+
+import { layoutFlow } from '../layout/flow/layoutFlow.js';
+import { buildBilingualTexts, getLanguageTypeface } from './bilingualText.js';
+import { CHECKLIST_TEXTS as TEXTS } from './checklistTexts.js';
+
+const CHECK_BOX = { text: '□', typeface: 'gothic' };
+const CHECK_BOX_COLUMN = { width: 8, align: 'center' };
+const FOOTNOTE_STYLE = { size: 7.5, lineHeight: 1.4, gray: 0.3, spaceAfter: 0.5 };
+
+function localizeDate(isoDate) {
+  return createLocalizedText((language) => formatDate(isoDate, language));
+}
+
+function buildCell(text, language) {
+  return buildBilingualTexts(text, language, 'ja');
+}
+
+function buildHeading(text, language) {
+  return { type: 'heading', text: language === 'ja' ? text.ja : `${text[language]}　${text.ja}`, spaceBefore: 1.5 };
+}
+
+function buildTaskList(heading, tasks, language) {
+  const rows = tasks.map((task) => [CHECK_BOX, buildCell(task, language)]);
+  const table = { type: 'table', hasBorder: false, columns: [CHECK_BOX_COLUMN, { width: 162 }], rows, spaceAfter: 1 };
+  return tasks.length > 0 ? [{ ...buildHeading(heading, language), spaceAfter: 0 }, table] : [];
+}
+
+function buildVenueCell(resolvedCase) {
+  const { procedure, language } = resolvedCase;
+  const bureau = findCaseBureau(resolvedCase);
+  if (!bureau) {
+    return buildCell(TEXTS[procedure.venue] ?? TEXTS.unknownBureau, language);
+  }
+  const offices = [bureau, bureau.districtOffice].filter(Boolean);
+  const name = createLocalizedText((nameLanguage) => offices.map((office) => office.name[nameLanguage]).join(' '));
+  const { address } = offices.at(-1);
+  return [...buildCell(name, language), ...(address ? [{ text: address, typeface: 'gothic', size: 8 }] : [])];
+}
+
+function buildSummaryTable(resolvedCase) {
+  const { procedure, applicant, filingDate, language } = resolvedCase;
+  const { deadline } = procedure.getFilingPeriod(resolvedCase);
+  const fee = getFee(procedure.feeSchedule, filingDate);
+  const feeNote = fee.note ? buildCell(fee.note, language).map((text) => ({ ...text, size: 8 })) : [];
+  const rows = [
+    [TEXTS.procedure, buildCell(procedure.title, language)],
+    [TEXTS.applicant, getPrintedName(applicant)],
+    [TEXTS.venue, buildVenueCell(resolvedCase)],
+    [TEXTS.deadline, buildCell(deadline ? localizeDate(deadline) : procedure.filingWindow, language)],
+    [TEXTS.fee, [...buildCell(summarizeFee(fee), language), ...feeNote]],
+  ];
+  return {
+    type: 'table',
+    columns: [{ width: 1, isShaded: true }, { width: 4 }],
+    rows: rows.map(([label, cell]) => [buildCell(label, language), cell]),
+  };
+}
+
+function getAbsenceStatus(slot) {
+  if (slot.template.kind === 'physical') {
+    return TEXTS.physical;
+  }
+  return slot.isWaived ? TEXTS.waived : TEXTS.missing;
+}
+
+function buildDocumentTable(entries, { documentSlots, language }) {
+  const absentSlots = documentSlots.filter((slot) => slot.isRequired && !entries.some(({ id }) => id === slot.docCode));
+  const rows = [
+    ...entries.map(({ name, slot }, index) => ({
+      number: String(index + 1),
+      name,
+      status: slot?.template.kind === 'answerSheet' ? TEXTS.answerSheet : TEXTS.included,
+    })),
+    ...absentSlots.map((slot) => ({ number: '', name: slot.name, status: getAbsenceStatus(slot) })),
+  ];
+  return {
+    type: 'table',
+    columns: [CHECK_BOX_COLUMN, { width: 9, align: 'right' }, { width: 110 }, { width: 43 }],
+    rows: rows.map(({ number, name, status }) => [
+      CHECK_BOX,
+      number,
+      buildCell(name, language),
+      buildCell(status, language),
+    ]),
+  };
+}
+
+function listOpenItems(resolvedCase) {
+  return checkCase(resolvedCase).errors.map((finding) =>
+    createLocalizedText((language) => {
+      const { title, location } = describeFinding(finding, resolvedCase, language);
+      return location ? `${title} (${location})` : title;
+    }),
+  );
+}
+
+function listSignatures(slots) {
+  return slots.flatMap(({ name, template }) =>
+    (template.signatures ?? []).map((signature) =>
+      createLocalizedText((language) => `${name[language]}: ${signature[language]}`),
+    ),
+  );
+}
+
+function buildFootnotes({ procedure, language }) {
+  const disclaimer = interpolateText(TEXTS.disclaimer, { date: localizeDate(procedure.sourceCheckedAt) });
+  const texts = [
+    ...buildCell(disclaimer, language),
+    { text: procedure.sourceUrl },
+    ...buildCell(TEXTS.formCredit, language),
+  ];
+  return texts.map((text, index) => ({
+    type: 'paragraph',
+    ...text,
+    ...FOOTNOTE_STYLE,
+    spaceBefore: index === 0 ? 3 : 0,
+  }));
+}
+
+/**
+ * Lays out the submission checklist in the user's language and Japanese. It lists every error that is still open.
+ *
+ * @param {import('../archive/buildManifest.js').ManifestEntry[]} entries The other documents of the set, in order.
+ * @param {import('../layout/types.js').LayoutContext} context
+ * @returns {import('../layout/types.js').DocumentLayout}
+ */
+export function layoutChecklist(entries, { resolvedCase, fontSet }) {
+  const { documentSlots, language } = resolvedCase;
+  const filedSlots = documentSlots.filter(
+    (slot) => !slot.isWaived && (slot.isRequired || entries.some((entry) => entry.slot === slot)),
+  );
+  const originals = filedSlots.filter((slot) => slot.template.isOriginalShown).map((slot) => slot.name);
+  const blocks = [
+    { ...buildHeading(TEXTS.title, language), type: 'title', size: 15, spaceAfter: 3 },
+    buildSummaryTable(resolvedCase),
+    ...buildTaskList(TEXTS.openItems, listOpenItems(resolvedCase), language),
+    buildHeading(TEXTS.documents, language),
+    buildDocumentTable(entries, resolvedCase),
+    ...buildTaskList(TEXTS.signatures, listSignatures(filedSlots), language),
+    ...buildTaskList(TEXTS.originals, originals, language),
+    ...buildTaskList(TEXTS.printing, [TEXTS.printSettings], language),
+    ...buildFootnotes(resolvedCase),
+  ];
+  return { pages: layoutFlow(blocks, { fontSet, typeface: getLanguageTypeface(language) }) };
+}
