@@ -1,0 +1,91 @@
+import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
+import MiniSearch from 'minisearch';
+import { CONCEPTS } from '../lexicon/concepts.js';
+import { matchPatterns, sumWeights } from './patterns.js';
+
+// The share of its weight that a concept earns when a passage mentions it outside the matched pattern.
+const MENTION_FACTOR = 0.25;
+const BM25_FACTOR = 0.3;
+// On an equal match, a written entry outranks a passage derived from a definition.
+const WRITTEN_ENTRY_BONUS = 0.35;
+
+// What a question contains beyond the passage is evidence that it asks something else.
+const UNSEEN_WORD_PENALTY = 2.2;
+const CORPUS_WORD_PENALTY = 0.6;
+const UNMENTIONED_CONCEPT_FACTOR = 0.8;
+const GENERIC_QUESTION_FACTOR = 0.45;
+
+function toConceptTerm(concept) {
+  return `#${concept}`;
+}
+
+function listSearchTerms({ concepts, words }) {
+  return [...[...concepts].map(toConceptTerm), ...words];
+}
+
+/**
+ * Indexes `passages` by their concepts and by their words in every language.
+ *
+ * @param {import('../types.js').Passage[]} passages
+ * @param {Record<string, (text: string) => import('../types.js').TextAnalysis>} analyzers By language.
+ * @returns {(analysis: import('../types.js').TextAnalysis) => import('../types.js').Passage | null} Finds the passage
+ *   that answers an analysed question, or null when the evidence against the best one outweighs the evidence for it.
+ */
+export function createRetriever(passages, analyzers) {
+  const listTextTerms = (text) => LANGUAGES.flatMap((language) => listSearchTerms(analyzers[language](text[language])));
+  const documents = passages.map(({ patterns, question, answer }, id) => ({
+    id,
+    patterns: patterns
+      .join(' ')
+      .match(/(?<![!\w])\w+/g)
+      .map(toConceptTerm),
+    question: question ? listTextTerms(question) : [],
+    answer: listTextTerms(answer),
+  }));
+  const corpusTerms = new Set(documents.flatMap(({ question, answer }) => [...question, ...answer]));
+  const index = new MiniSearch({
+    fields: ['patterns', 'question', 'answer'],
+    stringifyField: (terms) => terms.join(' '),
+    tokenize: (text) => text.split(' '),
+    processTerm: (term) => term,
+    searchOptions: { boost: { patterns: 2, question: 3 } },
+  });
+  index.addAll(documents);
+
+  function rankCandidates(analysis) {
+    const results = index.search(listSearchTerms(analysis).join(' '));
+    return results
+      .map(({ id, score: bm25Score, queryTerms }) => {
+        const passage = passages[id];
+        const patternWeight = sumWeights(matchPatterns(passage.patterns, analysis.concepts));
+        const mentionedWeight = sumWeights(
+          [...analysis.concepts].filter((concept) => queryTerms.includes(toConceptTerm(concept))),
+        );
+        const score =
+          patternWeight +
+          MENTION_FACTOR * (mentionedWeight - patternWeight) +
+          BM25_FACTOR * (bm25Score / results[0].score) +
+          (passage.question ? WRITTEN_ENTRY_BONUS : 0);
+        return { passage, score, patternWeight, mentionedWeight, queryTerms };
+      })
+      .filter(({ patternWeight }) => patternWeight > 0)
+      .sort((first, second) => second.score - first.score);
+  }
+
+  function isRelevant({ mentionedWeight, queryTerms }, { concepts, words }) {
+    const wordPenalty = words
+      .filter((word) => !queryTerms.includes(word))
+      .reduce((sum, word) => sum + (corpusTerms.has(word) ? CORPUS_WORD_PENALTY : UNSEEN_WORD_PENALTY), 0);
+    const conceptPenalty = UNMENTIONED_CONCEPT_FACTOR * (sumWeights(concepts) - mentionedWeight);
+    const isDomainSpecific = [...concepts].some((concept) => CONCEPTS[concept].isDomainSpecific);
+    // Several concepts rarely coincide by chance, so the support grows with the square of their weight.
+    const support = (mentionedWeight ** 2 / 2.5) * (isDomainSpecific ? 1 : GENERIC_QUESTION_FACTOR);
+    return support > wordPenalty + conceptPenalty;
+  }
+
+  return function findPassage(analysis) {
+    if (analysis.concepts.has('outOfScope')) return null;
+    const [bestCandidate] = rankCandidates(analysis);
+    return bestCandidate && isRelevant(bestCandidate, analysis) ? bestCandidate.passage : null;
+  };
+}
