@@ -13,3 +13,4 @@ export const MAX_LINE_LENGTH = 600;
 export const MAX_CASE_ANSWER_BYTES = BYTES_PER_MEGABYTE / 2;
 export const MAX_CASE_COUNT = 200;
 export const MAX_SYNC_BATCH_SIZE = 100;
+export const MAX_SYNC_BODY_BYTES = BYTES_PER_MEGABYTE;

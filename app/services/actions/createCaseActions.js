@@ -2,9 +2,14 @@ import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
 import { suggestSponsor } from '@sorotta/domain/cases/suggestSponsor.js';
 import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
+import { MAX_ANSWER_LENGTH } from '@sorotta/domain/limits.js';
 import { getProcedure } from '@sorotta/domain/procedures/index.js';
 import { canApplicantChangeState, isCaseDeletable } from '@sorotta/domain/sync/caseRules.js';
 import { requireCase } from './requireCase.js';
+
+// A longer paste would exceed what Android can read back from AsyncStorage. What remains is still far over the field's
+// limit, so the field shows its error and nothing shortened is ever printed.
+const MAX_STORED_VALUE_LENGTH = 5 * MAX_ANSWER_LENGTH;
 
 /**
  * @typedef {import('@sorotta/domain/sync/types.js').ValueSource} ValueSource
@@ -71,7 +76,11 @@ export function createCaseActions({ platform: { ids }, clock, accountStore, case
 
   function setValues(caseId, writes) {
     requireCase(accountStore, caseId);
-    accountStore.enqueue(writes.map((write) => ({ mutation: { type: 'setValue', ...write } })));
+    accountStore.enqueue(
+      writes.map(({ value, ...write }) => ({
+        mutation: { type: 'setValue', ...write, value: value.slice(0, MAX_STORED_VALUE_LENGTH) },
+      })),
+    );
   }
 
   function setFieldValue(caseId, resolvedField, value, source = 'typed') {

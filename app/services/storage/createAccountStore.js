@@ -6,8 +6,8 @@ import { createStore } from 'zustand/vanilla';
 import { createTaskQueue } from '../createTaskQueue.js';
 import { applyOutboxEntry } from './applyOutboxEntry.js';
 import { createAccountStorage } from './createAccountStorage.js';
-import { appendOutboxEntry } from './outbox.js';
-import { addIssues, supersedeIssue } from './syncIssues.js';
+import { appendOutboxEntry, listUnsentEntries } from './outbox.js';
+import { supersedeIssue, updateIssues } from './syncIssues.js';
 
 /**
  * @typedef {import('@sorotta/domain/sync/records.js').Records} Records
@@ -121,7 +121,7 @@ export function createAccountStore({ keyValueStorage, ids }) {
         const accountStorage = createAccountStorage(keyValueStorage, accountId);
         const savedState = await accountStorage.load();
         storage = accountStorage;
-        lastSequence = savedState.outbox.at(-1)?.sequence ?? 0;
+        lastSequence = Math.max(0, ...listUnsentEntries(savedState).map(({ sequence }) => sequence));
         // Any stored entry may have reached the server before the app exited.
         lastSentSequence = lastSequence;
         const deviceId = savedState.deviceId ?? ids.createId();
@@ -157,7 +157,7 @@ export function createAccountStore({ keyValueStorage, ids }) {
       const confirmed = changes ? applyChanges(state.confirmed, changes) : state.confirmed;
       const answeredIds = new Set(results.map(({ mutationId }) => mutationId));
       const outbox = state.outbox.filter(({ mutation }) => !answeredIds.has(mutation.mutationId));
-      const issues = addIssues(state.issues, { results, outbox: state.outbox, confirmed });
+      const issues = updateIssues(state, { results, confirmed });
       commitState({ cursor, confirmed, outbox, issues, ...rebuildView(state, { confirmed, outbox }) });
     },
     removeIssue(issueId) {

@@ -1,6 +1,7 @@
 import { ApiError } from '../api/ApiError.js';
 import { downloadBytes } from '../api/downloadBytes.js';
 import { getDocumentDirectory, getDocumentPath } from './accountPaths.js';
+import { listUnsentEntries } from './outbox.js';
 import { WriteError } from './WriteError.js';
 
 /**
@@ -14,11 +15,10 @@ import { WriteError } from './WriteError.js';
  * @property {() => Promise<void>} removeUnreferencedFiles
  */
 
-function listReferencedDocuments({ cases, outbox, issues }) {
-  const entries = [...outbox, ...issues.map(({ entry }) => entry)];
+function listReferencedDocuments(state) {
   return [
-    ...cases.flatMap(({ documents, snapshot }) => [...documents, ...(snapshot?.documents ?? [])]),
-    ...entries.flatMap(({ mutation }) => mutation.document ?? []),
+    ...state.cases.flatMap(({ documents, snapshot }) => [...documents, ...(snapshot?.documents ?? [])]),
+    ...listUnsentEntries(state).flatMap(({ mutation }) => mutation.document ?? []),
   ];
 }
 

@@ -50,3 +50,11 @@ export function appendOutboxEntry(outbox, entry, lastSentSequence) {
   const replacement = { ...previousEntry, mutation: { ...entry.mutation, mutationId, baseRevision } };
   return outbox.map((existingEntry) => (existingEntry === previousEntry ? replacement : existingEntry));
 }
+
+/**
+ * @param {Pick<import('./createAccountStore.js').AccountState, 'outbox' | 'issues'>} state
+ * @returns {OutboxEntry[]} Every write that only this device may have.
+ */
+export function listUnsentEntries({ outbox, issues }) {
+  return [...outbox, ...issues.map(({ entry }) => entry)];
+}

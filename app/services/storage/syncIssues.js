@@ -16,28 +16,45 @@ import { hasSameValuePath } from './outbox.js';
  * @typedef {{ mutationId: string, status: 'applied' | 'conflict' | 'rejected', code?: string }} MutationResult
  */
 
+// One value has at most one issue, which holds its latest write even when an earlier one is replayed.
+function addIssue(issues, newIssue) {
+  const isSameIssue = ({ id, entry }) =>
+    id === newIssue.id || hasSameValuePath(entry.mutation, newIssue.entry.mutation);
+  const [entry] = [newIssue, ...issues.filter(isSameIssue)]
+    .map((issue) => issue.entry)
+    .sort((left, right) => right.sequence - left.sequence);
+  return [...issues.filter((issue) => !isSameIssue(issue)), { ...newIssue, entry }];
+}
+
+// The other device may change the value again before the user chooses, and the choice must offer what it replaces.
+function updateRemoteValue(issue, previousState, confirmed) {
+  const path = issue.entry.mutation;
+  const storedValue = issue.status === 'conflict' ? getStoredValue(confirmed, path) : undefined;
+  const isRemoteChange =
+    storedValue !== undefined &&
+    storedValue !== getStoredValue(previousState.confirmed, path) &&
+    !previousState.outbox.some(({ mutation }) => hasSameValuePath(mutation, path) && mutation.value === storedValue);
+  return isRemoteChange ? { ...issue, remoteValue: storedValue } : issue;
+}
+
 /**
- * Adds an issue for each result that is not 'applied'. One value has at most one issue: that of its latest write.
+ * Returns the issues after a sync response, with one added for each result that is not 'applied'.
  *
- * @param {SyncIssue[]} issues
- * @param {object} outcome
- * @param {MutationResult[]} outcome.results
- * @param {import('./outbox.js').OutboxEntry[]} outcome.outbox Holds the entry of every result.
- * @param {import('@sorotta/domain/sync/records.js').Records} outcome.confirmed
+ * @param {import('./createAccountStore.js').AccountState} previousState Its outbox holds the entry of every result.
+ * @param {{ results: MutationResult[], confirmed: import('@sorotta/domain/sync/records.js').Records }} response
  * @returns {SyncIssue[]}
  */
-export function addIssues(issues, { results, outbox, confirmed }) {
-  return results
+export function updateIssues(previousState, { results, confirmed }) {
+  const newIssues = results
     .filter(({ status }) => status !== 'applied')
-    .reduce((currentIssues, { mutationId, status, code }) => {
-      const entry = outbox.find(({ mutation }) => mutation.mutationId === mutationId);
+    .map(({ mutationId, status, code }) => {
+      const entry = previousState.outbox.find(({ mutation }) => mutation.mutationId === mutationId);
       const detail =
         status === 'conflict' ? { remoteValue: getStoredValue(confirmed, entry.mutation) ?? '' } : { code };
-      const otherIssues = currentIssues.filter(
-        (issue) => issue.id !== mutationId && !hasSameValuePath(issue.entry.mutation, entry.mutation),
-      );
-      return [...otherIssues, { id: mutationId, status, entry, ...detail }];
-    }, issues);
+      return { id: mutationId, status, entry, ...detail };
+    });
+  const openIssues = previousState.issues.map((issue) => updateRemoteValue(issue, previousState, confirmed));
+  return newIssues.reduce(addIssue, openIssues);
 }
 
 /**

@@ -1,6 +1,8 @@
-import { MAX_SYNC_BATCH_SIZE } from '@sorotta/domain/limits.js';
+import { MAX_SYNC_BATCH_SIZE, MAX_SYNC_BODY_BYTES } from '@sorotta/domain/limits.js';
 import { ApiError } from '../api/ApiError.js';
 
+// A UTF-16 code unit takes at most 3 bytes. The server may reset an oversized request, which looks like a network fault.
+const MAX_BATCH_JSON_LENGTH = MAX_SYNC_BODY_BYTES / 4;
 // With these statuses the server refuses the content of a request, so repeating it cannot succeed.
 const REFUSAL_STATUSES = [400, 409, 413, 415, 422];
 
@@ -52,8 +54,12 @@ export function createOutboxSender({ platform: { files }, api, accountStore }, s
   // A batch ends before the next file, so that each upload is acknowledged before the next one starts.
   function selectBatch(batchSize) {
     const entries = accountStore.getState().outbox.slice(0, batchSize);
-    const uploadIndex = entries.findIndex(needsUpload);
-    return uploadIndex === -1 ? entries : entries.slice(0, Math.max(uploadIndex, 1));
+    let jsonLength = 0;
+    const endIndex = entries.findIndex((entry) => {
+      jsonLength += JSON.stringify(entry.mutation).length;
+      return needsUpload(entry) || jsonLength > MAX_BATCH_JSON_LENGTH;
+    });
+    return endIndex === -1 ? entries : entries.slice(0, Math.max(endIndex, 1));
   }
 
   return async function sendOutbox() {

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { CASE_STATES } from '@sorotta/domain/cases/caseStates.js';
-import { BYTES_PER_MEGABYTE, MAX_SYNC_BATCH_SIZE } from '@sorotta/domain/limits.js';
+import { MAX_SYNC_BATCH_SIZE, MAX_SYNC_BODY_BYTES } from '@sorotta/domain/limits.js';
 import { defineRoute } from '../http/defineRoute.js';
 import { dateSchema, idSchema, instantSchema } from '../http/schemas.js';
 import { mutationSchema, newDocumentSchema, outcomeSchema, revisionSchema, sourceSchema } from './mutationSchema.js';
@@ -53,7 +53,7 @@ export const syncRoute = defineRoute({
   method: 'post',
   path: '/sync',
   summary: 'Apply mutations in order, then list every change after the cursor',
-  maxBodyBytes: BYTES_PER_MEGABYTE,
+  maxBodyBytes: MAX_SYNC_BODY_BYTES,
   body: z
     .object({ deviceId: idSchema, cursor: revisionSchema, mutations: z.array(mutationSchema).max(MAX_SYNC_BATCH_SIZE) })
     .openapi('SyncRequest'),
