@@ -41,7 +41,6 @@ export const CHECKLIST_TEXTS = {
     zh: '材料（按此顺序排列）',
     ne: 'कागजात, यही क्रममा',
   },
-  included: { ja: 'このセットに含む', en: 'In this set', vi: 'Có trong bộ này', zh: '已包含', ne: 'यो सेटमा छ' },
   missing: { ja: '未添付', en: 'Missing', vi: 'Còn thiếu', zh: '尚缺', ne: 'छुटेको छ' },
   waived: { ja: '入手できない', en: 'Cannot be obtained', vi: 'Không thể lấy được', zh: '无法取得', ne: 'पाउन सकिएन' },
   physical: { ja: '別に用意する', en: 'Bring it yourself', vi: 'Tự mang theo', zh: '请自行携带', ne: 'आफैँ लैजानुहोस्' },

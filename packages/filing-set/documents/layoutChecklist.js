@@ -70,24 +70,34 @@ function getAbsenceStatus(slot) {
   return slot.isWaived ? TEXTS.waived : TEXTS.missing;
 }
 
+function buildDocumentCell({ name, status }, language) {
+  const typeface = getLanguageTypeface(language);
+  return [{ text: name[language], typeface }, ...(status ? [{ text: status[language], typeface, isBold: true }] : [])];
+}
+
 function buildDocumentTable(entries, { documentSlots, language }) {
   const absentSlots = documentSlots.filter((slot) => slot.isRequired && !entries.some(({ id }) => id === slot.docCode));
   const rows = [
     ...entries.map(({ name, slot }, index) => ({
       number: String(index + 1),
       name,
-      status: slot?.template.kind === 'answerSheet' ? TEXTS.answerSheet : TEXTS.included,
+      status: slot?.template.kind === 'answerSheet' ? TEXTS.answerSheet : null,
     })),
     ...absentSlots.map((slot) => ({ number: '', name: slot.name, status: getAbsenceStatus(slot) })),
   ];
+  const languages = [...new Set([language, 'ja'])];
   return {
     type: 'table',
-    columns: [CHECK_BOX_COLUMN, { width: 9, align: 'right' }, { width: 110 }, { width: 43 }],
-    rows: rows.map(({ number, name, status }) => [
+    size: 9,
+    columns: [
+      CHECK_BOX_COLUMN,
+      { width: 9, align: 'right' },
+      ...languages.map(() => ({ width: 153 / languages.length })),
+    ],
+    rows: rows.map((row) => [
       CHECK_BOX,
-      number,
-      buildCell(name, language),
-      buildCell(status, language),
+      row.number,
+      ...languages.map((cellLanguage) => buildDocumentCell(row, cellLanguage)),
     ]),
   };
 }

@@ -3,9 +3,9 @@ import { A4_PORTRAIT, MILLIMETERS_PER_POINT } from '../geometry.js';
 import { layoutLines, sumHeights } from './layoutLines.js';
 import { layoutTableBlock } from './layoutTableBlock.js';
 
-const CONTENT_BOX = { left: 20, top: 20, right: 190, bottom: 275 };
+const CONTENT_BOX = { left: 20, top: 18, right: 190, bottom: 279 };
 const CONTENT_HEIGHT = CONTENT_BOX.bottom - CONTENT_BOX.top;
-const FOOTER_TOP = 279;
+const FOOTER_TOP = 282;
 const FOOTER_STYLE = { size: 8, lineHeight: 1.3, align: 'center', gray: 0.3 };
 const MARKER_GAP = 1.5;
 const TEXT_BLOCK_STYLES = {

@@ -11,7 +11,7 @@ const HEADER_ITEMS = [
     type: 'static',
     captions: [
       { text: '別記第三十号の二様式', x: 16, y: 8.8, right: 54.9, size: 11, typeface: 'gothic' },
-      { text: '（第二十一条関係）', x: 54.9, y: 8.8, right: 86.1, size: 11, typeface: 'gothic' },
+      { text: '（第二十一条関係）', x: 54.9, y: 8.8, right: 86.1, size: 11 },
     ],
   },
   {

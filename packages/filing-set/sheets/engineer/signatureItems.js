@@ -80,7 +80,7 @@ export const SIGNATURE_ITEMS = [
   {
     type: 'static',
     ja: { text: '注意', x: 19.2, y: 242.4, right: 25.5, size: 8.9, isBold: true },
-    en: { text: 'Attention', x: 28.3, y: 242.4, size: 8.9, isBold: true },
+    en: { text: 'Attention', x: 28.3, y: 242.4, size: 8.9 },
     captions: [
       {
         text: '申請書作成後申請までに記載内容に変更が生じた場合，申請人（法定代理人）が変更箇所を訂正し，署名すること。',
