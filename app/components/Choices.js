@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../hooks/useServices.js';
 import { CONTROL_HEIGHT } from '../theme/tokens.js';
 import { useLayout } from '../theme/useLayout.js';
 import { ChoiceChip } from './Chip.js';
-import { playSelectionHaptic } from './haptics.js';
 import { Icon } from './Icon.js';
 import { XStack, YStack } from './Stacks.js';
 import { JapaneseName, Text } from './Text.js';
@@ -20,6 +20,7 @@ import { Touchable } from './Touchable.js';
  * @returns {import('react').ReactNode}
  */
 export function SegmentedChoice({ label, options, value, onChange, isDisabled }) {
+  const { haptics } = useServices().platform;
   const { isLargeText } = useLayout();
   return (
     <XStack role="radiogroup" aria-label={label} flexWrap="wrap" gap="$sm">
@@ -35,7 +36,7 @@ export function SegmentedChoice({ label, options, value, onChange, isDisabled })
           paddingHorizontal="$sm"
           borderRadius="$input"
           onPress={() => {
-            playSelectionHaptic();
+            haptics.playSelection();
             onChange(option.value);
           }}
         />
@@ -52,6 +53,7 @@ export function SegmentedChoice({ label, options, value, onChange, isDisabled })
  * @returns {import('react').ReactNode}
  */
 export function ChoiceRow({ label, japaneseName, hint, isSelected, role = 'radio', hasBorder, onPress, ...props }) {
+  const { haptics } = useServices().platform;
   const borderProps = hasBorder && {
     paddingHorizontal: '$md',
     borderRadius: '$input',
@@ -68,7 +70,7 @@ export function ChoiceRow({ label, japaneseName, hint, isSelected, role = 'radio
       gap="$md"
       paddingVertical="$md"
       onPress={() => {
-        playSelectionHaptic();
+        haptics.playSelection();
         onPress();
       }}
       {...borderProps}

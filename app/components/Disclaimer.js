@@ -1,6 +1,6 @@
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../hooks/useServices.js';
 import { useLanguage } from '../i18n/useLanguage.js';
 import { Icon } from './Icon.js';
 import { YStack } from './Stacks.js';
@@ -15,6 +15,7 @@ import { Touchable } from './Touchable.js';
  */
 export function Disclaimer({ procedure }) {
   const { t } = useTranslation();
+  const { links } = useServices().platform;
   const date = formatDate(procedure.sourceCheckedAt, useLanguage());
   return (
     <YStack testID="disclaimer">
@@ -26,7 +27,7 @@ export function Disclaimer({ procedure }) {
         flexDirection="row"
         alignItems="center"
         gap="$xs"
-        onPress={() => openURL(procedure.sourceUrl)}
+        onPress={() => links.openUrl(procedure.sourceUrl)}
       >
         <Text variant="caption" weight="semibold" color="$info">
           {t('disclaimer.openSource')}

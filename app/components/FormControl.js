@@ -5,7 +5,8 @@ import { XStack, YStack } from './Stacks.js';
 import { JapaneseName, Text } from './Text.js';
 
 /**
- * @typedef {{ label: string, japaneseName?: string, hint?: string, error?: string, isOptional?: boolean }} ControlText
+ * @typedef {{ label: string, japaneseName?: string, hint?: string, error?: string, isOptional?: boolean,
+ *   note?: string }} ControlText `note` replaces the word "Optional" at the end of the label's line.
  */
 
 /**
@@ -34,16 +35,16 @@ export function InlineError({ message }) {
  * @param {ControlText & import('@tamagui/core').ViewProps} props
  * @returns {import('react').ReactNode}
  */
-export function FormControl({ label, japaneseName, hint, error, isOptional, children, ...props }) {
+export function FormControl({ label, japaneseName, hint, error, isOptional, note, children, ...props }) {
   const { t } = useTranslation();
   return (
     <YStack gap={6} {...props}>
       <XStack flexWrap="wrap" alignItems="baseline" columnGap="$sm">
         <Text variant="label">{label}</Text>
         <JapaneseName variant="caption">{japaneseName}</JapaneseName>
-        {isOptional && (
-          <Text variant="caption" style={{ marginLeft: 'auto' }}>
-            {t('optional')}
+        {(isOptional || Boolean(note)) && (
+          <Text variant="caption" color={note ? '$info' : undefined} style={{ marginLeft: 'auto' }}>
+            {note ?? t('optional')}
           </Text>
         )}
       </XStack>

@@ -9,7 +9,8 @@ import { Touchable } from './Touchable.js';
  * unless `trailing` is given. `children` go under the text.
  *
  * @param {Parameters<typeof Touchable>[0] & { title: string, subtitle?: string, japaneseName?: string,
- *   titleColor?: string, icon?: import('./Icon.js').IconName, tone?: import('../theme/themes.js').Tone,
+ *   titleColor?: string, titleVariant?: string,
+ *   icon?: import('./Icon.js').IconName, tone?: import('../theme/themes.js').Tone,
  *   leading?: import('react').ReactNode, trailing?: import('react').ReactNode, actionLabel?: string }} props
  * @returns {import('react').ReactNode}
  */
@@ -18,6 +19,7 @@ export function ListRow({
   subtitle,
   japaneseName,
   titleColor,
+  titleVariant = 'strong',
   icon,
   tone,
   leading,
@@ -40,7 +42,7 @@ export function ListRow({
       {leading}
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <YStack flex={1} gap={1}>
-        <Text variant="strong" color={titleColor}>
+        <Text variant={titleVariant} color={titleColor}>
           {title}
         </Text>
         <JapaneseName>{japaneseName}</JapaneseName>

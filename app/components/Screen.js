@@ -2,43 +2,24 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useContext, useState } from 'react';
-import { RefreshControl } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { ScrollView } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_MAX_WIDTH, SPACE, WIDE_CONTENT_MAX_WIDTH } from '../theme/tokens.js';
-import { useColors } from '../theme/useColors.js';
 import { useLayout } from '../theme/useLayout.js';
 import { GradientHeader, TopBar } from './ScreenHeader.js';
-import { YStack } from './Stacks.js';
+import { ScreenScrollView } from './ScreenScrollView.js';
+import { XStack, YStack } from './Stacks.js';
 
 /** Space under the caret for the rest of the focused field and two lines of its error. */
 const FOCUSED_FIELD_MARGIN = 80;
-
-function useRefreshControl(onRefresh) {
-  const colors = useColors();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshContent() {
-    setIsRefreshing(true);
-    try {
-      await onRefresh();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
-
-  return (
-    onRefresh && (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refreshContent}
-        colors={[colors.primary]}
-        tintColor={colors.placeholderText}
-        style={{ zIndex: 1 }}
-      />
-    )
-  );
-}
+const SIDEBAR_STYLE = { flexGrow: 0, width: '38%' };
+const SIDEBAR_CONTENT_STYLE = {
+  gap: SPACE.sm,
+  paddingVertical: SPACE.lg,
+  paddingLeft: SPACE.xl,
+  paddingRight: SPACE.xs,
+};
 
 /**
  * @typedef {object} ScreenProps
@@ -47,6 +28,7 @@ function useRefreshControl(onRefresh) {
  * @property {import('react').ReactNode} [headerAccessory] Right of the title.
  * @property {import('react').ReactNode} [headerContent] Under the title: fixed when plain, on the gradient when navy.
  * @property {import('react').ReactNode} [footer] The main action, fixed at the bottom and kept above the keyboard.
+ * @property {import('react').ReactNode} [sidebar] A left column that scrolls by itself.
  * @property {boolean} [isScrollable] False gives `children` the whole area, unpadded, for a list or a chat.
  * @property {boolean} [isWide] Allows the width of two columns.
  * @property {() => Promise<unknown>} [onRefresh] Enables pull to refresh.
@@ -67,6 +49,7 @@ export function Screen({
   headerAccessory,
   headerContent,
   footer,
+  sidebar,
   isScrollable = true,
   isWide = false,
   onRefresh,
@@ -79,7 +62,6 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const layout = useLayout();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const isTab = tabBarHeight !== undefined;
   const [hasBackButton] = useState(() => !isTab && navigation.canGoBack());
@@ -108,33 +90,40 @@ export function Screen({
       >
         {!isNavy && headerContent}
       </TopBar>
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          testID="screen-scroll-view"
-          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          style={{ flex: 1 }}
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
-          {gradientHeader}
-          <YStack
-            {...columnProps}
-            flexGrow={1}
-            gap="$lg"
-            paddingTop="$lg"
-            paddingBottom={SPACE.xl + (footer ? 0 : bottomInset)}
+      <XStack flex={1} alignSelf="center" width="100%" maxWidth={sidebar ? WIDE_CONTENT_MAX_WIDTH : '100%'}>
+        {sidebar && (
+          <ScrollView
+            style={SIDEBAR_STYLE}
+            contentContainerStyle={SIDEBAR_CONTENT_STYLE}
+            keyboardShouldPersistTaps="handled"
           >
+            {sidebar}
+          </ScrollView>
+        )}
+        {isScrollable ? (
+          <ScreenScrollView
+            ref={scrollRef}
+            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+            onRefresh={onRefresh}
+          >
+            {gradientHeader}
+            <YStack
+              {...columnProps}
+              flexGrow={1}
+              gap="$lg"
+              paddingTop="$lg"
+              paddingBottom={SPACE.xl + (footer ? 0 : bottomInset)}
+            >
+              {children}
+            </YStack>
+          </ScreenScrollView>
+        ) : (
+          <YStack flex={1} overflow="hidden">
+            {gradientHeader}
             {children}
           </YStack>
-        </KeyboardAwareScrollView>
-      ) : (
-        <YStack flex={1} overflow="hidden">
-          {gradientHeader}
-          {children}
-        </YStack>
-      )}
+        )}
+      </XStack>
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
           <YStack paddingBottom={bottomInset} borderTopWidth={1} borderColor="$divider" backgroundColor="$card">

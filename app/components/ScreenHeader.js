@@ -41,8 +41,8 @@ export function TopBar({ title, isNavy, hasBackButton, columnProps, accessory, c
                 />
               )}
               <Text
-                role="heading"
-                aria-level={1}
+                role={title ? 'heading' : undefined}
+
                 variant={hasBackButton ? 'heading' : 'display'}
                 weight={hasBackButton ? 'semibold' : 'bold'}
                 maxFontSizeMultiplier={MAX_TITLE_SCALE}

@@ -1,7 +1,7 @@
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useServices } from '../hooks/useServices.js';
 import { ANIMATION_DURATION_MS } from '../theme/tokens.js';
 import { useColors } from '../theme/useColors.js';
-import { playSelectionHaptic } from './haptics.js';
 import { ListRow } from './ListRow.js';
 import { YStack } from './Stacks.js';
 
@@ -28,8 +28,9 @@ function SwitchIndicator({ isOn }) {
  * @returns {import('react').ReactNode}
  */
 export function SwitchRow({ value, onChange, ...rowProps }) {
+  const { haptics } = useServices().platform;
   function toggleValue() {
-    playSelectionHaptic();
+    haptics.playSelection();
     onChange(!value);
   }
   return (

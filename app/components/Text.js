@@ -20,6 +20,8 @@ export function Text({ variant = 'body', weight, color, language, textAlign, fle
     <NativeText
       lang={language}
       accessibilityLanguage={language}
+      // A browser ignores these limits, so they are exposed for the screenshots' large-text mode.
+      dataSet={{ maxFontScale: textProps.allowFontScaling === false ? 1 : textProps.maxFontSizeMultiplier }}
       style={[textStyle, { color: textColor, textAlign, flex, flexShrink: 1, minWidth: 0 }, style]}
       {...textProps}
     />

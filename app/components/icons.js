@@ -11,6 +11,7 @@ import { BookOpen } from '@tamagui/lucide-icons/icons/BookOpen';
 import { BookUser } from '@tamagui/lucide-icons/icons/BookUser';
 import { Bot } from '@tamagui/lucide-icons/icons/Bot';
 import { Briefcase } from '@tamagui/lucide-icons/icons/Briefcase';
+import { Building } from '@tamagui/lucide-icons/icons/Building';
 import { Building2 } from '@tamagui/lucide-icons/icons/Building2';
 import { Calculator } from '@tamagui/lucide-icons/icons/Calculator';
 import { Calendar } from '@tamagui/lucide-icons/icons/Calendar';
@@ -91,6 +92,7 @@ import { Trash2 } from '@tamagui/lucide-icons/icons/Trash2';
 import { TriangleAlert } from '@tamagui/lucide-icons/icons/TriangleAlert';
 import { Undo2 } from '@tamagui/lucide-icons/icons/Undo2';
 import { User } from '@tamagui/lucide-icons/icons/User';
+import { UserCheck } from '@tamagui/lucide-icons/icons/UserCheck';
 import { UserPlus } from '@tamagui/lucide-icons/icons/UserPlus';
 import { Users } from '@tamagui/lucide-icons/icons/Users';
 import { Wallet } from '@tamagui/lucide-icons/icons/Wallet';
@@ -114,6 +116,7 @@ export const ICONS = {
   'book-user': BookUser,
   bot: Bot,
   briefcase: Briefcase,
+  building: Building,
   'building-2': Building2,
   calculator: Calculator,
   calendar: Calendar,
@@ -194,6 +197,7 @@ export const ICONS = {
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   user: User,
+  'user-check': UserCheck,
   'user-plus': UserPlus,
   users: Users,
   wallet: Wallet,

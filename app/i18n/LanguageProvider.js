@@ -5,11 +5,11 @@ import { LanguageContext } from './useLanguage.js';
 
 /**
  * @param {{ language: import('@sorotta/domain/text/localizedText.js').Language,
- *   children: import('react').ReactNode }} props
+ *   onError?: (error: Error) => void, children: import('react').ReactNode }} props
  * @returns {import('react').ReactNode}
  */
-export function LanguageProvider({ language, children }) {
-  const i18n = useMemo(() => createI18n(language), [language]);
+export function LanguageProvider({ language, onError, children }) {
+  const i18n = useMemo(() => createI18n(language, onError), [language, onError]);
   return (
     <I18nextProvider i18n={i18n}>
       <LanguageContext value={language}>{children}</LanguageContext>

@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useServices } from '../hooks/useServices.js';
+import { routes as signInRoutes } from '../screens/sign-in/routes.js';
 import { APP_ROUTES } from './routes.js';
 import { TAB_ICONS, TabBar } from './TabBar.js';
 
@@ -8,12 +11,17 @@ const Tab = createBottomTabNavigator();
 
 const TAB_ROUTES = Object.keys(TAB_ICONS).flatMap((tabName) => APP_ROUTES.filter(({ name }) => name === tabName));
 const STACK_ROUTES = APP_ROUTES.filter((route) => !TAB_ROUTES.includes(route));
-// A screen under the current one does not re-render until it is shown again.
-const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const SCREEN_OPTIONS = { headerShown: false };
 
 function TabNavigator() {
+  const { accountStore } = useServices();
+  const [initialRouteName] = useState(() => (accountStore.getState().members.length === 0 ? 'Family' : 'Home'));
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      initialRouteName={initialRouteName}
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TAB_ROUTES.map((route) => (
         <Tab.Screen key={route.name} {...route} />
       ))}
@@ -29,6 +37,19 @@ export function AppNavigator() {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {STACK_ROUTES.map((route) => (
+        <Stack.Screen key={route.name} {...route} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+/**
+ * @returns {import('react').ReactNode}
+ */
+export function SignInNavigator() {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {signInRoutes.map((route) => (
         <Stack.Screen key={route.name} {...route} />
       ))}
     </Stack.Navigator>

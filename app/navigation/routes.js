@@ -23,6 +23,11 @@ import { routes as syncRoutes } from '../screens/sync/routes.js';
  * @property {object} [options] React Navigation screen options.
  */
 
+/**
+ * @template [Params=undefined]
+ * @typedef {import('@react-navigation/native-stack').NativeStackScreenProps<{ Screen: Params }, 'Screen'>} ScreenProps
+ */
+
 /** @type {Route[]} */
 export const APP_ROUTES = [
   ...captureRoutes,

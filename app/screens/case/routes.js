@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Case', getComponent: () => require('./CaseScreen.js').CaseScreen }];

@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Form', getComponent: () => require('./FormScreen.js').FormScreen }];

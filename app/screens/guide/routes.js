@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Guide', getComponent: () => require('./GuideScreen.js').GuideScreen }];

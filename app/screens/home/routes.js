@@ -1,1 +1,4 @@
-export const routes = [];
+export const routes = [
+  { name: 'Home', getComponent: () => require('./HomeScreen.js').HomeScreen },
+  { name: 'ProcedurePicker', getComponent: () => require('./ProcedurePickerScreen.js').ProcedurePickerScreen },
+];

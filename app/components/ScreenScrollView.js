@@ -1,0 +1,72 @@
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SPACE } from '../theme/tokens.js';
+import { useColors } from '../theme/useColors.js';
+import { ScrollToViewContext } from './useScrollIntoView.js';
+
+function useRefreshControl(onRefresh) {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        colors={[colors.primary]}
+        tintColor={colors.placeholderText}
+        style={{ zIndex: 1 }}
+      />
+    )
+  );
+}
+
+/**
+ * A screen's scrolling area. It keeps the focused input `bottomOffset` above the keyboard.
+ *
+ * @param {{ ref?: import('react').Ref<import('react-native').ScrollView>, bottomOffset: number,
+ *   onRefresh?: () => Promise<unknown>, children: import('react').ReactNode }} props
+ * @returns {import('react').ReactNode}
+ */
+export function ScreenScrollView({ ref, bottomOffset, onRefresh, children }) {
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  const refreshControl = useRefreshControl(onRefresh);
+  useImperativeHandle(ref, () => scrollRef.current);
+
+  const scrollToView = useCallback(
+    (view) =>
+      view.measureLayout(contentRef.current, (left, top) => {
+        scrollRef.current?.scrollTo({ y: Math.max(top - SPACE.lg, 0), animated: !isMotionReduced });
+      }),
+    [isMotionReduced],
+  );
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      testID="screen-scroll-view"
+      bottomOffset={bottomOffset}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View ref={contentRef} collapsable={false} style={{ flexGrow: 1 }}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}

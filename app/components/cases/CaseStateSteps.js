@@ -1,0 +1,46 @@
+import { CASE_STATE_ORDER } from '@sorotta/domain/cases/caseStates.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SPACE } from '../../theme/tokens.js';
+import { YStack } from '../Stacks.js';
+import { Text } from '../Text.js';
+
+const OFFICE_STATES = ['sent', 'received'];
+
+/**
+ * The states of a case as a segmented bar. A case filed without an office has no office steps.
+ *
+ * @param {{ state: import('@sorotta/domain/cases/types.js').CaseState, isFiledAlone?: boolean }} props
+ * @returns {import('react').ReactNode}
+ */
+export function CaseStateSteps({ state, isFiledAlone = false }) {
+  const { t } = useTranslation('case');
+  const steps = CASE_STATE_ORDER.filter((step) => !isFiledAlone || !OFFICE_STATES.includes(step));
+  const currentIndex = steps.indexOf(state);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t(`states.${state}`)}
+      aria-valuemin={0}
+      aria-valuemax={steps.length}
+      aria-valuenow={currentIndex + 1}
+      style={{ flexDirection: 'row', gap: SPACE.xs }}
+    >
+      {steps.map((step, index) => (
+        <YStack key={step} flex={1} gap={6}>
+          <YStack height={5} borderRadius="$full" backgroundColor={index <= currentIndex ? '$primary' : '$divider'} />
+          <Text
+            variant="caption"
+            color={step === state ? '$color' : undefined}
+            allowFontScaling={false}
+            style={{ marginRight: -SPACE.xs }}
+          >
+            {t(`states.${step}`)}
+          </Text>
+        </YStack>
+      ))}
+    </View>
+  );
+}

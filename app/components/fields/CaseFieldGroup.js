@@ -1,0 +1,194 @@
+import { useNavigation } from '@react-navigation/native';
+import { getFieldOptions } from '@sorotta/domain/fields/parsers/choiceParsers.js';
+import { createRowId } from '@sorotta/domain/fields/rows.js';
+import { getFullName } from '@sorotta/domain/members/memberNames.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { SPACE } from '../../theme/tokens.js';
+import { Button, IconButton } from '../Button.js';
+import { FormControl } from '../FormControl.js';
+import { useConfirm } from '../overlay/overlayStore.js';
+import { XStack, YStack } from '../Stacks.js';
+import { Text } from '../Text.js';
+import { useScrollIntoView } from '../useScrollIntoView.js';
+import { CaseField } from './CaseField.js';
+import { outlineItems } from './outlineItems.js';
+
+/** Selects the group's structure without its values, so that typing in a cell does not re-render the group. */
+function selectGroupOutline(resolvedCase, groupKey) {
+  const resolvedGroup = resolvedCase.groups.get(groupKey);
+  if (!resolvedGroup) {
+    return undefined;
+  }
+  const { group, isRequired, rows } = resolvedGroup;
+  return {
+    group,
+    isRequired,
+    rows: rows.map(({ id, member, fields }) => ({
+      id,
+      title: member && getFullName(member),
+      cells: outlineItems(fields),
+    })),
+    blankColumns: group.columns
+      .filter((field) => !field.isVisible)
+      .map((field) => ({ field, options: getFieldOptions(field, { ...resolvedCase, scopeValues: {} }) })),
+  };
+}
+
+/** The case has no row until a cell has a value, so the cells of a blank row are built here. */
+function createBlankRow(groupKey, id, blankColumns) {
+  const keyPrefix = `${groupKey}.${id}.`;
+  const blankCells = blankColumns.map(({ field, options }) => ({
+    fieldKey: keyPrefix + field.key,
+    field,
+    options,
+    keyPrefix,
+    binding: { entity: 'answer' },
+    rawValue: '',
+    source: 'typed',
+    isRequired: field.isRequired !== false,
+  }));
+  return {
+    id,
+    isBlank: true,
+    cells: outlineItems(blankCells).map((cell, index) => ({ ...cell, blankCell: blankCells[index] })),
+  };
+}
+
+function GroupRow({ form, title, cells, accessory }) {
+  return (
+    <YStack borderRadius="$input" borderWidth={1} borderColor="$divider" overflow="hidden">
+      <XStack alignItems="center" minHeight="$target" paddingLeft="$md" backgroundColor="$neutralTint">
+        <Text variant="label" role="heading" aria-level={3} flex={1}>
+          {title}
+        </Text>
+        {accessory}
+      </XStack>
+      <YStack gap="$lg" padding="$md">
+        {cells.map(({ fieldKey, nextFieldKey, blankCell }) => (
+          <CaseField key={fieldKey} form={form} fieldKey={fieldKey} nextFieldKey={nextFieldKey} blankCell={blankCell} />
+        ))}
+      </YStack>
+    </YStack>
+  );
+}
+
+function MemberRows({ form, rows }) {
+  const { t } = useTranslation('family');
+  const navigation = useNavigation();
+  return (
+    <>
+      {rows.map(({ id, title, cells }) => (
+        <GroupRow key={id} form={form} title={title} cells={cells} />
+      ))}
+      {!form.isReadOnly && (
+        <Button
+          label={t('addMember')}
+          icon="user-plus"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('MemberEdit')}
+        />
+      )}
+    </>
+  );
+}
+
+function RepeatingRows({ form, groupKey, group, rows: storedRows, blankColumns, isRequired }) {
+  const { t } = useTranslation('fields');
+  const { actions, platform } = useServices();
+  const confirm = useConfirm();
+  const appendRowId = (rowIds) => [...rowIds, createRowId(rowIds, platform.ids.createId().slice(-8))];
+  const storedRowIds = storedRows.map(({ id }) => id);
+  // These rows stay on screen while they are blank, so clearing a row's last value does not remove its input.
+  const [retainedRowIds, setRetainedRowIds] = useState(() =>
+    isRequired && storedRows.length === 0 ? appendRowId([]) : storedRowIds,
+  );
+  const rows = [...new Set([...storedRowIds, ...retainedRowIds])]
+    .sort()
+    .map((id) => storedRows.find((row) => row.id === id) ?? createBlankRow(groupKey, id, blankColumns));
+
+  async function removeRow({ id, isBlank }, title) {
+    if (!isBlank) {
+      const isConfirmed = await confirm({
+        title,
+        message: t('rows.removeMessage'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) {
+        return;
+      }
+      actions.setAnswers(
+        form.caseId,
+        Object.fromEntries(group.columns.map(({ key }) => [`${groupKey}.${id}.${key}`, ''])),
+      );
+    }
+    setRetainedRowIds((rowIds) => rowIds.filter((rowId) => rowId !== id));
+  }
+
+  return (
+    <>
+      {rows.map((row, index) => {
+        const removeLabel = t('rows.remove', { number: index + 1 });
+        const removeButton = (
+          <IconButton icon="trash-2" size={18} label={removeLabel} onPress={() => removeRow(row, removeLabel)} />
+        );
+        return (
+          <GroupRow
+            key={row.id}
+            form={form}
+            title={t('rows.title', { number: index + 1 })}
+            cells={row.cells}
+            accessory={!form.isReadOnly && removeButton}
+          />
+        );
+      })}
+      {!form.isReadOnly && (
+        <Button
+          label={t('rows.add')}
+          icon="plus"
+          variant="secondary"
+          isCompact
+          onPress={() => setRetainedRowIds(appendRowId(rows.map(({ id }) => id)))}
+        />
+      )}
+    </>
+  );
+}
+
+/**
+ * A `rows` or `members` group of a case.
+ *
+ * @param {{ form: import('./useCaseField.js').CaseForm, groupKey: string }} props
+ * @returns {import('react').ReactNode}
+ */
+export function CaseFieldGroup({ form, groupKey }) {
+  const localize = useLocalizedText();
+  const outline = useResolvedCase(form.caseId, (resolvedCase) => selectGroupOutline(resolvedCase, groupKey));
+  const viewRef = useScrollIntoView(groupKey === form.focusedFieldKey);
+  if (!outline) {
+    return null;
+  }
+  const { label, hint, type } = outline.group;
+
+  return (
+    <View ref={viewRef} testID={`field-${groupKey}`} style={{ gap: SPACE.md }}>
+      <FormControl
+        label={localize(label)}
+        japaneseName={label.ja}
+        hint={localize(hint)}
+        isOptional={type === 'rows' && !outline.isRequired}
+      />
+      {type === 'members' ? (
+        <MemberRows form={form} rows={outline.rows} />
+      ) : (
+        <RepeatingRows form={form} groupKey={groupKey} {...outline} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { Banner } from '../Banner.js';
+import { Card } from '../Card.js';
+import { Chip } from '../Chip.js';
+import { ListRow } from '../ListRow.js';
+import { YStack } from '../Stacks.js';
+import { useScrollIntoView } from '../useScrollIntoView.js';
+import { CaseFields } from './CaseFields.js';
+
+function findSection({ sections }, sectionKey) {
+  return sections.find(({ section }) => section.key === sectionKey);
+}
+
+/**
+ * @param {import('@sorotta/domain/check/getCaseProgress.js').Tally} tally
+ * @returns {import('../../theme/themes.js').Tone}
+ */
+export function getTallyTone({ doneCount, isComplete }) {
+  if (doneCount === 0) {
+    return 'neutral';
+  }
+  return isComplete ? 'primary' : 'warning';
+}
+
+/**
+ * A section's title and its count of answered questions.
+ *
+ * @param {Partial<Parameters<typeof ListRow>[0]> & { caseId: string, sectionKey: string }} props
+ * @returns {import('react').ReactNode}
+ */
+export function SectionHeader({ caseId, sectionKey, ...rowProps }) {
+  const { t } = useTranslation('fields');
+  const localize = useLocalizedText();
+  const section = useResolvedCase(caseId, (resolvedCase) => findSection(resolvedCase, sectionKey)?.section);
+  const tally = useCaseProgress(caseId, ({ sections }) => sections[sectionKey]);
+  if (!section) {
+    return null;
+  }
+  const title = localize(section.title);
+  const isOptional = tally.totalCount === 0;
+  const tone = getTallyTone(tally);
+
+  return (
+    <ListRow
+      testID={`section-${sectionKey}`}
+      aria-label={rowProps.onPress && `${title}, ${isOptional ? t('common:optional') : t('answeredCount', tally)}`}
+      icon={section.icon}
+      tone={tone}
+      title={title}
+      subtitle={localize(section.summary)}
+      trailing={isOptional ? null : <Chip tone={tone} label={`${tally.doneCount}/${tally.totalCount}`} />}
+      {...rowProps}
+    />
+  );
+}
+
+function SectionNote({ caseId, sectionKey }) {
+  const localize = useLocalizedText();
+  const note = useResolvedCase(caseId, (resolvedCase) =>
+    findSection(resolvedCase, sectionKey)?.section.getNote?.(resolvedCase),
+  );
+  return note ? <Banner message={localize(note)} /> : null;
+}
+
+/**
+ * One section of a case as a card. With `onToggle`, its header expands and collapses it.
+ *
+ * @param {{ caseId: string, sectionKey: string, focusedFieldKey?: string, isExpanded?: boolean,
+ *   shouldScrollIntoView?: boolean, onToggle?: () => void }} props
+ * @returns {import('react').ReactNode}
+ */
+export function CaseSection({
+  caseId,
+  sectionKey,
+  focusedFieldKey,
+  isExpanded = true,
+  shouldScrollIntoView,
+  onToggle,
+}) {
+  const fieldKeys = useResolvedCase(caseId, (resolvedCase) =>
+    findSection(resolvedCase, sectionKey)?.items.map(({ fieldKey }) => fieldKey),
+  );
+  const viewRef = useScrollIntoView(shouldScrollIntoView);
+  if (!fieldKeys) {
+    return null;
+  }
+  return (
+    <View ref={viewRef} collapsable={false}>
+      <Card paddingVertical="$xs">
+        <SectionHeader
+          caseId={caseId}
+          sectionKey={sectionKey}
+          {...(onToggle && { 'aria-expanded': isExpanded, onPress: onToggle })}
+        />
+        {isExpanded && (
+          <YStack gap="$lg" paddingTop="$sm" paddingBottom="$md">
+            <CaseFields caseId={caseId} fieldKeys={fieldKeys} focusedFieldKey={focusedFieldKey} />
+            <SectionNote caseId={caseId} sectionKey={sectionKey} />
+          </YStack>
+        )}
+      </Card>
+    </View>
+  );
+}

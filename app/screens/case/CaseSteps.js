@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow } from '../../components/index.js';
+import { useCase } from '../../hooks/useCases.js';
+import { useCaseProgress } from '../../hooks/useResolvedCase.js';
+
+function createTallyRow(routeName, icon, tally) {
+  return { routeName, tally, ...(tally.isComplete ? { icon: 'check', tone: 'primary' } : { icon, tone: 'warning' }) };
+}
+
+/**
+ * The rows that lead to each part of a case.
+ *
+ * @param {{ caseId: string, procedure: import('@sorotta/domain/procedures/types.js').Procedure }} props
+ * @returns {import('react').ReactNode}
+ */
+export function CaseSteps({ caseId, procedure }) {
+  const { t } = useTranslation('case');
+  const navigation = useNavigation();
+  const isEditable = useCase(caseId, isCaseEditable);
+  const tallies = useCaseProgress(caseId, ({ formSections, documents }) => ({ formSections, documents }));
+  const rows = [
+    createTallyRow('Form', 'pen-line', tallies.formSections),
+    procedure.group === 'visit' && { routeName: 'Itinerary', icon: 'map', tone: 'accent' },
+    createTallyRow('Documents', 'camera', tallies.documents),
+    { routeName: 'Letters', icon: 'file-pen-line', tone: 'info' },
+    { routeName: 'Review', icon: 'shield-check', tone: 'neutral' },
+    isEditable && { routeName: 'Send', icon: 'send', tone: 'neutral' },
+  ].filter((row) => row && navigation.getState().routeNames.includes(row.routeName));
+
+  return (
+    <ListCard>
+      {rows.map(({ routeName, icon, tone, tally }) => (
+        <ListRow
+          key={routeName}
+          testID={`case-row-${routeName}`}
+          icon={icon}
+          tone={tone}
+          title={t(`rows.${routeName}.title`)}
+          subtitle={t(`rows.${routeName}.subtitle`, { ...tally })}
+          onPress={() => navigation.navigate(routeName, { caseId })}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CaseSection } from '../../components/fields/CaseSection.js';
+import { Button, Disclaimer, ProgressBar, Screen } from '../../components/index.js';
+import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
+import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useLayout } from '../../theme/useLayout.js';
+import { SectionList } from './SectionList.js';
+
+function findSectionKey({ fields, groups }, fieldKey) {
+  return (fields.get(fieldKey) ?? groups.get(fieldKey))?.sectionKey;
+}
+
+/** A section of another screen is included only when it holds `fieldKey`. */
+function listSectionKeys(resolvedCase, fieldKey) {
+  return resolvedCase.sections
+    .map(({ section }) => section)
+    .filter(({ key, screen = 'form' }) => screen === 'form' || key === findSectionKey(resolvedCase, fieldKey))
+    .map(({ key }) => key);
+}
+
+function FormProgress({ caseId, sectionKeys }) {
+  const { t } = useTranslation('form');
+  const ratio = useCaseProgress(caseId, ({ sections }) => {
+    const sumCounts = (property) => sectionKeys.reduce((sum, key) => sum + (sections[key]?.[property] ?? 0), 0);
+    return sumCounts('doneCount') / Math.max(sumCounts('totalCount'), 1);
+  });
+  return <ProgressBar ratio={ratio} label={t('progress')} />;
+}
+
+function CaseForm({ caseId, fieldKey, procedure, sectionKeys, onFinish }) {
+  const { t } = useTranslation('form');
+  const { caseViews } = useServices();
+  const { isWide } = useLayout();
+  const [selection, setSelection] = useState(() => ({
+    focusedFieldKey: fieldKey,
+    sectionKey:
+      findSectionKey(caseViews.getResolvedCase(caseId), fieldKey) ??
+      sectionKeys.find((key) => !caseViews.getProgress(caseId).sections[key].isComplete),
+  }));
+  const expandedKey = selection.sectionKey ?? (isWide ? sectionKeys[0] : undefined);
+  const nextKey = expandedKey && !fieldKey ? sectionKeys[sectionKeys.indexOf(expandedKey) + 1] : undefined;
+  const expandSection = (sectionKey) => setSelection({ sectionKey });
+
+  return (
+    <Screen
+      testID="form-screen"
+      title={t('title')}
+      isWide={isWide}
+      headerAccessory={<SyncIndicator />}
+      headerContent={<FormProgress caseId={caseId} sectionKeys={sectionKeys} />}
+      sidebar={
+        isWide && (
+          <SectionList caseId={caseId} sectionKeys={sectionKeys} selectedKey={expandedKey} onSelect={expandSection} />
+        )
+      }
+      footer={
+        nextKey ? (
+          <Button label={t('nextSection')} onPress={() => expandSection(nextKey)} />
+        ) : (
+          <Button label={t('common:done')} onPress={onFinish} />
+        )
+      }
+    >
+      {(isWide ? [expandedKey] : sectionKeys).map((sectionKey) => {
+        const isExpanded = sectionKey === expandedKey;
+        return (
+          <CaseSection
+            key={sectionKey}
+            caseId={caseId}
+            sectionKey={sectionKey}
+            focusedFieldKey={selection.focusedFieldKey}
+            isExpanded={isExpanded}
+            shouldScrollIntoView={isExpanded && !selection.focusedFieldKey}
+            onToggle={isWide ? undefined : () => expandSection(isExpanded ? undefined : sectionKey)}
+          />
+        );
+      })}
+      <Disclaimer procedure={procedure} />
+    </Screen>
+  );
+}
+
+/**
+ * Opens at `fieldKey`, where the main action goes straight back, or else at the first incomplete section.
+ *
+ * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string, fieldKey?: string }>} props
+ * @returns {import('react').ReactNode}
+ */
+export function FormScreen({ navigation, route }) {
+  const { caseId, fieldKey } = route.params;
+  const outline = useResolvedCase(caseId, (resolvedCase) => ({
+    procedure: resolvedCase.procedure,
+    sectionKeys: listSectionKeys(resolvedCase, fieldKey),
+  }));
+  if (!outline) {
+    return <MissingCaseScreen />;
+  }
+  return (
+    <CaseForm
+      key={`${caseId}/${fieldKey}`}
+      caseId={caseId}
+      fieldKey={fieldKey}
+      {...outline}
+      onFinish={() => navigation.goBack()}
+    />
+  );
+}

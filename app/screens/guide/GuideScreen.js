@@ -1,0 +1,129 @@
+import { getFullName } from '@sorotta/domain/members/memberNames.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilingVenue } from '../../components/cases/FilingVenue.js';
+import {
+  Button,
+  Card,
+  Chip,
+  Disclaimer,
+  Icon,
+  JapaneseName,
+  Screen,
+  Section,
+  Text,
+  XStack,
+  YStack,
+} from '../../components/index.js';
+import { MemberPickerSheet } from '../../components/members/MemberPickerSheet.js';
+import { useActions } from '../../hooks/useActions.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { GuideDocuments } from './GuideDocuments.js';
+import { GuideTerms } from './GuideTerms.js';
+import { useGuideCase } from './useGuideCase.js';
+
+function GuideHeader({ procedure, applicant }) {
+  const localize = useLocalizedText();
+  return (
+    <YStack gap="$sm">
+      <YStack>
+        <Text variant="title">{localize(procedure.title)}</Text>
+        <JapaneseName variant="body" selectable>
+          {procedure.officialName}
+        </JapaneseName>
+      </YStack>
+      <Text variant="secondary">{localize(procedure.summary)}</Text>
+      {applicant.id && <Chip icon="user" label={getFullName(applicant)} marginTop="$xs" />}
+    </YStack>
+  );
+}
+
+function TextList({ title, texts = [], isNumbered = false }) {
+  const localize = useLocalizedText();
+  if (texts.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <Card gap="$lg">
+        {texts.map((text, index) => (
+          <XStack key={text.en} gap="$md">
+            <YStack
+              width={26}
+              height={26}
+              alignItems="center"
+              justifyContent="center"
+              borderRadius="$full"
+              backgroundColor={isNumbered ? '$primaryTint' : '$infoTint'}
+            >
+              {isNumbered ? (
+                <Text variant="label" color="$primary" allowFontScaling={false}>
+                  {index + 1}
+                </Text>
+              ) : (
+                <Icon name="lightbulb" size={16} color="$info" />
+              )}
+            </YStack>
+            <Text flex={1}>{localize(text)}</Text>
+          </XStack>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+/**
+ * @param {import('../../navigation/routes.js').ScreenProps<Parameters<typeof useGuideCase>[0]>} props
+ * @returns {import('react').ReactNode}
+ */
+export function GuideScreen({ navigation, route }) {
+  const { t } = useTranslation('guide');
+  const actions = useActions();
+  const { resolvedCase, isStored } = useGuideCase(route.params);
+  const [isPickingMember, setIsPickingMember] = useState(false);
+  const { procedure, applicant } = resolvedCase;
+
+  /** Leaves only the tabs under the case, so that Back does not return through the pickers. */
+  function openCase(caseId) {
+    const state = navigation.getState();
+    const caseRoute = state.routes.find(({ name, params }) => name === 'Case' && params.caseId === caseId);
+    navigation.reset({
+      ...state,
+      index: 1,
+      routes: [state.routes[0], caseRoute ?? { name: 'Case', params: { caseId } }],
+    });
+  }
+
+  function startCase(memberId) {
+    setIsPickingMember(!memberId);
+    if (memberId) {
+      openCase(actions.startCase({ procedureCode: procedure.code, memberId }));
+    }
+  }
+
+  return (
+    <Screen
+      testID="guide-screen"
+      variant="navy"
+      title={t('title')}
+      headerContent={<GuideHeader procedure={procedure} applicant={applicant} />}
+      footer={
+        isStored ? (
+          <Button label={t('common:continue')} onPress={() => openCase(route.params.caseId)} />
+        ) : (
+          <Button label={t('start')} onPress={() => startCase(applicant.id)} />
+        )
+      }
+    >
+      <GuideDocuments resolvedCase={resolvedCase} />
+      <FilingVenue context={resolvedCase} isDetailed />
+      <GuideTerms resolvedCase={resolvedCase} />
+      <TextList title={t('steps')} texts={procedure.filingSteps} isNumbered />
+      <TextList title={t('notes')} texts={procedure.notes} />
+      <Disclaimer procedure={procedure} />
+      {isPickingMember && (
+        <MemberPickerSheet procedure={procedure} onSelect={startCase} onClose={() => setIsPickingMember(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow, Section } from '../../components/index.js';
+import { MemberPickerSheet } from '../../components/members/MemberPickerSheet.js';
+import { useActions } from '../../hooks/useActions.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+
+/** @typedef {import('@sorotta/domain/procedures/types.js').Procedure} Procedure */
+
+function ProcedureSection({ title, procedures, onSelect }) {
+  const localize = useLocalizedText();
+  if (procedures.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <ListCard>
+        {procedures.map((procedure) => (
+          <ListRow
+            key={procedure.code}
+            testID={`procedure-${procedure.code}`}
+            title={localize(procedure.title)}
+            japaneseName={procedure.officialName}
+            subtitle={localize(procedure.summary)}
+            onPress={() => onSelect(procedure)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+/**
+ * Lists `procedures` under `title`, with the card procedures in a second section.
+ *
+ * @param {{ title: string, procedures: Procedure[], onSelect: (procedure: Procedure) => void }} props
+ * @returns {import('react').ReactNode}
+ */
+export function ProcedureList({ title, procedures, onSelect }) {
+  const { t } = useTranslation('home');
+  return (
+    <>
+      <ProcedureSection
+        title={title}
+        procedures={procedures.filter(({ isCardProcedure }) => !isCardProcedure)}
+        onSelect={onSelect}
+      />
+      <ProcedureSection
+        title={t('procedures.cardSection')}
+        procedures={procedures.filter(({ isCardProcedure }) => isCardProcedure)}
+        onSelect={onSelect}
+      />
+    </>
+  );
+}
+
+/**
+ * A group's procedures. Picking one and then a member starts or resumes that case and opens its guide.
+ *
+ * @param {{ groupCode: string, title: string }} props
+ * @returns {import('react').ReactNode}
+ */
+export function GroupProcedures({ groupCode, title }) {
+  const navigation = useNavigation();
+  const actions = useActions();
+  const [procedure, setProcedure] = useState(null);
+
+  function openGuide(memberId) {
+    const procedureCode = procedure.code;
+    setProcedure(null);
+    navigation.navigate('Guide', { procedureCode, caseId: memberId && actions.startCase({ procedureCode, memberId }) });
+  }
+
+  return (
+    <>
+      <ProcedureList
+        title={title}
+        procedures={PROCEDURES.filter(({ group }) => group === groupCode)}
+        onSelect={setProcedure}
+      />
+      {procedure && (
+        <MemberPickerSheet
+          procedure={procedure}
+          onSelect={openGuide}
+          onReadGuide={() => openGuide()}
+          onClose={() => setProcedure(null)}
+        />
+      )}
+    </>
+  );
+}

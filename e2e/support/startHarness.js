@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { seedRecords } from '../../server/dev/seedRecords.js';
+import { startTestServer } from '../../server/test/startTestServer.js';
+import { TEST_INSTANT } from './fixtures.js';
+import { launchChromium } from './launchChromium.js';
+import { openDevice } from './openDevice.js';
+import { serveWebBuild } from './webBuild.js';
+
+/** Creates an account that holds a scenario's people and case, further `members`, or nothing. */
+async function createAccount(server, { language = 'en', members = [], scenarioName, changeCase } = {}) {
+  const session = await server.signIn(undefined, { language });
+  const { accountId } = session;
+  const scenario = scenarioName && (await server.seedScenario(accountId, { scenarioName, changeCase }));
+  const extraMembers = members.map((member) => ({ ...member, id: randomUUID() }));
+  await seedRecords(server.services, { accountId, members: extraMembers, cases: [] });
+  return { ...session, members: [...(scenario?.members ?? []), ...extraMembers], caseId: scenario?.caseRecord.id };
+}
+
+/** Starts the real server on a temporary database, a web server for the app's build, and Chromium. */
+export async function startHarness({ buildDirectory, serverOptions, browserArguments }) {
+  const browser = await launchChromium(browserArguments);
+  const server = await startTestServer({ isDev: true, ...serverOptions });
+  const webServer = await serveWebBuild(buildDirectory);
+  const devices = [];
+  server.clock.set(TEST_INSTANT);
+
+  return {
+    server,
+    createAccount: (options) => createAccount(server, options),
+    async openDevice(options = {}) {
+      const device = await openDevice({ browser, server, webServer }, options);
+      devices.push(device);
+      return device;
+    },
+    /** Returns the errors that the devices logged. */
+    async closeDevices() {
+      const errors = devices.flatMap((device) => device.errors);
+      await Promise.all(devices.splice(0).map((device) => device.close()));
+      return errors;
+    },
+    async stop() {
+      await browser.close();
+      await Promise.all([webServer.stop(), server.stop()]);
+    },
+  };
+}
