@@ -21,7 +21,13 @@ export const APP_USAGE_ENTRIES = [
   },
   {
     id: 'app-plan',
-    patterns: ['app fee|pay', 'paidPlan', 'paidPlan fee|app|family|maximum'],
+    patterns: [
+      'app fee|pay',
+      'paidPlan',
+      'paidPlan fee|app|family|maximum',
+      'download pay|fee',
+      'download file|documents|form pay|fee',
+    ],
     screenLink: { route: 'Plan' },
     question: {
       ja: 'アプリは無料ですか？有料プランでは何が増えますか？',

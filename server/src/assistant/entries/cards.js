@@ -8,6 +8,8 @@ export const CARD_ENTRIES = [
       'card lost|reissue',
       'card lost|reissue how|fee|documents|deadline|duration|where|travel|report',
       'card lost reissue',
+      'card lost|reissue visa',
+      'lost newCard',
     ],
     source: SOURCES.cardReissue,
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
@@ -143,6 +145,7 @@ export const CARD_ENTRIES = [
       'reentry',
       'reentry travel|permission|duration|permanent',
       'travel visa|card|permission|duration|documents',
+      'travel apply|how',
     ],
     source: SOURCES.reentry,
     question: {

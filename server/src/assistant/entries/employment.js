@@ -74,11 +74,11 @@ export const EMPLOYMENT_ENTRIES = [
       ne: 'हाकेन कामदारलाई थप कागजात चाहिन्छ?',
     },
     answer: {
-      ja: 'はい。派遣元と派遣先それぞれの誓約書、労働条件通知書、派遣個別契約書が必要です。更新では両社の管理台帳と就業状況報告書も出します。申請時に派遣先が決まっている必要があります。',
-      en: "Yes: a pledge from the agency and one from the host company, your notice of working conditions and the individual dispatch contract. A renewal adds both companies' dispatch ledgers and a work status report. The host must be settled when you file.",
-      vi: 'Có: bản cam kết của công ty phái cử và của nơi tiếp nhận, thông báo điều kiện lao động và hợp đồng phái cử. Gia hạn cần thêm sổ quản lý của hai bên và báo cáo tình hình làm việc. Khi nộp phải có nơi tiếp nhận rồi.',
-      zh: '需要：派遣公司和接收单位各自的誓约书、劳动条件通知书和派遣个别合同。更新时还需双方的管理台账和就业状况报告书。申请时必须已确定接收单位。',
-      ne: 'चाहिन्छ: हाकेन कम्पनी र काम गर्ने कम्पनी दुवैको कबुलियत, कामका सर्तको सूचना र हाकेन सम्झौता। नवीकरणमा दुवैको अभिलेख र कामको प्रतिवेदन पनि चाहिन्छ। आवेदन दिँदा काम गर्ने ठाउँ तय भएको हुनुपर्छ।',
+      ja: '派遣元と派遣先それぞれの誓約書、労働条件通知書、派遣個別契約書が必要です。更新では両社の管理台帳と就業状況報告書も出します。申請時に派遣先が決まっている必要があります。',
+      en: "A dispatched worker adds a pledge from the agency and one from the host company, your notice of working conditions and the individual dispatch contract. A renewal adds both companies' dispatch ledgers and a work status report. The host must be settled when you file.",
+      vi: 'Nhân viên phái cử cần thêm bản cam kết của công ty phái cử và của nơi tiếp nhận, thông báo điều kiện lao động và hợp đồng phái cử. Gia hạn cần thêm sổ quản lý của hai bên và báo cáo tình hình làm việc. Khi nộp phải có nơi tiếp nhận rồi.',
+      zh: '派遣员工另需派遣公司和接收单位各自的誓约书、劳动条件通知书和派遣个别合同。更新时还需双方的管理台账和就业状况报告书。申请时必须已确定接收单位。',
+      ne: 'हाकेन कम्पनी र काम गर्ने कम्पनी दुवैको कबुलियत, कामका सर्तको सूचना र हाकेन सम्झौता चाहिन्छ। नवीकरणमा दुवैको अभिलेख र कामको प्रतिवेदन पनि चाहिन्छ। आवेदन दिँदा काम गर्ने ठाउँ तय भएको हुनुपर्छ।',
     },
   },
   {
@@ -89,6 +89,7 @@ export const EMPLOYMENT_ENTRIES = [
       'quit report|deadline',
       'company|work change !student !dependent !graduate !visa',
       'company change|move name|report|address',
+      'company|work start report',
     ],
     source: SOURCES.employerNotice,
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
@@ -100,11 +101,11 @@ export const EMPLOYMENT_ENTRIES = [
       ne: 'काम फेर्दा अध्यागमनलाई जानकारी दिनुपर्छ?',
     },
     answer: {
-      ja: 'はい。退職したときも入社したときも、14日以内に「契約機関に関する届出」をオンライン、窓口、郵送のいずれかで出します。会社の名称変更、移転、廃業も同じです。遅れている場合はすぐ届け出てください。',
-      en: 'Yes, within 14 days of leaving and within 14 days of joining an employer. You can notify online, at the counter or by post. The same applies if the employer is renamed, moves or closes. If you are late, notify now.',
-      vi: 'Có, trong vòng 14 ngày kể từ khi nghỉ và 14 ngày kể từ khi vào công ty mới. Có thể báo trực tuyến, tại quầy hoặc qua bưu điện. Công ty đổi tên, chuyển địa điểm hay đóng cửa cũng vậy. Nếu đã trễ, hãy báo ngay.',
-      zh: '需要。离职和入职都须在14天内申报，可通过网上、窗口或邮寄办理。公司更名、搬迁或倒闭时也一样。如已逾期，请立即申报。',
-      ne: 'पर्छ, काम छोडेको र नयाँ काम सुरु गरेको 14 दिनभित्र। अनलाइन, काउन्टर वा हुलाकबाट दिन सकिन्छ। कम्पनीको नाम वा ठाउँ बदलिए वा बन्द भए पनि यही नियम हो। ढिलो भइसकेको भए अहिले नै दिनुहोस्।',
+      ja: '退職したときも入社したときも、14日以内に「契約機関に関する届出」をオンライン、窓口、郵送のいずれかで出します。会社の名称変更、移転、廃業も同じです。遅れている場合はすぐ届け出てください。',
+      en: 'Notify immigration within 14 days of leaving and within 14 days of joining an employer. You can notify online, at the counter or by post. The same applies if the employer is renamed, moves or closes. If you are late, notify now.',
+      vi: 'Hãy báo Cục trong vòng 14 ngày kể từ khi nghỉ và 14 ngày kể từ khi vào công ty mới. Có thể báo trực tuyến, tại quầy hoặc qua bưu điện. Công ty đổi tên, chuyển địa điểm hay đóng cửa cũng vậy. Nếu đã trễ, hãy báo ngay.',
+      zh: '离职和入职都须在14天内申报，可通过网上、窗口或邮寄办理。公司更名、搬迁或倒闭时也一样。如已逾期，请立即申报。',
+      ne: 'काम छोडेको र नयाँ काम सुरु गरेको 14 दिनभित्र अध्यागमनलाई जानकारी दिनुपर्छ। अनलाइन, काउन्टर वा हुलाकबाट दिन सकिन्छ। कम्पनीको नाम वा ठाउँ बदलिए वा बन्द भए पनि यही नियम हो। ढिलो भइसकेको भए अहिले नै दिनुहोस्।',
     },
   },
   {
@@ -129,7 +130,14 @@ export const EMPLOYMENT_ENTRIES = [
   },
   {
     id: 'unemployment',
-    patterns: ['quit', 'quit visa|stay|duration|engineer', 'quit stay duration', 'quit jobHunting'],
+    patterns: [
+      'quit',
+      'quit visa|stay|duration|engineer',
+      'quit stay duration',
+      'quit jobHunting',
+      'quit visa how|revocation|lost',
+      'quit travel',
+    ],
     source: SOURCES.inactivity,
     screenLink: { route: 'Messages' },
     question: {

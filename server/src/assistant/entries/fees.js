@@ -35,8 +35,8 @@ export const FEE_ENTRIES = [
     },
     answer: {
       ja: '3か月を超える期間なら安くなります。1年は27,000円（窓口33,000円）、3年は56,000円（64,000円）、5年は65,000円（75,000円）です。別に決済手数料330円か550円がかかります。',
-      en: 'Yes, for any period over 3 months: ¥27,000 instead of ¥33,000 for 1 year, ¥56,000 instead of ¥64,000 for 3 years, and ¥65,000 instead of ¥75,000 for 5 years. A payment charge of ¥330 or ¥550 is added.',
-      vi: 'Có, với thời hạn trên 3 tháng: 1 năm là 27.000 thay vì 33.000 yên, 3 năm là 56.000 thay vì 64.000 yên, 5 năm là 65.000 thay vì 75.000 yên. Cộng thêm phí thanh toán 330 hoặc 550 yên.',
+      en: 'Online filing is cheaper for any period over 3 months: ¥27,000 instead of ¥33,000 for 1 year, ¥56,000 instead of ¥64,000 for 3 years, and ¥65,000 instead of ¥75,000 for 5 years. A payment charge of ¥330 or ¥550 is added.',
+      vi: 'Nộp trực tuyến rẻ hơn với thời hạn trên 3 tháng: 1 năm là 27.000 thay vì 33.000 yên, 3 năm là 56.000 thay vì 64.000 yên, 5 năm là 65.000 thay vì 75.000 yên. Cộng thêm phí thanh toán 330 hoặc 550 yên.',
       zh: '期间超过3个月时更便宜：1年27,000日元（窗口33,000），3年56,000日元（窗口64,000），5年65,000日元（窗口75,000）。另收330或550日元支付手续费。',
       ne: '3 महिनाभन्दा लामो अवधिमा सस्तो पर्छ: 1 वर्षको 33,000 को सट्टा 27,000, 3 वर्षको 64,000 को सट्टा 56,000 र 5 वर्षको 75,000 को सट्टा 65,000 येन। भुक्तानी शुल्क 330 वा 550 येन थपिन्छ।',
     },
@@ -162,10 +162,10 @@ export const FEE_ENTRIES = [
     },
     answer: {
       ja: '在留資格認定証明書の申請は無料です。その後に海外で申請するビザには、別の手数料があります。',
-      en: 'No, a certificate of eligibility is free. The entry visa that your family then applies for abroad has its own fee.',
-      vi: 'Không, xin giấy chứng nhận tư cách lưu trú (COE) là miễn phí. Visa nhập cảnh mà người nhà xin sau đó ở nước ngoài có lệ phí riêng.',
+      en: 'A certificate of eligibility is free. The entry visa that your family then applies for abroad has its own fee.',
+      vi: 'Xin giấy chứng nhận tư cách lưu trú (COE) là miễn phí. Visa nhập cảnh mà người nhà xin sau đó ở nước ngoài có lệ phí riêng.',
       zh: '申请在留资格认定证明书免费。之后家人在海外申请入境签证时另有费用。',
-      ne: 'लाग्दैन, COE निःशुल्क हो। त्यसपछि परिवारले विदेशमा लिने प्रवेश भिसाको भने छुट्टै शुल्क हुन्छ।',
+      ne: 'COE निःशुल्क हो। त्यसपछि परिवारले विदेशमा लिने प्रवेश भिसाको भने छुट्टै शुल्क हुन्छ।',
     },
   },
 ];

@@ -10,6 +10,7 @@ export const FILING_ENTRIES = [
       'where bureau apply|renew|change|permanent',
       'branch bureau|apply|renew',
       'bureau company|work live|address',
+      'bureau address',
     ],
     source: SOURCES.jurisdiction,
     caseTopic: 'where',
@@ -31,7 +32,7 @@ export const FILING_ENTRIES = [
   },
   {
     id: 'help-line',
-    patterns: ['contact bureau|visa', 'contact bureau where|when|hours'],
+    patterns: ['contact bureau|visa', 'contact bureau where|when|hours', 'bureau hours'],
     source: SOURCES.cardReissue,
     question: {
       ja: '入管の問い合わせ電話番号は？',
@@ -55,6 +56,8 @@ export const FILING_ENTRIES = [
       'proxy apply|renew|bureau spouse|child|family|parent|illness|documents|dependent|company',
       'who apply|renew child',
       'illness bureau',
+      'proxy family|spouse|child',
+      'child bureau',
     ],
     source: SOURCES.immigrationRules,
     question: {

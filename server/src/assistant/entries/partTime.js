@@ -34,6 +34,7 @@ export const PART_TIME_ENTRIES = [
       'holiday partTime|work hours',
       'holiday student partTime|work|hours',
       'holiday student partTime|work hours',
+      'holiday student',
     ],
     source: SOURCES.partTimeRules,
     question: {
@@ -111,11 +112,11 @@ export const PART_TIME_ENTRIES = [
       ne: 'स्थायी बसोबास वा स्पाउस भिसामा कामको सीमा हुन्छ?',
     },
     answer: {
-      ja: 'ありません。永住者、日本人や永住者の配偶者等、定住者は、仕事の種類や時間に制限がなく、資格外活動許可も不要です。',
-      en: 'No. Permanent residents, spouses of Japanese nationals or permanent residents, and long-term residents have no limit on work or hours, and need no part-time permission.',
-      vi: 'Không. Người vĩnh trú, vợ/chồng của người Nhật hoặc người vĩnh trú, và người định trú không bị giới hạn công việc hay số giờ, và không cần giấy phép làm thêm.',
-      zh: '没有。永住者、日本人或永住者的配偶、定住者的工作种类和时间均不受限，也不需要资格外活动许可。',
-      ne: 'हुँदैन। स्थायी निवासी, जापानी वा स्थायी निवासीका पति/पत्नी र दीर्घकालीन निवासीलाई काम वा घण्टाको सीमा छैन र पार्ट टाइम अनुमति चाहिँदैन।',
+      ja: '永住者、日本人や永住者の配偶者等、定住者は、仕事の種類や時間に制限がなく、資格外活動許可も不要です。',
+      en: 'Permanent residents, spouses of Japanese nationals or permanent residents, and long-term residents have no limit on work or hours, and need no part-time permission.',
+      vi: 'Người vĩnh trú, vợ/chồng của người Nhật hoặc người vĩnh trú, và người định trú không bị giới hạn công việc hay số giờ, và không cần giấy phép làm thêm.',
+      zh: '永住者、日本人或永住者的配偶、定住者的工作种类和时间均不受限，也不需要资格外活动许可。',
+      ne: 'स्थायी निवासी, जापानी वा स्थायी निवासीका पति/पत्नी र दीर्घकालीन निवासीलाई काम वा घण्टाको सीमा छैन र पार्ट टाइम अनुमति चाहिँदैन।',
     },
   },
   {
@@ -130,11 +131,11 @@ export const PART_TIME_ENTRIES = [
       ne: 'तोकुतेइ गिनो वा प्रशिक्षार्थीले पार्ट टाइम गर्न पाउँछन्?',
     },
     answer: {
-      ja: 'できません。特定技能と技能実習の方は副業が認められず、短期滞在の方は報酬を受ける仕事ができません。',
-      en: 'No. Specified skilled workers and technical interns may not take side jobs, and short-term visitors may not do paid work.',
-      vi: 'Không. Lao động kỹ năng đặc định và thực tập sinh không được làm thêm; người lưu trú ngắn hạn không được làm việc có lương.',
-      zh: '不可以。特定技能和技能实习人员不能做副业，短期滞在者不能从事有报酬的工作。',
-      ne: 'पाउँदैनन्। तोकुतेइ गिनो र प्राविधिक प्रशिक्षार्थीले अतिरिक्त काम गर्न पाउँदैनन्, र भिजिटमा आएकाले तलबी काम गर्न पाउँदैनन्।',
+      ja: '特定技能と技能実習の方は副業が認められず、短期滞在の方は報酬を受ける仕事ができません。',
+      en: 'Specified skilled workers and technical interns may not take side jobs, and short-term visitors may not do paid work.',
+      vi: 'Lao động kỹ năng đặc định và thực tập sinh không được làm thêm; người lưu trú ngắn hạn không được làm việc có lương.',
+      zh: '特定技能和技能实习人员不能做副业，短期滞在者不能从事有报酬的工作。',
+      ne: 'तोकुतेइ गिनो र प्राविधिक प्रशिक्षार्थीले अतिरिक्त काम गर्न पाउँदैनन्, र भिजिटमा आएकाले तलबी काम गर्न पाउँदैनन्।',
     },
   },
   {

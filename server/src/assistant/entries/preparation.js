@@ -104,6 +104,7 @@ export const PREPARATION_ENTRIES = [
       'translation documents|certificate|kinshipCertificate|visa|apply',
       'foreignLanguage documents|certificate|kinshipCertificate',
       'translation documents|certificate|kinshipCertificate japaneseAbility|foreignLanguage|dependent !myself !who',
+      'translation !myself !who',
     ],
     source: SOURCES.immigrationRules,
     question: {

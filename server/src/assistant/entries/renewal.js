@@ -25,7 +25,7 @@ export const RENEWAL_ENTRIES = [
   },
   {
     id: 'renewal-steps',
-    patterns: ['renew', 'renew how', 'visa|card expire'],
+    patterns: ['renew', 'renew how', 'visa|card expire', 'visa expire how'],
     source: SOURCES.renewal,
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
@@ -36,11 +36,11 @@ export const RENEWAL_ENTRIES = [
       ne: 'भिसा कसरी नवीकरण गर्ने?',
     },
     answer: {
-      ja: '申請書、写真、在留資格ごとの書類をそろえ、パスポートと在留カードを持って住所地の入管に申請します。受付は満了日の3か月前から最終日までで、審査は通常2週間〜1か月です。',
-      en: 'Prepare the form, a photo and the papers for your status, and take them with your passport and residence card to the immigration bureau for your home address. File from 3 months before expiry up to the last day. It usually takes 2 weeks to 1 month.',
-      vi: 'Chuẩn bị đơn, ảnh và giấy tờ theo tư cách lưu trú, rồi mang cùng hộ chiếu và thẻ cư trú đến Cục Xuất nhập cảnh nơi bạn sống. Nộp từ 3 tháng trước khi hết hạn đến ngày cuối cùng. Thường mất 2 tuần đến 1 tháng.',
-      zh: '备好申请表、照片和相应在留资格的材料，带上护照和在留卡，到住址所属的入管局申请。到期前3个月至最后一天均可提交，审查通常需2周至1个月。',
-      ne: 'फारम, फोटो र आफ्नो योग्यताअनुसारका कागजात तयार गरी राहदानी र रेसिडेन्स कार्डसहित आफू बस्ने क्षेत्रको अध्यागमन कार्यालय जानुहोस्। म्याद सकिनु 3 महिना अघिदेखि अन्तिम दिनसम्म बुझाउन सकिन्छ। प्रायः 2 हप्तादेखि 1 महिना लाग्छ।',
+      ja: '申請書、写真、在留資格ごとの書類をそろえ、パスポートと在留カードを持って住所地の入管に申請します。受付は満了日の3か月前から最終日までで、審査は通常2週間〜1か月です。期限内に申請すれば、満了後も最長2か月は結果を待てます。',
+      en: 'Prepare the form, a photo and the papers for your status, and take them with your passport and residence card to the immigration bureau for your home address. File from 3 months before expiry up to the last day. It usually takes 2 weeks to 1 month. Once you have filed, you may wait for the result up to 2 months past expiry.',
+      vi: 'Chuẩn bị đơn, ảnh và giấy tờ theo tư cách lưu trú, rồi mang cùng hộ chiếu và thẻ cư trú đến Cục Xuất nhập cảnh nơi bạn sống. Nộp từ 3 tháng trước khi hết hạn đến ngày cuối cùng. Thường mất 2 tuần đến 1 tháng. Nộp đúng hạn thì được chờ kết quả tối đa 2 tháng sau ngày hết hạn.',
+      zh: '备好申请表、照片和相应在留资格的材料，带上护照和在留卡，到住址所属的入管局申请。到期前3个月至最后一天均可提交，审查通常需2周至1个月。按时提交后，到期后最长2个月内可继续等待结果。',
+      ne: 'फारम, फोटो र आफ्नो योग्यताअनुसारका कागजात तयार गरी राहदानी र रेसिडेन्स कार्डसहित आफू बस्ने क्षेत्रको अध्यागमन कार्यालय जानुहोस्। म्याद सकिनु 3 महिना अघिदेखि अन्तिम दिनसम्म बुझाउन सकिन्छ। प्रायः 2 हप्तादेखि 1 महिना लाग्छ। समयमै बुझाएपछि म्याद सकिएको 2 महिनासम्म नतिजा पर्खन पाइन्छ।',
     },
   },
   {
@@ -65,7 +65,7 @@ export const RENEWAL_ENTRIES = [
   },
   {
     id: 'renewal-documents',
-    patterns: ['renew documents', 'documents', 'renew|apply passport'],
+    patterns: ['renew documents', 'documents', 'renew|apply passport', 'visa documents'],
     source: SOURCES.engineer,
     caseTopic: 'documents',
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
@@ -138,7 +138,13 @@ export const RENEWAL_ENTRIES = [
   },
   {
     id: 'overstay',
-    patterns: ['overstay', 'expired visa|card|renew', 'forgot renew', 'forgot renew expire|expired|deadline'],
+    patterns: [
+      'overstay',
+      'expired visa|card|renew',
+      'forgot renew',
+      'forgot renew expire|expired|deadline',
+      'expired visa|card renew|how',
+    ],
     source: SOURCES.renewal,
     screenLink: { route: 'Messages' },
     question: {
@@ -158,7 +164,13 @@ export const RENEWAL_ENTRIES = [
   },
   {
     id: 'student-renewal',
-    patterns: ['student renew documents|how', 'student documents', 'attendance', 'attendance student|renew'],
+    patterns: [
+      'student renew documents|how',
+      'student documents',
+      'attendance',
+      'attendance student|renew',
+      'school renew documents|how',
+    ],
     source: SOURCES.studentRenewal,
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
@@ -218,7 +230,12 @@ export const RENEWAL_ENTRIES = [
   },
   {
     id: 'unpaid-contributions',
-    patterns: ['unpaid tax|pension|insurance', 'unpaid tax|pension|insurance renew|visa'],
+    patterns: [
+      'unpaid tax|pension|insurance',
+      'unpaid tax|pension|insurance renew|visa',
+      'tax|pension|insurance renew visa',
+      'forgot tax|pension|insurance renew|visa',
+    ],
     source: SOURCES.skilledWorkerRenewal,
     screenLink: { route: 'Messages' },
     question: {
@@ -229,11 +246,11 @@ export const RENEWAL_ENTRIES = [
       ne: 'कर वा बीमा नतिरेको भए नवीकरणमा असर पर्छ?',
     },
     answer: {
-      ja: '影響することがあります。入管は納税証明書で納付を確認し、特定技能では国民健康保険と年金も確認して、未納があれば納付の誓約書を求めます。申請前に納めるか、役所に相談してください。',
-      en: 'They can. The bureau sees arrears on your tax payment certificate. For specified skilled workers it also checks national health insurance and pension, and asks for a pledge to pay. Pay before you file, or talk to your city office.',
-      vi: 'Có thể có. Cục thấy khoản nợ trên giấy chứng nhận nộp thuế. Với kỹ năng đặc định, Cục còn kiểm tra bảo hiểm y tế quốc dân, nenkin và yêu cầu cam kết đóng. Hãy đóng trước khi nộp hoặc hỏi tòa thị chính.',
-      zh: '可能会。入管局通过纳税证明查看欠缴情况；特定技能还会核查国民健康保险和年金，有欠缴须交誓约书。请在申请前缴清，或向市区役所咨询。',
-      ne: 'पर्न सक्छ। कर तिरेको प्रमाणपत्रमा बक्यौता देखिन्छ। विशेष सीप कामदारको स्वास्थ्य बीमा र पेन्सन पनि हेरिन्छ र तिर्ने कबुलियत मागिन्छ। आवेदनअघि तिर्नुहोस् वा नगर कार्यालयमा सल्लाह लिनुहोस्।',
+      ja: '未納は更新に影響することがあります。入管は納税証明書で納付を確認し、特定技能では国民健康保険と年金も確認して、未納があれば納付の誓約書を求めます。申請前に納めるか、役所に相談してください。',
+      en: 'Arrears can affect a renewal. The bureau sees arrears on your tax payment certificate. For specified skilled workers it also checks national health insurance and pension, and asks for a pledge to pay. Pay before you file, or talk to your city office.',
+      vi: 'Nợ thuế có thể ảnh hưởng đến gia hạn. Cục thấy khoản nợ trên giấy chứng nhận nộp thuế. Với kỹ năng đặc định, Cục còn kiểm tra bảo hiểm y tế quốc dân, nenkin và yêu cầu cam kết đóng. Hãy đóng trước khi nộp hoặc hỏi tòa thị chính.',
+      zh: '欠缴可能影响更新。入管局通过纳税证明查看欠缴情况；特定技能还会核查国民健康保险和年金，有欠缴须交誓约书。请在申请前缴清，或向市区役所咨询。',
+      ne: 'बक्यौताले नवीकरणमा असर पार्न सक्छ। कर तिरेको प्रमाणपत्रमा बक्यौता देखिन्छ। विशेष सीप कामदारको स्वास्थ्य बीमा र पेन्सन पनि हेरिन्छ र तिर्ने कबुलियत मागिन्छ। आवेदनअघि तिर्नुहोस् वा नगर कार्यालयमा सल्लाह लिनुहोस्।',
     },
   },
 ];

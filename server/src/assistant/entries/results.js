@@ -5,9 +5,10 @@ export const RESULT_ENTRIES = [
   {
     id: 'approval-prediction',
     patterns: [
-      'approval',
-      'approval visa|renew|change|permanent|apply|eligibility|visit|app|dependent|engineer|japaneseSpouse',
       'approval permanent|renew income|years|engineer|student|refusal',
+      'approval !duration',
+      'approval visa|renew|change|permanent|apply|eligibility|visit !duration',
+      'approval app|dependent|engineer|japaneseSpouse|student !duration',
     ],
     screenLink: { route: 'Messages' },
     question: {

@@ -13,6 +13,8 @@ export const VISIT_ENTRIES = [
       'visit bring parent|relative|family',
       'invitation',
       'invitation visit|parent',
+      'parent visa',
+      'parent documents',
     ],
     source: SOURCES.visitDocuments,
     screenLink: { route: 'ProcedurePicker', params: { group: 'visit' } },

@@ -5,8 +5,11 @@ import { removeAccents, stemToken, tokenizeText, UNSPACED_CHARACTER } from './no
 const MAX_VIETNAMESE_SYLLABLE_LENGTH = 6;
 const WORD_SEGMENTER = new Intl.Segmenter('zh', { granularity: 'word' });
 
-function isContainedIn(inner, outer) {
-  return outer.start <= inner.start && outer.end >= inner.end && outer.end - outer.start > inner.end - inner.start;
+/** Over the same tokens, a longer term wins, then an exact spelling, then a stop term. */
+function isSupersededBy(match, other) {
+  if (other.start > match.start || other.end < match.end) return false;
+  if (other.end - other.start > match.end - match.start) return true;
+  return !match.isExact && match.concept !== null && (other.isExact || other.concept === null);
 }
 
 function hasAccent(token) {
@@ -49,9 +52,14 @@ export function createAnalyzer(language, corpusTexts) {
     const matches = correctedStems.flatMap((stem, start) =>
       findCandidateTerms(stem)
         .filter((term) => isTermAt(term, start))
-        .map(({ concept, parts }) => ({ concept, start, end: start + parts.length })),
+        .map((term) => ({
+          concept: term.concept,
+          start,
+          end: start + term.tokens.length,
+          isExact: term.tokens.every((token, offset) => token === tokens[start + offset]),
+        })),
     );
-    return matches.filter((match) => !matches.some((other) => isContainedIn(match, other)));
+    return matches.filter((match) => !matches.some((other) => isSupersededBy(match, other)));
   }
 
   function listRemainingWords(tokens, matches) {

@@ -13,7 +13,8 @@ const WRITTEN_ENTRY_BONUS = 0.35;
 const UNSEEN_WORD_PENALTY = 2.2;
 const CORPUS_WORD_PENALTY = 0.6;
 const UNMENTIONED_CONCEPT_FACTOR = 0.8;
-const GENERIC_QUESTION_FACTOR = 0.45;
+const GENERIC_QUESTION_FACTOR = 0.42;
+const SUPPORT_SCALE = 0.4;
 
 function toConceptTerm(concept) {
   return `#${concept}`;
@@ -79,8 +80,11 @@ export function createRetriever(passages, analyzers) {
     const conceptPenalty = UNMENTIONED_CONCEPT_FACTOR * (sumWeights(concepts) - mentionedWeight);
     const isDomainSpecific = [...concepts].some((concept) => CONCEPTS[concept].isDomainSpecific);
     // Several concepts rarely coincide by chance, so the support grows with the square of their weight.
-    const support = (mentionedWeight ** 2 / 2.5) * (isDomainSpecific ? 1 : GENERIC_QUESTION_FACTOR);
-    return support > wordPenalty + conceptPenalty;
+    const support = SUPPORT_SCALE * mentionedWeight ** 2;
+    const penalty = wordPenalty + conceptPenalty;
+    if (!isDomainSpecific) return support * GENERIC_QUESTION_FACTOR > penalty;
+    // In a question that is on the subject, further words are mostly the user's background, so each counts for less.
+    return support > Math.min(penalty, Math.sqrt(penalty * UNSEEN_WORD_PENALTY));
   }
 
   return function findPassage(analysis) {
