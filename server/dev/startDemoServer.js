@@ -1,3 +1,4 @@
+import { DEMO_FAMILY_EMAIL, seedDemoFamily } from './demo/family.js';
 import { DEMO_STAFF_EMAILS } from './demo/offices.js';
 import { loadDevEnvironment } from './loadDevEnvironment.js';
 import { startDevServer } from './startDevServer.js';
@@ -14,11 +15,13 @@ function printMail({ to, code, subject }) {
  */
 export async function startDemoServer(environment) {
   const server = await startDevServer({ environment: await loadDevEnvironment(environment), onMail: printMail });
+  await seedDemoFamily(server.services);
   const instructions = [
     `  API          ${server.url}`,
     `  Mail inbox   ${server.inbox.pageUrl}`,
     '',
-    '  Sign in with any e-mail address or phone number. The code is printed here and listed in the inbox.',
+    `  Sign in as ${DEMO_FAMILY_EMAIL} for a family with two cases. Any other address or phone number starts empty.`,
+    '  Each sign-in code is printed here and listed in the inbox.',
     `  Console logins: ${DEMO_STAFF_EMAILS.inHouse}, ${DEMO_STAFF_EMAILS.lawyer}, ${DEMO_STAFF_EMAILS.advisor}`,
   ].join('\n');
   return { ...server, instructions };

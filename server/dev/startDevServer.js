@@ -9,6 +9,7 @@ import { createDevApp } from './createDevApp.js';
 import { createDirectoryBlankSource } from './createDirectoryBlankSource.js';
 import { createTestLogins } from './createTestLogins.js';
 import { seedDemoOffices } from './demo/offices.js';
+import { startStandInOffice } from './demo/startStandInOffice.js';
 import { startInbox } from './mail/startInbox.js';
 
 const DEV_SETTINGS = {
@@ -62,8 +63,10 @@ export async function startDevServer({ environment, overrides, onMail }) {
   const server = await startServer(services, createDevApp(services));
   const url = `http://127.0.0.1:${server.port}`;
   const logins = createTestLogins(services, url);
+  const standInOffice = await startStandInOffice({ ...logins, url, services });
 
   async function stop() {
+    standInOffice.stop();
     await server.stop();
     await inbox.stop();
   }

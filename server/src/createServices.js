@@ -1,4 +1,5 @@
 import { OFFICIAL_BLANKS } from '@sorotta/domain/forms/index.js';
+import { createAssistant } from './assistant/createAssistant.js';
 import { createHttpBlankSource } from './blanks/createHttpBlankSource.js';
 import { createLogger } from './createLogger.js';
 import { deriveKey } from './crypto/deriveKey.js';
@@ -24,6 +25,7 @@ import { createCodeSenders } from './sign-in/createCodeSenders.js';
  * @property {import('./sign-in/createCodeSenders.js').CodeSenders} codeSenders
  * @property {import('./file-storage/createFileStorage.js').FileStorage} fileStorage
  * @property {import('./files/createPdfParser.js').PdfParser} pdfParser
+ * @property {ReturnType<typeof createAssistant>} assistant
  */
 
 /**
@@ -49,6 +51,11 @@ export async function createServices(settings, overrides = {}) {
     codeSenders: createCodeSenders(mailer, settings.SMS_GATEWAY_DOMAIN),
     fileStorage: await createFileStorage(settings),
     pdfParser: createPdfParser(logger),
+    assistant: createAssistant({
+      modelUrl: settings.ASSISTANT_MODEL_URL,
+      modelName: settings.ASSISTANT_MODEL_NAME,
+      logger,
+    }),
     ...overrides,
   };
 }

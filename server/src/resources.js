@@ -1,11 +1,17 @@
+import { registerAccountExportHandlers } from './account-export/handlers.js';
 import { registerAccountHandlers } from './account/handlers.js';
 import { registerBlankHandlers } from './blanks/handlers.js';
 import { registerFileHandlers } from './files/handlers.js';
 import { registerHealthHandlers } from './health/handlers.js';
+import { registerMessageHandlers } from './messages/handlers.js';
+import { registerOfficeHandlers } from './offices/handlers.js';
 import { registerSessionHandlers } from './sessions/handlers.js';
+import { registerSharedCaseHandlers } from './shared-cases/handlers.js';
 import { registerSignInHandlers } from './sign-in/handlers.js';
 import { registerStaffHandlers } from './staff/handlers.js';
+import { registerSubmissionHandlers } from './submissions/handlers.js';
 import { registerSyncHandlers } from './sync/handlers.js';
+import { registerThreadHandlers } from './threads/handlers.js';
 
 /**
  * Registers the handlers of every resource. A registration only stores `services`; it calls none of them.
@@ -21,5 +27,11 @@ export function registerResources(app, services) {
   registerBlankHandlers(app, services);
   registerFileHandlers(app, services);
   registerSyncHandlers(app, services);
+  registerAccountExportHandlers(app, services);
+  registerOfficeHandlers(app, services);
+  registerThreadHandlers(app, services);
+  registerMessageHandlers(app, services);
+  registerSubmissionHandlers(app, services);
+  registerSharedCaseHandlers(app, services);
   registerStaffHandlers(app, services);
 }

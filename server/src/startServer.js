@@ -3,6 +3,7 @@ import { createAdaptorServer } from '@hono/node-server';
 import { createApp } from './createApp.js';
 import { closeServices } from './createServices.js';
 import { startPeriodicTasks } from './maintenance/startPeriodicTasks.js';
+import { CHAT_EVENTS } from './messages/events.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
 import { ConfigurationError } from './settings.js';
 import { SECOND } from './time.js';
@@ -23,7 +24,7 @@ export async function startServer(services, app = createApp(services)) {
   const { settings, realtime, logger } = services;
   const httpServer = createAdaptorServer({ fetch: app.fetch, serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT } });
   realtime.io.attach(httpServer);
-  acceptSockets(services, []);
+  acceptSockets(services, CHAT_EVENTS);
 
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening').catch((error) => {
     throw new ConfigurationError(

@@ -13,6 +13,7 @@ export async function connectSocket(url, token) {
   const getEvents = (eventName) => events.filter(({ name }) => name === eventName).map(({ payload }) => payload ?? {});
   return {
     emit: (eventName, payload) => socket.emitWithAck(eventName, payload),
+    events,
     getEvents,
     waitForEvent: (eventName, isMatch = () => true) => waitUntil(() => getEvents(eventName).find(isMatch)),
     waitForDisconnect: () => waitUntil(() => socket.disconnected),

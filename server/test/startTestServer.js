@@ -3,6 +3,7 @@ import { createApiClient } from '../dev/createApiClient.js';
 import { createDirectoryBlankSource } from '../dev/createDirectoryBlankSource.js';
 import { createTemporaryEnvironment } from '../dev/createTemporaryEnvironment.js';
 import { createTestLogins } from '../dev/createTestLogins.js';
+import { seedScenario } from '../dev/demo/seedScenario.js';
 import { startInbox } from '../dev/mail/startInbox.js';
 import { startDevServer } from '../dev/startDevServer.js';
 import { createServices } from '../src/createServices.js';
@@ -51,6 +52,7 @@ export async function startTestServer({ environment: extraEnvironment, createOve
     mails,
     anonymous: createApiClient(server.url),
     readCode,
+    seedScenario: (accountId, options) => seedScenario(server.services, { accountId, ...options }),
     stop: () => server.stop().then(temporary.remove),
   };
 }

@@ -1,5 +1,7 @@
 import { purgeDeletedFiles } from '../files/deleteFiles.js';
 import { consumeCode, readCodeRequest, sendCode } from '../sign-in/codes.js';
+import { isVisibleToStaff } from '../threads/access.js';
+import { listThreads } from '../threads/queries.js';
 import { describeAccount } from './describeAccount.js';
 import { linkIdentity, unlinkIdentity } from './identities.js';
 import { deleteAccount, updateLanguage } from './queries.js';
@@ -35,9 +37,13 @@ export function registerAccountHandlers(app, services) {
   });
 
   app.openapi(deleteAccountRoute, async (context) => {
-    const { accountId } = context.get('session');
-    await deleteAccount(database, accountId);
-    realtime.disconnectAccount(accountId);
+    const session = context.get('session');
+    const threads = await listThreads(database, session);
+    await deleteAccount(database, session.accountId);
+    realtime.disconnectAccount(session.accountId);
+    for (const { id, officeId } of threads.filter(isVisibleToStaff)) {
+      realtime.emitToStaff(officeId, 'thread:removed', { threadId: id });
+    }
     await purgeDeletedFiles(services);
     return context.body(null, 204);
   });

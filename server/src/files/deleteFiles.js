@@ -8,7 +8,7 @@ const PURGE_BATCH_SIZE = 25;
 // A client uploads a file before the document or message that refers to it.
 const ABANDONED_UPLOAD_AGE = 7 * DAY;
 
-const REFERRING_TABLES = ['documents', 'case_snapshot_files'];
+const REFERRING_TABLES = ['documents', 'case_snapshot_files', 'messages'];
 const IS_UNREFERENCED = REFERRING_TABLES.map(
   (table) => `NOT EXISTS (SELECT FROM ${table} WHERE account_id = files.account_id AND file_id = files.id)`,
 ).join(' AND ');

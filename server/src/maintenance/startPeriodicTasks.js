@@ -1,13 +1,15 @@
 import { setTimeout } from 'node:timers/promises';
 import { downloadAllBlanks } from '../blanks/downloadBlanks.js';
 import { deleteAbandonedFiles } from '../files/deleteFiles.js';
+import { sendUnreadMails } from '../messages/sendUnreadMails.js';
 import { disconnectStaleSockets } from '../realtime/acceptSockets.js';
-import { DAY, HOUR, SECOND } from '../time.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../time.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 
 // Every process runs every task, so each task must be safe to run concurrently.
 const PERIODIC_TASKS = [
   { run: disconnectStaleSockets, interval: 10 * SECOND },
+  { run: sendUnreadMails, interval: MINUTE },
   { run: deleteExpiredRows, interval: HOUR },
   { run: deleteAbandonedFiles, interval: HOUR },
   { run: downloadAllBlanks, interval: DAY },

@@ -14,6 +14,8 @@ import { getRooms } from './createRealtime.js';
  *   handle Its result is the acknowledgement.
  */
 
+const MAX_PENDING_EVENT_COUNT = 100;
+
 async function dispatchEvent(services, socket, event, payload) {
   try {
     const session = await authenticateToken(services, socket.handshake.auth.token);
@@ -49,9 +51,19 @@ export function acceptSockets(services, events) {
 
   io.on('connection', (socket) => {
     socket.join(getRooms(socket.data.session));
+    // Events run one at a time, so that messages are stored in the order in which they were sent.
+    let queue = Promise.resolve();
+    let pendingEventCount = 0;
     for (const event of events) {
       socket.on(event.name, async (payload, acknowledge) => {
-        const result = await dispatchEvent(services, socket, event, payload);
+        if (pendingEventCount === MAX_PENDING_EVENT_COUNT) {
+          socket.conn.close();
+          return;
+        }
+        pendingEventCount += 1;
+        queue = queue.then(() => dispatchEvent(services, socket, event, payload));
+        const result = await queue;
+        pendingEventCount -= 1;
         if (typeof acknowledge === 'function') {
           acknowledge(result);
         }

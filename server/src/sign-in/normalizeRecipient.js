@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import { parseEmail } from '@sorotta/domain/fields/parsers/textParsers.js';
+import { cleanLine, HYPHEN_PATTERN } from '@sorotta/domain/text/cleanText.js';
 import { ApiError } from '../http/ApiError.js';
 
-const DEVANAGARI_ZERO = 0x0966;
+const DIGIT_SEPARATORS = new RegExp(`${HYPHEN_PATTERN}|[ ().]`, 'g');
 const E164_NUMBER = /^\+[1-9]\d{7,14}$/;
 const JAPANESE_MOBILE_NUMBER = /^(?:\+810?|0)([6-9]0\d{8})$/;
 
@@ -12,10 +13,7 @@ const JAPANESE_MOBILE_NUMBER = /^(?:\+810?|0)([6-9]0\d{8})$/;
  * @returns {string}
  */
 export function normalizeDigits(text) {
-  return text
-    .normalize('NFKC')
-    .replace(/[०-९]/g, (digit) => String(digit.codePointAt(0) - DEVANAGARI_ZERO))
-    .replace(/[\s\p{Dash}\p{Cf}ー().]/gu, '');
+  return cleanLine(text).replace(DIGIT_SEPARATORS, '');
 }
 
 /**
@@ -23,9 +21,7 @@ export function normalizeDigits(text) {
  * @returns {string | undefined} A lower-case address, or undefined when `text` is not an address.
  */
 export function normalizeEmail(text) {
-  const email = text.normalize('NFKC').trim().toLowerCase();
-  // Japanese carriers issued addresses with consecutive dots, which only the HTML pattern accepts.
-  return z.regexes.html5Email.test(email) && /@.+\./.test(email) ? email : undefined;
+  return parseEmail(cleanLine(text)).value;
 }
 
 /**

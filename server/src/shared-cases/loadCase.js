@@ -1,0 +1,46 @@
+import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
+import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
+import { isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
+import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
+import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
+import { getAccount } from '../account/queries.js';
+import { createNotFoundError } from '../http/ApiError.js';
+import { loadAccountRecords } from '../sync/accountRecords.js';
+
+/**
+ * @typedef {import('../database/createDatabase.js').Queryable} Queryable
+ * @typedef {import('@sorotta/domain/cases/types.js').CaseInput} CaseInput
+ * @typedef {{ accountId: string, caseId: string, now: Date }} CaseSelector
+ */
+
+/**
+ * Loads the current contents of a case, or throws a 404 error. Takes the account's lock.
+ *
+ * @param {Queryable} transaction
+ * @param {CaseSelector} selector
+ * @returns {Promise<{ caseRecord: import('@sorotta/domain/sync/types.js').SyncedCase, caseInput: CaseInput,
+ *   revision: number }>}
+ */
+export async function loadCase(transaction, { accountId, caseId, now }) {
+  const records = await loadAccountRecords(transaction, accountId);
+  const caseRecord = records.cases.find(({ id }) => id === caseId);
+  if (!caseRecord) {
+    throw createNotFoundError('caseId', caseId);
+  }
+  const { language, revision } = await getAccount(transaction, accountId);
+  const caseInput = buildCaseInput({ ...records, caseRecord, today: getTokyoDate(now), language });
+  return { caseRecord, caseInput, revision };
+}
+
+/**
+ * Returns what an advisor sees of a shared case: its snapshot once it is sent or filed, and until then its current
+ * contents, without the account's other cases.
+ *
+ * @param {Queryable} transaction
+ * @param {CaseSelector} selector
+ * @returns {Promise<CaseInput>}
+ */
+export async function loadAdvisorCaseInput(transaction, selector) {
+  const { caseRecord, caseInput } = await loadCase(transaction, selector);
+  return isCaseSubmitted(caseRecord) ? caseRecord.snapshot : freezeCase(resolveCase(caseInput));
+}

@@ -1,0 +1,18 @@
+import { getCaseProgress, listSharingOfficeIds } from './queries.js';
+
+/**
+ * Sends the committed progress of a case to the account's devices and to the staff with whom the case is shared.
+ *
+ * @param {import('../createServices.js').Services} services
+ * @param {{ accountId: string, caseId: string }} selector
+ * @returns {Promise<import('./schemas.js').CaseProgress>}
+ */
+export async function publishCaseProgress({ database, realtime }, selector) {
+  const { revision, ...caseProgress } = await getCaseProgress(database, selector);
+  realtime.emitToAccount(selector.accountId, 'sync:changed', { revision });
+  realtime.emitToAccount(selector.accountId, 'case:progress', caseProgress);
+  for (const officeId of await listSharingOfficeIds(database, selector)) {
+    realtime.emitToStaff(officeId, 'case:progress', caseProgress);
+  }
+  return caseProgress;
+}
