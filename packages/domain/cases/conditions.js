@@ -1,11 +1,11 @@
 /** @typedef {import('./types.js').Condition} Condition */
 
 /**
- * Evaluates a definition's property that is either a constant or a function of the case.
+ * Evaluates a definition's property that is either a constant or a function of `context`.
  *
- * @template T
- * @param {T | ((context: import('./types.js').CaseContext) => T)} property
- * @param {import('./types.js').CaseContext} context
+ * @template T, Context
+ * @param {T | ((context: Context) => T)} property
+ * @param {Context} context
  * @returns {T}
  */
 export function evaluateProperty(property, context) {

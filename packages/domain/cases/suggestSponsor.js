@@ -1,5 +1,6 @@
 import { findParents, findSpouse } from '../members/kinship.js';
 import { livesInJapan } from '../members/memberTraits.js';
+import { evaluateProperty } from './conditions.js';
 
 /**
  * Chooses the likeliest sponsor for a new case: a spouse in Japan, then the account holder, then a parent.
@@ -10,7 +11,7 @@ import { livesInJapan } from '../members/memberTraits.js';
  * @returns {import('./types.js').Member | null}
  */
 export function suggestSponsor(procedure, applicant, members) {
-  if (!procedure.hasSponsor) return null;
+  if (!evaluateProperty(procedure.hasSponsor, applicant)) return null;
   const candidates = members.filter((member) => member.id !== applicant.id && livesInJapan(member));
   return (
     findSpouse(applicant, candidates) ??

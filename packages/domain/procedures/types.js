@@ -23,7 +23,7 @@
  * @property {LocalizedText[]} filingSteps How to file.
  * @property {LocalizedText[]} [notes] Further facts for the guide.
  * @property {string[]} [applicantStatuses] The statuses that can use the procedure. Absent means any.
- * @property {boolean} [hasSponsor]
+ * @property {boolean | ((applicant: import('../cases/types.js').Member) => boolean)} [hasSponsor]
  * @property {{ workbook: 'extension' | 'change' | 'coe', sheetLetter?: string }} [onlineApplication]
  * @property {string[]} [unlistedAnswerPrefixes] Prefixes of answers that no section lists but a snapshot keeps.
  * @property {import('../fields/types.js').Section[]} sections
