@@ -5,10 +5,15 @@ const TEMPORARY_DIRECTORY = 'temporary';
 // expo-camera, expo-image-picker, expo-image-manipulator and expo-document-picker leave their results in these.
 const LIBRARY_CACHE_DIRECTORIES = ['Camera', 'ImagePicker', 'ImageManipulator', 'DocumentPicker'];
 
-function deleteIfPresent(entry) {
-  if (entry.exists) {
-    entry.delete();
-  }
+function listEntries(directory) {
+  return directory.exists ? directory.list() : [];
+}
+
+// A listing gives each entry its class, File or Directory, and only the right class can delete it.
+function deleteEntries(directory, names) {
+  listEntries(directory)
+    .filter(({ name }) => names.includes(name))
+    .forEach((entry) => entry.delete());
 }
 
 /**
@@ -21,7 +26,13 @@ function deleteIfPresent(entry) {
 export function writeTemporaryFile(fileName, bytes) {
   const file = new File(Paths.cache, TEMPORARY_DIRECTORY, fileName);
   file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
+  try {
+    file.write(bytes);
+  } catch (error) {
+    // On a full disk, the partial file would take the space that the outbox needs.
+    file.delete();
+    throw error;
+  }
   return file;
 }
 
@@ -36,16 +47,11 @@ export const files = {
   exists: async (path) => new File(Paths.document, path).exists,
   getUri: async (path) => new File(Paths.document, path).uri,
   async list(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+    return listEntries(new Directory(Paths.document, directoryPath)).map(({ name }) => `${directoryPath}/${name}`);
   },
   async remove(path) {
-    const uri = Paths.join(Paths.document, path);
-    deleteIfPresent(Paths.info(uri).isDirectory ? new Directory(uri) : new File(uri));
+    const segments = path.split('/');
+    deleteEntries(new Directory(Paths.document, ...segments.slice(0, -1)), segments.slice(-1));
   },
-  async clearTemporaryFiles() {
-    for (const name of [TEMPORARY_DIRECTORY, ...LIBRARY_CACHE_DIRECTORIES]) {
-      deleteIfPresent(new Directory(Paths.cache, name));
-    }
-  },
+  clearTemporaryFiles: async () => deleteEntries(Paths.cache, [TEMPORARY_DIRECTORY, ...LIBRARY_CACHE_DIRECTORIES]),
 };

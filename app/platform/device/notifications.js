@@ -3,12 +3,12 @@ import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
-// Android 13 reports 'denied' before the first request, so `canAskAgain` decides.
-function toPermissionStatus({ granted, canAskAgain }) {
-  if (granted) {
+// On Android 13, `status` is 'denied' before the first request, and `granted` ignores the system's switch for the app.
+function toPermissionStatus({ status, granted, canAskAgain }) {
+  if (status === 'granted') {
     return 'granted';
   }
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 function subscribeToTaps(listener) {

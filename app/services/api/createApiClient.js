@@ -10,15 +10,15 @@ function extractViewBytes(data) {
 }
 
 // axios's own `timeout` limits the total duration, which would fail every large file on a slow connection.
-function addInactivityTimeout(adapter, timeoutMilliseconds) {
+function addInactivityTimeout(adapter) {
   return async (config) => {
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    let timer = setTimeout(abortRequest, timeoutMilliseconds);
+    let timer = setTimeout(abortRequest, TIMEOUT_MILLISECONDS);
     const trackProgress = (listener) => (event) => {
       if (timer !== null) {
         clearTimeout(timer);
-        timer = setTimeout(abortRequest, timeoutMilliseconds);
+        timer = setTimeout(abortRequest, TIMEOUT_MILLISECONDS);
       }
       listener?.(event);
     };
@@ -33,7 +33,7 @@ function addInactivityTimeout(adapter, timeoutMilliseconds) {
       });
     } catch (error) {
       if (controller.signal.aborted && !config.signal?.aborted) {
-        throw new ApiError({ code: 'timeout', message: `no activity for ${timeoutMilliseconds} ms` });
+        throw new ApiError({ code: 'timeout', message: `no activity for ${TIMEOUT_MILLISECONDS} ms` });
       }
       throw error;
     } finally {
@@ -67,15 +67,14 @@ function toApiError(error) {
  * @param {string} options.apiUrl
  * @param {() => string | null} options.getToken
  * @param {(error: ApiError) => void} options.onUnauthorized Called when the server refuses the current token.
- * @param {number} [options.timeoutMilliseconds]
  * @returns {import('axios').AxiosInstance}
  */
-export function createApiClient({ apiUrl, getToken, onUnauthorized, timeoutMilliseconds = TIMEOUT_MILLISECONDS }) {
+export function createApiClient({ apiUrl, getToken, onUnauthorized }) {
   const api = axios.create({
     baseURL: apiUrl,
     // An absolute URL would carry the bearer token to another host.
     allowAbsoluteUrls: false,
-    adapter: addInactivityTimeout((config) => axios.getAdapter(axios.defaults.adapter)(config), timeoutMilliseconds),
+    adapter: addInactivityTimeout((config) => axios.getAdapter(axios.defaults.adapter)(config)),
     transformRequest: [extractViewBytes, ...axios.defaults.transformRequest],
   });
 

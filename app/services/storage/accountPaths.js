@@ -1,4 +1,4 @@
-const EXTENSIONS_BY_MIME = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg' };
+export const EXTENSIONS_BY_MIME = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg' };
 
 /**
  * @param {string} accountId

@@ -2,7 +2,7 @@ import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
 import { getCaseProgress } from '@sorotta/domain/check/getCaseProgress.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
-import { isCaseFiled } from '@sorotta/domain/sync/caseRules.js';
+import { isReadFromSnapshot } from '@sorotta/domain/sync/caseRules.js';
 import { shallow } from 'zustand/vanilla/shallow';
 
 /**
@@ -51,13 +51,15 @@ export function createCaseViews({ accountStore, preferences, environment }) {
   function getResolvedCase(caseId) {
     const { records, members, cases } = accountStore.getState();
     const caseRecord = records.cases[caseId];
+    if (!caseRecord) {
+      return undefined;
+    }
     const { language } = preferences.store.getState();
-    const hasApplicant = Boolean(records.members[caseRecord?.memberId]);
-    if (caseRecord?.snapshot && (isCaseFiled(caseRecord) || !hasApplicant)) {
+    if (isReadFromSnapshot(caseRecord, members)) {
       return resolvedCases.getValue(caseId, { snapshot: caseRecord.snapshot, language });
     }
     const { today } = environment.store.getState();
-    return hasApplicant ? resolvedCases.getValue(caseId, { caseRecord, members, cases, today, language }) : undefined;
+    return resolvedCases.getValue(caseId, { caseRecord, members, cases, today, language });
   }
 
   function getCheckResult(caseId) {

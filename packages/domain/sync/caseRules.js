@@ -22,11 +22,12 @@ export function isCaseDeletable({ state }) {
 }
 
 /**
- * @param {{ state: string }} caseRecord
- * @returns {boolean} Whether the case is a past filing, which is read from its snapshot.
+ * @param {import('./types.js').SyncedCase} caseRecord
+ * @param {import('./types.js').Member[]} members
+ * @returns {boolean} True for a past filing, and for a sent case whose applicant was deleted.
  */
-export function isCaseFiled({ state }) {
-  return FILED_STATES.includes(state);
+export function isReadFromSnapshot({ state, memberId, snapshot }, members) {
+  return Boolean(snapshot) && (FILED_STATES.includes(state) || !members.some(({ id }) => id === memberId));
 }
 
 /**
