@@ -42,6 +42,8 @@
  * @typedef {object} ItemSource
  * @property {string} [fieldKey] Relative to the table row or document instance. The preview opens this field.
  * @property {boolean} [isCaseScoped] Keys are relative to the case, not to the row or instance.
+ * @property {(resolvedCase: import('@sorotta/domain/cases/types.js').ResolvedCase) => string} [getKeyPrefix] Keys are
+ *   relative to a scope that depends on the case, such as the inviter.
  * @property {(answers: AnswerReader) => string | undefined} [getText] Replaces the field's printed text.
  * @property {(answers: AnswerReader) => string | undefined} [getValue] Replaces the field's value, for dates, choices
  *   and digit boxes.

@@ -19,6 +19,9 @@
  * @returns {AnswerReader}
  */
 export function getItemReader(item, reader) {
+  if (item.getKeyPrefix) {
+    return reader.withPrefix(item.getKeyPrefix(reader.resolvedCase), reader.row);
+  }
   return item.isCaseScoped ? reader.withPrefix('', reader.row) : reader;
 }
 

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
+import { OFFICIAL_BLANKS } from '@sorotta/domain/forms/index.js';
+import { buildManifest } from '@sorotta/filing-set/archive/buildManifest.js';
+import { buildOfficeCopy } from '@sorotta/filing-set/archive/buildOfficeCopy.js';
+import { buildSelfCopy } from '@sorotta/filing-set/archive/buildSelfCopy.js';
+import { layoutManifest } from '@sorotta/filing-set/archive/layoutManifest.js';
+import { listPageOperations } from '@sorotta/filing-set/layout/drawOperations.js';
+import { inspectPdf } from '@sorotta/filing-set/pdf/inspectPdf.js';
+import { SHEETS } from '@sorotta/filing-set/sheets/index.js';
+import fc from 'fast-check';
+
+import { createExportResources } from '../../scripts/support/createExportResources.js';
+import { fontSet, getTextBox, isInsideBox, listFilesOfType, listLines, readZip } from '../support/exports.js';
+import { createDamagedCaseArbitrary, createVariedCaseArbitrary } from '../support/randomCases.js';
+import { loadScenario, SCENARIO_NAMES } from '../support/scenarios.js';
+
+const SEED = 20270108;
+
+async function layoutPages(caseInput) {
+  const { entries } = await layoutManifest(resolveCase(caseInput), fontSet);
+  return entries.flatMap((entry) => entry.pages ?? []);
+}
+
+function listOverrunFieldKeys(pages) {
+  const isOverrun = ({ box, operations }) =>
+    operations.some((operation) => operation.type === 'text' && !isInsideBox(getTextBox(operation), box));
+  return pages.flatMap((page) => page.answers.filter(isOverrun)).map((answer) => answer.fieldKey);
+}
+
+test('sheet ids are unique', () => {
+  assert.equal(new Set(SHEETS.map((sheet) => sheet.id)).size, SHEETS.length);
+});
+
+test('every official blank is the background of a sheet', () => {
+  assert.deepEqual(
+    OFFICIAL_BLANKS.filter((blank) => !SHEETS.some((sheet) => sheet.blank?.id === blank.id)),
+    [],
+  );
+});
+
+for (const scenarioName of SCENARIO_NAMES) {
+  const { caseInput, fileBytes } = await loadScenario(scenarioName);
+  const resolvedCase = resolveCase(caseInput);
+  const resources = { ...(await createExportResources(fileBytes)), fontSet };
+  const changedCaseArbitrary = fc.oneof(createVariedCaseArbitrary(caseInput), createDamagedCaseArbitrary(caseInput));
+
+  test(`${scenarioName}: the self-kept copy has one readable file per document`, async () => {
+    const files = await readZip(await buildSelfCopy(resolvedCase, resources));
+
+    assert.equal(files.size, buildManifest(resolvedCase).length);
+    await assert.doesNotReject(Promise.all(listFilesOfType(files, 'pdf').map(inspectPdf)));
+  });
+
+  test(`${scenarioName}: the office copy is one PDF and one CSV, also after answers change`, async () => {
+    const property = fc.asyncProperty(changedCaseArbitrary, async (input) => {
+      const files = await readZip(await buildOfficeCopy(resolveCase(input), resources));
+
+      assert.deepEqual([listFilesOfType(files, 'pdf').length, listFilesOfType(files, 'csv').length], [1, 1]);
+    });
+    await fc.assert(property, { seed: SEED, numRuns: 4, examples: [[caseInput]] });
+  });
+
+  test(`${scenarioName}: every answer that is meant for print is printed`, async () => {
+    const { entries } = await layoutManifest(resolvedCase, fontSet);
+
+    const printedFieldKeys = new Set(entries.flatMap((entry) => entry.printedFieldKeys ?? []));
+    const unprintedFieldKeys = [...resolvedCase.fields.values()]
+      .filter(
+        ({ fieldKey, field, value }) =>
+          value !== undefined && field.isPrinted !== false && !printedFieldKeys.has(fieldKey),
+      )
+      .map(({ fieldKey }) => fieldKey);
+    assert.deepEqual(unprintedFieldKeys, []);
+  });
+
+  test(`${scenarioName}: no answer leaves its box or prints a missing value, also after answers change`, async () => {
+    const property = fc.asyncProperty(changedCaseArbitrary, async (input) => {
+      const pages = await layoutPages(input);
+
+      assert.deepEqual(listOverrunFieldKeys(pages), []);
+      assert.deepEqual(
+        listLines(pages.flatMap(listPageOperations)).filter((line) => /〓|undefined|NaN|\bnull\b/.test(line)),
+        [],
+      );
+    });
+    await fc.assert(property, { seed: SEED, numRuns: 25, examples: [[caseInput]] });
+  });
+}
