@@ -7,6 +7,7 @@ export const CERTIFICATE_ENTRIES = [
     patterns: [
       'documents|certificate|residentRecord|taxCertificate|familyRegister|employmentCertificate validity',
       'certificate|residentRecord|taxCertificate|familyRegister expire|expired',
+      'residentRecord|taxCertificate|certificate duration|deadline',
     ],
     source: SOURCES.dependent,
     question: {

@@ -44,7 +44,12 @@ export const EMPLOYMENT_ENTRIES = [
   },
   {
     id: 'employer-documents',
-    patterns: ['company documents|form|fill', 'company documents|form|fill renew|engineer', 'companyRecords'],
+    patterns: [
+      'company documents|form|fill',
+      'company documents|form|fill renew|engineer',
+      'companyRecords',
+      'company renew !jobChange !quit',
+    ],
     source: SOURCES.engineer,
     question: {
       ja: '会社に用意してもらう書類は何ですか？',

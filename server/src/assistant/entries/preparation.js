@@ -61,7 +61,7 @@ export const PREPARATION_ENTRIES = [
   },
   {
     id: 'photo-children',
-    patterns: ['photo child|newborn', 'photo child|newborn renew|apply|visa|card'],
+    patterns: ['photo child|newborn', 'photo child|newborn renew|apply|visa|card', 'photo child|newborn validity'],
     source: SOURCES.engineer,
     question: {
       ja: '子どもにも写真は必要ですか？',

@@ -3,6 +3,9 @@ import MiniSearch from 'minisearch';
 import { CONCEPTS } from '../lexicon/concepts.js';
 import { matchPatterns, sumWeights } from './patterns.js';
 
+// Every passage is about these, whether or not it names them.
+const IMPLICIT_CONCEPTS = ['visa', 'bureau'];
+
 // The share of its weight that a concept earns when a passage mentions it outside the matched pattern.
 const MENTION_FACTOR = 0.25;
 const BM25_FACTOR = 0.3;
@@ -11,7 +14,7 @@ const WRITTEN_ENTRY_BONUS = 0.35;
 
 // What a question contains beyond the passage is evidence that it asks something else.
 const UNSEEN_WORD_PENALTY = 2.2;
-const CORPUS_WORD_PENALTY = 0.6;
+const CORPUS_WORD_PENALTY = 0.7;
 const UNMENTIONED_CONCEPT_FACTOR = 0.8;
 const GENERIC_QUESTION_FACTOR = 0.42;
 const SUPPORT_SCALE = 0.4;
@@ -60,7 +63,9 @@ export function createRetriever(passages, analyzers) {
         const passage = passages[id];
         const patternWeight = sumWeights(matchPatterns(passage.patterns, analysis.concepts));
         const mentionedWeight = sumWeights(
-          [...analysis.concepts].filter((concept) => queryTerms.includes(toConceptTerm(concept))),
+          [...analysis.concepts].filter(
+            (concept) => IMPLICIT_CONCEPTS.includes(concept) || queryTerms.includes(toConceptTerm(concept)),
+          ),
         );
         const score =
           patternWeight +

@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildCompletion, startModelServer } from '../../test/startModelServer.js';
+import { createAssistant } from './createAssistant.js';
+
+const TODAY = '2027-01-08';
+const PHOTO_QUESTION = 'What size is the photo?';
+const APPLICANT = {
+  id: 'an',
+  relation: 'self',
+  familyName: 'Nguyen',
+  givenName: 'An',
+  birthDate: '1994-05-12',
+  nationality: 'VNM',
+  status: 'engineer',
+  periodOfStay: '36',
+  stayExpiry: '2027-03-14',
+  postalCode: '2310023',
+};
+const defaultAssistant = createAssistant();
+
+function buildCase(caseId, applicantChanges = {}) {
+  const applicant = { ...APPLICANT, ...applicantChanges };
+  return {
+    caseId,
+    caseInput: {
+      today: TODAY,
+      language: 'ja',
+      procedureCode: 'renewal-engineer',
+      applicant,
+      answers: {},
+      documents: [],
+    },
+  };
+}
+
+function askQuestion(question, { assistant = defaultAssistant, cases = [] } = {}) {
+  return assistant.answerQuestion({ language: 'en', question, today: TODAY, cases });
+}
+
+test('answers with the source, its date, a screen and follow-up questions', async () => {
+  const reply = await askQuestion('How early can I renew?');
+
+  assert.equal(reply.isAnswered, true);
+  assert.match(reply.answer, /3 months before.*Source checked: 8 November 2026$/s);
+  assert.equal(reply.sourceUrl, 'https://www.moj.go.jp/isa/applications/procedures/16-3.html');
+  assert.deepEqual(reply.screenLink, { route: 'ProcedurePicker', params: { group: 'renewal' } });
+  assert.equal(reply.followUpQuestions.length, 3);
+});
+
+test('marks an answer whose source is not a government page', async () => {
+  assert.match((await askQuestion('Can I translate it myself?')).answer, /unofficial guide/);
+});
+
+test('declines an unrelated question and offers an office', async () => {
+  const reply = await askQuestion('Who won the world cup?');
+
+  assert.equal(reply.isAnswered, false);
+  assert.equal(reply.sourceUrl, null);
+  assert.match(reply.answer, /partner office/);
+});
+
+test('does not count a greeting as an answered question', async () => {
+  const reply = await askQuestion('Hello!');
+
+  assert.equal(reply.isAnswered, false);
+  assert.match(reply.answer, /^Ask me/);
+});
+
+test('refuses to predict approval', async () => {
+  assert.match((await askQuestion('What are my chances of getting PR?')).answer, /cannot predict/);
+});
+
+test('rejects a question over the message limit', async () => {
+  await assert.rejects(askQuestion('a'.repeat(4001)), /exceeds MAX_MESSAGE_LENGTH 4000/);
+});
+
+const CASE_QUESTIONS = [
+  ['missing documents', 'What am I still missing?', /Papers still missing:.*Passport/s],
+  ['office', 'Where do I file?', /Yokohama District Office/],
+  ['deadline', 'By when do I have to apply?', /14 December 2026\nDeadline: 14 March 2027/],
+  ['fee', 'How much will my renewal cost?', /Nguyen An\nFee: ¥10,000 to ¥75,000/],
+];
+
+for (const [topic, question, expectedPattern] of CASE_QUESTIONS) {
+  test(`states the ${topic} of an open case`, async () => {
+    const reply = await askQuestion(question, { cases: [buildCase('own')] });
+
+    assert.match(reply.answer, expectedPattern);
+    assert.deepEqual(reply.screenLink, { route: 'Case', params: { caseId: 'own' } });
+  });
+}
+
+test('selects the case of the member whom the question names', async () => {
+  const cases = [buildCase('spouse', { relation: 'spouse', stayExpiry: '2027-05-01' }), buildCase('own')];
+
+  const reply = await askQuestion('What is the deadline for my wife’s renewal?', { cases });
+
+  assert.match(reply.answer, /1 May 2027/);
+  assert.doesNotMatch(reply.answer, /14 March 2027/);
+});
+
+test('ignores an open case of another procedure', async () => {
+  const reply = await askQuestion('How much does permanent residence cost?', { cases: [buildCase('own')] });
+
+  assert.match(reply.answer, /¥200,000/);
+});
+
+test('returns the model’s wording with the retrieved source', async (testContext) => {
+  const { modelUrl } = await startModelServer(testContext, { body: buildCompletion('It is 4 cm by 3 cm.') });
+
+  const reply = await askQuestion(PHOTO_QUESTION, { assistant: createAssistant({ modelUrl }) });
+
+  assert.equal(reply.answer, 'It is 4 cm by 3 cm.\n\nSource checked: 2026');
+});
+
+test('sends the model no form contents', async (testContext) => {
+  const { modelUrl, requests } = await startModelServer(testContext, { body: buildCompletion('Reworded.') });
+  const options = { assistant: createAssistant({ modelUrl }), cases: [buildCase('own')] };
+
+  await askQuestion(PHOTO_QUESTION, options);
+  for (const [, question] of CASE_QUESTIONS) await askQuestion(question, options);
+
+  assert.equal(requests.length, 1);
+  assert.doesNotMatch(JSON.stringify(requests), /Nguyen|1994|2027|2310023|Yokohama/i);
+});
+
+const FALLBACK_RESPONSES = {
+  fails: { status: 500, body: {} },
+  'predicts approval': { body: buildCompletion('With this photo you will be approved.') },
+};
+
+for (const [description, response] of Object.entries(FALLBACK_RESPONSES)) {
+  test(`returns the retrieved answer when the model ${description}`, async (testContext) => {
+    const { modelUrl } = await startModelServer(testContext, response);
+
+    const reply = await askQuestion(PHOTO_QUESTION, { assistant: createAssistant({ modelUrl }) });
+
+    assert.deepEqual(reply, await askQuestion(PHOTO_QUESTION));
+  });
+}
