@@ -41,7 +41,7 @@ test('derives at least one concept for every procedure', () => {
 });
 
 for (const language of LANGUAGES) {
-  test(`retrieves every entry by its own question in ${language}`, () => {
+  test(`resolves every suggested question to its own entry in ${language}`, () => {
     const unreachableEntries = ENTRIES.filter(({ id, question }) => findPassageId(language, question[language]) !== id);
 
     assert.deepEqual(

@@ -183,4 +183,23 @@ export const CARD_ENTRIES = [
       ne: 'झुटो आवेदन दिए, 3 महिना वा बढी काम वा पढाइ नगरे (पति/पत्नीको हकमा 6 महिना), वा 90 दिनसम्म नयाँ ठेगाना नजनाए रद्द हुन सक्छ। यस्तो भए विज्ञसँग सल्लाह लिनुहोस्।',
     },
   },
+  {
+    id: 'card-carrying',
+    patterns: ['carry card|passport', 'carry card passport|child|copy|offence'],
+    source: SOURCES.cardCarrying,
+    question: {
+      ja: '在留カードはいつも持ち歩く必要がありますか？',
+      en: 'Must I always carry my residence card?',
+      vi: 'Có phải luôn mang thẻ cư trú bên người không?',
+      zh: '在留卡必须随身携带吗？',
+      ne: 'रेसिडेन्स कार्ड सधैँ बोक्नुपर्छ?',
+    },
+    answer: {
+      ja: '16歳以上の方は在留カードを常に携帯し、警察官や入管職員に求められたら見せる義務があります。持っていないと20万円以下の罰金になることがあります。',
+      en: 'From age 16 you must carry it at all times and show it when police or immigration officers ask. Going without it can bring a fine of up to ¥200,000.',
+      vi: 'Từ 16 tuổi, bạn phải luôn mang thẻ và xuất trình khi cảnh sát hoặc cán bộ Cục yêu cầu. Không mang có thể bị phạt đến 200.000 yên.',
+      zh: '16岁以上须随身携带，并在警察或入管人员要求时出示。未携带可能被处以20万日元以下罚金。',
+      ne: '16 वर्ष पुगेपछि सधैँ बोक्नुपर्छ र प्रहरी वा अध्यागमनले मागेमा देखाउनुपर्छ। नबोके 200,000 येनसम्म जरिवाना हुन सक्छ।',
+    },
+  },
 ];

@@ -4,7 +4,11 @@ import { SOURCES } from './sources.js';
 export const EMPLOYMENT_ENTRIES = [
   {
     id: 'engineer-renewal',
-    patterns: ['engineer documents', 'engineer renew documents'],
+    patterns: [
+      'engineer documents',
+      'engineer renew documents',
+      'engineer renew !when !deadline !duration !fee !where !online !expire !expired !pending !jobChange',
+    ],
     source: SOURCES.engineer,
     caseTopic: 'documents',
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },

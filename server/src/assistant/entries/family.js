@@ -12,6 +12,7 @@ export const FAMILY_ENTRIES = [
       'spouse|child visa obtain|apply|how !renew !expire !change',
       'spouse|child live visa|bring',
       'dependent visa apply|obtain how !renew',
+      'dependent spouse|child apply|obtain how !renew !change',
     ],
     source: SOURCES.eligibility,
     screenLink: { route: 'ProcedurePicker', params: { group: 'sponsor' } },

@@ -107,7 +107,7 @@ export const FEE_ENTRIES = [
   },
   {
     id: 'fee-permanent',
-    patterns: ['fee permanent'],
+    patterns: ['fee permanent', 'fee permanent refusal'],
     source: SOURCES.permanentOverview,
     caseTopic: 'fee',
     screenLink: { route: 'ProcedurePicker', params: { group: 'permanent' } },

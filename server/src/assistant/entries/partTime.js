@@ -144,6 +144,8 @@ export const PART_TIME_ENTRIES = [
       'exceed hours',
       'exceed hours work|partTime|renew',
       'exceed hours work|partTime renew|student|dependent',
+      'exceed partTime',
+      'exceed partTime student|dependent',
     ],
     source: SOURCES.partTimeRules,
     screenLink: { route: 'Messages' },

@@ -80,7 +80,12 @@ export const VISIT_ENTRIES = [
   },
   {
     id: 'visit-relatives',
-    patterns: ['visit who', 'visit bring relative !documents !duration !fee !how', 'visit bring who'],
+    patterns: [
+      'visit who',
+      'visit bring relative !documents !duration !fee !how',
+      'visit bring who',
+      'bring relative visa !documents !duration !fee !how',
+    ],
     source: SOURCES.visitScope,
     screenLink: { route: 'ProcedurePicker', params: { group: 'visit' } },
     question: {

@@ -105,6 +105,7 @@ export const CONCEPTS = {
   card: { weight: 1 },
   lost: { weight: 2.5 },
   reissue: { weight: 2 },
+  carry: { weight: 2.5 },
   move: { weight: 2.5 },
   address: { weight: 1.8 },
   report: { weight: 1.3 },

@@ -33,7 +33,7 @@ const TOPICS = [
     clause: 'fee !online !pay !ruleChange',
     describe: ({ feeSchedule }) => formatFee(feeSchedule[0]),
   },
-  { caseTopic: 'duration', clause: 'duration !stay !validity', describe: formatProcessingTime },
+  { caseTopic: 'duration', clause: 'duration !stay !live !validity', describe: formatProcessingTime },
   {
     caseTopic: 'how',
     clause: 'how',

@@ -15,7 +15,8 @@ const WRITTEN_ENTRY_BONUS = 0.35;
 // What a question contains beyond the passage is evidence that it asks something else.
 const UNSEEN_WORD_PENALTY = 2.2;
 const CORPUS_WORD_PENALTY = 0.7;
-const UNMENTIONED_CONCEPT_FACTOR = 0.8;
+const UNMENTIONED_SUBJECT_FACTOR = 0.6;
+const MIN_SUBJECT_WEIGHT = 1.3;
 const GENERIC_QUESTION_FACTOR = 0.42;
 const SUPPORT_SCALE = 0.4;
 
@@ -25,6 +26,10 @@ function toConceptTerm(concept) {
 
 function listSearchTerms({ concepts, words }) {
   return [...[...concepts].map(toConceptTerm), ...words];
+}
+
+function buildQuery(analysis) {
+  return listSearchTerms(analysis).join(' ');
 }
 
 /**
@@ -56,8 +61,17 @@ export function createRetriever(passages, analyzers) {
   });
   index.addAll(documents);
 
+  // A suggested question must reach its own entry, whichever procedures exist.
+  const entriesByQuestion = new Map(
+    passages
+      .filter(({ question }) => question)
+      .flatMap((entry) =>
+        LANGUAGES.map((language) => [buildQuery(analyzers[language](entry.question[language])), entry]),
+      ),
+  );
+
   function rankCandidates(analysis) {
-    const results = index.search(listSearchTerms(analysis).join(' '));
+    const results = index.search(buildQuery(analysis));
     return results
       .map(({ id, score: bm25Score, queryTerms }) => {
         const passage = passages[id];
@@ -82,7 +96,10 @@ export function createRetriever(passages, analyzers) {
     const wordPenalty = words
       .filter((word) => !queryTerms.includes(word))
       .reduce((sum, word) => sum + (corpusTerms.has(word) ? CORPUS_WORD_PENALTY : UNSEEN_WORD_PENALTY), 0);
-    const conceptPenalty = UNMENTIONED_CONCEPT_FACTOR * (sumWeights(concepts) - mentionedWeight);
+    const unmentionedSubjects = [...concepts].filter(
+      (concept) => CONCEPTS[concept].weight >= MIN_SUBJECT_WEIGHT && !queryTerms.includes(toConceptTerm(concept)),
+    );
+    const conceptPenalty = UNMENTIONED_SUBJECT_FACTOR * sumWeights(unmentionedSubjects);
     const isDomainSpecific = [...concepts].some((concept) => CONCEPTS[concept].isDomainSpecific);
     // Several concepts rarely coincide by chance, so the support grows with the square of their weight.
     const support = SUPPORT_SCALE * mentionedWeight ** 2;
@@ -94,6 +111,8 @@ export function createRetriever(passages, analyzers) {
 
   return function findPassage(analysis) {
     if (analysis.concepts.has('outOfScope')) return null;
+    const exactEntry = entriesByQuestion.get(buildQuery(analysis));
+    if (exactEntry) return exactEntry;
     const [bestCandidate] = rankCandidates(analysis);
     return bestCandidate && isRelevant(bestCandidate, analysis) ? bestCandidate.passage : null;
   };
