@@ -8,6 +8,7 @@ import { migrateDatabase } from './database/migrateDatabase.js';
 import { createFileStorage } from './file-storage/createFileStorage.js';
 import { createPdfParser } from './files/createPdfParser.js';
 import { createMailer } from './mail/createMailer.js';
+import { createPhotoReader } from './photo-reads/createPhotoReader.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { createCodeSenders } from './sign-in/createCodeSenders.js';
 
@@ -25,6 +26,7 @@ import { createCodeSenders } from './sign-in/createCodeSenders.js';
  * @property {import('./sign-in/createCodeSenders.js').CodeSenders} codeSenders
  * @property {import('./file-storage/createFileStorage.js').FileStorage} fileStorage
  * @property {import('./files/createPdfParser.js').PdfParser} pdfParser
+ * @property {import('./photo-reads/createPhotoReader.js').PhotoReader} photoReader
  * @property {ReturnType<typeof createAssistant>} assistant
  */
 
@@ -51,6 +53,7 @@ export async function createServices(settings, overrides = {}) {
     codeSenders: createCodeSenders(mailer, settings.SMS_GATEWAY_DOMAIN),
     fileStorage: await createFileStorage(settings),
     pdfParser: createPdfParser(logger),
+    photoReader: createPhotoReader(),
     assistant: createAssistant({
       modelUrl: settings.ASSISTANT_MODEL_URL,
       modelName: settings.ASSISTANT_MODEL_NAME,

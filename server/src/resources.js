@@ -5,6 +5,7 @@ import { registerFileHandlers } from './files/handlers.js';
 import { registerHealthHandlers } from './health/handlers.js';
 import { registerMessageHandlers } from './messages/handlers.js';
 import { registerOfficeHandlers } from './offices/handlers.js';
+import { registerPhotoReadHandlers } from './photo-reads/handlers.js';
 import { registerSessionHandlers } from './sessions/handlers.js';
 import { registerSharedCaseHandlers } from './shared-cases/handlers.js';
 import { registerSignInHandlers } from './sign-in/handlers.js';
@@ -26,6 +27,7 @@ export function registerResources(app, services) {
   registerAccountHandlers(app, services);
   registerBlankHandlers(app, services);
   registerFileHandlers(app, services);
+  registerPhotoReadHandlers(app, services);
   registerSyncHandlers(app, services);
   registerAccountExportHandlers(app, services);
   registerOfficeHandlers(app, services);

@@ -1,0 +1,48 @@
+import { findClearBest, findClosestSubstring } from '../text/fuzzyMatch.js';
+
+const MIN_SCORE_LEAD = 2;
+const MAX_ERROR_RATE = 1 / 3;
+const KANJI_DIGITS = '〇一二三四五六七八九';
+
+// Each matching character earns a point and each error loses one, so 本町東 beats 本町 only when 東 was read.
+function scoreName(name, texts) {
+  return texts.reduce((sum, text) => sum + name.length - 2 * findClosestSubstring(name, text).distance, 0);
+}
+
+function getMinDistance(name, texts) {
+  return Math.min(...texts.map((text) => findClosestSubstring(name, text).distance));
+}
+
+function parseKanjiNumber(text) {
+  const [ones, tens] = text.split('十').reverse();
+  return (tens === undefined ? 0 : 10 * KANJI_DIGITS.indexOf(tens || '一')) + KANJI_DIGITS.indexOf(ones || '〇');
+}
+
+// The postal table omits 大字 and 字, and writes Hokkaido's 北1条 as 北一条.
+function listSpellings(town) {
+  return [town, `大字${town}`, `字${town}`, town.replace(/[一二三四五六七八九十]+(?=条)/, parseKanjiNumber)];
+}
+
+/**
+ * Finds the prefecture, municipality and town that best explain several noisy readings of one address.
+ *
+ * @param {string[]} texts
+ * @param {import('@sorotta/domain/postal/postalTable.js').PostalTable} postalTable
+ * @returns {{ locality: string, town: string } | undefined} Undefined unless one town clearly fits best.
+ */
+export function findLocality(texts, postalTable) {
+  const municipality = findClearBest(
+    postalTable.listMunicipalities(),
+    ({ prefecture, city }) => scoreName(prefecture + city, texts),
+    MIN_SCORE_LEAD,
+  );
+  if (!municipality) return undefined;
+
+  const prefix = municipality.prefecture + municipality.city;
+  const towns = new Set(
+    postalTable.listTowns(municipality.municipalityCode).flatMap(({ town }) => listSpellings(town)),
+  );
+  const town = findClearBest([...towns], (candidate) => scoreName(prefix + candidate, texts), MIN_SCORE_LEAD);
+  const isClose = (name) => getMinDistance(name, texts) <= MAX_ERROR_RATE * name.length;
+  return town && isClose(prefix) && isClose(town) ? { locality: prefix + town, town } : undefined;
+}
