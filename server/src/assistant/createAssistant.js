@@ -1,4 +1,3 @@
-import { MAX_MESSAGE_LENGTH } from '@sorotta/domain/limits.js';
 import { createKnowledgeBase } from './createKnowledgeBase.js';
 import { describeSource } from './describeSource.js';
 import { buildCasePassage } from './passages/buildCasePassage.js';
@@ -7,6 +6,8 @@ import { requestModelAnswer } from './requestModelAnswer.js';
 import { suggestQuestions } from './suggestQuestions.js';
 
 const MODEL_TIMEOUT_MILLISECONDS = 8000;
+// A longer message holds several subjects, which no single passage answers.
+const MAX_QUESTION_LENGTH = 1000;
 
 /**
  * @typedef {object} AssistantRequest
@@ -16,8 +17,11 @@ const MODEL_TIMEOUT_MILLISECONDS = 8000;
  * @property {import('./types.js').OpenCase[]} [cases] The user's open cases, oldest first.
  */
 
-function buildUnansweredReply({ concepts, words }, language) {
-  const isGreeting = concepts.has('greeting') && concepts.size === 1 && words.length === 0;
+function isOnlyGreeting({ concepts, words }) {
+  return concepts.has('greeting') && concepts.size === 1 && words.length === 0;
+}
+
+function buildUnansweredReply({ language, isGreeting }) {
   return {
     isAnswered: false,
     answer: (isGreeting ? REPLY_TEXTS.greeting : REPLY_TEXTS.declined)[language],
@@ -65,12 +69,10 @@ export function createAssistant({
   }
 
   async function answerQuestion({ language, question, today, cases = [] }) {
-    if (question.length > MAX_MESSAGE_LENGTH) {
-      throw new RangeError(`question length ${question.length} exceeds MAX_MESSAGE_LENGTH ${MAX_MESSAGE_LENGTH}`);
-    }
+    if (question.length > MAX_QUESTION_LENGTH) return buildUnansweredReply({ language, isGreeting: false });
     const analysis = analyzeText(question, language);
     const passage = findPassage(analysis);
-    if (!passage) return buildUnansweredReply(analysis, language);
+    if (!passage) return buildUnansweredReply({ language, isGreeting: isOnlyGreeting(analysis) });
 
     const { caseTopic } = passage;
     const casePassage =

@@ -71,8 +71,11 @@ test('refuses to predict approval', async () => {
   assert.match((await askQuestion('What are my chances of getting PR?')).answer, /cannot predict/);
 });
 
-test('rejects a question over the message limit', async () => {
-  await assert.rejects(askQuestion('a'.repeat(4001)), /exceeds MAX_MESSAGE_LENGTH 4000/);
+test('asks for a shorter question when a message exceeds the length limit', async () => {
+  const reply = await askQuestion('How do I renew? '.repeat(100));
+
+  assert.equal(reply.isAnswered, false);
+  assert.match(reply.answer, /shorter question/);
 });
 
 const CASE_QUESTIONS = [

@@ -4,7 +4,12 @@ import { SOURCES } from './sources.js';
 export const FEE_ENTRIES = [
   {
     id: 'fee-amount',
-    patterns: ['fee', 'fee renew|change|apply|visa', 'fee renew|change visa'],
+    patterns: [
+      'fee',
+      'fee renew|change|apply|visa',
+      'fee renew|change visa',
+      'fee revenueStamp renew|change|visa !pay !paymentMethod !how !where',
+    ],
     source: SOURCES.fees,
     caseTopic: 'fee',
     question: {
@@ -50,6 +55,10 @@ export const FEE_ENTRIES = [
       'pay fee how|where|when',
       'pay fee renew|change how|where|when',
       'paymentMethod|revenueStamp fee renew|change|online',
+      'pay fee apply result',
+      'pay fee renew apply result',
+      'fee paymentMethod pay',
+      'fee when pay apply',
     ],
     source: SOURCES.payment,
     question: {

@@ -58,6 +58,7 @@ export const FILING_ENTRIES = [
       'illness bureau',
       'proxy family|spouse|child',
       'child bureau',
+      'illness spouse|family|relative renew|apply',
     ],
     source: SOURCES.immigrationRules,
     question: {

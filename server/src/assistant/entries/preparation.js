@@ -4,7 +4,12 @@ import { SOURCES } from './sources.js';
 export const PREPARATION_ENTRIES = [
   {
     id: 'photo-size',
-    patterns: ['photo size', 'photo size renew|apply|visa|card', 'photo requirements|renew|apply|visa'],
+    patterns: [
+      'photo size',
+      'photo size renew|apply|visa|card',
+      'photo requirements|renew|apply|visa',
+      'photo card|bureau',
+    ],
     source: SOURCES.photo,
     question: {
       ja: '申請用の写真のサイズは？',

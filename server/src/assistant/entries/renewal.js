@@ -25,7 +25,7 @@ export const RENEWAL_ENTRIES = [
   },
   {
     id: 'renewal-steps',
-    patterns: ['renew', 'renew how', 'visa|card expire', 'visa expire how'],
+    patterns: ['renew', 'renew how', 'visa|card expire', 'visa expire how', 'visa how'],
     source: SOURCES.renewal,
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {

@@ -7,8 +7,8 @@ export const RESULT_ENTRIES = [
     patterns: [
       'approval permanent|renew income|years|engineer|student|refusal',
       'approval !duration',
-      'approval visa|renew|change|permanent|apply|eligibility|visit !duration',
       'approval app|dependent|engineer|japaneseSpouse|student !duration',
+      'approval visa|renew|change|permanent|apply|eligibility|visit !duration !exceed !unpaid',
     ],
     screenLink: { route: 'Messages' },
     question: {
@@ -109,7 +109,7 @@ export const RESULT_ENTRIES = [
   },
   {
     id: 'additional-documents',
-    patterns: ['additional documents bureau|pending'],
+    patterns: ['additional documents bureau|pending', 'additional documents bureau apply|report'],
     source: SOURCES.skilledWorkerRenewal,
     screenLink: { route: 'Messages' },
     question: {

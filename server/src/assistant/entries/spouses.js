@@ -34,6 +34,7 @@ export const SPOUSE_ENTRIES = [
       'marriage visa',
       'marriage change visa how',
       'marriage japanesePerson change|visa how',
+      'japaneseSpouse apply|obtain how',
     ],
     source: SOURCES.spouseChange,
     screenLink: { route: 'ProcedurePicker', params: { group: 'change' } },

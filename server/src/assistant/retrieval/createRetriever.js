@@ -20,6 +20,11 @@ const MIN_SUBJECT_WEIGHT = 1.3;
 const GENERIC_QUESTION_FACTOR = 0.42;
 const SUPPORT_SCALE = 0.4;
 
+/** Several concepts rarely coincide by chance, so their support grows with the square of their weight. */
+function computeSupport(weight) {
+  return SUPPORT_SCALE * weight ** 2;
+}
+
 function toConceptTerm(concept) {
   return `#${concept}`;
 }
@@ -92,7 +97,7 @@ export function createRetriever(passages, analyzers) {
       .sort((first, second) => second.score - first.score);
   }
 
-  function isRelevant({ mentionedWeight, queryTerms }, { concepts, words }) {
+  function isRelevant({ patternWeight, mentionedWeight, queryTerms }, { concepts, words }) {
     const wordPenalty = words
       .filter((word) => !queryTerms.includes(word))
       .reduce((sum, word) => sum + (corpusTerms.has(word) ? CORPUS_WORD_PENALTY : UNSEEN_WORD_PENALTY), 0);
@@ -101,12 +106,10 @@ export function createRetriever(passages, analyzers) {
     );
     const conceptPenalty = UNMENTIONED_SUBJECT_FACTOR * sumWeights(unmentionedSubjects);
     const isDomainSpecific = [...concepts].some((concept) => CONCEPTS[concept].isDomainSpecific);
-    // Several concepts rarely coincide by chance, so the support grows with the square of their weight.
-    const support = SUPPORT_SCALE * mentionedWeight ** 2;
     const penalty = wordPenalty + conceptPenalty;
-    if (!isDomainSpecific) return support * GENERIC_QUESTION_FACTOR > penalty;
+    if (!isDomainSpecific) return computeSupport(patternWeight) * GENERIC_QUESTION_FACTOR > penalty;
     // In a question that is on the subject, further words are mostly the user's background, so each counts for less.
-    return support > Math.min(penalty, Math.sqrt(penalty * UNSEEN_WORD_PENALTY));
+    return computeSupport(mentionedWeight) > Math.min(penalty, Math.sqrt(penalty * UNSEEN_WORD_PENALTY));
   }
 
   return function findPassage(analysis) {
