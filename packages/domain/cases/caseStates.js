@@ -10,7 +10,13 @@ const TRANSITIONS = {
   check: { draft: ['ready'] },
   send: { ready: ['sent'] },
   staff: { sent: ['received'], received: ['filed'], filed: ['decided'] },
-  applicant: { draft: ['filed', 'cancelled'], ready: ['filed', 'cancelled'], filed: ['decided'] },
+  applicant: {
+    draft: ['filed', 'cancelled'],
+    ready: ['filed', 'cancelled'],
+    sent: ['filed'],
+    received: ['filed'],
+    filed: ['decided'],
+  },
 };
 
 /**
