@@ -47,7 +47,7 @@ export async function startTestServer({ environment: extraEnvironment, createOve
 
   return {
     ...server,
-    environment,
+    environment: { ...environment, SMTP_URL: server.inbox.smtpUrl },
     clock,
     mails,
     anonymous: createApiClient(server.url),

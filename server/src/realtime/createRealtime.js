@@ -41,6 +41,18 @@ function releaseEndedClients(pool) {
   pool.on('connect', (client) => client.once('end', () => acquiredClients.has(client) && client.release(true)));
 }
 
+// Events from other processes are lost while no connection listens. Closing the transports when one listens again
+// makes every client reconnect and fetch what it missed.
+function closeTransportsOnListen(pool, io) {
+  pool.on('connect', (client) => {
+    client.on('newListener', (eventName) => {
+      if (eventName === 'notification') {
+        io.of('/').sockets.forEach((socket) => socket.conn.close());
+      }
+    });
+  });
+}
+
 /**
  * @param {import('../settings.js').Settings} settings
  * @param {import('pino').Logger} logger
@@ -56,6 +68,7 @@ export function createRealtime(settings, logger) {
     maxHttpBufferSize: MAX_PACKET_BYTES,
     serveClient: false,
   });
+  closeTransportsOnListen(pool, io);
 
   function disconnectRoom(room) {
     io.to(room).emit('session:revoked');
