@@ -4,6 +4,7 @@ import { ErrorBoundary } from './app/components/ErrorBoundary.js';
 import { useSession } from './app/hooks/useSession.js';
 import { AppNavigator, SignInNavigator } from './app/navigation/AppNavigator.js';
 import { ReminderPrompts } from './app/screens/reminders/ReminderPrompts.js';
+import { AppLockOverlay } from './app/screens/settings/AppLockOverlay.js';
 
 preventAutoHideAsync();
 
@@ -16,6 +17,7 @@ function SessionNavigator() {
     <>
       <AppNavigator />
       <ReminderPrompts />
+      <AppLockOverlay />
     </>
   );
 }

@@ -113,6 +113,26 @@ test("still offers the other device's value when typing continues after a confli
   assert.deepEqual(listConflictValues(tablet), [['from tablet, continued', 'from phone']]);
 });
 
+test("offers the other device's latest value while a conflict is open", async () => {
+  const { phone, tablet, caseId } = await createConflict();
+
+  phone.actions.setAnswers(caseId, { employerName: 'from phone, corrected' });
+  await synchronizeInOrder(phone, tablet);
+
+  assert.deepEqual(listConflictValues(tablet), [['from tablet', 'from phone, corrected']]);
+});
+
+test('offers the latest local value when an earlier keystroke conflicts', async () => {
+  const { phone, tablet, caseId } = await createDevicePair();
+  phone.actions.setAnswers(caseId, { employerName: 'from phone' });
+  tablet.actions.setAnswers(caseId, { employerName: 'from tab' });
+  tablet.faults.beforeResponse = () => tablet.actions.setAnswers(caseId, { employerName: 'from tablet' });
+
+  await synchronizeInOrder(phone, tablet);
+
+  assert.deepEqual(listConflictValues(tablet), [['from tablet', 'from phone']]);
+});
+
 for (const year of [1999, 2099]) {
   test(`orders writes by revision when a device's clock says ${year}`, async () => {
     const { phone, tablet, caseId } = await createDevicePair({ tabletClock: { now: () => new Date(`${year}-01-01`) } });

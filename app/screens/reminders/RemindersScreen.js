@@ -76,7 +76,7 @@ function PermissionBanner() {
 }
 
 /**
- * @param {import('@react-navigation/native-stack').NativeStackScreenProps<object>} props
+ * @param {import('../../navigation/routes.js').ScreenProps} props
  * @returns {import('react').ReactNode}
  */
 export function RemindersScreen({ navigation }) {

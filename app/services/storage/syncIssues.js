@@ -1,5 +1,5 @@
 import { getStoredValue } from '@sorotta/domain/sync/records.js';
-import { hasSameValuePath } from './outbox.js';
+import { hasSameValuePath, listUnsentEntries } from './outbox.js';
 
 /**
  * A write that the server did not apply. It is kept until the user decides what to do with it.
@@ -16,14 +16,20 @@ import { hasSameValuePath } from './outbox.js';
  * @typedef {{ mutationId: string, status: 'applied' | 'conflict' | 'rejected', code?: string }} MutationResult
  */
 
-// One value has at most one issue, which holds its latest write even when an earlier one is replayed.
-function addIssue(issues, newIssue) {
-  const isSameIssue = ({ id, entry }) =>
-    id === newIssue.id || hasSameValuePath(entry.mutation, newIssue.entry.mutation);
-  const [entry] = [newIssue, ...issues.filter(isSameIssue)]
-    .map((issue) => issue.entry)
+// One value has one issue, so a repeated result overwrites its storage key.
+function getIssueId({ type, mutationId, entity, entityId, key }) {
+  return type === 'setValue' ? `${entity}/${entityId}/${key}` : mutationId;
+}
+
+function createIssue({ mutationId, status, code }, previousState, confirmed) {
+  const { mutation } = previousState.outbox.find((entry) => entry.mutation.mutationId === mutationId);
+  const id = getIssueId(mutation);
+  // The user may have written the value again since, and must be offered the latest one.
+  const [entry] = listUnsentEntries(previousState)
+    .filter((unsentEntry) => getIssueId(unsentEntry.mutation) === id)
     .sort((left, right) => right.sequence - left.sequence);
-  return [...issues.filter((issue) => !isSameIssue(issue)), { ...newIssue, entry }];
+  const detail = status === 'conflict' ? { remoteValue: getStoredValue(confirmed, mutation) ?? '' } : { code };
+  return { id, status, entry, ...detail };
 }
 
 // The other device may change the value again before the user chooses, and the choice must offer what it replaces.
@@ -45,16 +51,17 @@ function updateRemoteValue(issue, previousState, confirmed) {
  * @returns {SyncIssue[]}
  */
 export function updateIssues(previousState, { results, confirmed }) {
-  const newIssues = results
-    .filter(({ status }) => status !== 'applied')
-    .map(({ mutationId, status, code }) => {
-      const entry = previousState.outbox.find(({ mutation }) => mutation.mutationId === mutationId);
-      const detail =
-        status === 'conflict' ? { remoteValue: getStoredValue(confirmed, entry.mutation) ?? '' } : { code };
-      return { id: mutationId, status, entry, ...detail };
-    });
-  const openIssues = previousState.issues.map((issue) => updateRemoteValue(issue, previousState, confirmed));
-  return newIssues.reduce(addIssue, openIssues);
+  const issues = [
+    ...previousState.issues.map((issue) => updateRemoteValue(issue, previousState, confirmed)),
+    ...results
+      .filter(({ status }) => status !== 'applied')
+      .map((result) => createIssue(result, previousState, confirmed)),
+  ];
+  const latestIssuesById = new Map(issues.map((issue) => [issue.id, issue]));
+  const appliedIds = results.filter(({ status }) => status === 'applied').map(({ mutationId }) => mutationId);
+  return [...latestIssuesById.values()].filter(({ status, entry: { mutation }, remoteValue }) =>
+    status === 'conflict' ? mutation.value !== remoteValue : !appliedIds.includes(mutation.mutationId),
+  );
 }
 
 /**

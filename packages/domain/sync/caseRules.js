@@ -14,11 +14,11 @@ export function isCaseEditable({ state }) {
 }
 
 /**
- * @param {{ state: string }} caseRecord
+ * @param {{ state: string, officeId: string | null }} caseRecord
  * @returns {boolean} False while an office works on the case.
  */
-export function isCaseDeletable({ state }) {
-  return !OFFICE_STATES.includes(state);
+export function isCaseDeletable({ state, officeId }) {
+  return !officeId || !OFFICE_STATES.includes(state);
 }
 
 /**

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { useStore } from 'zustand';
+import { Button, EmptyState, YStack } from '../../components/index.js';
+import { Overlay } from '../../components/overlay/Overlay.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSignOut } from './useSignOut.js';
+
+function UnlockPrompt() {
+  const { t } = useTranslation('settings');
+  const { appLock } = useServices();
+  const signOut = useSignOut();
+  const promptMessage = t('lock.prompt');
+
+  useEffect(() => {
+    appLock.unlock(promptMessage);
+  }, [appLock, promptMessage]);
+
+  return (
+    <EmptyState
+      illustration="locked"
+      title={t('lock.lockedTitle')}
+      message={t('lock.lockedMessage')}
+      actionLabel={t('lock.unlock')}
+      onAction={() => appLock.unlock(promptMessage)}
+    >
+      <Button label={t('signOut.action')} variant="text" onPress={signOut} />
+    </EmptyState>
+  );
+}
+
+/**
+ * Covers the app while it is locked. With the lock enabled, it also covers the app switcher's picture.
+ *
+ * @returns {import('react').ReactNode}
+ */
+export function AppLockOverlay() {
+  const { t } = useTranslation('settings');
+  const { appLock, environment } = useServices();
+  const { isEnabled, isLocked } = useStore(appLock.store);
+  const isHidden = useStore(environment.store, ({ appState }) => isEnabled && appState !== 'active');
+  if (!isLocked && !isHidden) {
+    return null;
+  }
+
+  return (
+    <Overlay label={t('lock.lockedTitle')} onClose={() => BackHandler.exitApp()}>
+      <YStack testID="app-lock" flex={1} backgroundColor="$background">
+        {isLocked && <UnlockPrompt />}
+      </YStack>
+    </Overlay>
+  );
+}

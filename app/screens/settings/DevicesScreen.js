@@ -1,0 +1,100 @@
+import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
+import { formatDate } from '@sorotta/domain/dates/formatDate.js';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Chip,
+  ErrorState,
+  ListCard,
+  ListRow,
+  OfflineNotice,
+  Screen,
+  SkeletonList,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../components/index.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useRequestErrorToast } from '../../hooks/useRequestErrorToast.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+
+const QUERY_KEY = ['sessions'];
+
+function RevokeSessionButton({ session: { id, deviceName } }) {
+  const { t } = useTranslation('settings');
+  const { account, queryClient } = useServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const revocation = useMutation({
+    mutationFn: () => account.revokeSession(id),
+    onSuccess: () => showToast(t('devices.signedOut')),
+    onError: useRequestErrorToast(),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+  });
+
+  async function confirmRevocation() {
+    const request = { title: t('devices.signOutTitle', { deviceName }), message: t('devices.signOutMessage') };
+    if (await confirm({ ...request, confirmLabel: t('signOut.action'), isDestructive: true })) {
+      revocation.mutate();
+    }
+  }
+
+  return (
+    <Button
+      label={t('signOut.action')}
+      variant="destructiveText"
+      isCompact
+      isDisabled={!isOnline}
+      isLoading={revocation.isPending}
+      onPress={confirmRevocation}
+    />
+  );
+}
+
+/**
+ * @returns {import('react').ReactNode}
+ */
+export function DevicesScreen() {
+  const { t } = useTranslation('settings');
+  const { account } = useServices();
+  const language = useLanguage();
+  const isOnline = useIsOnline();
+  const { data: sessions, isPending, refetch } = useQuery({ queryKey: QUERY_KEY, queryFn: account.listSessions });
+
+  return (
+    <Screen testID="devices-screen" title={t('devices.title')} onRefresh={refetch}>
+      {!isOnline && <OfflineNotice message={t('offline')} />}
+      <Text color="$secondaryText">{t('devices.description')}</Text>
+      {isPending && <SkeletonList rowCount={2} />}
+      {!isPending && !sessions && isOnline && <ErrorState onRetry={refetch} />}
+      {sessions && (
+        <ListCard>
+          {sessions.map((session) => (
+            <ListRow
+              key={session.id}
+              testID="session-row"
+              icon="smartphone"
+              tone={session.isCurrent ? 'primary' : 'neutral'}
+              title={session.deviceName}
+              subtitle={
+                session.isCurrent
+                  ? undefined
+                  : t('devices.lastUsed', { date: formatDate(getTokyoDate(new Date(session.lastSeenAt)), language) })
+              }
+              trailing={
+                session.isCurrent ? (
+                  <Chip tone="primary" label={t('devices.current')} />
+                ) : (
+                  <RevokeSessionButton session={session} />
+                )
+              }
+            />
+          ))}
+        </ListCard>
+      )}
+    </Screen>
+  );
+}

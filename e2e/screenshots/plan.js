@@ -1,0 +1,44 @@
+import { consumeQuota } from '../../server/src/account/quotas.js';
+import { purchasePlan } from '../support/previewPlatform.js';
+
+const openPlan = (device) => device.navigate('Tabs', { screen: 'Plan' });
+
+function createPaidScene(name, vipUntil) {
+  return {
+    name,
+    async prepare(device, { server }) {
+      await server.grantPlan(device.account.accountId, vipUntil);
+      await openPlan(device);
+    },
+  };
+}
+
+export const scenes = [
+  { name: 'free', prepare: openPlan },
+  createPaidScene('paid', '2028-01-07'),
+  createPaidScene('lapsed', '2026-12-31'),
+  {
+    name: 'quota-used-up',
+    async prepare(device, { server }) {
+      const { database, clock } = server.services;
+      for (const kind of [...Array(5).fill('ai'), ...Array(3).fill('photoRead')]) {
+        await consumeQuota(database, { accountId: device.account.accountId, kind, now: clock.now() });
+      }
+      await openPlan(device);
+    },
+  },
+  {
+    name: 'refused',
+    async prepare(device) {
+      await openPlan(device);
+      await purchasePlan(device, 'refuse');
+    },
+  },
+  {
+    name: 'offline',
+    async prepare(device) {
+      await openPlan(device);
+      await device.setOffline(true);
+    },
+  },
+];
