@@ -1,7 +1,11 @@
 import { getReasonText, joinAnswers, selectLandlinePhone, selectMobilePhone } from '../answerTexts.js';
 import { RELATIVES_ITEMS } from './relativesItems.js';
 
-function getAddressText(answers) {
+/**
+ * @param {import('../../layout/createAnswerReader.js').AnswerReader} answers
+ * @returns {string} The address in Japan, after its postal code.
+ */
+export function getAddressText(answers) {
   const postalCode = answers.getText('postalCode');
   return `${postalCode && `〒${postalCode}`} ${answers.getText('address')}`.trim();
 }

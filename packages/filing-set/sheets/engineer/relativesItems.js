@@ -1,6 +1,6 @@
 import { getFullNameText } from '../answerTexts.js';
 
-const RELATIVES_TABLE = {
+export const RELATIVES_TABLE = {
   type: 'table',
   fieldKey: 'relatives',
   top: 214.6,
