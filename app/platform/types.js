@@ -12,6 +12,40 @@
  */
 
 /**
+ * The files that the camera, the pickers and the image adapter produce, addressed by URI.
+ *
+ * @typedef {object} TemporaryFileAdapter
+ * @property {(uri: string) => Promise<number>} getByteCount Does not read the file.
+ * @property {(uri: string) => Promise<Uint8Array>} read
+ * @property {(bytes: Uint8Array) => Promise<string>} writeJpeg
+ * @property {(uri: string) => Promise<void>} remove
+ */
+
+/**
+ * @typedef {{ uri: string, fileName: string }} PickedFile
+ *
+ * @typedef {object} PickerAdapter Each function resolves to an empty array when the user cancels.
+ * @property {(options: { isMultiple: boolean }) => Promise<PickedFile[]>} pickPhotos
+ * @property {(options: { isMultiple: boolean }) => Promise<PickedFile[]>} pickFiles
+ */
+
+/**
+ * @typedef {{ x: number, y: number, width: number, height: number }} Rectangle
+ * @typedef {{ uri: string, width: number, height: number }} ImageFile
+ *
+ * @typedef {object} RenderOptions Applied in the order listed, in whole pixels of the upright image.
+ * @property {Rectangle} [crop]
+ * @property {{ width: number, height: number }} [size]
+ * @property {number} [maxSide] Shrinks the image to fit when `size` is absent.
+ * @property {number} [rotationDegrees] Clockwise.
+ * @property {number} quality From 0 to 1.
+ *
+ * @typedef {object} ImageAdapter
+ * @property {(uri: string, options: RenderOptions) => Promise<ImageFile>} renderJpeg Decodes any image that the system
+ *   can, applies its EXIF orientation, and writes a temporary baseline JPEG with none of the source's metadata.
+ */
+
+/**
  * @typedef {{ id: string, fireAt: Date, title: string, body: string, data: Record<string, string> }} LocalNotification
  * @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus
  */
@@ -36,6 +70,9 @@
  *   removeItem(key: string): Promise<void> }} secureStorage
  * @property {import('@react-native-async-storage/async-storage').AsyncStorageStatic} keyValueStorage
  * @property {FileAdapter} files
+ * @property {TemporaryFileAdapter} temporaryFiles
+ * @property {PickerAdapter} pickers
+ * @property {ImageAdapter} images
  * @property {{ readBytes(assetModule: number | string): Promise<Uint8Array> }} assets
  * @property {{ shareFile(file: { fileName: string, mime: string, bytes: Uint8Array }): Promise<void>,
  *   shareText(text: string): Promise<void> }} sharing

@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { osName } from 'expo-device';
 import { createSharedAdapters } from '../sharedAdapters.js';
 import { createFiles } from './files.js';
+import { temporaryFiles } from './temporaryFiles.js';
 
 const OBJECT_URL_LIFETIME_MILLISECONDS = 60_000;
 
@@ -77,6 +78,7 @@ export function createBrowserPlatform() {
     ...createSharedAdapters({ deviceName: `Web (${osName})` }),
     secureStorage,
     files: createFiles(),
+    temporaryFiles,
     assets,
     sharing: { shareFile: downloadFile, shareText: (text) => navigator.clipboard.writeText(text) },
     printing: { printPdf: (bytes) => openUrl(createTemporaryUrl(bytes, 'application/pdf')) },

@@ -14,6 +14,7 @@ import { createNotifications } from './notifications.js';
 import { photoLibrary } from './photoLibrary.js';
 import { printing } from './printing.js';
 import { sharing } from './sharing.js';
+import { temporaryFiles } from './temporaryFiles.js';
 
 // A backup restored to another phone must not carry the session with it.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -55,6 +56,7 @@ export function createDevicePlatform({ bugsnagApiKey } = {}) {
     ...createSharedAdapters({ deviceName: modelName ?? osName }),
     secureStorage,
     files,
+    temporaryFiles,
     assets,
     sharing,
     printing,

@@ -1,1 +1,4 @@
-export const routes = [];
+export const routes = [
+  { name: 'Documents', getComponent: () => require('./DocumentsScreen.js').DocumentsScreen },
+  { name: 'DocumentDetail', getComponent: () => require('./DocumentDetailScreen.js').DocumentDetailScreen },
+];

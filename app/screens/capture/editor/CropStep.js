@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, InlineError, Screen, Text } from '../../../components/index.js';
+import { clampValue, getBoundingRectangle, scaleRectangle } from '../../../services/documents/rectangles.js';
+import { FrameMask } from '../stage/FrameMask.js';
+import { Stage } from '../stage/Stage.js';
+import { StageOverlay } from '../stage/StageOverlay.js';
+import { StageImage } from '../stage/StageImage.js';
+import { DRAG_MARGIN, DragSurface } from './DragSurface.js';
+
+// Lengths are fractions of the photo.
+const DOCUMENT_MARGIN = 0.03;
+const MIN_CROP_LENGTH = 0.12;
+const DEFAULT_CROP = { x: 0.05, y: 0.05, width: 0.9, height: 0.9 };
+
+/** Moves the end of a span that is nearer to `grabPosition` by as much as the finger has moved. */
+function dragSpan(start, length, grabPosition, position) {
+  const end = start + length;
+  const offset = position - grabPosition;
+  return grabPosition < start + length / 2
+    ? [clampValue(start + offset, 0, end - MIN_CROP_LENGTH), end]
+    : [start, clampValue(end + offset, start + MIN_CROP_LENGTH, 1)];
+}
+
+function dragCorner({ crop, grabPoint }, point) {
+  const [left, right] = dragSpan(crop.x, crop.width, grabPoint.x, point.x);
+  const [top, bottom] = dragSpan(crop.y, crop.height, grabPoint.y, point.y);
+  return getBoundingRectangle([
+    { x: left, y: top },
+    { x: right, y: bottom },
+  ]);
+}
+
+/**
+ * Crops a photo. The frame starts around the document that the quality check found.
+ *
+ * @param {import('../CaptureFlow.js').StepProps & { onApply: (crop: import('../../../platform/types.js').Rectangle) => void }} props
+ * @returns {import('react').ReactNode}
+ */
+export function CropStep({ draft, isBusy, errorText, onApply }) {
+  const { t } = useTranslation('capture');
+  const { corners } = draft.report;
+  const [crop, setCrop] = useState(corners.length > 0 ? getBoundingRectangle(corners, DOCUMENT_MARGIN) : DEFAULT_CROP);
+  const dragStart = useRef(null);
+
+  return (
+    <Screen
+      testID="crop-screen"
+      title={t('crop.title')}
+      isScrollable={false}
+      footer={
+        <>
+          <Text variant="secondary" textAlign="center">
+            {t('crop.hint')}
+          </Text>
+          <InlineError message={errorText} />
+          <Button label={t('apply')} isLoading={isBusy} onPress={() => onApply(crop)} />
+        </>
+      }
+    >
+      <Stage contentSize={draft} padding={DRAG_MARGIN}>
+        {(size) => (
+          <>
+            <StageImage uri={draft.uri} style={size} />
+            <StageOverlay size={size}>
+              <FrameMask size={size} frame={scaleRectangle(crop, size)} />
+            </StageOverlay>
+            <DragSurface
+              size={size}
+              onStart={(grabPoint) => {
+                dragStart.current = { crop, grabPoint };
+              }}
+              onMove={(point) => setCrop(dragCorner(dragStart.current, point))}
+            />
+          </>
+        )}
+      </Stage>
+    </Screen>
+  );
+}

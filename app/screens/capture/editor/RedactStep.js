@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Rect } from 'react-native-svg';
+import { Button, InlineError, Screen, Text } from '../../../components/index.js';
+import { getBoundingRectangle, scaleRectangle } from '../../../services/documents/rectangles.js';
+import { Stage } from '../stage/Stage.js';
+import { STAGE_COLORS } from '../stage/stageColors.js';
+import { StageOverlay } from '../stage/StageOverlay.js';
+import { Toolbar, ToolButton } from '../stage/Toolbar.js';
+import { StageImage } from '../stage/StageImage.js';
+import { DragSurface } from './DragSurface.js';
+
+/** A fraction of the photo. It lets a straight stroke along a number cover one line of print. */
+const STROKE_MARGIN = 0.012;
+
+/**
+ * Lets the user drag black boxes over the numbers that must not be stored.
+ *
+ * @param {import('../CaptureFlow.js').StepProps & { onApply: (areas: import('../../../platform/types.js').Rectangle[]) => void }} props
+ * @returns {import('react').ReactNode}
+ */
+export function RedactStep({ draft, isBusy, errorText, onApply }) {
+  const { t } = useTranslation('capture');
+  const [areas, setAreas] = useState([]);
+  const dragStart = useRef(null);
+
+  function resizeArea(point) {
+    const { earlierAreas, startPoint } = dragStart.current;
+    setAreas([...earlierAreas, getBoundingRectangle([startPoint, point], STROKE_MARGIN)]);
+  }
+
+  return (
+    <Screen
+      testID="redact-screen"
+      title={t('redact.title')}
+      isScrollable={false}
+      footer={
+        <>
+          <Text variant="secondary" textAlign="center">
+            {t('redact.hint')}
+          </Text>
+          <InlineError message={errorText} />
+          <Button
+            label={t('apply')}
+            isDisabled={areas.length === 0}
+            isLoading={isBusy}
+            onPress={() => onApply(areas)}
+          />
+        </>
+      }
+    >
+      <Stage contentSize={draft}>
+        {(size) => (
+          <>
+            <StageImage uri={draft.uri} style={size} />
+            <StageOverlay size={size}>
+              {areas.map((area, index) => (
+                <Rect
+                  key={index}
+                  {...scaleRectangle(area, size)}
+                  fill={STAGE_COLORS.background}
+                  stroke={STAGE_COLORS.primary}
+                />
+              ))}
+            </StageOverlay>
+            <DragSurface
+              size={size}
+              onStart={(startPoint) => {
+                dragStart.current = { earlierAreas: areas, startPoint };
+              }}
+              onMove={resizeArea}
+            />
+          </>
+        )}
+      </Stage>
+      <Toolbar>
+        <ToolButton
+          icon="undo-2"
+          label={t('redact.undo')}
+          isDisabled={isBusy || areas.length === 0}
+          onPress={() => setAreas(areas.slice(0, -1))}
+        />
+      </Toolbar>
+    </Screen>
+  );
+}

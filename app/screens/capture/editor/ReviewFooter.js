@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Button, InlineError, XStack } from '../../../components/index.js';
+
+/**
+ * @typedef {import('../CaptureFlow.js').StepProps & { laterCount: number, mayShowMyNumber: boolean,
+ *   onOpenTool: (tool: 'crop' | 'redact') => void, onRotate: () => void, onReject: () => void,
+ *   onAccept: (faceCrop?: import('../../../platform/types.js').Rectangle) => void }} ReviewProps
+ */
+
+/**
+ * Retake and accept. Retake is the main action when the photo has a quality issue.
+ *
+ * @param {ReviewProps} props
+ * @returns {import('react').ReactNode}
+ */
+export function ReviewFooter({ draft, laterCount, isBusy, errorText, onReject, onAccept }) {
+  const { t } = useTranslation('capture');
+  const hasIssues = draft.report.issues.length > 0;
+
+  return (
+    <>
+      <InlineError message={errorText} />
+      <XStack gap="$sm">
+        <Button
+          variant={hasIssues ? 'primary' : 'outline'}
+          label={t(laterCount > 0 ? 'review.skip' : 'review.retake')}
+          isDisabled={isBusy}
+          flexGrow={1}
+          flexBasis={0}
+          onPress={onReject}
+        />
+        <Button
+          testID="accept-photo"
+          variant={hasIssues ? 'outline' : 'primary'}
+          label={t(hasIssues ? 'review.useAnyway' : 'review.use')}
+          isLoading={isBusy}
+          flexGrow={1}
+          flexBasis={0}
+          onPress={() => onAccept()}
+        />
+      </XStack>
+    </>
+  );
+}

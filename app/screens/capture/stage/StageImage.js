@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+
+/**
+ * A photo positioned by `style`. Touches pass through it.
+ *
+ * @param {{ uri: string, style: import('react-native').ViewStyle }} props
+ * @returns {import('react').ReactNode}
+ */
+export function StageImage({ uri, style }) {
+  const { t } = useTranslation('capture');
+  return (
+    <View style={[{ position: 'absolute', pointerEvents: 'none' }, style]}>
+      <Image accessible aria-label={t('review.photo')} source={{ uri }} style={{ flex: 1 }} />
+    </View>
+  );
+}

@@ -1,0 +1,120 @@
+import { describeFinding } from '@sorotta/domain/check/describeFinding.js';
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CaseFields } from '../../components/fields/CaseFields.js';
+import { Banner, Button, Card, Disclaimer, Screen, Section } from '../../components/index.js';
+import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
+import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useActions } from '../../hooks/useActions.js';
+import { useCase } from '../../hooks/useCases.js';
+import { useDocumentSlot } from '../../hooks/useDocumentSlot.js';
+import { useCheckResult, useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { isPhoto } from '../../services/documents/storedFiles.js';
+import { ShootingGuideSheet } from '../capture/camera/ShootingGuideSheet.js';
+import { getCaptureOptions } from '../capture/captureOptions.js';
+import { ImportStatus } from '../capture/import/ImportStatus.js';
+import { useFileImport } from '../capture/import/useFileImport.js';
+import { AddFileButtons } from './AddFileButtons.js';
+import { DocumentGuideCard } from './DocumentGuideCard.js';
+import { FileList } from './FileList.js';
+import { PhotoReadCard } from './PhotoReadCard.js';
+import { PrintSheetCard } from './PrintSheetCard.js';
+import { ReuseSection } from './ReuseSection.js';
+
+function FindingBanners({ docCode, checkResult: { errors, warnings }, resolvedCase }) {
+  return [...errors, ...warnings]
+    .filter((finding) => finding.docCode === docCode)
+    .map((finding) => {
+      const { title, remedy } = describeFinding(finding, resolvedCase);
+      return <Banner key={finding.code} tone={finding.severity} title={title} message={remedy} />;
+    });
+}
+
+function DocumentDetail({ caseId, slot, fieldKey }) {
+  const { t } = useTranslation('documents');
+  const navigation = useNavigation();
+  const localize = useLocalizedText();
+  const { addDocument } = useActions();
+  const isEditable = useCase(caseId, isCaseEditable);
+  const resolvedCase = useResolvedCase(caseId);
+  const checkResult = useCheckResult(caseId);
+  const scrollRef = useRef(null);
+  const [isGuideOpen, setIsGuideOpen] = useState(false);
+  const { docCode, files, fields, template } = slot;
+  const options = getCaptureOptions(template);
+  const openCapture = (params) => navigation.navigate('Capture', { caseId, docCode, ...params });
+
+  const fileImport = useFileImport(options, {
+    onPdf: (file) => addDocument(caseId, { ...file, docCode }),
+    onImported({ drafts }) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      if (drafts.length > 0) openCapture({ drafts });
+    },
+  });
+
+  const hasFiles = files.length > 0;
+  const isFace = options.subject === 'face';
+  const canAttach = isEditable && template.kind === 'attachment';
+  const isAwaitingFile = canAttach && !hasFiles && !slot.isWaived;
+  const firstPhoto = files.find(isPhoto);
+  const addButtons = (
+    <AddFileButtons fileImport={fileImport} isMainAction={isAwaitingFile} onOpenCamera={() => openCapture()} />
+  );
+  const guideCard = <DocumentGuideCard slot={slot} checkResult={checkResult} />;
+
+  return (
+    <Screen
+      testID="document-detail-screen"
+      title={localize(slot.name)}
+      headerAccessory={<SyncIndicator />}
+      scrollRef={scrollRef}
+      footer={isAwaitingFile ? addButtons : <Button label={t('common:done')} onPress={() => navigation.goBack()} />}
+    >
+      <ImportStatus fileImport={fileImport} />
+      {!isEditable && <Banner tone="neutral" icon="lock" title={t('readOnly')} />}
+      {isEditable && !isAwaitingFile && !slot.isWaived && (
+        <FindingBanners docCode={docCode} checkResult={checkResult} resolvedCase={resolvedCase} />
+      )}
+      {hasFiles ? <FileList caseId={caseId} slot={slot} isEditable={isEditable} onCapture={openCapture} /> : guideCard}
+      {isAwaitingFile && <ReuseSection caseId={caseId} slot={slot} />}
+      {canAttach && firstPhoto && template.readType && slot.memberId && (
+        <PhotoReadCard
+          hasBeenRead={Boolean(firstPhoto.readFields)}
+          onRead={() => navigation.navigate('PhotoRead', { caseId, docCode })}
+        />
+      )}
+      {fields.length > 0 && (
+        <Card gap="$lg">
+          <CaseFields caseId={caseId} fieldKeys={fields.map((field) => field.fieldKey)} focusedFieldKey={fieldKey} />
+        </Card>
+      )}
+      {isFace && firstPhoto && <PrintSheetCard key={firstPhoto.id} file={firstPhoto} />}
+      {canAttach && hasFiles && <Section title={t(isFace ? 'replacePhoto' : 'addPages')}>{addButtons}</Section>}
+      {hasFiles && guideCard}
+      {canAttach && (
+        <Button variant="text" icon="lightbulb" label={t('capture:guide.title')} onPress={() => setIsGuideOpen(true)} />
+      )}
+      <Disclaimer procedure={resolvedCase.procedure} />
+      <ShootingGuideSheet isFace={isFace} isOpen={isGuideOpen} onClose={() => setIsGuideOpen(false)} />
+    </Screen>
+  );
+}
+
+/**
+ * One document of a case: what it is, its files, and the questions about it.
+ *
+ * @param {{ route: { params: { caseId: string, docCode: string, fieldKey?: string } } }} props
+ * @returns {import('react').ReactNode}
+ */
+export function DocumentDetailScreen({ route }) {
+  const { caseId, docCode, fieldKey } = route.params;
+  const slot = useDocumentSlot(caseId, docCode);
+  return slot ? (
+    <DocumentDetail key={docCode} caseId={caseId} slot={slot} fieldKey={fieldKey} />
+  ) : (
+    <MissingCaseScreen />
+  );
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import {
+  BottomSheet,
+  Card,
+  Divider,
+  Icon,
+  JapaneseName,
+  Text,
+  Touchable,
+  XStack,
+  YStack,
+} from '../../components/index.js';
+import { SampleImage } from '../../components/samples/SampleImage.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { SPACE } from '../../theme/tokens.js';
+import { SlotStateChip } from './SlotStateChip.js';
+
+const MAX_SAMPLE_SIZE = 520;
+
+function Fact({ icon, text, japaneseName }) {
+  return (
+    <XStack gap="$sm">
+      <Icon name={icon} size={18} color="$secondaryText" />
+      <YStack flex={1}>
+        <Text variant="secondary" color="$color">
+          {text}
+        </Text>
+        <JapaneseName>{japaneseName}</JapaneseName>
+      </YStack>
+    </XStack>
+  );
+}
+
+/**
+ * Shows what a document looks like, where to get it, and the conditions that it must meet.
+ *
+ * @param {{ slot: import('@sorotta/domain/documents/types.js').DocumentSlot,
+ *   checkResult: import('@sorotta/domain/check/types.js').CheckResult }} props
+ * @returns {import('react').ReactNode}
+ */
+export function DocumentGuideCard({ slot, checkResult }) {
+  const { t } = useTranslation('documents');
+  const localize = useLocalizedText();
+  const { width } = useWindowDimensions();
+  const [isSampleOpen, setIsSampleOpen] = useState(false);
+  const {
+    sampleImage,
+    hint,
+    preparedBy,
+    maxAgeMonths,
+    captureShape,
+    isOriginalShown,
+    isUnconfirmed,
+    mayShowMyNumber,
+    alternatives,
+  } = slot.template;
+
+  return (
+    <Card gap="$md">
+      <XStack gap="$md" alignItems="center">
+        <Touchable
+          aria-label={t('sample.enlarge')}
+          padding="$xs"
+          borderRadius="$input"
+          backgroundColor="$neutralTint"
+          onPress={() => setIsSampleOpen(true)}
+        >
+          <SampleImage name={sampleImage} size={112} />
+          <YStack position="absolute" right={4} bottom={4} padding="$xs" borderRadius="$full" backgroundColor="$card">
+            <Icon name="zoom-in" size={16} />
+          </YStack>
+        </Touchable>
+        <YStack flex={1} gap="$xs">
+          <Text variant="strong" language="ja">
+            {slot.name.ja}
+          </Text>
+          <Text variant="secondary">{t(`sources.${preparedBy}`)}</Text>
+          {slot.template.kind === 'attachment' && <SlotStateChip slot={slot} checkResult={checkResult} />}
+        </YStack>
+      </XStack>
+      <Text>{localize(hint)}</Text>
+      {maxAgeMonths && captureShape !== 'face' && (
+        <Fact icon="calendar-clock" text={t('facts.maxAge', { count: maxAgeMonths })} />
+      )}
+      {isOriginalShown && <Fact icon="landmark" text={t('facts.original')} />}
+      {isUnconfirmed && <Fact icon="info" text={t('facts.unconfirmed')} />}
+      {mayShowMyNumber && <Fact icon="eye-off" text={t('facts.myNumber')} />}
+      {alternatives && (
+        <>
+          <Divider />
+          <Text variant="label">{t('alternatives')}</Text>
+          {alternatives.map((name) => (
+            <Fact key={name.ja} icon="file-text" text={localize(name)} japaneseName={name.ja} />
+          ))}
+        </>
+      )}
+      <BottomSheet
+        isOpen={isSampleOpen}
+        title={localize(slot.name)}
+        subtitle={t('sample.note')}
+        onClose={() => setIsSampleOpen(false)}
+      >
+        <YStack alignItems="center">
+          <SampleImage
+            name={sampleImage}
+            size={Math.min(width - 2 * SPACE.lg, MAX_SAMPLE_SIZE)}
+            label={localize(slot.name)}
+          />
+        </YStack>
+      </BottomSheet>
+    </Card>
+  );
+}

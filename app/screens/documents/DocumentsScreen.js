@@ -1,0 +1,121 @@
+import { getFullName } from '@sorotta/domain/members/memberNames.js';
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Disclaimer,
+  ListCard,
+  ListRow,
+  OfflineNotice,
+  ProgressBar,
+  Screen,
+  Section,
+  Text,
+} from '../../components/index.js';
+import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
+import { SampleImage } from '../../components/samples/SampleImage.js';
+import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useCase } from '../../hooks/useCases.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useCaseProgress, useCheckResult, useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { listOpenSlots } from '../../services/documents/slotStates.js';
+import { SlotStateChip } from './SlotStateChip.js';
+
+const GROUPS = ['applicant', 'sponsor', 'physical', 'generated'];
+
+function getGroup({ template: { kind, owner } }) {
+  if (kind === 'attachment') return owner;
+  return kind === 'physical' ? 'physical' : 'generated';
+}
+
+function SlotRow({ slot, checkResult, onOpen }) {
+  const { t } = useTranslation('documents');
+  const localize = useLocalizedText();
+  const { kind, sampleImage, preparedBy, hint } = slot.template;
+  const rowProps = {
+    testID: `slot-${slot.docCode}`,
+    title: localize(slot.name),
+    japaneseName: slot.name.ja,
+    leading: <SampleImage name={sampleImage} size={64} />,
+  };
+
+  if (kind !== 'attachment')
+    return <ListRow {...rowProps} subtitle={kind === 'physical' ? localize(hint) : undefined} />;
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={slot.files.length === 0 ? t(`sources.${preparedBy}`) : undefined}
+      onPress={() => onOpen(slot)}
+    >
+      <SlotStateChip slot={slot} checkResult={checkResult} />
+    </ListRow>
+  );
+}
+
+/**
+ * Lists every document of a case with its state.
+ *
+ * @param {{ navigation: object, route: { params: { caseId: string } } }} props
+ * @returns {import('react').ReactNode}
+ */
+export function DocumentsScreen({ navigation, route }) {
+  const { caseId } = route.params;
+  const { t } = useTranslation('documents');
+  const localize = useLocalizedText();
+  const { sync } = useServices();
+  const isOnline = useIsOnline();
+  const isEditable = useCase(caseId, isCaseEditable);
+  const resolvedCase = useResolvedCase(caseId);
+  const checkResult = useCheckResult(caseId);
+  const tally = useCaseProgress(caseId, (progress) => progress.documents);
+  if (!resolvedCase) return <MissingCaseScreen />;
+
+  const [nextSlot] = listOpenSlots(resolvedCase.documentSlots, checkResult);
+  const openSlot = ({ docCode }) => navigation.navigate('DocumentDetail', { caseId, docCode });
+  const footer = nextSlot ? (
+    <Button label={t('next', { name: localize(nextSlot.name) })} onPress={() => openSlot(nextSlot)} />
+  ) : (
+    <Button label={t('common:done')} onPress={() => navigation.goBack()} />
+  );
+
+  return (
+    <Screen
+      testID="documents-screen"
+      title={t('title')}
+      headerAccessory={<SyncIndicator />}
+      headerContent={
+        tally.totalCount > 0 && (
+          <>
+            <ProgressBar ratio={tally.doneCount / tally.totalCount} label={t('progress', tally)} />
+            <Text variant="secondary">{t('progress', tally)}</Text>
+          </>
+        )
+      }
+      footer={isEditable && footer}
+      onRefresh={sync.synchronize}
+    >
+      {!isOnline && <OfflineNotice message={t('offline')} />}
+      {!isEditable && <Banner tone="neutral" icon="lock" title={t('readOnly')} />}
+      {isEditable && !nextSlot && <Banner tone="primary" title={t(tally.totalCount > 0 ? 'complete' : 'noneNeeded')} />}
+      {GROUPS.map((group) => {
+        const slots = resolvedCase.documentSlots.filter((slot) => getGroup(slot) === group);
+        const person = resolvedCase.sponsor && resolvedCase[group];
+        return (
+          slots.length > 0 && (
+            <Section key={group} title={t(`groups.${group}`)} description={person ? getFullName(person) : undefined}>
+              <ListCard>
+                {slots.map((slot) => (
+                  <SlotRow key={slot.docCode} slot={slot} checkResult={checkResult} onOpen={openSlot} />
+                ))}
+              </ListCard>
+            </Section>
+          )
+        );
+      })}
+      <Disclaimer procedure={resolvedCase.procedure} />
+    </Screen>
+  );
+}

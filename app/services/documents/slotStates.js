@@ -1,0 +1,36 @@
+/**
+ * @typedef {import('@sorotta/domain/documents/types.js').DocumentSlot} DocumentSlot
+ * @typedef {import('@sorotta/domain/check/types.js').CheckResult} CheckResult
+ * @typedef {'missing' | 'optional' | 'waived' | 'unanswered' | 'invalid' | 'doubtful' | 'added'} SlotState
+ */
+
+const OPEN_STATES = ['missing', 'unanswered', 'invalid'];
+
+/**
+ * @param {DocumentSlot} slot An attachment.
+ * @param {CheckResult} checkResult
+ * @returns {SlotState}
+ */
+export function getSlotState(slot, { errors, warnings }) {
+  if (slot.files.length === 0) {
+    if (slot.isWaived) return 'waived';
+    return slot.isRequired ? 'missing' : 'optional';
+  }
+  const concernsSlot = ({ docCode, fieldKey }) =>
+    docCode === slot.docCode || slot.fields.some((field) => field.fieldKey === fieldKey);
+  if (slot.fields.some(({ isRequired, value, errorCode }) => isRequired && value === undefined && !errorCode))
+    return 'unanswered';
+  if (errors.some(concernsSlot)) return 'invalid';
+  return warnings.some(concernsSlot) ? 'doubtful' : 'added';
+}
+
+/**
+ * @param {DocumentSlot[]} slots
+ * @param {CheckResult} checkResult
+ * @returns {DocumentSlot[]} The attachments that still need the user's work.
+ */
+export function listOpenSlots(slots, checkResult) {
+  return slots.filter(
+    (slot) => slot.template.kind === 'attachment' && OPEN_STATES.includes(getSlotState(slot, checkResult)),
+  );
+}
