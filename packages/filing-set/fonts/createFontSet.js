@@ -1,5 +1,6 @@
 import { create as createFont } from '@cantoo/fontkit';
 
+import { readOutlines } from './trueTypeOutlines.js';
 import { TYPEFACE_FONT_NAMES } from './typefaces.js';
 
 /**
@@ -14,12 +15,16 @@ import { TYPEFACE_FONT_NAMES } from './typefaces.js';
  */
 
 /**
+ * @typedef {{ font: import('@cantoo/fontkit').Font, outlines: ReturnType<typeof readOutlines> }} LoadedFont
+ */
+
+/**
  * @typedef {object} FontSet
  * @property {<Result>(layOut: () => Result) => Promise<Result>} runLayout Calls `layOut`, loading each font that it
  *   turns out to need and calling it again. `layOut` must have no side effects.
  * @property {(text: string, typeface: import('./typefaces.js').Typeface) => Cluster[]} shapeText Only valid inside
  *   `runLayout`.
- * @property {(fontName: import('./typefaces.js').FontName) => import('@cantoo/fontkit').Font} getFont
+ * @property {(fontName: import('./typefaces.js').FontName) => LoadedFont} getFont
  */
 
 const CLUSTER_PATTERN = /[\u0900-\u097f](?:[\u0900-\u097f]|\u200c|\u200d)*|\P{Default_Ignorable_Code_Point}/gu;
@@ -49,7 +54,7 @@ export function createFontSet(readFontBytes) {
   }
 
   function shapeDevanagariWord(text) {
-    const font = getFont('sansDevanagari');
+    const { font } = getFont('sansDevanagari');
     const run = font.layout(text);
     let advance = 0;
     const glyphs = run.glyphs.map((glyph, index) => {
@@ -64,13 +69,13 @@ export function createFontSet(readFontBytes) {
   // Other scripts need no OpenType shaping once they are in NFC, and shaping would dominate the export time.
   function mapCharacter(text, typeface) {
     const codePoint = text.codePointAt(0);
-    const fontName = TYPEFACE_FONT_NAMES[typeface].find((name) => getFont(name).hasGlyphForCodePoint(codePoint));
+    const fontName = TYPEFACE_FONT_NAMES[typeface].find((name) => getFont(name).font.hasGlyphForCodePoint(codePoint));
     if (!fontName) {
       return getCluster(MISSING_GLYPH_MARK, typeface);
     }
-    const font = getFont(fontName);
+    const { font, outlines } = getFont(fontName);
     const glyph = font.glyphForCodePoint(codePoint);
-    const advance = glyph.advanceWidth / font.unitsPerEm;
+    const advance = outlines.getAdvanceWidth(glyph.id) / font.unitsPerEm;
     return { text, fontName, advance, glyphs: [{ id: glyph.id, width: advance, x: 0, y: 0 }], isShaped: false };
   }
 
@@ -96,7 +101,8 @@ export function createFontSet(readFontBytes) {
       if (!(error instanceof FontNotLoadedError)) {
         throw error;
       }
-      fonts.set(error.fontName, createFont(await readFontBytes(error.fontName)));
+      const fontBytes = await readFontBytes(error.fontName);
+      fonts.set(error.fontName, { font: createFont(fontBytes), outlines: readOutlines(fontBytes) });
       return runLayout(layOut);
     }
   }

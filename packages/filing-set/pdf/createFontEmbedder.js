@@ -61,12 +61,12 @@ function registerDescriptor(context, { font, fontName, fontBytes }) {
  * Collects the glyphs that one PDF uses from one font.
  *
  * @param {import('@cantoo/pdf-lib').PDFContext} context
- * @param {import('@cantoo/fontkit').Font} font
+ * @param {import('../fonts/createFontSet.js').LoadedFont} loadedFont
  * @returns {FontEmbedder}
  */
-export function createFontEmbedder(context, font) {
+export function createFontEmbedder(context, { font, outlines }) {
   const reference = context.nextRef();
-  const subset = font.createSubset();
+  const subset = outlines.createSubset();
   const codesByCluster = new Map();
   const textsByCode = new Map();
   const widths = [0];

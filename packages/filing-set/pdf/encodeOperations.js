@@ -28,28 +28,34 @@ function encodeBox(box) {
   return `${formatNumbers(box.left, box.top, width, height)} re`;
 }
 
+/** Encodes runs in a text space of ems, whose origin is the start of the baseline. */
+function encodeRuns(runs, resources) {
+  let position = { x: 0, y: 0 };
+
+  function encodeGlyphs(codes, x, y) {
+    const isMoved = x !== position.x || y !== position.y;
+    const move = isMoved ? `${roundNumber(x - position.x)} ${roundNumber(y - position.y)} Td` : '';
+    position = { x, y };
+    return `${move}<${codes}>Tj`;
+  }
+
+  const commands = runs.map((run, runIndex) => {
+    const { name, encodeCluster } = resources.getFont(run.fontName);
+    const fontSelection = run.fontName === runs[runIndex - 1]?.fontName ? '' : `${name} 1 Tf `;
+    const [{ isShaped, glyphs }] = run.clusters;
+    const codes = run.clusters.flatMap(encodeCluster);
+    if (!isShaped) {
+      return fontSelection + encodeGlyphs(codes.join(''), run.offset, 0);
+    }
+    const shapedGlyphs = glyphs.map((glyph, index) => encodeGlyphs(codes[index], run.offset + glyph.x, glyph.y));
+    return `${fontSelection}/Span<</ActualText<feff${encodeHexText(getRunText(run))}>>>BDC ${shapedGlyphs.join(' ')} EMC`;
+  });
+  return commands.join(' ');
+}
+
 function encodeText({ x, y, size, scaleX, isBold, gray, runs }, resources) {
   const emHeight = size * MILLIMETERS_PER_POINT;
-  const emWidth = emHeight * scaleX;
-  const scale = `${roundNumber(emWidth)} 0 0 ${roundNumber(-emHeight)}`;
-  const encodeMatrix = (offsetX, offsetY) =>
-    `${scale} ${roundNumber(x + offsetX * emWidth)} ${roundNumber(y - offsetY * emHeight)} Tm`;
-
-  const encodedRuns = runs.map((run) => {
-    const { name, encodeCluster } = resources.getFont(run.fontName);
-    const [firstCluster] = run.clusters;
-    if (!firstCluster.isShaped) {
-      const codes = run.clusters.map((cluster) => encodeCluster(cluster)[0]).join('');
-      return `${name} 1 Tf ${encodeMatrix(run.offset, 0)}<${codes}>Tj`;
-    }
-    const glyphs = encodeCluster(firstCluster).map((code, index) => {
-      const glyph = firstCluster.glyphs[index];
-      return `${encodeMatrix(run.offset + glyph.x, glyph.y)}<${code}>Tj`;
-    });
-    return `/Span<</ActualText<feff${encodeHexText(getRunText(run))}>>>BDC ${name} 1 Tf ${glyphs.join(' ')} EMC`;
-  });
-
-  const text = `BT ${encodedRuns.join(' ')} ET`;
+  const text = `BT ${formatNumbers(emHeight * scaleX, 0, 0, -emHeight, x, y)} Tm ${encodeRuns(runs, resources)} ET`;
   const weight = isBold ? `2 Tr ${roundNumber(emHeight * BOLD_STROKE_EMS)} w ` : '';
   const color = gray ? `${gray} g ${gray} G ` : '';
   return weight || color ? `q ${weight}${color}${text} Q` : text;
