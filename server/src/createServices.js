@@ -53,7 +53,7 @@ export async function createServices(settings, overrides = {}) {
     codeSenders: createCodeSenders(mailer, settings.SMS_GATEWAY_DOMAIN),
     fileStorage: await createFileStorage(settings),
     pdfParser: createPdfParser(logger),
-    photoReader: createPhotoReader(),
+    photoReader: createPhotoReader({ workerCount: settings.PHOTO_READ_WORKER_COUNT }),
     assistant: createAssistant({
       modelUrl: settings.ASSISTANT_MODEL_URL,
       modelName: settings.ASSISTANT_MODEL_NAME,

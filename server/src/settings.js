@@ -42,6 +42,7 @@ const environmentSchema = z.object({
   S3_REGION: z.string().default('ap-northeast-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  PHOTO_READ_WORKER_COUNT: z.coerce.number().int().min(1).default(1),
   ASSISTANT_MODEL_URL: httpUrlSchema.optional(),
   ASSISTANT_MODEL_NAME: z.string().optional(),
 });

@@ -39,6 +39,7 @@ async function createAccountInEveryTable() {
   await office.get(`/threads/${threadId}/photos/${photoKey}`);
   await uploadFile(user);
   await consumeQuota(database, { accountId: user.accountId, kind: 'ai', now: clock.now() });
+  await database.query("INSERT INTO photo_reads VALUES ($1, 'image hash', now())", [user.accountId]);
   await office.delete('/session');
   return user;
 }

@@ -1,10 +1,8 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createPool } from '../database/createDatabase.js';
+import { createAdapterPool } from './createAdapterPool.js';
 
 const MAX_PACKET_BYTES = 64 * 1024;
-// One connection listens. A single one publishes, which keeps this process's events in order.
-const ADAPTER_POOL_SIZE = 2;
 
 /**
  * Reaches sockets on every server process.
@@ -33,34 +31,18 @@ export function getRooms(session) {
   return [getSessionRoom(session.id), ownerRoom];
 }
 
-// The adapter replaces a lost LISTEN connection without releasing it, which would exhaust the pool.
-function releaseEndedClients(pool) {
-  const acquiredClients = new Set();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) => client.once('end', () => acquiredClients.has(client) && client.release(true)));
-}
-
-// Events from other processes are lost while no connection listens. Closing the transports when one listens again
-// makes every client reconnect and fetch what it missed.
-function closeTransportsOnListen(pool, io) {
-  pool.on('connect', (client) => {
-    client.on('newListener', (eventName) => {
-      if (eventName === 'notification') {
-        io.of('/').sockets.forEach((socket) => socket.conn.close());
-      }
-    });
-  });
-}
-
 /**
  * @param {import('../settings.js').Settings} settings
  * @param {import('pino').Logger} logger
  * @returns {Realtime}
  */
 export function createRealtime(settings, logger) {
-  const pool = createPool({ databaseUrl: settings.DATABASE_URL, poolSize: ADAPTER_POOL_SIZE, logger });
-  releaseEndedClients(pool);
+  const pool = createAdapterPool({
+    databaseUrl: settings.DATABASE_URL,
+    logger,
+    // Events from other processes were lost while nothing listened. A client that reconnects fetches what it missed.
+    onListen: () => io.of('/').sockets.forEach((socket) => socket.conn.close()),
+  });
   const io = new Server({
     adapter: createAdapter(pool, { errorHandler: (error) => logger.warn({ err: error }, 'socket adapter failed') }),
     // Long polling would need sticky sessions at the load balancer.
@@ -68,7 +50,6 @@ export function createRealtime(settings, logger) {
     maxHttpBufferSize: MAX_PACKET_BYTES,
     serveClient: false,
   });
-  closeTransportsOnListen(pool, io);
 
   function disconnectRoom(room) {
     io.to(room).emit('session:revoked');
