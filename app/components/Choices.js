@@ -8,12 +8,14 @@ import { XStack, YStack } from './Stacks.js';
 import { JapaneseName, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 /**
  * @typedef {{ value: string, label: string, japaneseName?: string, hint?: string, searchText?: string }} ChoiceOption
  */
 
 /**
- * Two or three short options side by side. None is selected while `value` matches none.
+ * A few short options side by side. None is selected while `value` matches none.
  *
  * @param {{ label: string, options: ChoiceOption[], value?: string, onChange: (value: string) => void,
  *   isDisabled?: boolean }} props `label` is the group's accessible name.
@@ -31,7 +33,7 @@ export function SegmentedChoice({ label, options, value, onChange, isDisabled })
           isSelected={option.value === value}
           isDisabled={isDisabled}
           flexGrow={1}
-          flexBasis={isLargeText ? 'auto' : 0}
+          flexBasis={isLargeText || options.length > MAX_EQUAL_SEGMENT_COUNT ? 'auto' : 0}
           minHeight={48}
           paddingHorizontal="$sm"
           borderRadius="$input"
@@ -109,7 +111,7 @@ export function SelectButton({ label, valueLabel, japaneseName, hasError, ...pro
   const displayedText = valueLabel || t('choose');
   return (
     <Touchable
-      aria-label={`${label}: ${displayedText}`}
+      aria-label={[`${label}:`, displayedText, japaneseName].filter(Boolean).join(' ')}
       flexDirection="row"
       alignItems="center"
       gap="$sm"

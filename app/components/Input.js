@@ -37,6 +37,7 @@ export function Input({ hasError = false, icon, suffix, language, minHeight, onF
     lineHeight,
     minHeight: minHeight ?? MULTILINE_MIN_HEIGHT,
     textAlignVertical: 'top',
+    fieldSizing: 'content',
   };
 
   return (

@@ -61,6 +61,11 @@ const NAVY_OVERRIDES = {
   secondaryText: '#C9D4EA',
   primary: dark.primary,
   onPrimary: dark.onPrimary,
+  primaryTint: dark.primaryTint,
+  warning: dark.warning,
+  warningTint: dark.warningTint,
+  accent: dark.accent,
+  accentTint: dark.accentTint,
   neutral: '#FFFFFF',
   neutralTint: 'rgba(255, 255, 255, 0.14)',
 };

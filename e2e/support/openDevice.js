@@ -7,6 +7,7 @@ export const VIEWPORTS = {
   tablet: { width: 1024, height: 768 },
 };
 
+const MAX_ERROR_LINE_COUNT = 5;
 const ACTION_TIMEOUT_MS = 30_000;
 
 // Chromium logs every refused or interrupted API call, including those that the app handles.
@@ -14,12 +15,16 @@ function isApiFailureLog(message, apiUrl) {
   return message.location().url.startsWith(apiUrl) || message.text().startsWith('WebSocket connection to');
 }
 
+function shortenStack(text) {
+  return text.split('\n').slice(0, MAX_ERROR_LINE_COUNT).join('\n');
+}
+
 function collectErrors(page, apiUrl) {
   const errors = [];
-  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('pageerror', (error) => errors.push(shortenStack(error.stack)));
   page.on('console', (message) => {
     if (message.type() === 'error' && !isApiFailureLog(message, apiUrl)) {
-      errors.push(`${message.text()} (${message.location().url})`);
+      errors.push(shortenStack(`${message.text()} (${message.location().url})`));
     }
   });
   return errors;

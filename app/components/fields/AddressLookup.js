@@ -1,8 +1,28 @@
 import { normalizeValue } from '@sorotta/domain/fields/normalizeValue.js';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePostalTable } from '../../hooks/usePostalTable.js';
 import { Button } from '../Button.js';
+
+/** The offer ends once the user edits the address. */
+function MatchButtons({ matches, address, onChangeAddress }) {
+  const { t } = useTranslation('fields');
+  const [initialAddress] = useState(address);
+  if (address !== initialAddress || matches.some((match) => address.startsWith(match))) {
+    return null;
+  }
+  return matches.map((match) => (
+    <Button
+      key={match}
+      label={t('useAddress', { address: match })}
+      icon="map-pin"
+      variant="secondary"
+      isCompact
+      alignSelf="flex-start"
+      onPress={() => onChangeAddress(match)}
+    />
+  ));
+}
 
 /**
  * Fills in the start of an address from a postal code that the user is typing. An address that the user wrote is
@@ -12,7 +32,6 @@ import { Button } from '../Button.js';
  * @returns {import('react').ReactNode}
  */
 export function AddressLookup({ postalCode, address, onChangeAddress }) {
-  const { t } = useTranslation('fields');
   const { data: postalTable } = usePostalTable();
   const lastMatchRef = useRef('');
   const { value: digits } = normalizeValue({ type: 'postalCode' }, postalCode);
@@ -30,18 +49,5 @@ export function AddressLookup({ postalCode, address, onChangeAddress }) {
     }
   }, [onlyMatch, address, onChangeAddress]);
 
-  if (matches.some((match) => address.startsWith(match))) {
-    return null;
-  }
-  return matches.map((match) => (
-    <Button
-      key={match}
-      label={t('useAddress', { address: match })}
-      icon="map-pin"
-      variant="secondary"
-      isCompact
-      alignSelf="flex-start"
-      onPress={() => onChangeAddress(match)}
-    />
-  ));
+  return <MatchButtons key={digits} matches={matches} address={address} onChangeAddress={onChangeAddress} />;
 }

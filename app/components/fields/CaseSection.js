@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
@@ -14,11 +13,7 @@ function findSection({ sections }, sectionKey) {
   return sections.find(({ section }) => section.key === sectionKey);
 }
 
-/**
- * @param {import('@sorotta/domain/check/getCaseProgress.js').Tally} tally
- * @returns {import('../../theme/themes.js').Tone}
- */
-export function getTallyTone({ doneCount, isComplete }) {
+function getTallyTone({ doneCount, isComplete }) {
   if (doneCount === 0) {
     return 'neutral';
   }
@@ -32,24 +27,21 @@ export function getTallyTone({ doneCount, isComplete }) {
  * @returns {import('react').ReactNode}
  */
 export function SectionHeader({ caseId, sectionKey, ...rowProps }) {
-  const { t } = useTranslation('fields');
   const localize = useLocalizedText();
   const section = useResolvedCase(caseId, (resolvedCase) => findSection(resolvedCase, sectionKey)?.section);
   const tally = useCaseProgress(caseId, ({ sections }) => sections[sectionKey]);
   if (!section) {
     return null;
   }
-  const title = localize(section.title);
   const isOptional = tally.totalCount === 0;
   const tone = getTallyTone(tally);
 
   return (
     <ListRow
       testID={`section-${sectionKey}`}
-      aria-label={rowProps.onPress && `${title}, ${isOptional ? t('common:optional') : t('answeredCount', tally)}`}
       icon={section.icon}
       tone={tone}
-      title={title}
+      title={localize(section.title)}
       subtitle={localize(section.summary)}
       trailing={isOptional ? null : <Chip tone={tone} label={`${tally.doneCount}/${tally.totalCount}`} />}
       {...rowProps}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { Button } from '../Button.js';
 import { ChoiceRow, SegmentedChoice, SelectButton } from '../Choices.js';
@@ -90,6 +91,7 @@ export function ChoiceInput({
   }));
 
   function selectOption(optionValue) {
+    Keyboard.dismiss();
     const isSelected = selectedValues.includes(optionValue);
     if (isMultiple) {
       onChange(

@@ -12,16 +12,19 @@ import { ChoiceInput } from './ChoiceInput.js';
 import { DateInput } from './DateInput.js';
 
 const NUMERIC_PROPS = { inputMode: 'numeric' };
+// A long value wraps instead of scrolling out of sight. A browser submits such an input only with blurOnSubmit.
+const WRAPPING_PROPS = { multiline: true, minHeight: 0, blurOnSubmit: true };
 const UPPERCASE_PROPS = { autoCapitalize: 'characters' };
 
 // No input has a maxLength, which would cut off text that an input method is still composing.
 const INPUT_PROPS_BY_TYPE = {
+  text: WRAPPING_PROPS,
   longText: { multiline: true, enterKeyHint: undefined, submitBehavior: 'newline', onSubmitEditing: undefined },
   romanName: UPPERCASE_PROPS,
   cardNumber: UPPERCASE_PROPS,
   passportNumber: UPPERCASE_PROPS,
   katakana: { language: 'ja' },
-  address: { language: 'ja', autoComplete: 'street-address' },
+  address: { ...WRAPPING_PROPS, language: 'ja', autoComplete: 'street-address' },
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none' },
   integer: NUMERIC_PROPS,
   yen: NUMERIC_PROPS,

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
-import { isForApplicantAbroad, isProcedureSuitable } from '@sorotta/domain/procedures/suitability.js';
+import { canHostVisit, isForApplicantAbroad, isProcedureSuitable } from '@sorotta/domain/procedures/suitability.js';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
@@ -53,6 +53,7 @@ export function MemberPickerSheet({ procedure, onSelect, onReadGuide, onClose })
             paddingVertical="$sm"
             onPress={() => onSelect(member.id)}
           >
+            {canHostVisit(procedure, member) && <Chip tone="info" label={t('memberPicker.host')} marginTop="$xs" />}
             {!suitableMembers.includes(member) && <Chip label={t('memberPicker.unsuitable')} marginTop="$xs" />}
           </ListRow>
         ))}

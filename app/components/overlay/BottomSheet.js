@@ -11,6 +11,7 @@ import { XStack, YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
 import { Overlay } from './Overlay.js';
 
+const TOP_MARGIN = 60;
 const ENTRY_OFFSET = 320;
 const DISMISS_DRAG_DISTANCE = 100;
 
@@ -40,7 +41,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
     .onEnd(({ translationY }) => (translationY > DISMISS_DRAG_DISTANCE ? onClose() : resetOffset()));
   const panelStyle = {
     flexGrow: isScrollable ? 0 : 1,
-    marginTop: insets.top + SPACE.xxl,
+    marginTop: insets.top + TOP_MARGIN,
     paddingBottom: insets.bottom,
     backgroundColor: colors.card,
   };

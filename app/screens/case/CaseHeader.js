@@ -1,7 +1,7 @@
 import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
-import { isCaseFiled } from '@sorotta/domain/sync/caseRules.js';
+import { isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { CaseProgressIndicator } from '../../components/cases/CaseProgressIndicator.js';
 import { CaseStateSteps } from '../../components/cases/CaseStateSteps.js';
@@ -31,7 +31,7 @@ export function CaseHeader({ caseId }) {
   const language = useLanguage();
   const { state, isFiledAlone } = useCase(caseId, (record) => ({
     state: record.state,
-    isFiledAlone: isCaseFiled(record) && !record.officeId,
+    isFiledAlone: isCaseSubmitted(record) && !record.officeId,
   }));
   const headline = useCaseProgress(caseId, selectHeadline);
   const { applicantName, deadline } = useResolvedCase(caseId, (resolvedCase) => ({

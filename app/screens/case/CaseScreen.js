@@ -25,7 +25,11 @@ export function CaseScreen({ navigation, route }) {
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const state = useCase(caseId, (caseRecord) => caseRecord.state);
-  const context = useResolvedCase(caseId, ({ procedure, applicant, sponsor }) => ({ procedure, applicant, sponsor }));
+  const context = useResolvedCase(caseId, ({ procedure, applicant, sponsor }) => ({
+    procedure,
+    applicant: { postalCode: applicant.postalCode },
+    sponsor: { postalCode: sponsor?.postalCode },
+  }));
   const nextAction = useNextAction(caseId);
   if (!context) {
     return <MissingCaseScreen />;
@@ -62,7 +66,7 @@ export function CaseScreen({ navigation, route }) {
       onRefresh={sync.synchronize}
     >
       {!isOnline && <OfflineNotice />}
-      <CaseSteps caseId={caseId} procedure={procedure} />
+      <CaseSteps caseId={caseId} />
       <FilingVenue context={context} />
       <ListCard>
         <ListRow

@@ -12,17 +12,21 @@ function createTallyRow(routeName, icon, tally) {
 /**
  * The rows that lead to each part of a case.
  *
- * @param {{ caseId: string, procedure: import('@sorotta/domain/procedures/types.js').Procedure }} props
+ * @param {{ caseId: string }} props
  * @returns {import('react').ReactNode}
  */
-export function CaseSteps({ caseId, procedure }) {
+export function CaseSteps({ caseId }) {
   const { t } = useTranslation('case');
   const navigation = useNavigation();
   const isEditable = useCase(caseId, isCaseEditable);
-  const tallies = useCaseProgress(caseId, ({ formSections, documents }) => ({ formSections, documents }));
+  const tallies = useCaseProgress(caseId, ({ formSections, documents, sections }) => ({
+    formSections,
+    documents,
+    itinerary: sections.itinerary,
+  }));
   const rows = [
     createTallyRow('Form', 'pen-line', tallies.formSections),
-    procedure.group === 'visit' && { routeName: 'Itinerary', icon: 'map', tone: 'accent' },
+    tallies.itinerary && createTallyRow('Itinerary', 'map', tallies.itinerary),
     createTallyRow('Documents', 'camera', tallies.documents),
     { routeName: 'Letters', icon: 'file-pen-line', tone: 'info' },
     { routeName: 'Review', icon: 'shield-check', tone: 'neutral' },

@@ -119,7 +119,13 @@ export function GuideDocuments({ resolvedCase: { procedure, documentSlots } }) {
             subtitle={t('documents.conditionalHint')}
             trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="$secondaryText" />}
             onPress={() => setIsExpanded(!isExpanded)}
-          />
+          >
+            {!isExpanded && (
+              <Text variant="secondary" color="$color" numberOfLines={3}>
+                {conditionalTemplates.map(({ name }) => localize(name)).join(' · ')}
+              </Text>
+            )}
+          </ListRow>
         )}
         {isExpanded && conditionalTemplates.map(renderRow)}
       </ListCard>

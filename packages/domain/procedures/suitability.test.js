@@ -14,8 +14,8 @@ test('a renewal suits a resident whose status is unknown', () => {
   assert.equal(isProcedureSuitable(RENEWAL, {}), true);
 });
 
-test('a visit suits only a foreign national who lives abroad', () => {
+test('a visit suits a foreign national abroad and any host in Japan', () => {
   assert.equal(isProcedureSuitable(VISIT, { livesAbroad: 'yes', nationality: 'NPL' }), true);
   assert.equal(isProcedureSuitable(VISIT, { livesAbroad: 'yes', nationality: 'JPN' }), false);
-  assert.equal(isProcedureSuitable(VISIT, { nationality: 'NPL' }), false);
+  assert.equal(isProcedureSuitable(VISIT, { nationality: 'JPN' }), true);
 });
