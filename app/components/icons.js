@@ -83,11 +83,13 @@ import { Send } from '@tamagui/lucide-icons/icons/Send';
 import { Settings } from '@tamagui/lucide-icons/icons/Settings';
 import { Share2 } from '@tamagui/lucide-icons/icons/Share2';
 import { ShieldCheck } from '@tamagui/lucide-icons/icons/ShieldCheck';
+import { Ship } from '@tamagui/lucide-icons/icons/Ship';
 import { Smartphone } from '@tamagui/lucide-icons/icons/Smartphone';
 import { Sparkles } from '@tamagui/lucide-icons/icons/Sparkles';
 import { Square } from '@tamagui/lucide-icons/icons/Square';
 import { SquareCheck } from '@tamagui/lucide-icons/icons/SquareCheck';
 import { Sun } from '@tamagui/lucide-icons/icons/Sun';
+import { TrainFront } from '@tamagui/lucide-icons/icons/TrainFront';
 import { Trash2 } from '@tamagui/lucide-icons/icons/Trash2';
 import { TriangleAlert } from '@tamagui/lucide-icons/icons/TriangleAlert';
 import { Undo2 } from '@tamagui/lucide-icons/icons/Undo2';
@@ -188,11 +190,13 @@ export const ICONS = {
   settings: Settings,
   'share-2': Share2,
   'shield-check': ShieldCheck,
+  ship: Ship,
   smartphone: Smartphone,
   sparkles: Sparkles,
   square: Square,
   'square-check': SquareCheck,
   sun: Sun,
+  'train-front': TrainFront,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,

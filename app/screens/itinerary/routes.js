@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Itinerary', getComponent: () => require('./ItineraryScreen.js').ItineraryScreen }];

@@ -88,8 +88,7 @@ function parseAirports(table) {
   }));
 }
 
-/** @type {import('./types.js').Airport[]} */
-export const INTERNATIONAL_AIRPORTS = parseAirports(INTERNATIONAL_TABLE).map((airport) => ({
+const INTERNATIONAL_AIRPORTS = parseAirports(INTERNATIONAL_TABLE).map((airport) => ({
   ...airport,
   landmassId: LANDMASS_BY_AIRPORT[airport.code] ?? 'mainland',
 }));
@@ -101,9 +100,10 @@ export const AIRPORT_OPTIONS = INTERNATIONAL_AIRPORTS.map(({ code, name }) => ({
   printedText: name.en.toUpperCase(),
 }));
 
-const AIRPORTS_BY_CODE = new Map(
-  [...INTERNATIONAL_AIRPORTS, ...parseAirports(DOMESTIC_TABLE)].map((airport) => [airport.code, airport]),
-);
+/** @type {import('./types.js').Airport[]} */
+export const AIRPORTS = [...INTERNATIONAL_AIRPORTS, ...parseAirports(DOMESTIC_TABLE)];
+
+const AIRPORTS_BY_CODE = new Map(AIRPORTS.map((airport) => [airport.code, airport]));
 
 /**
  * @param {string | undefined} code IATA code.

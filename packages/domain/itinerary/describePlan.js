@@ -107,6 +107,7 @@ function describeDay(plan, index, origin) {
     date: addDays(plan.arrivalDate, index),
     activity: day.activity,
     title: interpolateText(ACTIVITIES[day.activity]?.title ?? GAP_TITLE, parameters),
+    transport: transportText ? day.transport : undefined,
     transportText,
     printedActivity: printedParts.filter(Boolean).join('。'),
     destination,

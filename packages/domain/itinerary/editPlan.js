@@ -1,6 +1,7 @@
 // Each operation returns a new plan, which is a draft again until the user confirms it.
 import { countDaysBetween } from '../dates/calendarDates.js';
 import { getActivityKind } from './activities.js';
+import { findDestination } from './destinations/index.js';
 import { createPlan } from './planner/createPlan.js';
 import { repairDays } from './repairDays.js';
 
@@ -12,6 +13,11 @@ import { repairDays } from './repairDays.js';
 
 function removeEmptyProperties(day) {
   return Object.fromEntries(Object.entries(day).filter(([, value]) => value || value === 0));
+}
+
+function sharesLodging(day, nextDay) {
+  const [city, nextCity] = [day, nextDay].map(({ destinationId }) => findDestination(destinationId)?.city);
+  return day.overnight && nextDay.overnight && day.destinationId !== nextDay.destinationId && city === nextCity;
 }
 
 // The nights of one trip are kept together, so that planning again never leaves half of it.
@@ -37,7 +43,8 @@ export function countEditedDays(plan) {
 }
 
 /**
- * Changes one day. A suggestion elsewhere for the same destination becomes a day at home.
+ * Changes one day. A suggestion elsewhere for the same destination becomes a day at home, and the next night
+ * in the same city follows a change of lodging.
  *
  * @param {Plan} plan
  * @param {{ index: number, changes: PlanDay }} edit An undefined or empty value in `changes` clears its property.
@@ -49,6 +56,9 @@ export function updateDay(plan, { index, changes }, origin) {
   const days = plan.days.map((day, dayIndex) => {
     if (dayIndex === index) {
       return editedDay;
+    }
+    if (dayIndex === index + 1 && sharesLodging(editedDay, day) && day.lodging === plan.days[index].lodging) {
+      return removeEmptyProperties({ ...day, lodging: editedDay.lodging });
     }
     const isDuplicate = !day.isEdited && day.destinationId && day.destinationId === editedDay.destinationId;
     return isDuplicate ? { activity: 'home' } : day;

@@ -14,7 +14,7 @@ export const TOURS = [
   { id: 'asahikawa', tier: 2, destinationIds: ['旭山動物園', '層雲峡'] },
   { id: 'noboribetsu', tier: 2, destinationIds: ['登別温泉', '洞爺湖温泉'] },
   { id: 'akan', tier: 3, destinationIds: ['阿寒湖', '摩周湖'] },
-  { id: 'abashiri', tier: 3, destinationIds: ['博物館網走監獄', '北の大地の水族館'] },
+  { id: 'abashiri', tier: 3, destinationIds: ['博物館網走監獄', '美幌峠'] },
   { id: 'wakkanai', tier: 3, destinationIds: ['稚内副港市場', '宗谷岬'] },
   { id: 'aomori', tier: 3, destinationIds: ['ねぶたの家ワ・ラッセ', '弘前城'] },
   { id: 'hiraizumi', tier: 3, destinationIds: ['中尊寺', '花巻温泉'] },

@@ -59,6 +59,14 @@ export function getSeaTransport({ landmassId: startId }, { landmassId: endId }) 
 }
 
 /**
+ * @param {{ distanceKm: number | null, transport?: import('./types.js').Transport }} trip
+ * @returns {boolean}
+ */
+export function isBeyondDayTrip({ distanceKm, transport }) {
+  return distanceKm > MAX_DAY_TRIP_KM || transport === 'flight' || transport === 'flightAndFerry';
+}
+
+/**
  * @param {import('./types.js').Origin | null} origin
  * @returns {string} IATA code of the airport where visitors to `origin` would enter Japan.
  */

@@ -70,6 +70,7 @@
  * @property {string} date
  * @property {string | undefined} activity
  * @property {LocalizedText} title
+ * @property {Transport | undefined} transport
  * @property {LocalizedText | null} transportText
  * @property {string} printedActivity Japanese, followed by the user's details. '' for a gap.
  * @property {Destination | null} destination

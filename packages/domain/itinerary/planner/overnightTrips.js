@@ -18,8 +18,8 @@ const MAX_SLOW_ROUTE_KM = 280;
 const MAX_ONE_NIGHT_KM = 170;
 /** How much farther a family would travel for a tour of tier 1 than for one of each tier. */
 const TIER_PENALTY_KM = { 1: 0, 2: 270, 3: 380 };
-/** Estimates a route that needs more than one detour. */
-const MAX_DETOUR_FACTOR = 1.7;
+/** Longer trips follow trunk lines, so local detours no longer decide them. */
+const MAX_ROUTED_KM = 200;
 
 function listTourCandidates({ origin, measureRouteKm }) {
   const island = ISLANDS[origin.landmassId];
@@ -35,7 +35,7 @@ function listTourCandidates({ origin, measureRouteKm }) {
     .filter(({ start }) => range && start.landmassId === baseLandmassId)
     .map((tour) => {
       const distanceKm = getDistanceKm(origin, tour.start);
-      const routeKm = island ? distanceKm : Math.min(measureRouteKm(tour.start), distanceKm * MAX_DETOUR_FACTOR);
+      const routeKm = island || distanceKm > MAX_ROUTED_KM ? distanceKm : measureRouteKm(tour.start);
       const penaltyKm = island?.isRemote ? 0 : TIER_PENALTY_KM[tour.tier];
       const nightCount = island?.isRemote || routeKm > MAX_ONE_NIGHT_KM ? 2 : 1;
       return { ...tour, routeKm, cost: routeKm + penaltyKm, nightCount };

@@ -1,1 +1,3 @@
-export const VISIT_PROCEDURES = [];
+import { FAMILY_VISIT } from './familyVisit.js';
+
+export const VISIT_PROCEDURES = [FAMILY_VISIT];

@@ -1,0 +1,121 @@
+import { splitDate } from '@sorotta/domain/dates/calendarDates.js';
+import { formatDate } from '@sorotta/domain/dates/formatDate.js';
+import { groupDays } from '@sorotta/domain/itinerary/describePlan.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, Icon, ListCard, Section, Text, Touchable, XStack, YStack } from '../../components/index.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
+import { useLayout } from '../../theme/useLayout.js';
+import { TRIP_TONES } from './tripTones.js';
+import { usePlanText } from './usePlanText.js';
+
+const DATE_COLUMN_WIDTH = 58;
+const TRANSPORT_ICONS = { rail: 'train-front', ferry: 'ship', flight: 'plane', flightAndFerry: 'plane' };
+
+function formatRange(group, formatEndpoint) {
+  const endpoints = group.length > 1 ? [group[0], group.at(-1)] : group;
+  return endpoints.map(({ date }) => formatEndpoint(date)).join('–');
+}
+
+function DetailLine({ icon, color = '$secondaryText', children }) {
+  return (
+    <XStack gap={6} marginTop={2}>
+      <YStack paddingTop={3}>
+        <Icon name={icon} size={14} color={color} />
+      </YStack>
+      <Text variant="secondary" color={color}>
+        {children}
+      </Text>
+    </XStack>
+  );
+}
+
+function DayChips({ day: { range, distanceKm, overnight } }) {
+  const { t } = useTranslation('itinerary');
+  const { formatDistance } = usePlanText();
+  return (
+    <XStack flexWrap="wrap" gap={6} marginTop={6}>
+      {range && <Chip tone={TRIP_TONES[range]} label={t(`tripKinds.${range}`)} />}
+      {overnight && <Chip tone={TRIP_TONES.overnight} icon="moon" label={t('tripKinds.overnight')} />}
+      {distanceKm > 0 && <Chip label={formatDistance(distanceKm)} />}
+    </XStack>
+  );
+}
+
+function TimelineRow({ group, findings, onSelect }) {
+  const [day] = group;
+  const language = useLanguage();
+  const { isLargeText } = useLayout();
+  const { formatTitle, formatWeekday } = usePlanText();
+  const title = formatTitle(day);
+  const Container = onSelect ? Touchable : XStack;
+  const pressProps = onSelect && { onPress: () => onSelect(group.map(({ index }) => index)) };
+
+  return (
+    <Container
+      testID={`day-${day.date}`}
+      flexDirection="row"
+      flexWrap="wrap"
+      columnGap={10}
+      paddingVertical={14}
+      {...pressProps}
+    >
+      <YStack
+        {...(isLargeText ? { width: '100%' } : { width: DATE_COLUMN_WIDTH, marginLeft: -6, alignItems: 'center' })}
+      >
+        <Text variant="strong">{formatRange(group, (date) => splitDate(date).day)}</Text>
+        <Text variant="caption" textAlign={isLargeText ? 'left' : 'center'}>
+          {formatRange(group, formatWeekday)}
+        </Text>
+      </YStack>
+      <YStack flex={1} gap={1}>
+        <Text variant="strong">{title}</Text>
+        {Boolean(day.printedActivity) && day.printedActivity !== title && (
+          <Text variant="secondary" language="ja">
+            {day.printedActivity}
+          </Text>
+        )}
+        {day.transport && language !== 'ja' && (
+          <DetailLine icon={TRANSPORT_ICONS[day.transport]}>{day.transportText[language]}</DetailLine>
+        )}
+        {day.lodging && <DetailLine icon="bed-double">{day.lodging[language]}</DetailLine>}
+        {Boolean(day.contact) && <DetailLine icon="phone">{day.contact}</DetailLine>}
+        {findings.map(({ code, severity, title: message }) => (
+          <DetailLine key={code} icon={severity === 'error' ? 'circle-alert' : 'triangle-alert'} color={`$${severity}`}>
+            {message}
+          </DetailLine>
+        ))}
+        {Boolean(day.range || day.overnight || day.distanceKm) && <DayChips day={day} />}
+      </YStack>
+      {onSelect && <Icon name="pencil" size={18} color="$secondaryText" />}
+    </Container>
+  );
+}
+
+function MonthSections({ days, findings, onSelect }) {
+  const language = useLanguage();
+  const months = [...new Set(days.map(({ date }) => date.slice(0, 7)))];
+
+  return months.map((month) => (
+    <Section key={month} title={formatDate(month, language)}>
+      <ListCard>
+        {groupDays(days.filter(({ date }) => date.startsWith(month))).map((group) => (
+          <TimelineRow
+            key={group[0].date}
+            group={group}
+            findings={findings.filter(({ date }) => date === group[0].date)}
+            onSelect={onSelect}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  ));
+}
+
+/**
+ * The days of a plan by month, with runs of like days in one row. `onSelect` receives the indexes of a row's days.
+ *
+ * @type {import('react').ComponentType<{ days: import('@sorotta/domain/itinerary/types.js').DescribedDay[],
+ *   findings: import('./useVisitPlan.js').VisitPlan['dayFindings'], onSelect?: (indexes: number[]) => void }>}
+ */
+export const Timeline = memo(MonthSections);

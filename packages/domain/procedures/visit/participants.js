@@ -1,0 +1,71 @@
+// A visit case belongs either to the resident who invites, or to a relative, with that resident as the sponsor.
+import { SPONSOR_PREFIX } from '../../cases/knownFacts.js';
+import { isJapanese, livesInJapan } from '../../members/memberTraits.js';
+
+/**
+ * @typedef {import('../../cases/types.js').CaseContext} CaseContext
+ * @typedef {import('../../cases/types.js').Member} Member
+ */
+
+export const VISITORS_KEY = 'visitors';
+
+/**
+ * @param {Member} applicant The member whom the case belongs to.
+ * @returns {boolean}
+ */
+export function isInviter(applicant) {
+  return livesInJapan(applicant) && ['self', 'spouse'].includes(applicant.relation);
+}
+
+/**
+ * @param {CaseContext} context
+ * @returns {Member | null}
+ */
+export function getInviter({ applicant, sponsor }) {
+  return isInviter(applicant) ? applicant : sponsor;
+}
+
+/**
+ * @param {CaseContext} context
+ * @returns {string} The prefix of the inviter's fieldKeys.
+ */
+export function getInviterPrefix({ applicant }) {
+  return isInviter(applicant) ? '' : SPONSOR_PREFIX;
+}
+
+/**
+ * @param {CaseContext} context
+ * @param {string} key
+ * @returns {string | undefined}
+ */
+export function getInviterValue(context, key) {
+  return context.values[getInviterPrefix(context) + key];
+}
+
+/**
+ * @param {CaseContext} context
+ * @returns {Member[]} The members who could need a visa: foreign nationals who live abroad or have no status.
+ */
+export function listVisitorCandidates(context) {
+  const inviter = getInviter(context);
+  return [context.applicant, ...context.family].filter(
+    (member) => member.id !== inviter?.id && !isJapanese(member) && (!livesInJapan(member) || !member.status),
+  );
+}
+
+/**
+ * @param {CaseContext} context
+ * @returns {Member[]} The first one represents the group on the shared forms.
+ */
+export function listVisitors(context) {
+  const visitorIds = context.values.visitorIds?.split(',') ?? [];
+  return listVisitorCandidates(context).filter(({ id }) => visitorIds.includes(id));
+}
+
+/**
+ * @param {Member} visitor
+ * @returns {string} The prefix of the visitor's fieldKeys.
+ */
+export function getVisitorPrefix(visitor) {
+  return `${VISITORS_KEY}.${visitor.id}.`;
+}

@@ -1,0 +1,224 @@
+import { hasValue } from '../../cases/conditions.js';
+import { NATIONALITY_OPTIONS } from '../../fields/options/nationalities.js';
+import { PLAN_CONFIRMED_KEY, PLAN_KEY_PREFIX } from '../../itinerary/planAnswers.js';
+import { SETTING_FIELDS } from '../../itinerary/planFields.js';
+import { findSpouse } from '../../members/kinship.js';
+import { livesInJapan } from '../../members/memberTraits.js';
+import { createMemberOptions } from '../../fields/sections/sponsorSection.js';
+import { listMissionOptions } from './missions.js';
+import { listVisitorCandidates, listVisitors, VISITORS_KEY } from './participants.js';
+import { VISITOR_FIELDS } from './visitorFields.js';
+import { VISITOR_HISTORY_FIELDS } from './visitorHistoryFields.js';
+
+/** The visa form's answers that repeat a setting of the plan. */
+export const PLAN_PROPERTY_BY_FIELD_KEY = {
+  plannedEntryDate: 'arrivalDate',
+  stayDayCount: 'dayCount',
+  entryAirport: 'arrivalAirport',
+};
+
+const PLAN_SETTING_FIELDS = Object.entries(PLAN_PROPERTY_BY_FIELD_KEY).map(([key, property]) => ({
+  ...SETTING_FIELDS[property],
+  key,
+  isCaseSpecific: true,
+  getSuggestedValue: ({ input }) => input.answers[PLAN_KEY_PREFIX + property],
+}));
+
+function suggestVisitorIds(context) {
+  const candidates = listVisitorCandidates(context);
+  const visitors = candidates.includes(context.applicant)
+    ? [context.applicant, findSpouse(context.applicant, candidates.slice(1))]
+    : candidates.filter((member) => !livesInJapan(member));
+  return visitors
+    .filter(Boolean)
+    .map(({ id }) => id)
+    .join(',');
+}
+
+/** @type {import('../../fields/types.js').Section} */
+export const VISITORS_SECTION = {
+  key: 'visitors',
+  icon: 'users',
+  title: { ja: 'ビザ申請人', en: 'The visitors', vi: 'Người sang thăm', zh: '来访者', ne: 'आउने पाहुना' },
+  summary: {
+    ja: '氏名・旅券・住所',
+    en: 'Names, passports, addresses',
+    vi: 'Họ tên, hộ chiếu, địa chỉ',
+    zh: '姓名、护照、住址',
+    ne: 'नाम, राहदानी, ठेगाना',
+  },
+  fields: [
+    {
+      key: 'visitorIds',
+      type: 'multiChoice',
+      isPrinted: false,
+      isCaseSpecific: true,
+      label: {
+        ja: '来日する人',
+        en: 'Who is coming?',
+        vi: 'Ai sẽ sang Nhật?',
+        zh: '谁来日本？',
+        ne: 'को-को आउँदै हुनुहुन्छ?',
+      },
+      hint: {
+        ja: '一緒に申請する人をすべて選びます。一覧にいない人は「家族」に追加してください。',
+        en: 'Choose everyone who applies together. Add anyone who is missing in Family.',
+        vi: 'Chọn tất cả những người nộp cùng nhau. Nếu thiếu ai, hãy thêm trong mục Gia đình.',
+        zh: '请选择一起申请的所有人。不在列表中的，请先在“家人”中添加。',
+        ne: 'सँगै आवेदन दिने सबैलाई छान्नुहोस्। सूचीमा नभएकालाई परिवारमा थप्नुहोस्।',
+      },
+      isVisible: (context) => listVisitorCandidates(context).length > 0,
+      getOptions: (context) => createMemberOptions(listVisitorCandidates(context)),
+      getSuggestedValue: suggestVisitorIds,
+    },
+    {
+      key: VISITORS_KEY,
+      type: 'members',
+      isRequired: (context) => listVisitorCandidates(context).length === 0,
+      label: { ja: 'ビザ申請人', en: 'Visitors', vi: 'Người sang thăm', zh: '来访者', ne: 'पाहुना' },
+      selectMembers: listVisitors,
+      columns: [...VISITOR_FIELDS, ...VISITOR_HISTORY_FIELDS],
+    },
+  ],
+};
+
+/** @type {import('../../fields/types.js').Section} */
+export const TRAVEL_SECTION = {
+  key: 'travel',
+  icon: 'plane-landing',
+  title: { ja: '渡航の予定', en: 'The journey', vi: 'Chuyến đi', zh: '行程信息', ne: 'यात्रा' },
+  summary: {
+    ja: '申請先・日程・費用',
+    en: 'Where they apply, dates, costs',
+    vi: 'Nơi nộp, ngày đi, chi phí',
+    zh: '申请地点、日期、费用',
+    ne: 'आवेदन दिने ठाउँ, मिति, खर्च',
+  },
+  fields: [
+    {
+      key: 'filingCountry',
+      type: 'choice',
+      isPrinted: false,
+      isCaseSpecific: true,
+      options: NATIONALITY_OPTIONS.filter(({ value }) => value !== 'JPN'),
+      label: {
+        ja: '申請する国',
+        en: 'Country where they apply',
+        vi: 'Quốc gia nộp hồ sơ',
+        zh: '在哪个国家申请',
+        ne: 'आवेदन दिने देश',
+      },
+      getSuggestedValue: (context) => listVisitors(context)[0]?.nationality,
+    },
+    {
+      key: 'mission',
+      type: 'choice',
+      isCaseSpecific: true,
+      label: {
+        ja: '申請先の在外公館',
+        en: 'Embassy or consulate',
+        vi: 'Đại sứ quán hoặc lãnh sự quán',
+        zh: '使馆或领事馆',
+        ne: 'दूतावास वा वाणिज्य दूतावास',
+      },
+      hint: {
+        ja: '来日する人の居住地を管轄する公館です。書類の宛名になります。',
+        en: 'The one that covers where the visitors live. The letters are addressed to it.',
+        vi: 'Cơ quan phụ trách nơi người sang thăm cư trú. Các thư sẽ đề gửi nơi này.',
+        zh: '管辖来访者居住地的使领馆，将作为材料的抬头。',
+        ne: 'पाहुना बस्ने क्षेत्र हेर्ने नियोग। पत्रहरू यसैलाई सम्बोधन गरिन्छ।',
+      },
+      isVisible: ({ values }) => 'filingCountry' in values,
+      getOptions: ({ values }) => listMissionOptions(values.filingCountry),
+    },
+    {
+      key: 'consulateCity',
+      type: 'text',
+      isCaseSpecific: true,
+      example: 'Mumbai',
+      isVisible: hasValue('mission', 'otherConsulate'),
+      label: {
+        ja: '総領事館のある都市',
+        en: 'City of the consulate',
+        vi: 'Thành phố đặt lãnh sự quán',
+        zh: '领事馆所在城市',
+        ne: 'वाणिज्य दूतावास रहेको सहर',
+      },
+    },
+    ...PLAN_SETTING_FIELDS,
+    {
+      key: 'airline',
+      type: 'text',
+      isCaseSpecific: true,
+      example: 'Vietnam Airlines',
+      label: {
+        ja: '利用予定の航空会社',
+        en: 'Airline they plan to take',
+        vi: 'Hãng hàng không dự định đi',
+        zh: '预定乘坐的航空公司',
+        ne: 'चढ्ने योजना भएको एयरलाइन्स',
+      },
+    },
+    {
+      key: 'visitCostPayer',
+      type: 'choice',
+      isPrinted: false,
+      isCaseSpecific: true,
+      getSuggestedValue: () => 'inviter',
+      label: {
+        ja: '渡航費用を負担する人',
+        en: 'Who pays for the visit?',
+        vi: 'Ai trả chi phí chuyến đi?',
+        zh: '由谁承担费用？',
+        ne: 'भ्रमणको खर्च कसले बेहोर्छ?',
+      },
+      options: [
+        {
+          value: 'inviter',
+          label: {
+            ja: '招へい人',
+            en: 'The host in Japan',
+            vi: 'Người mời tại Nhật',
+            zh: '在日邀请人',
+            ne: 'जापानमा बोलाउने व्यक्ति',
+          },
+          hint: {
+            ja: '身元保証人として、滞在費、帰国旅費、法令の遵守を保証します。',
+            en: 'As guarantor, they vouch for living costs, the return fare and obedience to the law.',
+            vi: 'Là người bảo lãnh chi phí lưu trú, vé về nước và việc tuân thủ pháp luật.',
+            zh: '作为担保人，保证停留费用、回国旅费及遵守法律。',
+            ne: 'जमानी भएर बसाइ खर्च, फिर्ती भाडा र कानुन पालनाको जिम्मा लिनुहुन्छ।',
+          },
+        },
+        {
+          value: 'visitors',
+          label: {
+            ja: '申請人本人',
+            en: 'The visitors themselves',
+            vi: 'Người sang thăm tự trả',
+            zh: '来访者本人',
+            ne: 'पाहुना आफैँ',
+          },
+        },
+      ],
+    },
+  ],
+};
+
+const PLAN_TITLE = { ja: '滞在予定', en: 'Visit plan', vi: 'Lịch trình', zh: '停留计划', ne: 'भ्रमण योजना' };
+
+/** @type {import('../../fields/types.js').Section} */
+export const ITINERARY_SECTION = {
+  key: 'itinerary',
+  icon: 'map',
+  screen: 'itinerary',
+  title: PLAN_TITLE,
+  summary: {
+    ja: '毎日の予定と宿泊先',
+    en: 'Each day’s plan and lodging',
+    vi: 'Kế hoạch và nơi ở từng ngày',
+    zh: '每天的安排和住宿',
+    ne: 'हरेक दिनको योजना र बास',
+  },
+  fields: [{ key: PLAN_CONFIRMED_KEY, type: 'toggle', isPrinted: false, isCaseSpecific: true, label: PLAN_TITLE }],
+};
