@@ -5,6 +5,7 @@ import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { describePhoneAccess } from './describePhoneAccess.js';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -31,7 +32,7 @@ async function startExpo({ projectDirectory, firstPort, environment, stdio }) {
     env: { ...OFFLINE_ENVIRONMENT, ...process.env, ...environment },
     stdio,
   });
-  return { url: `http://localhost:${port}`, child, exit: once(child, 'exit') };
+  return { url: `http://localhost:${port}`, port, child, exit: once(child, 'exit') };
 }
 
 async function waitForBundler({ url }) {
@@ -59,7 +60,8 @@ await runEntryPoint(async () => {
   const bundlers = [app];
 
   Promise.all(bundlers.map(waitForBundler)).then(() => {
-    console.log(`\nSorotta is running. Press Ctrl-C to stop.\n\n  App preview  ${app.url}\n${server.instructions}\n`);
+    console.log(`\nSorotta is running. Press Ctrl-C to stop.\n\n${describePhoneAccess(app.port)}`);
+    console.log(`  App preview  ${app.url}\n${server.instructions}\n`);
   });
 
   // In a terminal, Expo reads Ctrl-C as a key and exits, so its exit also ends the run.

@@ -10,6 +10,7 @@ import { createPdfParser } from './files/createPdfParser.js';
 import { createMailer } from './mail/createMailer.js';
 import { createPhotoReader } from './photo-reads/createPhotoReader.js';
 import { createRealtime } from './realtime/createRealtime.js';
+import { createTokenKey } from './sessions/tokens.js';
 import { createCodeSenders } from './sign-in/createCodeSenders.js';
 
 /**
@@ -19,7 +20,7 @@ import { createCodeSenders } from './sign-in/createCodeSenders.js';
  * @property {{ now: () => Date }} clock
  * @property {(origin: string) => boolean} isOriginAllowed
  * @property {import('./blanks/createHttpBlankSource.js').BlankSource} blankSource
- * @property {Record<'token' | 'hash', import('node:crypto').KeyObject>} keys
+ * @property {{ token: CryptoKey, hash: import('node:crypto').KeyObject }} keys
  * @property {import('./database/createDatabase.js').Database} database
  * @property {import('./realtime/createRealtime.js').Realtime} realtime
  * @property {import('./mail/createMailer.js').Mailer} mailer
@@ -46,7 +47,7 @@ export async function createServices(settings, overrides = {}) {
     clock: { now: () => new Date() },
     isOriginAllowed: (origin) => settings.CORS_ORIGINS.includes(origin),
     blankSource: createHttpBlankSource(OFFICIAL_BLANKS),
-    keys: { token: deriveKey(settings.SESSION_SECRET, 'token'), hash: deriveKey(settings.SESSION_SECRET, 'hash') },
+    keys: { token: await createTokenKey(settings.SESSION_SECRET), hash: deriveKey(settings.SESSION_SECRET, 'hash') },
     database: createDatabase({ databaseUrl: settings.DATABASE_URL, poolSize: settings.DATABASE_POOL_SIZE, logger }),
     realtime: createRealtime(settings, logger),
     mailer,

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MILLISECONDS = 10_000;
@@ -28,7 +29,9 @@ function toCamelCase(columnName) {
 
 function createQueryable(client) {
   async function query(sql, values) {
-    const { fields, rows } = await client.query({ text: sql, values, rowMode: 'array' });
+    // A named statement is planned once per connection. Planning costs more than running most of these queries.
+    const name = values && hash('sha256', sql, 'base64url');
+    const { fields, rows } = await client.query({ name, text: sql, values, rowMode: 'array' });
     const keys = fields.map((field) => toCamelCase(field.name));
     return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])));
   }

@@ -1,4 +1,5 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { deriveKey } from '../crypto/deriveKey.js';
 import { ApiError } from '../http/ApiError.js';
 import { addMilliseconds, DAY, HOUR, MINUTE } from '../time.js';
 import { findSession, insertSession, updateSession } from './queries.js';
@@ -35,6 +36,17 @@ async function verifyToken(key, token, now) {
       ? new ApiError(401, 'session_expired', 'The session token has expired')
       : new ApiError(401, 'unauthenticated', 'The session token is absent or invalid');
   }
+}
+
+/**
+ * Returns the signing key as a CryptoKey, because jose converts any other kind of key on every call.
+ *
+ * @param {string} secret
+ * @returns {Promise<CryptoKey>}
+ */
+export function createTokenKey(secret) {
+  const keyBytes = deriveKey(secret, 'token').export();
+  return crypto.subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
 }
 
 /**
