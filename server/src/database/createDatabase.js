@@ -23,7 +23,11 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-function toCamelCase(columnName) {
+/**
+ * @param {string} columnName
+ * @returns {string}
+ */
+export function toCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
 }
 
