@@ -40,7 +40,7 @@ export async function createExportResources(fileBytes) {
     fontSet: createFontSet(readFontFile),
     municipalities: (await loadPostalTable()).listMunicipalities(),
     readDocumentBytes: async ({ fileId }) => fileBytes.get(fileId),
-    editPhoto: ({ fileId }, { crop, size }) =>
-      sharp(fileBytes.get(fileId)).extract(crop).resize(size).jpeg().toBuffer(),
+    editPhoto: ({ fileId }, { crop: { x, y, width, height }, size }) =>
+      sharp(fileBytes.get(fileId)).extract({ left: x, top: y, width, height }).resize(size).jpeg().toBuffer(),
   };
 }

@@ -11,7 +11,7 @@ import { writeZip } from './writeZip.js';
 
 /**
  * @typedef {object} PhotoEdit
- * @property {{ left: number, top: number, width: number, height: number }} crop In pixels of the stored photo.
+ * @property {{ x: number, y: number, width: number, height: number }} crop In pixels of the stored photo.
  * @property {{ width: number, height: number }} size In pixels.
  */
 
@@ -34,8 +34,8 @@ async function exportFacePhoto(entry, writer, { editPhoto, readDocumentBytes }) 
   const width = Math.round(IMMIGRATION_PHOTO_SIZE.width * pixelsPerMillimeter);
   const height = Math.round(IMMIGRATION_PHOTO_SIZE.height * pixelsPerMillimeter);
   const crop = {
-    left: Math.floor((image.width - width) / 2),
-    top: Math.floor((image.height - height) / 2),
+    x: Math.floor((image.width - width) / 2),
+    y: Math.floor((image.height - height) / 2),
     width,
     height,
   };

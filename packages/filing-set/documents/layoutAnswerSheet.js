@@ -47,6 +47,21 @@ function buildRow({ fieldKey, field, value }, resolvedCase) {
   ];
 }
 
+function buildTableBlocks(title, rows) {
+  return [
+    { type: 'heading', text: title },
+    { type: 'table', columns: COLUMNS, rows },
+  ];
+}
+
+function buildSummaryBlocks({ title, rows }, language) {
+  const tableRows = rows.map(({ label, text }) => [
+    buildBilingualTexts(label, 'ja', language),
+    { text, size: ANSWER_SIZE },
+  ]);
+  return buildTableBlocks(title.ja, tableRows);
+}
+
 /**
  * Lists the answers for a form of which we have no blank (記入内容一覧), in the official item order.
  *
@@ -63,14 +78,18 @@ export function layoutAnswerSheet({ name, template }, { resolvedCase, fontSet })
     ...buildBilingualTexts(INSTRUCTION, resolvedCase.language, 'ja'),
     { text: officialFormUrl, size: 8 },
   ];
+  const summary = template.getSummary?.(resolvedCase);
   const blocks = [
     { type: 'title', text: '記入内容一覧', spaceAfter: 0 },
     { type: 'paragraph', text: name.ja, align: 'center', spaceAfter: 4 },
     { type: 'table', columns: [{ width: 1 }], rows: [[instruction]] },
-    ...tables.flatMap(({ title, fields }) => [
-      { type: 'heading', text: title },
-      { type: 'table', columns: COLUMNS, rows: fields.map((field) => buildRow(field, resolvedCase)) },
-    ]),
+    ...(summary ? buildSummaryBlocks(summary, resolvedCase.language) : []),
+    ...tables.flatMap(({ title, fields }) =>
+      buildTableBlocks(
+        title,
+        fields.map((field) => buildRow(field, resolvedCase)),
+      ),
+    ),
   ];
   return {
     pages: layoutFlow(blocks, { fontSet }),

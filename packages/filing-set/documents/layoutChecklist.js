@@ -12,7 +12,7 @@ import { CHECKLIST_TEXTS as TEXTS } from './checklistTexts.js';
 
 const CHECK_BOX = { text: '□', typeface: 'gothic' };
 const CHECK_BOX_COLUMN = { width: 8, align: 'center' };
-const FOOTNOTE_STYLE = { size: 7.5, lineHeight: 1.4, gray: 0.3, spaceAfter: 0.5 };
+const FOOTNOTE_STYLE = { size: 7, lineHeight: 1.4, gray: 0.3, spaceAfter: 0, keepWithNext: true };
 
 function localizeDate(isoDate) {
   return createLocalizedText((language) => formatDate(isoDate, language));
@@ -28,7 +28,14 @@ function buildHeading(text, language) {
 
 function buildTaskList(heading, tasks, language) {
   const rows = tasks.map((task) => [CHECK_BOX, buildCell(task, language)]);
-  const table = { type: 'table', hasBorder: false, columns: [CHECK_BOX_COLUMN, { width: 162 }], rows, spaceAfter: 1 };
+  const table = {
+    type: 'table',
+    size: 9,
+    hasBorder: false,
+    columns: [CHECK_BOX_COLUMN, { width: 162 }],
+    rows,
+    spaceAfter: 1,
+  };
   return tasks.length > 0 ? [{ ...buildHeading(heading, language), spaceAfter: 0 }, table] : [];
 }
 

@@ -15,7 +15,10 @@ import { TYPEFACE_FONT_NAMES } from './typefaces.js';
  */
 
 /**
- * @typedef {{ font: import('@cantoo/fontkit').Font, outlines: ReturnType<typeof readOutlines> }} LoadedFont
+ * @typedef {object} LoadedFont
+ * @property {import('./typefaces.js').FontName} name
+ * @property {import('@cantoo/fontkit').Font} font
+ * @property {ReturnType<typeof readOutlines>} outlines
  */
 
 /**
@@ -102,7 +105,11 @@ export function createFontSet(readFontBytes) {
         throw error;
       }
       const fontBytes = await readFontBytes(error.fontName);
-      fonts.set(error.fontName, { font: createFont(fontBytes), outlines: readOutlines(fontBytes) });
+      fonts.set(error.fontName, {
+        name: error.fontName,
+        font: createFont(fontBytes),
+        outlines: readOutlines(fontBytes),
+      });
       return runLayout(layOut);
     }
   }

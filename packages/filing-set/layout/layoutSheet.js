@@ -4,12 +4,21 @@ import { A4_LANDSCAPE, A4_PORTRAIT } from './geometry.js';
 import { drawItemBackground, layoutItemAnswers } from './items/layoutItem.js';
 import { countSheetCopies, drawTableBackground, layoutTableAnswers } from './items/layoutTable.js';
 
+// A background never changes, and the preview skips redrawing one whose identity is the same.
+const backgroundsByFontSet = new WeakMap();
+
 function isTable(item) {
   return item.type === 'table';
 }
 
 function getPageSize(sheet) {
   return sheet.isLandscape ? A4_LANDSCAPE : A4_PORTRAIT;
+}
+
+function drawBackground(sheet, fontSet) {
+  return sheet.items.flatMap((item) =>
+    (isTable(item) ? drawTableBackground : drawItemBackground)(item, { sheet, fontSet }),
+  );
 }
 
 function layoutCopy(sheet, copyIndex, context) {
@@ -41,10 +50,12 @@ function layoutCopy(sheet, copyIndex, context) {
  * @returns {import('./types.js').Page}
  */
 export function layoutEmptySheet(sheet, fontSet) {
-  const background = sheet.items.flatMap((item) =>
-    (isTable(item) ? drawTableBackground : drawItemBackground)(item, { sheet, fontSet }),
-  );
-  return { ...getPageSize(sheet), background, answers: [] };
+  const backgrounds = backgroundsByFontSet.get(fontSet) ?? new Map();
+  backgroundsByFontSet.set(fontSet, backgrounds);
+  if (!backgrounds.has(sheet)) {
+    backgrounds.set(sheet, drawBackground(sheet, fontSet));
+  }
+  return { ...getPageSize(sheet), background: backgrounds.get(sheet), answers: [] };
 }
 
 /**

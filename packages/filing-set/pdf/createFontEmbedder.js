@@ -64,7 +64,7 @@ function registerDescriptor(context, { font, fontName, fontBytes }) {
  * @param {import('../fonts/createFontSet.js').LoadedFont} loadedFont
  * @returns {FontEmbedder}
  */
-export function createFontEmbedder(context, { font, outlines }) {
+export function createFontEmbedder(context, { name, font, outlines }) {
   const reference = context.nextRef();
   const subset = outlines.createSubset();
   const codesByCluster = new Map();
@@ -89,7 +89,7 @@ export function createFontEmbedder(context, { font, outlines }) {
 
   function embedSubset() {
     const glyphIds = [...codesByCluster.keys()].map((cluster) => cluster.glyphs[0].id);
-    const fontName = `${createSubsetTag(glyphIds)}+${font.postscriptName}`;
+    const fontName = `${createSubsetTag(glyphIds)}+${name}`;
     const descendantFont = context.obj({
       Type: 'Font',
       Subtype: 'CIDFontType2',

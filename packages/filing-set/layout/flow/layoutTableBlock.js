@@ -3,7 +3,7 @@ import { layoutLines, sumHeights } from './layoutLines.js';
 
 const CELL_STYLE = { size: 9.5, lineHeight: 1.45 };
 const HORIZONTAL_PADDING = 1.8;
-const VERTICAL_PADDING = 1.1;
+const VERTICAL_PADDING = 0.9;
 const SHADE_GRAY = 0.93;
 // A taller row is split into several strips, so that it can run over a page break.
 const MAX_STRIP_HEIGHT = 200;
