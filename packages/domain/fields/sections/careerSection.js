@@ -1,20 +1,65 @@
 import { hasValue } from '../../cases/conditions.js';
 import { EDUCATION_LEVEL_OPTIONS, UNIVERSITY_MAJOR_OPTIONS, VOCATIONAL_MAJOR_OPTIONS } from '../options/education.js';
 
+/** A student who changes status graduates from the school that an earlier case names. */
+function suggestPresentSchool({ procedure, applicant, knownFacts }) {
+  return procedure.group === 'change' && applicant.status === 'student'
+    ? knownFacts.get(applicant.id).schoolName
+    : undefined;
+}
+
+/** @type {import('../types.js').Field} */
+export const EDUCATION_LEVEL_FIELD = {
+  key: 'educationLevel',
+  type: 'choice',
+  options: EDUCATION_LEVEL_OPTIONS,
+  label: {
+    ja: '最終学歴',
+    en: 'Last school completed',
+    vi: 'Học vấn cao nhất',
+    zh: '最终学历',
+    ne: 'पछिल्लो शैक्षिक योग्यता',
+  },
+};
+
+/** @type {import('../types.js').Field} */
+export const LAST_SCHOOL_NAME_FIELD = {
+  key: 'lastSchoolName',
+  type: 'text',
+  label: { ja: '学校名', en: 'Name of the school', vi: 'Tên trường', zh: '学校名称', ne: 'विद्यालयको नाम' },
+  hint: {
+    ja: '卒業証書のとおりに入力します。',
+    en: 'As on your diploma, in Roman letters or Japanese.',
+    vi: 'Như trên bằng tốt nghiệp.',
+    zh: '按毕业证书填写。',
+    ne: 'प्रमाणपत्रमा जस्तै, रोमन अक्षर वा जापानीमा।',
+  },
+  getSuggestedValue: suggestPresentSchool,
+};
+
+/** @type {import('../types.js').Field} */
+export const GRADUATION_DATE_FIELD = {
+  key: 'graduationDate',
+  type: 'date',
+  label: {
+    ja: '卒業年月日',
+    en: 'Date of graduation',
+    vi: 'Ngày tốt nghiệp',
+    zh: '毕业日期',
+    ne: 'उत्तीर्ण भएको मिति',
+  },
+  hint: {
+    ja: '卒業前の方は、卒業予定日を入力します。',
+    en: 'If you have yet to graduate, enter the expected date.',
+    vi: 'Nếu chưa tốt nghiệp, hãy nhập ngày dự kiến.',
+    zh: '尚未毕业的，请填写预计毕业日期。',
+    ne: 'उत्तीर्ण हुन बाँकी भए अपेक्षित मिति लेख्नुहोस्।',
+  },
+};
+
 /** @type {import('../types.js').Field[]} */
 export const EDUCATION_FIELDS = [
-  {
-    key: 'educationLevel',
-    type: 'choice',
-    options: EDUCATION_LEVEL_OPTIONS,
-    label: {
-      ja: '最終学歴',
-      en: 'Last school completed',
-      vi: 'Học vấn cao nhất',
-      zh: '最终学历',
-      ne: 'पछिल्लो शैक्षिक योग्यता',
-    },
-  },
+  EDUCATION_LEVEL_FIELD,
   {
     key: 'educationLevelOther',
     type: 'text',
@@ -39,29 +84,8 @@ export const EDUCATION_FIELDS = [
       },
     ],
   },
-  {
-    key: 'lastSchoolName',
-    type: 'text',
-    label: { ja: '学校名', en: 'Name of the school', vi: 'Tên trường', zh: '学校名称', ne: 'विद्यालयको नाम' },
-    hint: {
-      ja: '卒業証書のとおりに入力します。',
-      en: 'As on your diploma, in Roman letters or Japanese.',
-      vi: 'Như trên bằng tốt nghiệp.',
-      zh: '按毕业证书填写。',
-      ne: 'प्रमाणपत्रमा जस्तै, रोमन अक्षर वा जापानीमा।',
-    },
-  },
-  {
-    key: 'graduationDate',
-    type: 'date',
-    label: {
-      ja: '卒業年月日',
-      en: 'Date of graduation',
-      vi: 'Ngày tốt nghiệp',
-      zh: '毕业日期',
-      ne: 'उत्तीर्ण भएको मिति',
-    },
-  },
+  LAST_SCHOOL_NAME_FIELD,
+  GRADUATION_DATE_FIELD,
   {
     key: 'universityMajor',
     type: 'choice',

@@ -29,7 +29,7 @@ export function createDesiredStatusField(statuses, getSuggestedStatus) {
 }
 
 /**
- * Builds the section for items 13 to 15 of the change-of-status form.
+ * Builds the section for items 13 to 15 of the change-of-status form. A lone status or period is suggested.
  *
  * @param {object} request
  * @param {string[]} request.statuses The statuses that the procedure can ask for.
@@ -40,5 +40,8 @@ export function createDesiredStatusField(statuses, getSuggestedStatus) {
  */
 export function createChangeRequestSection({ statuses, getSuggestedStatus, periodMonthCounts, reasonOptions }) {
   const section = createRequestSection({ group: 'change', periodMonthCounts, reasonOptions });
-  return { ...section, fields: [createDesiredStatusField(statuses, getSuggestedStatus), ...section.fields] };
+  const fields = section.fields.map((field) =>
+    field.options?.length === 1 ? { ...field, getSuggestedValue: () => field.options[0].value } : field,
+  );
+  return { ...section, fields: [createDesiredStatusField(statuses, getSuggestedStatus), ...fields] };
 }

@@ -1,37 +1,19 @@
-import { hasValue, matchAll } from '../../cases/conditions.js';
-import { RESIDENCE_APPLICATION_RULES, WORK_RULES } from '../../check/ruleSets.js';
-import {
-  APPLICANT_SIGNATURE,
-  createApplicationForm,
-  RENEWAL_FORM_NAME,
-} from '../../documents/templates/applicationForm.js';
 import { DISPATCH_CONTRACT_DOCUMENTS, DISPATCH_RECORD_DOCUMENTS } from '../../documents/templates/dispatchDocuments.js';
 import {
   CATEGORY_PROOF,
-  COMPANY_BROCHURE,
   COMPANY_REGISTRY,
-  EMPLOYER_SIGNATURE,
-  EMPLOYMENT_CONTRACT,
-  FINANCIAL_STATEMENTS,
   FOR_CATEGORY_3_OR_4,
   isCategory3Or4,
   LANGUAGE_PROOF,
   REPRESENTATIVE_DECLARATION,
   RETURNED_EMPLOYER_SHEETS,
-  WITHHOLDING_RECORDS,
 } from '../../documents/templates/employerDocuments.js';
 import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
 import { TAX_CERTIFICATES } from '../../documents/templates/municipalDocuments.js';
 import { ENGINEER_JOB_TYPE_OPTIONS } from '../../fields/options/jobTypes.js';
 import { CONTACT_SECTION, createIdentitySection, RESIDENCE_SECTION } from '../../fields/sections/applicantSections.js';
 import { CAREER_SECTION } from '../../fields/sections/careerSection.js';
-import {
-  COMPANY_SECTION,
-  DISPATCH_SECTION,
-  EMPLOYER_SECTION,
-  isDispatchedWorker,
-  isEmployerFilling,
-} from '../../fields/sections/employerSections.js';
+import { COMPANY_SECTION, DISPATCH_SECTION, EMPLOYER_SECTION } from '../../fields/sections/employerSections.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
 import { createJobSection } from '../../fields/sections/jobSection.js';
 import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
@@ -39,23 +21,15 @@ import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSect
 import { createRequestSection } from '../../fields/sections/requestSection.js';
 import { createSituationSection } from '../../fields/sections/situationSection.js';
 import { RENEWAL_TERMS } from '../filingTerms.js';
+import { RENEWAL_FORM_N } from './formN.js';
+import { FORM_N_RULES } from './formNRules.js';
+import { AFTER_JOB_CHANGE, NEW_EMPLOYER_DOCUMENTS, RENEWAL_CONTRACT } from './renewalDocuments.js';
 import {
-  AFTER_JOB_CHANGE,
   DUTIES_RELATED_FIELD,
   LANGUAGE_WORK_FIELD,
   WORK_RENEWAL_QUESTIONS,
   WORK_RENEWAL_REASONS,
 } from './workQuestions.js';
-
-const APPLICANT_SHEET_IDS = ['extension-applicant-1', 'extension-n-applicant-2'];
-const EMPLOYER_SHEET_IDS = ['extension-n-employer-1', 'extension-n-employer-2'];
-
-export const RENEWAL_FORM_N = createApplicationForm({
-  name: RENEWAL_FORM_NAME,
-  sheetIds: (context) =>
-    isEmployerFilling(context) ? APPLICANT_SHEET_IDS : [...APPLICANT_SHEET_IDS, ...EMPLOYER_SHEET_IDS],
-  signatures: [APPLICANT_SIGNATURE, EMPLOYER_SIGNATURE],
-});
 
 /** @type {import('../types.js').Procedure} */
 export const RENEWAL_ENGINEER = {
@@ -111,31 +85,9 @@ export const RENEWAL_ENGINEER = {
     ...DISPATCH_CONTRACT_DOCUMENTS,
     ...DISPATCH_RECORD_DOCUMENTS,
     REPRESENTATIVE_DECLARATION,
-    {
-      ...EMPLOYMENT_CONTRACT,
-      isVisible: (context) => isDispatchedWorker(context) || AFTER_JOB_CHANGE.isVisible(context),
-      conditionText: {
-        ja: '派遣の場合、またはカテゴリー3・4の会社へ転職後の初回の更新',
-        en: 'If dispatched, or at the first renewal after moving to a category 3 or 4 employer',
-        vi: 'Nếu làm phái cử, hoặc gia hạn lần đầu sau khi chuyển sang công ty nhóm 3, 4',
-        zh: '派遣时，或转入第3、4类单位后首次更新时',
-        ne: 'डिस्प्याच भए, वा वर्ग 3/4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
-      },
-    },
+    RENEWAL_CONTRACT,
     { ...COMPANY_REGISTRY, ...AFTER_JOB_CHANGE },
-    { ...COMPANY_BROCHURE, ...AFTER_JOB_CHANGE },
-    { ...FINANCIAL_STATEMENTS, ...AFTER_JOB_CHANGE },
-    {
-      ...WITHHOLDING_RECORDS,
-      isVisible: matchAll(AFTER_JOB_CHANGE.isVisible, hasValue('employerCategory', '4')),
-      conditionText: {
-        ja: 'カテゴリー4の会社へ転職後の初回の更新',
-        en: 'At the first renewal after moving to a category 4 employer',
-        vi: 'Gia hạn lần đầu sau khi chuyển sang công ty nhóm 4',
-        zh: '转入第4类单位后首次更新时',
-        ne: 'वर्ग 4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
-      },
-    },
+    ...NEW_EMPLOYER_DOCUMENTS,
   ],
-  rules: [...RESIDENCE_APPLICATION_RULES, ...WORK_RULES],
+  rules: FORM_N_RULES,
 };

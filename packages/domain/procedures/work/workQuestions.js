@@ -1,5 +1,3 @@
-import { hasValue, matchAll } from '../../cases/conditions.js';
-import { isCategory3Or4 } from '../../documents/templates/employerDocuments.js';
 import {
   ADDRESS_ON_CARD_FIELD,
   ARREARS_FIELD,
@@ -32,17 +30,19 @@ export const WORK_RENEWAL_REASONS = [
   },
 ];
 
+export const EMPLOYMENT_CONTINUES_FIELD = createBasisField({
+  ja: 'この勤務先で今後も働きますか',
+  en: 'Will you keep working for this employer?',
+  vi: 'Bạn sẽ tiếp tục làm việc tại công ty này chứ?',
+  zh: '今后是否继续在该单位工作？',
+  ne: 'तपाईं यही कम्पनीमा काम गरिरहने हो?',
+});
+
 /** @type {import('../../fields/types.js').Field[]} */
 export const WORK_RENEWAL_QUESTIONS = [
   ADDRESS_ON_CARD_FIELD,
   ARREARS_FIELD,
-  createBasisField({
-    ja: 'この勤務先で今後も働きますか',
-    en: 'Will you keep working for this employer?',
-    vi: 'Bạn sẽ tiếp tục làm việc tại công ty này chứ?',
-    zh: '今后是否继续在该单位工作？',
-    ne: 'तपाईं यही कम्पनीमा काम गरिरहने हो?',
-  }),
+  EMPLOYMENT_CONTINUES_FIELD,
   ...createOrganizationChangeFields({
     ja: '前回の許可の後に転職しましたか',
     en: 'Have you changed employer since your last permission?',
@@ -75,17 +75,5 @@ export const LANGUAGE_WORK_FIELD = {
     vi: 'Bạn có mới chuyển sang công việc chủ yếu dùng ngôn ngữ để giao tiếp, như phiên dịch không?',
     zh: '是否新从事口译等主要运用语言的对人业务？',
     ne: 'तपाईं दोभाषे जस्तो मुख्यतः भाषा प्रयोग गर्ने काम नयाँ सुरु गर्दै हो?',
-  },
-};
-
-/** The properties of a document needed at the first renewal after a move to a category 3 or 4 employer. */
-export const AFTER_JOB_CHANGE = {
-  isVisible: matchAll(isCategory3Or4, hasValue('hasChangedOrganization', 'yes')),
-  conditionText: {
-    ja: 'カテゴリー3・4の会社へ転職後の初回の更新',
-    en: 'At the first renewal after moving to a category 3 or 4 employer',
-    vi: 'Gia hạn lần đầu sau khi chuyển sang công ty nhóm 3, 4',
-    zh: '转入第3、4类单位后首次更新时',
-    ne: 'वर्ग 3 वा 4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
   },
 };

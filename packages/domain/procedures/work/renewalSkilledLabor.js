@@ -1,0 +1,98 @@
+import { AGENCY_ATTACHMENT } from '../../documents/templates/dispatchDocuments.js';
+import {
+  CATEGORY_PROOF,
+  FOR_CATEGORY_3_OR_4,
+  REPRESENTATIVE_DECLARATION,
+  RETURNED_EMPLOYER_SHEETS,
+} from '../../documents/templates/employerDocuments.js';
+import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
+import { TAX_CERTIFICATES } from '../../documents/templates/municipalDocuments.js';
+import { CONTACT_SECTION, createIdentitySection, RESIDENCE_SECTION } from '../../fields/sections/applicantSections.js';
+import { CAREER_SECTION, EDUCATION_FIELDS, WORK_HISTORY_GROUP } from '../../fields/sections/careerSection.js';
+import { COMPANY_SECTION, DISPATCH_SECTION, EMPLOYER_SECTION } from '../../fields/sections/employerSections.js';
+import { FILING_SECTION } from '../../fields/sections/filingSection.js';
+import { createJobSection } from '../../fields/sections/jobSection.js';
+import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
+import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
+import { createRequestSection } from '../../fields/sections/requestSection.js';
+import { createSituationSection } from '../../fields/sections/situationSection.js';
+import { RENEWAL_TERMS } from '../filingTerms.js';
+import { RENEWAL_FORM_N } from './formN.js';
+import { FORM_N_RULES } from './formNRules.js';
+import { SKILLED_LABOR_JOB_TYPE_OPTIONS } from './jobTypeOptions.js';
+import { NEW_EMPLOYER_DOCUMENTS, RENEWAL_CONTRACT } from './renewalDocuments.js';
+import { WORK_RENEWAL_QUESTIONS, WORK_RENEWAL_REASONS } from './workQuestions.js';
+
+const HOST_WORK_PROOF = {
+  ...AGENCY_ATTACHMENT,
+  code: 'host-work-proof',
+  sampleImage: 'contract',
+  name: {
+    ja: '派遣先での活動内容を明らかにする資料',
+    en: 'Papers on your work at the host',
+    vi: 'Giấy tờ về công việc tại nơi phái cử đến',
+    zh: '说明在派遣单位工作内容的材料',
+    ne: 'खटाइएको कम्पनीमा गर्ने कामका कागजात',
+  },
+  hint: {
+    ja: '派遣会社からもらいます。',
+    en: 'Ask your dispatch agency.',
+    vi: 'Xin từ công ty phái cử.',
+    zh: '向派遣公司索取。',
+    ne: 'आफ्नो हाकेन कम्पनीसँग माग्नुहोस्।',
+  },
+};
+
+/** @type {import('../types.js').Procedure} */
+export const RENEWAL_SKILLED_LABOR = {
+  ...RENEWAL_TERMS,
+  code: 'renewal-skilled-labor',
+  title: {
+    ja: '技能の更新',
+    en: 'Skilled labor renewal',
+    vi: 'Gia hạn tư cách Kỹ năng',
+    zh: '技能签证更新',
+    ne: 'दक्ष कामदार (कुक) नवीकरण',
+  },
+  officialName: '技能',
+  summary: {
+    ja: '外国料理の調理師などの仕事を続ける方',
+    en: 'For cooks and other skilled workers who keep working',
+    vi: 'Dành cho đầu bếp và thợ lành nghề tiếp tục làm việc',
+    zh: '适用于继续工作的厨师等技能人员',
+    ne: 'काम जारी राख्ने कुक र अन्य दक्ष कामदारका लागि',
+  },
+  sourceUrl: 'https://www.moj.go.jp/isa/applications/status/skilledlabor01.html',
+  sourceCheckedAt: '2026-10-12',
+  applicantStatuses: ['skilledLabor'],
+  onlineApplication: { workbook: 'extension', sheetLetter: 'N' },
+  sections: [
+    createIdentitySection(),
+    CONTACT_SECTION,
+    RESIDENCE_SECTION,
+    createRequestSection({ group: 'renewal', periodMonthCounts: [60, 36, 12, 3], reasonOptions: WORK_RENEWAL_REASONS }),
+    RELATIVES_SECTION,
+    EMPLOYER_SECTION,
+    COMPANY_SECTION,
+    createJobSection({ mainOptions: SKILLED_LABOR_JOB_TYPE_OPTIONS }),
+    DISPATCH_SECTION,
+    { ...CAREER_SECTION, fields: [...EDUCATION_FIELDS, WORK_HISTORY_GROUP] },
+    REPRESENTATIVE_SECTION,
+    createSituationSection(WORK_RENEWAL_QUESTIONS),
+    FILING_SECTION,
+  ],
+  documents: [
+    RENEWAL_FORM_N,
+    FACE_PHOTO,
+    PASSPORT,
+    RESIDENCE_CARD,
+    { ...TAX_CERTIFICATES, ...FOR_CATEGORY_3_OR_4 },
+    RETURNED_EMPLOYER_SHEETS,
+    CATEGORY_PROOF,
+    HOST_WORK_PROOF,
+    REPRESENTATIVE_DECLARATION,
+    RENEWAL_CONTRACT,
+    ...NEW_EMPLOYER_DOCUMENTS,
+  ],
+  rules: FORM_N_RULES,
+};
