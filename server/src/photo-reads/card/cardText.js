@@ -10,6 +10,8 @@ const DATE_PATTERNS = {
   stayExpiry: [`\\(${DATE}`, `${DATE}\\)`, `[满満了]\\D{0,3}${DATE}`, `在留期[^年]{1,5}${DATE}`],
   cardExpiry: [`${DATE}[^年生]{0,5}[有效効]`],
 };
+// 0 and 1 stand for O and I only where the length of the number leaves no doubt.
+const CARD_NUMBER_PATTERN = /([A-Za-z]{2}|(?<![A-Z\d\uFFFD])[A-Za-z01]{2})([\dOI]{8})([A-Za-z01]{2})(?![A-Z\d\uFFFD])/;
 const ONE_WORD_FAMILY_NAME_NATIONALITIES = ['CHN', 'KOR', 'TWN', 'VNM'];
 
 function removeSpaces(text) {
@@ -39,9 +41,7 @@ export function parseCardDate(rowText, fieldName) {
  * @returns {string | undefined}
  */
 export function parseCardNumber(rowText) {
-  const parts = removeSpaces(rowText)
-    .replace('No', '')
-    .match(/([A-Za-z01]{2})([\dOI]{8})([A-Za-z01]{2})(?![A-Z\d\uFFFD])/);
+  const parts = removeSpaces(rowText).replace('No', '').match(CARD_NUMBER_PATTERN);
   // Twelve digits are another number, such as the My Number.
   if (!parts || /^\d+$/.test(parts[0])) return undefined;
   const [, prefix, digits, suffix] = parts;

@@ -19,6 +19,10 @@ test('tells O from 0 by the position in a card number', () => {
   assert.equal(parseCardNumber('番号 No. 0P4O719352R1'), 'OP40719352RI');
 });
 
+test('omits a card number with a doubled digit', () => {
+  assert.equal(parseCardNumber('KP110719352RE'), undefined);
+});
+
 test('does not take twelve digits for a card number', () => {
   assert.equal(parseCardNumber('1023 4567 8901'), undefined);
 });

@@ -32,9 +32,15 @@ function splitAfterLocality(text, locality) {
 function extractBuilding(tesseractText, { streetAddress, town, paddleBuildings, otherTexts }) {
   const { distance, endIndex } = findClosestSubstring(streetAddress, tesseractText);
   if (distance > MAX_TESSERACT_ERROR_RATE * streetAddress.length) return undefined;
-  return paddleBuildings
+  const building = paddleBuildings
     .map((paddleText) => reconcileBuildingName(tesseractText.slice(endIndex), paddleText, { town, otherTexts }))
-    .find((building) => building !== undefined);
+    .find((candidate) => candidate !== undefined);
+  if (!building || tesseractText.slice(0, endIndex).includes(town)) return building;
+  // This reading misspelled the town, so it cannot be the only source of a kanji.
+  const verifiedText = town + paddleBuildings.join('');
+  return (building.match(/\p{Script=Han}/gu) ?? []).every((kanji) => verifiedText.includes(kanji))
+    ? building
+    : undefined;
 }
 
 /**
