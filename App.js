@@ -1,4 +1,5 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { AppProviders } from './app/AppProviders.js';
 import { ErrorBoundary } from './app/components/ErrorBoundary.js';
 import { useSession } from './app/hooks/useSession.js';
@@ -7,6 +8,14 @@ import { ReminderPrompts } from './app/screens/reminders/ReminderPrompts.js';
 import { AppLockOverlay } from './app/screens/settings/AppLockOverlay.js';
 
 preventAutoHideAsync();
+
+/** Mounts once the providers have loaded the session and the fonts. */
+function SplashScreenDismissal() {
+  useEffect(() => {
+    hideAsync();
+  }, []);
+  return null;
+}
 
 function SessionNavigator() {
   const { status } = useSession();
@@ -29,7 +38,8 @@ function SessionNavigator() {
  */
 export function App({ services, navigationRef }) {
   return (
-    <AppProviders services={services} ref={navigationRef} onReady={hideAsync}>
+    <AppProviders services={services} ref={navigationRef}>
+      <SplashScreenDismissal />
       <ErrorBoundary onError={services.platform.crashReports.reportError}>
         <SessionNavigator />
       </ErrorBoundary>

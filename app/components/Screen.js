@@ -100,29 +100,31 @@ export function Screen({
             {sidebar}
           </ScrollView>
         )}
-        {isScrollable ? (
-          <ScreenScrollView
-            ref={scrollRef}
-            bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
-            onRefresh={onRefresh}
-          >
-            {gradientHeader}
-            <YStack
-              {...columnProps}
-              flexGrow={1}
-              gap="$lg"
-              paddingTop="$lg"
-              paddingBottom={SPACE.xl + (footer ? 0 : bottomInset)}
+        <YStack flex={1} overflow="hidden">
+          {isScrollable ? (
+            <ScreenScrollView
+              ref={scrollRef}
+              bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
+              onRefresh={onRefresh}
             >
+              {gradientHeader}
+              <YStack
+                {...columnProps}
+                flexGrow={1}
+                gap="$lg"
+                paddingTop="$lg"
+                paddingBottom={SPACE.xl + (footer ? 0 : bottomInset)}
+              >
+                {children}
+              </YStack>
+            </ScreenScrollView>
+          ) : (
+            <>
+              {gradientHeader}
               {children}
-            </YStack>
-          </ScreenScrollView>
-        ) : (
-          <YStack flex={1} overflow="hidden">
-            {gradientHeader}
-            {children}
-          </YStack>
-        )}
+            </>
+          )}
+        </YStack>
       </XStack>
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>

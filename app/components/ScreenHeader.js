@@ -26,7 +26,12 @@ export function TopBar({ title, isNavy, hasBackButton, columnProps, accessory, c
 
   return (
     <Theme name={isNavy ? 'navy' : null}>
-      <YStack paddingTop={Math.max(insets.top, SPACE.md)} backgroundColor={isNavy ? '$headerStart' : '$card'}>
+      <YStack
+        paddingTop={Math.max(insets.top, SPACE.md)}
+        borderBottomWidth={isNavy ? 0 : 1}
+        borderColor="$divider"
+        backgroundColor={isNavy ? '$headerStart' : '$card'}
+      >
         <YStack {...columnProps}>
           {(Boolean(title) || hasBackButton) && (
             <XStack alignItems="center" minHeight={52} paddingBottom={hasBackButton ? '$xs' : '$sm'}>

@@ -30,7 +30,14 @@ export function FamilyScreen({ navigation }) {
           message={t('empty.message')}
           actionLabel={t('addSelf')}
           onAction={addMember}
-        />
+        >
+          <Button
+            label={t('capture:scanMember')}
+            icon="scan-line"
+            variant="text"
+            onPress={() => navigation.navigate('ScanMember')}
+          />
+        </EmptyState>
       ) : (
         <>
           <Text variant="secondary">{t('description')}</Text>

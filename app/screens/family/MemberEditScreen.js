@@ -126,6 +126,14 @@ export function MemberEditScreen({ navigation, route }) {
       }
     >
       {isAtLimit && <Banner tone="warning" message={t('form.limit', { limit: MAX_MEMBER_COUNT })} />}
+      {!memberId && !isAtLimit && !route.params?.readFields && (
+        <Button
+          label={t('capture:scanMember')}
+          icon="scan-line"
+          variant="outline"
+          onPress={() => navigation.replace('ScanMember')}
+        />
+      )}
       <MemberFields
         form={form}
         canBeSelf={canBeSelf}

@@ -21,6 +21,12 @@ function listSectionKeys(resolvedCase, fieldKey) {
     .map(({ key }) => key);
 }
 
+/** A new case starts at the top, so that the user sees every pre-filled value once. */
+function findResumeKey(caseViews, caseId, sectionKeys) {
+  const hasAnswers = Object.keys(caseViews.getResolvedCase(caseId).input.answers).length > 0;
+  return sectionKeys.find((key) => !hasAnswers || !caseViews.getProgress(caseId).sections[key].isComplete);
+}
+
 function FormProgress({ caseId, sectionKeys }) {
   const { t } = useTranslation('form');
   const ratio = useCaseProgress(caseId, ({ sections }) => {
@@ -37,8 +43,7 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, onFinish }) {
   const [selection, setSelection] = useState(() => ({
     focusedFieldKey: fieldKey,
     sectionKey:
-      findSectionKey(caseViews.getResolvedCase(caseId), fieldKey) ??
-      sectionKeys.find((key) => !caseViews.getProgress(caseId).sections[key].isComplete),
+      findSectionKey(caseViews.getResolvedCase(caseId), fieldKey) ?? findResumeKey(caseViews, caseId, sectionKeys),
   }));
   const expandedKey = selection.sectionKey ?? (isWide ? sectionKeys[0] : undefined);
   const nextKey = expandedKey && !fieldKey ? sectionKeys[sectionKeys.indexOf(expandedKey) + 1] : undefined;

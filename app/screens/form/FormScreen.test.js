@@ -19,8 +19,14 @@ async function renderForm(fieldKey, caseRecord = BLANK_CASE) {
 const getInput = (label) => screen.getByLabelText(label);
 const withinField = (fieldKey) => within(screen.getByTestId(`field-${fieldKey}`));
 
-test('opens the first incomplete section, and moves on with Next section', async () => {
+test('a new case opens at its first section, although that is pre-filled', async () => {
   await renderForm();
+
+  expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/About you/);
+});
+
+test('resumes at the first incomplete section, and moves on with Next section', async () => {
+  await renderForm(undefined, { ...BLANK_CASE, answers: { maritalStatus: 'married' } });
   expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Your request/);
 
   fireEvent.press(screen.getByRole('button', { name: 'Next section' }));
