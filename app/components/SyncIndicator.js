@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../hooks/useIsOnline.js';
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
 import { useLayout } from '../theme/useLayout.js';
 import { Icon } from './Icon.js';
@@ -8,7 +9,8 @@ import { Touchable } from './Touchable.js';
 
 const STATUS_APPEARANCES = {
   saved: { icon: 'cloud', color: '$secondaryText' },
-  waiting: { icon: 'cloud-upload', color: '$secondaryText' },
+  syncing: { icon: 'cloud-upload', color: '$secondaryText' },
+  waiting: { icon: 'cloud-off', color: '$secondaryText' },
   needsAttention: { icon: 'triangle-alert', color: '$warning' },
 };
 
@@ -21,7 +23,9 @@ export function SyncIndicator() {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { isLargeText } = useLayout();
-  const status = useSyncStatus();
+  const isOnline = useIsOnline();
+  const syncStatus = useSyncStatus();
+  const status = syncStatus === 'waiting' && isOnline ? 'syncing' : syncStatus;
   const { icon, color } = STATUS_APPEARANCES[status];
   const label = t(`status.${status}`);
 

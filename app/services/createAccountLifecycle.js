@@ -9,7 +9,7 @@ import { getAccountDirectory } from './storage/accountPaths.js';
  * @returns {{
  *   openAccount(accountId: string, options: { isSignIn: boolean }): Promise<void>,
  *   refreshAccount(): Promise<unknown>,
- *   closeAccount(signOutReason: 'expired' | 'revoked' | null): Promise<void>,
+ *   closeAccount(signOutReason: import('./auth/createAuthService.js').Session['signOutReason']): Promise<void>,
  * }}
  */
 export function createAccountLifecycle(dependencies) {
@@ -28,10 +28,10 @@ export function createAccountLifecycle(dependencies) {
     }
   }
 
-  // An expired session keeps everything, a revoked one keeps only unsent work, and signing out keeps nothing.
+  // An expired session keeps everything, a revoked one keeps only unsent work, and any other end keeps nothing.
   async function closeAccount(signOutReason) {
     const { accountId } = accountStore.getState();
-    const shouldErase = signOutReason === null;
+    const shouldErase = signOutReason === null || signOutReason === 'deleted';
     sync.stop();
     queryClient.clear();
     platform.crashReports.setAccountId(null);

@@ -134,6 +134,7 @@ export function createServices({ platform, apiUrl, createBilling = createUnavail
 
   async function start() {
     await Promise.all([preferences.load(), environment.start()]).catch(reportError);
+    platform.files.clearTemporaryFiles().catch(reportError);
     await auth.restoreSession().catch(reportError);
     refreshFromServer();
   }

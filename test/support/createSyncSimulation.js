@@ -138,14 +138,10 @@ export function createSyncSimulation(devices, seed) {
   async function resolveConflicts(device) {
     const conflicts = device.getState().issues.filter(({ status }) => status === 'conflict');
     for (const issue of conflicts) {
-      const { entity, entityId, key, value } = issue.entry.mutation;
-      const chosenValue = pickItem([value, issue.remoteValue]);
-      [value, issue.remoteValue].forEach((shownValue) => writesByValue.delete(shownValue));
-      writesByValue.set(chosenValue, { device, path: { entity, entityId, key } });
+      const offeredValues = [issue.entry.mutation.value, issue.remoteValue];
+      const chosenValue = pickItem(offeredValues);
+      writesByValue.delete(offeredValues.find((value) => value !== chosenValue));
       device.actions.resolveConflict(issue, chosenValue);
-      // Keeping the stored value writes nothing, so the other device may already have replaced it.
-      if (!device.getState().outbox.some(({ mutation }) => mutation.value === chosenValue))
-        writesByValue.delete(chosenValue);
       counts.conflicts += 1;
     }
     await device.flush();

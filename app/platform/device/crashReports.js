@@ -6,9 +6,11 @@ const REDACTED_MESSAGE = '[redacted]';
 // The error class and the stack frames identify the fault without them.
 function redactEvent(event) {
   for (const error of event.errors) {
+    // The stack parser can take a line of the message for a frame.
+    error.stacktrace = error.stacktrace.filter(
+      ({ file, lineNumber }) => lineNumber && !error.errorMessage.includes(file),
+    );
     error.errorMessage = REDACTED_MESSAGE;
-    // The stack parser turns each extra line of a message into a frame without a line number.
-    error.stacktrace = error.stacktrace.filter(({ lineNumber }) => lineNumber !== undefined);
   }
   for (const section of Object.keys(event.toJSON().metaData)) {
     event.clearMetadata(section);

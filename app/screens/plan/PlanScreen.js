@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   ErrorState,
-  IconTile,
+  Icon,
   ListCard,
   ListRow,
+  OfflineNotice,
   Screen,
   Section,
   SkeletonList,
@@ -17,9 +18,10 @@ import {
   YStack,
 } from '../../components/index.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { PurchaseActions } from './PurchaseActions.js';
+import { BillingButton } from './BillingButton.js';
 import { QuotaMeter } from './QuotaMeter.js';
 
 const BENEFITS = [
@@ -35,7 +37,9 @@ function TierSummary({ account: { tier, vipUntil } }) {
   const isPaid = tier === 'vip';
   return (
     <XStack alignItems="center" gap="$lg">
-      <IconTile icon={isPaid ? 'sparkles' : 'badge-check'} tone="primary" size={56} />
+      <YStack padding={14} borderRadius="$large" backgroundColor="$divider">
+        <Icon name={isPaid ? 'sparkles' : 'badge-check'} size={28} color="$primary" />
+      </YStack>
       <YStack flex={1} gap={2}>
         <Text testID="plan-tier" variant="title">
           {t(`tier.${tier}`)}
@@ -75,6 +79,18 @@ function PlanDetails({ account: { tier, vipUntil, quotas }, isPurchaseAvailable 
         </ListCard>
       </Section>
       <Text variant="caption">{t('samePapers')}</Text>
+      {isPurchaseAvailable && <BillingButton methodName="restore" label={t('restore')} variant="outline" />}
+    </>
+  );
+}
+
+function PurchaseFooter() {
+  const { t } = useTranslation('plan');
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {!isOnline && <OfflineNotice message={t('offline')} />}
+      <BillingButton methodName="purchaseYearly" label={t('purchase')} />
     </>
   );
 }
@@ -101,7 +117,7 @@ export function PlanScreen() {
       title={t('tabs.Plan')}
       variant="navy"
       headerContent={account && <TierSummary account={account} />}
-      footer={account?.tier === 'free' && billing.isPurchaseAvailable && <PurchaseActions />}
+      footer={account?.tier === 'free' && billing.isPurchaseAvailable && <PurchaseFooter />}
       onRefresh={refetch}
     >
       {account ? <PlanDetails account={account} isPurchaseAvailable={billing.isPurchaseAvailable} /> : placeholder}

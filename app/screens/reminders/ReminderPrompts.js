@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BottomSheet, Button, Text, YStack } from '../../components/index.js';
@@ -24,6 +24,13 @@ function useReminderTaps() {
   }, [platform, accountStore, navigation]);
 }
 
+// On any other screen, the prompt could interrupt the typing of the expiry date itself.
+function useIsOnTabs() {
+  const navigation = useNavigation();
+  const subscribe = useCallback((listener) => navigation.addListener('state', listener), [navigation]);
+  return useSyncExternalStore(subscribe, () => (navigation.getState()?.index ?? 0) === 0);
+}
+
 /**
  * Opens the member's renewal when a reminder is tapped, and gives the reason for the notification permission once
  * the account has its first expiry date. Mount it after the navigator.
@@ -39,6 +46,7 @@ export function ReminderPrompts() {
     usePreferences((state) => state.areRemindersEnabled && !state.hasAnsweredReminderPrompt) && canAsk;
   const hasCard = useStore(accountStore, ({ members }) => isPromptDue && listCards(members, today).length > 0);
   const isLocked = useStore(appLock.store, (state) => state.isLocked);
+  const isOnTabs = useIsOnTabs();
   useReminderTaps();
 
   const closePrompt = () => preferences.update({ hasAnsweredReminderPrompt: true });
@@ -49,7 +57,11 @@ export function ReminderPrompts() {
   }
 
   return (
-    <BottomSheet isOpen={isPromptDue && hasCard && !isLocked} title={t('prompt.title')} onClose={closePrompt}>
+    <BottomSheet
+      isOpen={isPromptDue && hasCard && isOnTabs && !isLocked}
+      title={t('prompt.title')}
+      onClose={closePrompt}
+    >
       <YStack gap="$sm">
         <Text color="$secondaryText">{t('prompt.message')}</Text>
         <Button label={t('prompt.allow')} icon="bell" marginTop="$md" onPress={allowReminders} />

@@ -13,7 +13,7 @@ const CREDITS = [
   { key: 'postalCodes', attribution: '日本郵便 (Japan Post)', url: 'https://www.post.japanpost.jp/' },
   {
     key: 'coordinates',
-    attribution: 'Geolonia japanese-addresses, 国土交通省 · CC BY 4.0',
+    attribution: 'Geolonia japanese-addresses, 国土交通省 国土数値情報 · CC BY 4.0',
     url: 'https://github.com/geolonia/japanese-addresses',
   },
   {

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/index.js';
+import { Button, Screen } from '../../components/index.js';
 import { NoticeCard } from './NoticeCard.js';
 
 /**
+ * @param {import('../../navigation/routes.js').ScreenProps} props
  * @returns {import('react').ReactNode}
  */
-export function PrivacyScreen() {
+export function PrivacyScreen({ navigation }) {
   const { t } = useTranslation('settings');
   return (
     <Screen testID="privacy-screen" title={t('privacy.title')}>
@@ -15,6 +16,12 @@ export function PrivacyScreen() {
       <NoticeCard icon="camera" textKey="privacy.parts.photos" />
       <NoticeCard icon="triangle-alert" textKey="privacy.parts.crashes" />
       <NoticeCard icon="settings" textKey="privacy.parts.control" />
+      <Button
+        label={t('export.title')}
+        icon="download"
+        variant="outline"
+        onPress={() => navigation.navigate('DataExport')}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner, Button, EmptyState, OfflineNotice, Screen, Section } from '../../components/index.js';
+import { Button, EmptyState, ErrorState, OfflineNotice, Screen, Section } from '../../components/index.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRequestErrorToast } from '../../hooks/useRequestErrorToast.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -34,15 +34,9 @@ export function SyncScreen() {
   return (
     <Screen testID="sync-screen" title={t('title')} footer={syncButton} onRefresh={sync.synchronize}>
       {hasStorageError && (
-        <Banner
-          tone="error"
-          title={t('storageFull.title')}
-          message={t('storageFull.message')}
-          actionLabel={t('common:retry')}
-          onPress={accountStore.flush}
-        />
+        <ErrorState title={t('storageFull.title')} message={t('storageFull.message')} onRetry={accountStore.flush} />
       )}
-      {!isOnline && !hasStorageError && <OfflineNotice />}
+      {!isOnline && status === 'saved' && <OfflineNotice />}
       {status === 'saved' && (
         <EmptyState illustration="success" title={t('saved.title')} message={t('saved.message')} />
       )}

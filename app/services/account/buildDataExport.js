@@ -38,9 +38,11 @@ function formatMember(member, { today, language }) {
   return formatFields(getFullName(member), resolvedFields, language);
 }
 
-function formatMessage({ sender, sentAt, text, quoteJpy }, { senders }) {
+function formatMessage({ sender, sentAt, text, quoteJpy, photoKey }, { senders, otherFiles }) {
   const heading = `${dayjs(sentAt).format('YYYY-MM-DD HH:mm')} ${senders[sender]}`;
-  return [heading, text, quoteJpy && `¥${formatAmount(quoteJpy)}`].filter(Boolean).join('\n');
+  return [heading, text, quoteJpy && `¥${formatAmount(quoteJpy)}`, photoKey && `${otherFiles}/${photoKey}.jpg`]
+    .filter(Boolean)
+    .join('\n');
 }
 
 function listCaseEntries(caseRecord, directory, { members, cases }, { today, language, readDocumentBytes }) {
@@ -64,10 +66,12 @@ function listCaseEntries(caseRecord, directory, { members, cases }, { today, lan
 function listEntries(data, context) {
   const { api, names } = context;
   const attachedFileIds = new Set(data.cases.flatMap(({ documents }) => documents.map(({ fileId }) => fileId)));
-  const threadEntries = data.threads.map(({ kind, officeName, messages }, index) =>
+  const threadEntries = data.threads.map(({ kind, office, messages }, index) =>
     createTextEntry(
-      `${names.messages}/${createNumberedFileName(index, officeName ?? names.senders[kind], 'txt')}`,
-      messages.map((message) => formatMessage(message, names)),
+      `${names.messages}/${createNumberedFileName(index, office?.name ?? names.senders[kind], 'txt')}`,
+      messages
+        .filter(({ text, quoteJpy, photoKey }) => text || quoteJpy || photoKey)
+        .map((message) => formatMessage(message, names)),
     ),
   );
   // Chat photos, and files that only a past filing still holds.

@@ -66,7 +66,10 @@ export function createCaseActions({ platform: { ids }, clock, accountStore, case
   }
 
   function changeCaseState(caseId, state, { outcome, occurredOn = getTokyoDate(clock.now()) } = {}) {
-    if (accountStore.getState().records.cases[caseId]?.state === state) {
+    const { records, issues } = accountStore.getState();
+    // A screen requests 'ready' whenever it sees a complete draft, which would repeat a rejected request without end.
+    const isRejected = issues.some(({ entry: { mutation } }) => mutation.caseId === caseId && mutation.state === state);
+    if (records.cases[caseId]?.state === state || (state === 'ready' && isRejected)) {
       return;
     }
     requireCase(accountStore, caseId, (caseRecord) => canApplicantChangeState(caseRecord, state));

@@ -9,7 +9,7 @@ const RENEWAL_AGE_SECONDS = 7 * 24 * 60 * 60;
  * @typedef {object} Session
  * @property {'loading' | 'signedOut' | 'signedIn'} status
  * @property {string | null} accountId
- * @property {'expired' | 'revoked' | null} signOutReason Null unless the server ended the session.
+ * @property {'expired' | 'revoked' | 'deleted' | null} signOutReason Null when the user signed out.
  */
 
 /**
@@ -115,7 +115,7 @@ export function createAuthService({ api, platform, clock, getLanguage, onSession
       isDeletingAccount = true;
       try {
         await api.delete('/account');
-        await endSession(null);
+        await endSession('deleted');
       } finally {
         isDeletingAccount = false;
       }

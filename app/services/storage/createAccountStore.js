@@ -1,3 +1,4 @@
+import { PROCEDURE_CODES } from '@sorotta/domain/procedures/index.js';
 import { applyChanges } from '@sorotta/domain/sync/applyChanges.js';
 import { sortCases, sortMembers } from '@sorotta/domain/sync/recordOrder.js';
 import { EMPTY_RECORDS } from '@sorotta/domain/sync/records.js';
@@ -59,11 +60,16 @@ const CLOSED_STATE = {
   hasStorageError: false,
 };
 
+// A newer version of the app on another device may have started a procedure that this version lacks.
+function listKnownCases(records) {
+  return sortCases(Object.values(records.cases).filter(({ procedureCode }) => PROCEDURE_CODES.includes(procedureCode)));
+}
+
 function deriveView(state, records) {
   return {
     records,
     members: records.members === state.records.members ? state.members : sortMembers(Object.values(records.members)),
-    cases: records.cases === state.records.cases ? state.cases : sortCases(Object.values(records.cases)),
+    cases: records.cases === state.records.cases ? state.cases : listKnownCases(records),
   };
 }
 

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { ApiError } from '../api/ApiError.js';
 import { downloadBytes } from '../api/downloadBytes.js';
 import { getDocumentDirectory, getDocumentPath } from './accountPaths.js';
@@ -31,12 +32,17 @@ function listReferencedDocuments(state) {
 export function createDocumentFiles({ platform: { files }, api, accountStore }) {
   const pendingPaths = new Set();
   const downloadsByPath = new Map();
+  // As of the last clean-up, or null when a file was written since. Most syncs change no file, and skip the listing.
+  let lastReferencedPaths = null;
 
   const getPath = (document) => getDocumentPath(accountStore.getState().accountId, document);
+  const getReferencedPaths = () =>
+    new Set([...pendingPaths, ...listReferencedDocuments(accountStore.getState()).map(getPath)]);
 
   async function writeFile(path, bytes) {
     try {
       await files.write(path, bytes);
+      lastReferencedPaths = null;
     } catch (error) {
       throw new WriteError('storage_full', `writing ${bytes.byteLength} bytes failed: ${error.message}`);
     }
@@ -76,6 +82,9 @@ export function createDocumentFiles({ platform: { files }, api, accountStore }) 
     readDocumentBytes: async (document) => files.read(await ensureLocalFile(document)),
     getDocumentUri: async (document) => files.getUri(await ensureLocalFile(document)),
     async removeUnreferencedFiles() {
+      if (shallow(getReferencedPaths(), lastReferencedPaths)) {
+        return;
+      }
       const { accountId } = accountStore.getState();
       const storedPaths = await files.list(getDocumentDirectory(accountId));
       await accountStore.flush();
@@ -84,7 +93,8 @@ export function createDocumentFiles({ platform: { files }, api, accountStore }) 
       if (state.accountId !== accountId || state.hasStorageError) {
         return;
       }
-      const referencedPaths = new Set([...pendingPaths, ...listReferencedDocuments(state).map(getPath)]);
+      const referencedPaths = getReferencedPaths();
+      lastReferencedPaths = referencedPaths;
       await Promise.all(storedPaths.filter((path) => !referencedPaths.has(path)).map((path) => files.remove(path)));
     },
   };

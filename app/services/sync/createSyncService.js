@@ -55,7 +55,6 @@ export function createSyncService({ platform, api, accountStore, environment, do
     if (!environment.store.getState().isOnline) {
       throw new ApiError({ code: 'network_unavailable', message: 'the device is offline' });
     }
-    const previousCursor = accountStore.getState().cursor;
     try {
       await session.sendOutbox();
     } catch (error) {
@@ -66,9 +65,10 @@ export function createSyncService({ platform, api, accountStore, environment, do
     failureCount = 0;
     const { cursor, outbox, hasStorageError } = accountStore.getState();
     scheduleSync(outbox.length > 0 ? DEBOUNCE_MILLISECONDS : POLL_INTERVAL_MILLISECONDS);
-    if (cursor !== previousCursor || hasStorageError) {
-      await documentFiles.removeUnreferencedFiles();
+    if (hasStorageError) {
+      await accountStore.flush();
     }
+    await documentFiles.removeUnreferencedFiles();
     return cursor;
   }
 
