@@ -86,6 +86,7 @@ export const scenes = [
       await page.getByText(t('capture:camera.denied.title')).waitFor();
     },
   },
+  defineCameraScene('review-card', 'residence-card', drawCard, ({ page }) => pressShutter(page)),
   defineReviewScene('review-clean', {}),
   defineReviewScene('review-tilt', { rotationDegrees: 20 }),
   defineReviewScene('review-finger', { fingerColor: '#D9A08A' }),

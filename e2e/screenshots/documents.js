@@ -29,8 +29,8 @@ export const scenes = [
     await pickFiles(page, { 'Hộ chiếu.pdf': [], 'scan.pdf': (await readFile(PDF_URL)).subarray(0, 400) });
     await page.getByRole('alert').first().waitFor();
   }),
-  defineDetailScene('pdf-confirmation', CASE_WITHOUT_DOCUMENTS, 'tax-certificates', async ({ page, t }) => {
-    await pickFiles(page, { '課税証明書.pdf': await readFile(PDF_URL) });
+  defineDetailScene('pdf-confirmation', CASE_WITHOUT_DOCUMENTS, 'residence-card', async ({ page, t }) => {
+    await pickFiles(page, { '在留カード.pdf': await readFile(PDF_URL) });
     await page.getByText(t('capture:myNumber.pdfTitle')).waitFor();
   }),
   defineDetailScene('pdf-added', COMPLETE_CASE, 'tax-certificates'),

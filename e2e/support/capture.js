@@ -37,10 +37,15 @@ export function openDocument({ navigate, account }, docCode) {
   return navigate('DocumentDetail', { caseId: account.caseId, docCode });
 }
 
-/** Picks files, given as bytes by name, through the button with `testID`. */
-export async function pickFiles(page, bytesByName, testID = 'pick-files') {
+/** Picks files on DocumentDetail, through the button with `testID`. */
+export function pickFiles(page, bytesByName, testID = 'pick-files') {
+  return answerFileChooser(page, bytesByName, () => page.getByTestId(testID).click());
+}
+
+/** Hands files, given as bytes by name, to the chooser that `openChooser` opens. */
+export async function answerFileChooser(page, bytesByName, openChooser) {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByTestId(testID).click();
+  await openChooser();
   await (
     await fileChooser
   ).setFiles(
@@ -59,4 +64,24 @@ export async function dragOverPhoto({ page, t }, start, end) {
   await page.mouse.down();
   await page.mouse.move(box.x + end.x * box.width, box.y + end.y * box.height, { steps: 6 });
   await page.mouse.up();
+}
+
+/** Returns a slot's files with their bytes, once the device is back on DocumentDetail and the server has them. */
+export async function readSlotFiles({ page, t, account }, docCode) {
+  await page
+    .getByTestId('document-detail-screen')
+    .getByRole('button', { name: t('common:done'), exact: true })
+    .waitFor();
+  const files = await page.evaluate(
+    async (slotId) => {
+      const { caseViews, actions, sync } = globalThis.sorotta.services;
+      await sync.drainOutbox();
+      const slot = caseViews
+        .getResolvedCase(slotId.caseId)
+        .documentSlots.find((candidate) => candidate.docCode === slotId.docCode);
+      return Promise.all(slot.files.map(async (file) => ({ ...file, bytes: await actions.readDocumentBytes(file) })));
+    },
+    { caseId: account.caseId, docCode },
+  );
+  return files.map((file) => ({ ...file, bytes: Buffer.from(file.bytes) }));
 }

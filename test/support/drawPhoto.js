@@ -66,7 +66,10 @@ export function drawPortrait({ skinColor = '#D9A47E', brightness } = {}) {
 
 /** Returns the red, green and blue of one pixel of an encoded image, at fractions `x` and `y` of its size. */
 export async function readPixel(bytes, x, y) {
-  const { data, info } = await sharp(bytes).toColourspace('srgb').raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(Buffer.from(bytes))
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   const offset = (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
   return [...data.subarray(offset, offset + 3)];
 }

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import { APPLICANT_PAGES } from './applicantPages.js';
@@ -38,14 +39,16 @@ export const SampleImage = memo(function SampleImage({ name, size, label }) {
   const { Component, ...drawing } = DRAWINGS[name];
   const left = (CANVAS_SIZE - drawing.width) / 2;
   const top = (CANVAS_SIZE - drawing.height) / 2 - 4;
-  const accessibilityProps = label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true };
+  const accessibilityProps = label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true };
 
   return (
-    <Svg width={size} height={size} viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`} {...accessibilityProps}>
-      <G transform={`translate(${left} ${top})`}>
-        <Component {...drawing} />
-        <SpecimenMark x={24} y={drawing.height - 6} />
-      </G>
-    </Svg>
+    <View {...accessibilityProps}>
+      <Svg width={size} height={size} viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
+        <G transform={`translate(${left} ${top})`}>
+          <Component {...drawing} />
+          <SpecimenMark x={24} y={drawing.height - 6} />
+        </G>
+      </Svg>
+    </View>
   );
 });

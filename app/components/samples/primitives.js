@@ -1,5 +1,6 @@
 import { Circle, Ellipse, G, Path, Rect, Text } from 'react-native-svg';
 
+import { useTextStyle } from '../../theme/FontProvider.js';
 import { SAMPLE_COLORS as COLORS } from './sampleColors.js';
 
 /**
@@ -14,8 +15,9 @@ import { SAMPLE_COLORS as COLORS } from './sampleColors.js';
  * @returns {import('react').ReactElement}
  */
 export function Caption({ x, y, size = 8, color = COLORS.ink, anchor = 'start', isBold = false, children }) {
+  const { fontFamily, fontWeight } = useTextStyle({ language: 'ja', weight: isBold ? 'bold' : 'regular' });
   return (
-    <Text x={x} y={y} fontSize={size} fill={color} textAnchor={anchor} fontWeight={isBold ? '700' : '400'}>
+    <Text x={x} y={y} fontSize={size} fill={color} textAnchor={anchor} fontFamily={fontFamily} fontWeight={fontWeight}>
       {children}
     </Text>
   );

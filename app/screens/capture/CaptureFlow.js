@@ -48,7 +48,7 @@ export function CaptureFlow({ title, options, initialDrafts = [], firstPageIndex
   const [pageIndex, setPageIndex] = useState(firstPageIndex);
   const [tool, setTool] = useState(null);
   const [isFinished, setIsFinished] = useState(false);
-  const { mutate: runTask, isPending, error } = useMutation({ mutationFn: (task) => task() });
+  const { mutate: runTask, isPending, error, reset: clearError } = useMutation({ mutationFn: (task) => task() });
   const [draft, ...laterDrafts] = drafts;
 
   const fileImport = useFileImport(options, {
@@ -99,6 +99,11 @@ export function CaptureFlow({ title, options, initialDrafts = [], firstPageIndex
     setTool(null);
   }
 
+  function rejectDraft() {
+    clearError();
+    setDrafts(laterDrafts);
+  }
+
   async function saveDraft(faceCrop) {
     await onSave(await encodeDraft(platform, draft, faceCrop), draft);
     platform.haptics.playSuccess();
@@ -142,9 +147,10 @@ export function CaptureFlow({ title, options, initialDrafts = [], firstPageIndex
       key={draft.uri}
       mayShowMyNumber={options.mayShowMyNumber}
       laterCount={laterDrafts.length}
+      fileImport={fileImport}
       onOpenTool={setTool}
       onRotate={() => runTask(() => editDraft(transformDraft, { rotationDegrees: 90 }))}
-      onReject={() => setDrafts(laterDrafts)}
+      onReject={rejectDraft}
       onAccept={(faceCrop) => runTask(() => saveDraft(faceCrop))}
     />
   );

@@ -12,7 +12,7 @@ import { useCase } from '../../hooks/useCases.js';
 import { useDocumentSlot } from '../../hooks/useDocumentSlot.js';
 import { useCheckResult, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
-import { isPhoto } from '../../services/documents/storedFiles.js';
+import { countPages, isPhoto } from '../../services/documents/storedFiles.js';
 import { ShootingGuideSheet } from '../capture/camera/ShootingGuideSheet.js';
 import { getCaptureOptions } from '../capture/captureOptions.js';
 import { ImportStatus } from '../capture/import/ImportStatus.js';
@@ -31,6 +31,11 @@ function FindingBanners({ docCode, checkResult: { errors, warnings }, resolvedCa
       const { title, remedy } = describeFinding(finding, resolvedCase);
       return <Banner key={finding.code} tone={finding.severity} title={title} message={remedy} />;
     });
+}
+
+function getAddTitleKey(shape, files) {
+  if (shape === 'face') return 'replacePhoto';
+  return shape === 'card' && countPages(files) === 1 ? 'addBack' : 'addPages';
 }
 
 function DocumentDetail({ caseId, slot, fieldKey }) {
@@ -92,7 +97,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
         </Card>
       )}
       {isFace && firstPhoto && <PrintSheetCard key={firstPhoto.id} file={firstPhoto} />}
-      {canAttach && hasFiles && <Section title={t(isFace ? 'replacePhoto' : 'addPages')}>{addButtons}</Section>}
+      {canAttach && hasFiles && <Section title={t(getAddTitleKey(options.shape, files))}>{addButtons}</Section>}
       {hasFiles && guideCard}
       {canAttach && (
         <Button variant="text" icon="lightbulb" label={t('capture:guide.title')} onPress={() => setIsGuideOpen(true)} />

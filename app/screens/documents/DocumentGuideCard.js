@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   BottomSheet,
   Card,
@@ -60,18 +60,21 @@ export function DocumentGuideCard({ slot, checkResult }) {
   return (
     <Card gap="$md">
       <XStack gap="$md" alignItems="center">
-        <Touchable
-          aria-label={t('sample.enlarge')}
-          padding="$xs"
-          borderRadius="$input"
-          backgroundColor="$neutralTint"
-          onPress={() => setIsSampleOpen(true)}
-        >
+        <YStack padding="$xs" borderRadius="$input" backgroundColor="$neutralTint">
           <SampleImage name={sampleImage} size={112} />
-          <YStack position="absolute" right={4} bottom={4} padding="$xs" borderRadius="$full" backgroundColor="$card">
-            <Icon name="zoom-in" size={16} />
-          </YStack>
-        </Touchable>
+          <Touchable
+            aria-label={t('sample.enlarge')}
+            style={StyleSheet.absoluteFill}
+            alignItems="flex-end"
+            justifyContent="flex-end"
+            padding="$xs"
+            onPress={() => setIsSampleOpen(true)}
+          >
+            <YStack padding="$xs" borderRadius="$full" backgroundColor="$card">
+              <Icon name="zoom-in" size={16} />
+            </YStack>
+          </Touchable>
+        </YStack>
         <YStack flex={1} gap="$xs">
           <Text variant="strong" language="ja">
             {slot.name.ja}

@@ -24,10 +24,10 @@ import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { listOpenSlots } from '../../services/documents/slotStates.js';
 import { SlotStateChip } from './SlotStateChip.js';
 
-const GROUPS = ['applicant', 'sponsor', 'physical', 'generated'];
+const GROUPS = ['applicant', 'sponsor', 'thirdParty', 'physical', 'generated'];
 
-function getGroup({ template: { kind, owner } }) {
-  if (kind === 'attachment') return owner;
+function getGroup({ template: { kind, owner } }, { hasSponsor }) {
+  if (kind === 'attachment') return owner === 'sponsor' && !hasSponsor ? 'thirdParty' : owner;
   return kind === 'physical' ? 'physical' : 'generated';
 }
 
@@ -47,7 +47,7 @@ function SlotRow({ slot, checkResult, onOpen }) {
   return (
     <ListRow
       {...rowProps}
-      subtitle={slot.files.length === 0 ? t(`sources.${preparedBy}`) : undefined}
+      subtitle={slot.files.length === 0 && preparedBy !== 'applicant' ? t(`sources.${preparedBy}`) : undefined}
       onPress={() => onOpen(slot)}
     >
       <SlotStateChip slot={slot} checkResult={checkResult} />
@@ -101,7 +101,7 @@ export function DocumentsScreen({ navigation, route }) {
       {!isEditable && <Banner tone="neutral" icon="lock" title={t('readOnly')} />}
       {isEditable && !nextSlot && <Banner tone="primary" title={t(tally.totalCount > 0 ? 'complete' : 'noneNeeded')} />}
       {GROUPS.map((group) => {
-        const slots = resolvedCase.documentSlots.filter((slot) => getGroup(slot) === group);
+        const slots = resolvedCase.documentSlots.filter((slot) => getGroup(slot, resolvedCase.procedure) === group);
         const person = resolvedCase.sponsor && resolvedCase[group];
         return (
           slots.length > 0 && (

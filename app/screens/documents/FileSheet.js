@@ -5,7 +5,8 @@ import { Banner, BottomSheet, Button, Grid, useConfirm } from '../../components/
 import { useDocumentUri } from '../../hooks/useDocumentUri.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createDraft } from '../../services/documents/photoDrafts.js';
-import { isPhoto } from '../../services/documents/storedFiles.js';
+import { containSize } from '../../services/documents/rectangles.js';
+import { getPhotoSize, isPhoto } from '../../services/documents/storedFiles.js';
 
 /**
  * @typedef {object} FileSheetProps
@@ -18,7 +19,7 @@ import { isPhoto } from '../../services/documents/storedFiles.js';
  * @property {() => void} onClose
  */
 
-const PREVIEW_HEIGHT = 380;
+const PREVIEW_SIZE = { width: 360, height: 420 };
 
 /**
  * Shows one stored file with what can be done to it.
@@ -80,7 +81,13 @@ export function FileSheet({ caseId, file, title, subject, isEditable, onCapture,
       )}
       {isError && <Banner tone="error" title={t('file.openFailed')} />}
       {isPhotoFile && uri && (
-        <Image accessible aria-label={title} source={{ uri }} resizeMode="contain" style={{ height: PREVIEW_HEIGHT }} />
+        <Image
+          accessible
+          aria-label={title}
+          source={{ uri }}
+          resizeMode="contain"
+          style={{ height: containSize(getPhotoSize(file), PREVIEW_SIZE).height }}
+        />
       )}
       {!isPhotoFile && (
         <Button

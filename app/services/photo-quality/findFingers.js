@@ -105,10 +105,13 @@ export function findFingers(image, { corners }) {
   const scene = { image, innerMask, outerMask, contactMask };
   const { insideMask, outsideMask } = createSkinMasks(scene);
 
-  return [
-    ...findCompactRegions(insideMask, image).filter((region) => isCoveringFinger(region, scene)),
-    ...findCompactRegions(outsideMask, image).filter((region) => isHoldingHand(region, scene)),
-  ].map(({ indexes }) => {
+  const coveringFingers = findCompactRegions(insideMask, image).filter((region) => isCoveringFinger(region, scene));
+  const fingers =
+    coveringFingers.length > 0
+      ? coveringFingers
+      : findCompactRegions(outsideMask, image).filter((region) => isHoldingHand(region, scene));
+
+  return fingers.map(({ indexes }) => {
     const contactIndexes = indexes.filter((index) => contactMask[index]);
     return {
       x: contactIndexes.reduce((sum, index) => sum + (index % image.width), 0) / contactIndexes.length,

@@ -14,7 +14,7 @@ const SHAPES = {
     width: 85.6,
     height: 54,
     portrait: { x: 61, y: 13, width: 20, height: 27 },
-    lines: 'M5 14h36M5 22h46M5 30h40M5 38h28',
+    lines: 'M5 9h76M5 47h76',
   },
   passport: { width: 125, height: 88, portrait: { x: 7, y: 16, width: 33, height: 44 }, lines: 'M7 72h111M7 80h111' },
   a4: { width: 210, height: 297 },
@@ -41,7 +41,7 @@ export function CameraOverlay({ shape, isFront, size }) {
         <G
           transform={`translate(${frame.x} ${frame.y}) scale(${scale})`}
           fill="none"
-          stroke={STAGE_COLORS.color}
+          stroke={STAGE_COLORS.primary}
           strokeWidth={1.5 / scale}
           opacity={0.6}
         >

@@ -3,6 +3,7 @@ import { Button, InlineError, XStack } from '../../../components/index.js';
 
 /**
  * @typedef {import('../CaptureFlow.js').StepProps & { laterCount: number, mayShowMyNumber: boolean,
+ *   fileImport: import('../import/useFileImport.js').FileImport,
  *   onOpenTool: (tool: 'crop' | 'redact') => void, onRotate: () => void, onReject: () => void,
  *   onAccept: (faceCrop?: import('../../../platform/types.js').Rectangle) => void }} ReviewProps
  */

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Chip, Screen } from '../../../components/index.js';
+import { ImportStatus } from '../import/ImportStatus.js';
 import { NoticeArea } from '../stage/NoticeArea.js';
 import { Stage } from '../stage/Stage.js';
 import { Toolbar, ToolButton } from '../stage/Toolbar.js';
-import { StageImage } from '../stage/StageImage.js';
+import { ZoomablePhoto } from '../stage/ZoomablePhoto.js';
 import { IssueMarkers } from './IssueMarkers.js';
 import { ReviewFooter } from './ReviewFooter.js';
 
@@ -14,7 +15,7 @@ import { ReviewFooter } from './ReviewFooter.js';
  * @returns {import('react').ReactNode}
  */
 export function ReviewStep(props) {
-  const { title, draft, laterCount, mayShowMyNumber, isBusy, onOpenTool, onRotate } = props;
+  const { title, draft, laterCount, fileImport, mayShowMyNumber, isBusy, onOpenTool, onRotate } = props;
   const { t } = useTranslation('capture');
   const { issues } = draft.report;
 
@@ -30,10 +31,12 @@ export function ReviewStep(props) {
     >
       <Stage contentSize={draft}>
         {(size) => (
-          <>
-            <StageImage uri={draft.uri} style={size} />
-            <IssueMarkers report={draft.report} size={size} />
-          </>
+          <ZoomablePhoto
+            uri={draft.uri}
+            imageSize={draft}
+            height={size.height}
+            renderOverlay={(zoomedSize) => <IssueMarkers report={draft.report} size={zoomedSize} />}
+          />
         )}
       </Stage>
       <Toolbar paddingTop={0}>
@@ -41,23 +44,22 @@ export function ReviewStep(props) {
         <ToolButton icon="crop" label={t('crop.title')} isDisabled={isBusy} onPress={() => onOpenTool('crop')} />
         <ToolButton icon="eye-off" label={t('redact.title')} isDisabled={isBusy} onPress={() => onOpenTool('redact')} />
       </Toolbar>
-      {draft.subject === 'document' && (
-        <NoticeArea>
-          {issues.length === 0 && <Banner tone="primary" title={t('review.passed')} />}
-          {issues.map(({ code }) => (
-            <Banner
-              key={code}
-              role="alert"
-              tone="warning"
-              title={t(`issues.${code}`)}
-              message={t(`guide.${code}.message`)}
-            />
-          ))}
-          {mayShowMyNumber && (
-            <Banner icon="eye-off" title={t('myNumber.photoPrompt')} onPress={() => onOpenTool('redact')} />
-          )}
-        </NoticeArea>
-      )}
+      <NoticeArea>
+        <ImportStatus fileImport={fileImport} />
+        {draft.subject === 'document' && issues.length === 0 && <Banner tone="primary" title={t('review.passed')} />}
+        {issues.map(({ code }) => (
+          <Banner
+            key={code}
+            role="alert"
+            tone="warning"
+            title={t(`issues.${code}`)}
+            message={t(`guide.${code}.message`)}
+          />
+        ))}
+        {mayShowMyNumber && (
+          <Banner icon="eye-off" title={t('myNumber.photoPrompt')} onPress={() => onOpenTool('redact')} />
+        )}
+      </NoticeArea>
     </Screen>
   );
 }

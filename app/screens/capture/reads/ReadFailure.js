@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chip, EmptyState, YStack } from '../../../components/index.js';
 import { useReadAvailability } from './useReadAvailability.js';
 
-const ILLUSTRATIONS = { offline: 'offline', quota: 'locked', unreadable: 'documents', failed: 'error' };
+const ILLUSTRATIONS = { offline: 'offline', quota: 'locked', unreadable: 'error', failed: 'error' };
 const REASONS_BY_CODE = { network_unavailable: 'offline', quota_exceeded: 'quota', nothing_read: 'unreadable' };
 
 /**
@@ -23,7 +23,7 @@ export function getFailureReason({ code }) {
 export function ReadFailure({ reason, onType, onRetake, onRetry }) {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
-  const { quotaText } = useReadAvailability();
+  const { blocker, quotaText } = useReadAvailability();
   const retryAction = { label: t('common:retry'), onPress: onRetry };
   const action = {
     offline: retryAction,
@@ -38,7 +38,7 @@ export function ReadFailure({ reason, onType, onRetake, onRetry }) {
       title={t(`read.${reason}.title`)}
       message={t(`read.${reason}.message`)}
     >
-      {reason === 'quota' && quotaText && <Chip alignSelf="center" icon="calendar" label={quotaText} />}
+      {blocker === 'quota' && <Chip alignSelf="center" icon="calendar" label={quotaText} />}
       <YStack alignSelf="stretch" gap="$sm" marginTop="$lg">
         <Button icon="pencil" label={t('read.typeInstead')} onPress={onType} />
         {action.onPress && <Button variant="outline" {...action} />}

@@ -11,10 +11,11 @@ const MAX_ZOOM = 4;
 /**
  * A photo that starts as wide as its window, and that the user can pinch and drag to read small print.
  *
- * @param {{ uri?: string, imageSize: { width: number, height: number }, height: number }} props
+ * @param {{ uri?: string, imageSize: { width: number, height: number }, height: number,
+ *   renderOverlay?: (size: { width: number, height: number }) => import('react').ReactNode }} props
  * @returns {import('react').ReactNode}
  */
-export function ZoomablePhoto({ uri, imageSize, height }) {
+export function ZoomablePhoto({ uri, imageSize, height, renderOverlay }) {
   const [width, setWidth] = useState(0);
   const [viewport, setViewport] = useState({ zoom: 1, offsetX: 0, offsetY: 0 });
   const getSize = (zoom) => ({ width: zoom * width, height: (zoom * width * imageSize.height) / imageSize.width });
@@ -55,16 +56,17 @@ export function ZoomablePhoto({ uri, imageSize, height }) {
           backgroundColor: STAGE_COLORS.background,
         }}
       >
-        {uri && (
-          <StageImage
-            uri={uri}
-            style={{
-              ...size,
-              left: (width - size.width) / 2 + viewport.offsetX,
-              top: (height - size.height) / 2 + viewport.offsetY,
-            }}
-          />
-        )}
+        <View
+          style={{
+            position: 'absolute',
+            ...size,
+            left: (width - size.width) / 2 + viewport.offsetX,
+            top: (height - size.height) / 2 + viewport.offsetY,
+          }}
+        >
+          {uri && <StageImage uri={uri} style={size} />}
+          {renderOverlay?.(size)}
+        </View>
       </View>
     </GestureDetector>
   );

@@ -1,0 +1,80 @@
+import { MAX_CASE_BYTES } from '@sorotta/domain/limits.js';
+import { screen, userEvent } from '@testing-library/react-native';
+import { TEST_ACCOUNT } from '../../test/createTestServices.js';
+import { BLANK_CASE, COMPLETE_CASE, TEST_MEMBERS } from '../../test/fixtures.js';
+import { renderScreen } from '../../test/renderScreen.js';
+
+const FRONT = {
+  ...COMPLETE_CASE.documents.find(({ docCode }) => docCode === 'residence-card'),
+  id: 'front',
+  fileId: 'front',
+  position: 0,
+};
+const BACK = { ...FRONT, id: 'back', fileId: 'back', position: 1 };
+const CARD_CASE = { ...BLANK_CASE, documents: [FRONT, BACK] };
+const EARLIER_CASE = { ...CARD_CASE, id: 'earlier-case' };
+
+async function renderCardSlot(cases, options) {
+  const params = { caseId: BLANK_CASE.id, docCode: 'residence-card' };
+  const { services } = await renderScreen('DocumentDetail', { params, members: TEST_MEMBERS, cases, ...options });
+  return () =>
+    services.caseViews
+      .getResolvedCase(params.caseId)
+      .documentSlots.find(({ docCode }) => docCode === params.docCode)
+      .files.map(({ fileId }) => fileId);
+}
+
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+
+test('moves a page up', async () => {
+  const getFileIds = await renderCardSlot([CARD_CASE]);
+
+  await pressButton('Move up: Back of the card');
+
+  expect(getFileIds()).toEqual(['back', 'front']);
+});
+
+test('deletes a page only after a confirmation', async () => {
+  const getFileIds = await renderCardSlot([CARD_CASE]);
+
+  await pressButton('Back of the card');
+  await pressButton('Delete');
+  expect(getFileIds()).toEqual(['front', 'back']);
+  await pressButton('Delete');
+
+  expect(getFileIds()).toEqual(['front']);
+});
+
+test('reuses both sides of a card from another case', async () => {
+  const getFileIds = await renderCardSlot([EARLIER_CASE, BLANK_CASE]);
+
+  await userEvent.press(screen.getByText('Use'));
+
+  expect(getFileIds()).toEqual(['front', 'back']);
+});
+
+test('names the case limit and adds neither side when only one fits', async () => {
+  const byteCount = Math.floor((MAX_CASE_BYTES - FRONT.byteCount) / 3);
+  const largeFiles = ['a', 'b', 'c'].map((id) => ({ ...FRONT, id, fileId: id, docCode: 'passport', byteCount }));
+  const getFileIds = await renderCardSlot([EARLIER_CASE, { ...BLANK_CASE, documents: largeFiles }]);
+
+  await userEvent.press(screen.getByText('Use'));
+
+  expect(screen.getByText(/at most 60 MB/)).toBeOnTheScreen();
+  expect(getFileIds()).toEqual([]);
+});
+
+test('says when photo reads return once the quota is used', async () => {
+  const photoRead = { ...TEST_ACCOUNT.quotas.photoRead, usedCount: 10, remainingCount: 0 };
+
+  await renderCardSlot([CARD_CASE], { isOnline: true, account: { quotas: { ...TEST_ACCOUNT.quotas, photoRead } } });
+
+  expect(screen.getByTestId('read-photo')).toBeDisabled();
+  expect(screen.getByText('More photo reads on 1 February 2027')).toBeOnTheScreen();
+});
+
+test('offers no way to add a file to a cancelled case', async () => {
+  await renderCardSlot([{ ...CARD_CASE, state: 'cancelled' }]);
+
+  expect(screen.queryByTestId('open-camera')).toBeNull();
+});
