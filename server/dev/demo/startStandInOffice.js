@@ -12,13 +12,14 @@ const CANNED_QUOTE = { quoteJpy: 44_000, text: 'Demo quote: we check your set an
  * @returns {Promise<{ stop: () => void }>}
  */
 export async function startStandInOffice({ url, signInStaff, services }) {
+  const logFailure = (error) => services.logger.warn({ err: error }, 'stand-in office failed');
   let staff;
   const socket = io(url, {
     transports: ['websocket'],
     forceNew: true,
     auth: async (provideAuth) => {
-      staff = await signInStaff(DEMO_STAFF_EMAILS.standIn);
-      provideAuth({ token: staff.token });
+      staff = await signInStaff(DEMO_STAFF_EMAILS.standIn).catch(logFailure);
+      provideAuth({ token: staff?.token });
     },
   });
 
@@ -32,9 +33,7 @@ export async function startStandInOffice({ url, signInStaff, services }) {
     }
   }
 
-  socket.on('message:new', (event) => {
-    replyToMessage(event).catch((error) => services.logger.warn({ err: error }, 'stand-in office failed'));
-  });
+  socket.on('message:new', (event) => replyToMessage(event).catch(logFailure));
   // The server closes the socket when the staff session expires, and the client does not reconnect by itself then.
   socket.on('disconnect', (reason) => reason === 'io server disconnect' && socket.connect());
   await new Promise((resolve) => socket.once('connect', resolve));
