@@ -7,7 +7,7 @@ function resolveSlot(template, instance, context) {
   const files = context.documents
     .filter((document) => document.docCode === docCode)
     .sort((first, second) => first.position - second.position);
-  const isRequired = Boolean(evaluateProperty(template.isRequired ?? true, context));
+  const isRequired = instance?.isRequired ?? Boolean(evaluateProperty(template.isRequired ?? true, context));
   const memberId = instance?.memberId ?? context[template.owner]?.id;
   const person = [context.applicant, ...context.family].find((member) => member.id === memberId) ?? null;
 

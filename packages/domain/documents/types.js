@@ -46,13 +46,16 @@
  * @property {import('../fields/types.js').Field[]} [questions] Asked once a file is attached.
  * @property {string[] | ((context: CaseContext) => string[])} [sheetIds] For `form`: its sheets.
  * @property {string[]} [sectionKeys] For `answerSheet`: the sections that it lists, in the official item order.
+ * @property {(context: CaseContext) => { title: LocalizedText, rows: { label: LocalizedText, text: string }[] } | null}
+ *   [getSummary] For `answerSheet`: a computed table, printed before the answers.
  * @property {string} [officialFormUrl] For `answerSheet`: the page that holds the form to copy the answers onto.
  * @property {string} [letterType] For `letter`.
  * @property {LocalizedText[]} [signatures] Who signs where, for the submission checklist.
  */
 
 /**
- * @typedef {{ id: string, name: LocalizedText, memberId?: string, keyPrefix?: string }} DocumentInstance
+ * @typedef {{ id: string, name: LocalizedText, memberId?: string, keyPrefix?: string, isRequired?: boolean }}
+ *   DocumentInstance `isRequired` overrides the template's.
  */
 
 /**

@@ -4,6 +4,8 @@ import { COE_COLUMNS } from './coeColumns.js';
 import { CHANGE_COLUMNS, EXTENSION_COLUMNS } from './commonColumns.js';
 import { encodeCsv } from './encodeCsv.js';
 import { listSheetNColumns } from './sheetNColumns.js';
+import { listSheetUColumns } from './sheetUColumns.js';
+import { listSheetVColumns } from './sheetVColumns.js';
 
 const COMMON_WORKSHEETS = {
   extension: { name: '申請情報入力(在留期間更新許可申請)', columns: EXTENSION_COLUMNS },
@@ -15,6 +17,8 @@ const NO_ONLINE_ROUTE_WORKSHEET = { name: '共通項目(オンライン申請の
 /** By sheet letter: `(workbook) => Column[]`. */
 const LETTER_COLUMN_LISTERS = {
   N: listSheetNColumns,
+  U: listSheetUColumns,
+  V: listSheetVColumns,
 };
 
 /**

@@ -79,6 +79,7 @@ export const INDUSTRY_LABELS = {
 };
 
 export const JOB_TYPE_LABELS = {
+  1: '経営 Executive',
   2: '管理業務（経営者を除く） Management work (excluding executives)',
   4: '技術開発（農林水産分野） Technology development (agriculture, forestry, and fisheries field)',
   5: '技術開発（食品分野） Technology development (food products field)',
@@ -107,6 +108,8 @@ export const JOB_TYPE_LABELS = {
   38: 'パイロット Pilot',
   39: 'スポーツ指導 Sports instruction',
   40: 'ソムリエ Sommelier',
+  42: '研究 Research',
+  44: '教育（大学等） Education(university,etc.)',
   51: '接客（販売店） Service(store)',
   52: '接客（飲食店） Service(restaurant)',
   53: '接客（その他） Service(others)',

@@ -1,7 +1,7 @@
 import { hasScopeValue, hasValue } from '../../cases/conditions.js';
 import { NATIONALITY_OPTIONS } from '../../fields/options/nationalities.js';
 import { INTERNSHIP_OPTIONS, LANGUAGE_EXAM_OPTIONS, listSkillExamOptions } from './examOptions.js';
-import { hasGrade } from './grades.js';
+import { getGrade, hasGrade } from './grades.js';
 
 const PROOF_OPTIONS = [
   {
@@ -36,6 +36,11 @@ const PROOF_OPTIONS = [
   },
 ];
 
+/** Intern training stands in for the tests of grade 1 only. */
+function listProofOptions(context) {
+  return getGrade(context) === 2 ? PROOF_OPTIONS.filter(({ value }) => value !== 'internship') : PROOF_OPTIONS;
+}
+
 const COPY_HINT = {
   ja: '証明書のとおりに入力します。分からなければ勤務先に聞いてください。',
   en: 'Copy it from your certificate, or ask your employer for the Japanese name.',
@@ -48,7 +53,7 @@ const COPY_HINT = {
 function createProofFields({ prefix, label, examsLabel, getExamOptions, isVisible }) {
   const proofKey = `${prefix}Proof`;
   return [
-    { key: proofKey, type: 'choice', options: PROOF_OPTIONS, label, isVisible },
+    { key: proofKey, type: 'choice', getOptions: listProofOptions, label, isVisible },
     {
       key: `${prefix}Exams`,
       type: 'rows',

@@ -1,5 +1,5 @@
 import { getReasonText, joinAnswers, selectLandlinePhone, selectMobilePhone } from '../answerTexts.js';
-import { CRIMINAL_RECORD_ITEMS, FOOTNOTE_ITEMS, getAddressText, RESIDENCE_ITEMS } from '../engineer/applicant1.js';
+import { FOOTNOTE_ITEMS, getAddressText, RESIDENCE_ITEMS } from '../engineer/applicant1.js';
 import { transformItems } from '../transformItems.js';
 import { CHANGE_RELATIVES_ITEMS, LOWER_HALF_TRANSFORM } from './changeRelativesItems.js';
 
@@ -204,6 +204,40 @@ const REQUEST_ITEMS = [
   },
 ];
 
+const CRIMINAL_RECORD_ITEMS = [
+  {
+    type: 'circledChoice',
+    fieldKey: 'hasCriminalRecord',
+    ja: {
+      text: '15 犯罪を理由とする処分を受けたことの有無 （日本国外におけるものを含む。）※交通違反等による処分を含む。',
+      x: 19.9,
+      y: 174.8,
+      right: 184.1,
+    },
+    en: {
+      text: 'Criminal record (in Japan / overseas)※Including dispositions due to traffic violations, etc.',
+      x: 29.3,
+      y: 178.5,
+      right: 121.1,
+    },
+    choices: [
+      { value: 'yes', x: 31.1, y: 181.3 },
+      { value: 'no', x: 178.6, y: 181.3 },
+    ],
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'criminalRecordDetails',
+    ja: { text: '有 （具体的内容', x: 29.4, y: 182.5, right: 53 },
+    en: { text: 'Yes ( Detail:', x: 29.3, y: 186.1, right: 42.5 },
+    captions: [
+      { text: '） ・ 無', x: 168.2, y: 182.5, right: 180.4 },
+      { text: ') / No', x: 168.4, y: 186.1, right: 180.4 },
+    ],
+    line: { left: 56.2, right: 166.6, y: 187.1 },
+  },
+];
+
 /** @type {import('../types.js').Sheet} */
 export const CHANGE_APPLICANT_1 = {
   id: 'change-applicant-1',
@@ -216,7 +250,7 @@ export const CHANGE_APPLICANT_1 = {
     ...CONTACT_ITEMS,
     ...transformItems(RESIDENCE_ITEMS, RESIDENCE_TRANSFORM),
     ...REQUEST_ITEMS,
-    ...transformItems(CRIMINAL_RECORD_ITEMS, LOWER_HALF_TRANSFORM),
+    ...CRIMINAL_RECORD_ITEMS,
     ...CHANGE_RELATIVES_ITEMS,
     ...transformItems(FOOTNOTE_ITEMS, LOWER_HALF_TRANSFORM),
   ],

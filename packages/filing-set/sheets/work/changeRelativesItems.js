@@ -1,7 +1,7 @@
 import { RELATIVES_TABLE } from '../engineer/relativesItems.js';
 import { transformItems } from '../transformItems.js';
 
-/** Maps items 15 and 16 and the footnotes of the extension form onto the change form. */
+/** Maps item 16 and the footnotes of the extension form onto the change form. */
 export const LOWER_HALF_TRANSFORM = { scaleX: 0.9688, offsetX: 4.6, scaleY: 0.9708, offsetY: 8.4 };
 
 const TRANSFORMED_TABLE = transformItems(RELATIVES_TABLE, LOWER_HALF_TRANSFORM);

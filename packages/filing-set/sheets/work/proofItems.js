@@ -2,6 +2,7 @@ import { transformItems } from '../transformItems.js';
 import { getExamName } from './sheetVTexts.js';
 
 const LANGUAGE_BLOCK_OFFSET = 65.55;
+const EXAM_LOCATION_TEXTS = { japan: '日本国内', abroad: '日本国外' };
 
 function getExamLocation(answers) {
   const country = answers.getValue('examCountry');
@@ -31,7 +32,9 @@ const EXAM_TABLE = {
     },
     {
       type: 'checkBoxes',
+      label: '国内・国外',
       getValue: getExamLocation,
+      getText: (answers) => EXAM_LOCATION_TEXTS[getExamLocation(answers)],
       choices: [
         {
           value: 'japan',
