@@ -3,7 +3,9 @@ import { describe, test } from 'node:test';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { listDocumentQuestions } from '@sorotta/domain/documents/documentQuestions.js';
 import { FIELD_TYPES } from '@sorotta/domain/fields/normalizeValue.js';
-import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
+import { getProcedure, PROCEDURES } from '@sorotta/domain/procedures/index.js';
+import { LETTER_TOPICS } from '@sorotta/domain/letters/reasonLetter.js';
+import { CERTIFICATE_ITEMS } from '@sorotta/domain/translations/certificateItems.js';
 import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
 import { listSampleValues } from './support/randomCases.js';
 import { changeCase, loadScenario, SCENARIO_NAMES, setFieldValue } from './support/scenarios.js';
@@ -30,25 +32,25 @@ function listNeighbours(caseInput, item) {
   return [changeCase(caseInput, { answers: { [`${item.fieldKey}.999.${item.group.columns[0].key}`]: 'x' } })];
 }
 
-/** Answers each question of a scenario in every way, following the questions that an answer reveals. */
-function collectReachableFields(caseInput, reachableFields) {
-  const visitedKeys = new Set();
+/** Answers each question not in `exploredDefinitions` in every way, and returns every field that this reveals. */
+function exploreCase(caseInput, exploredDefinitions) {
   const pendingInputs = [caseInput];
   for (const input of pendingInputs) {
     const { fields, groups } = resolveCase(input);
     for (const item of [...fields.values(), ...groups.values()]) {
-      reachableFields.add(item.field);
-      if (!visitedKeys.has(item.fieldKey)) pendingInputs.push(...listNeighbours(input, item));
-      visitedKeys.add(item.fieldKey);
+      const definition = item.field ?? item.group;
+      if (!exploredDefinitions.has(definition)) pendingInputs.push(...listNeighbours(input, item));
+      exploredDefinitions.add(definition);
     }
   }
+  return exploredDefinitions;
 }
 
 const allFields = PROCEDURES.flatMap(({ sections }) => sections.flatMap(listFields));
 const documentQuestions = PROCEDURES.flatMap(({ documents }) => documents).flatMap((template) =>
   [true, false].flatMap((hasFiles) => listDocumentQuestions(template, { hasFiles, isRequired: true })),
 );
-const allTexts = [...collectLocalizedTexts([PROCEDURES, documentQuestions])];
+const allTexts = [...collectLocalizedTexts([PROCEDURES, documentQuestions, LETTER_TOPICS, CERTIFICATE_ITEMS])];
 
 test('every text has five translations', () => {
   assert.deepEqual(
@@ -82,9 +84,15 @@ test('a key that pre-fills other cases has one type', () => {
 });
 
 test('every field can be reached by answering questions', async () => {
+  const caseInputs = (await Promise.all(SCENARIO_NAMES.map(loadScenario))).map(({ caseInput }) => caseInput);
   const reachableFields = new Set();
-  for (const scenarioName of SCENARIO_NAMES)
-    collectReachableFields((await loadScenario(scenarioName)).caseInput, reachableFields);
+  for (const caseInput of caseInputs) exploreCase(caseInput, reachableFields);
+  // A shared question may reveal a field in only one procedure, so a procedure with fields left is explored afresh.
+  for (const caseInput of caseInputs) {
+    const fields = getProcedure(caseInput.procedureCode).sections.flatMap(listFields);
+    if (fields.every((field) => reachableFields.has(field))) continue;
+    for (const field of exploreCase(caseInput, new Set())) reachableFields.add(field);
+  }
 
   assert.deepEqual([...new Set(allFields.filter((field) => !reachableFields.has(field)).map(({ key }) => key))], []);
 });

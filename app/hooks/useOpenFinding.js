@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from './useServices.js';
 
-const ROUTE_NAMES_BY_SCREEN = { form: 'Form', letters: 'Letters', itinerary: 'Itinerary', review: 'Form' };
+const ROUTE_NAMES_BY_SCREEN = {
+  form: 'Form',
+  letters: 'Letters',
+  reasonLetter: 'ReasonLetter',
+  translation: 'Translation',
+  itinerary: 'Itinerary',
+  review: 'Form',
+};
 
 /**
  * @param {import('@sorotta/domain/cases/types.js').ResolvedCase} resolvedCase
@@ -11,7 +18,8 @@ const ROUTE_NAMES_BY_SCREEN = { form: 'Form', letters: 'Letters', itinerary: 'It
 export function getFindingRoute({ fields, groups, sections }, { fieldKey, docCode }) {
   const location = fields.get(fieldKey) ?? groups.get(fieldKey) ?? { docCode };
   if (location.docCode) {
-    return { name: 'DocumentDetail', params: { docCode: location.docCode, fieldKey } };
+    const name = ROUTE_NAMES_BY_SCREEN[(location.field ?? location.group)?.screen] ?? 'DocumentDetail';
+    return { name, params: { docCode: location.docCode, fieldKey } };
   }
   const section = sections.find((resolvedSection) => resolvedSection.section.key === location.sectionKey)?.section;
   // An answer that no section lists, such as `itinerary.<day>`, starts with the name of its screen.

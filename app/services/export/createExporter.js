@@ -1,5 +1,6 @@
 import './installAsciiDecoder.js';
 
+import { EMPLOYER_PACKET_NAME } from '@sorotta/domain/letters/employerPacket.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { buildOfficeCopy } from '@sorotta/filing-set/archive/buildOfficeCopy.js';
 import { buildPdf } from '@sorotta/filing-set/archive/buildPdf.js';
@@ -7,6 +8,7 @@ import { buildSelfCopy } from '@sorotta/filing-set/archive/buildSelfCopy.js';
 import { createFileName } from '@sorotta/filing-set/archive/fileNames.js';
 import { layoutManifest } from '@sorotta/filing-set/archive/layoutManifest.js';
 import { createFontSet } from '@sorotta/filing-set/fonts/createFontSet.js';
+import { layoutEmployerPacket } from '@sorotta/filing-set/letters/layoutEmployerPacket.js';
 import { loadPostalTable } from '../postal/loadPostalTable.js';
 import { readCachedBlanks } from './officialBlanks.js';
 import { PDF_FONTS } from './pdfFonts.js';
@@ -15,9 +17,9 @@ import { PDF_FONTS } from './pdfFonts.js';
  * @typedef {import('@sorotta/domain/cases/types.js').ResolvedCase} ResolvedCase
  * @typedef {import('@sorotta/filing-set/archive/buildPdf.js').ExportOptions['onProgress']} ProgressListener
  * @typedef {{ fileName: string, mime: string, bytes: Uint8Array }} ExportedFile
- * @typedef {{ copy: 'self' | 'office' }
+ * @typedef {{ copy: 'self' | 'office' | 'employer' }
  *   | { entries: import('@sorotta/filing-set/archive/buildManifest.js').ManifestEntry[] }} ExportTarget
- *   One of the two ZIPs, or some documents as one PDF.
+ *   One of the two ZIPs, the packet for the employer, or some documents as one PDF.
  */
 
 /**
@@ -27,6 +29,7 @@ import { PDF_FONTS } from './pdfFonts.js';
  */
 
 const PHOTO_QUALITY = 0.75;
+const EMPLOYER_PACKET_ENTRY = { id: 'employer-packet', name: EMPLOYER_PACKET_NAME, layOut: layoutEmployerPacket };
 
 /**
  * @param {Pick<import('../createServices.js').Services, 'platform' | 'actions'>} services
@@ -54,6 +57,9 @@ export function createExporter({ platform, actions: { readDocumentBytes, getDocu
 
     if (entries) {
       return createFile(entries[0].name[language], 'pdf', await buildPdf(resolvedCase, entries, options));
+    }
+    if (copy === 'employer') {
+      return buildFile(resolvedCase, { entries: [EMPLOYER_PACKET_ENTRY] }, onProgress);
     }
     if (copy === 'self') {
       return createFile(procedure.title[language], 'zip', await buildSelfCopy(resolvedCase, options));

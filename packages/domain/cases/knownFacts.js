@@ -30,3 +30,24 @@ export function collectKnownFacts(cases, memberIds) {
   }
   return factsByMemberId;
 }
+
+/**
+ * Collects what other cases answered about the same files, so that a reused document brings its translation along.
+ *
+ * @param {import('./types.js').CaseRecord[]} cases Oldest first.
+ * @param {import('./types.js').CaseDocument[]} files
+ * @returns {Record<string, string>} Raw answers by key, without the document's prefix.
+ */
+export function collectFileFacts(cases, files) {
+  const facts = {};
+  if (files.length === 0) return facts;
+  for (const { documents, answers } of cases) {
+    const sameFile = documents.find(({ fileId }) => fileId === files[0].fileId);
+    if (!sameFile) continue;
+    const keyPrefix = `documents.${sameFile.docCode}.`;
+    for (const [fieldKey, value] of Object.entries(answers)) {
+      if (fieldKey.startsWith(keyPrefix)) facts[fieldKey.slice(keyPrefix.length)] = value;
+    }
+  }
+  return facts;
+}

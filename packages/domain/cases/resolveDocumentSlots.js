@@ -1,5 +1,6 @@
 import { listDocumentQuestions } from '../documents/documentQuestions.js';
 import { evaluateProperty } from './conditions.js';
+import { collectFileFacts } from './knownFacts.js';
 import { flattenItems, resolveFields } from './resolveFields.js';
 
 function resolveSlot(template, instance, context) {
@@ -13,10 +14,11 @@ function resolveSlot(template, instance, context) {
 
   const values = {};
   const items = resolveFields(listDocumentQuestions(template, { hasFiles: files.length > 0, isRequired }), {
-    context: { ...context, person, scopeValues: values },
+    context: { ...context, person, template, scopeValues: values },
     keyPrefix: `documents.${docCode}.`,
     location: { docCode },
     files,
+    facts: collectFileFacts(context.input.otherCases ?? [], files),
   });
 
   return {

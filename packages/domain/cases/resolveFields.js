@@ -141,14 +141,16 @@ function resolveGroup(group, scope) {
 /**
  * Resolves the visible `definitions` in order and records each in `scope.context`, where later conditions read it.
  *
- * @param {(import('../fields/types.js').Field | import('../fields/types.js').FieldGroup)[]} definitions
+ * @param {import('../fields/types.js').FieldDefinition[]} definitions
  * @param {Scope} scope
  * @returns {(import('../fields/types.js').ResolvedField | import('../fields/types.js').ResolvedGroup)[]}
  */
 export function resolveFields(definitions, scope) {
   const items = [];
   for (const definition of definitions) {
-    if (evaluateProperty(definition.isVisible ?? true, scope.context)) {
+    if (typeof definition === 'function') {
+      items.push(...resolveFields(definition(scope.context), scope));
+    } else if (evaluateProperty(definition.isVisible ?? true, scope.context)) {
       items.push(definition.columns ? resolveGroup(definition, scope) : resolveField(definition, scope));
     }
   }

@@ -98,6 +98,7 @@
  * @property {Record<string, string>} values The visible, valid, normalised values, by fieldKey.
  * @property {Record<string, string>} scopeValues The values of the same person, row or document, without a prefix.
  * @property {Member | null} person The member whom the field describes.
+ * @property {import('../documents/types.js').DocumentTemplate} [template] For a question about a document.
  * @property {Map<string, Member>} storedMembers The members as stored, by id.
  * @property {Map<string, Record<string, string>>} knownFacts Other cases' raw answers, by member id and key.
  */

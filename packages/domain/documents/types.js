@@ -49,7 +49,8 @@
  * @property {(context: CaseContext) => { title: LocalizedText, rows: { label: LocalizedText, text: string }[] } | null}
  *   [getSummary] For `answerSheet`: a computed table, printed before the answers.
  * @property {string} [officialFormUrl] For `answerSheet`: the page that holds the form to copy the answers onto.
- * @property {string} [letterType] For `letter`.
+ * @property {string[]} [employerSheetIds] For `form`: the sheets that an employer may fill in itself.
+ * @property {'reason' | 'resume'} [letterType] For `letter`.
  * @property {LocalizedText[]} [signatures] Who signs where, for the submission checklist.
  */
 

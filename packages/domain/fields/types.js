@@ -38,6 +38,8 @@
  * @property {boolean} [isPrinted] Defaults to true. False for an answer that only drives conditions or the check.
  * @property {'past' | 'notFuture' | 'future' | 'pastEntry'} [dateRule] `pastEntry` is also after the birth date.
  * @property {string} [notBeforeKey] For a date: the key, in the same scope, of a date that it cannot precede.
+ * @property {'translation'} [screen] For a document's question that is edited away from the document.
+ * @property {{ role?: string, itemKey: string }} [certificateRow] For a row of a translation.
  * @property {number} [digitCount] For `digits`.
  * @property {number} [maxValue] For `integer`.
  * @property {string} [addressKey] For `postalCode`: the key, in the same scope, of the address that it fills in.
@@ -61,13 +63,19 @@
  */
 
 /**
+ * A function stands for the fields that it returns, which may depend on the answers before it.
+ *
+ * @typedef {Field | FieldGroup | ((context: CaseContext) => Field[])} FieldDefinition
+ */
+
+/**
  * @typedef {object} Section
  * @property {string} key
  * @property {string} icon A name in the app's icon registry, such as 'user'.
  * @property {LocalizedText} title
  * @property {LocalizedText} summary
  * @property {'applicant' | 'sponsor'} [person] Whom the fields describe. Sponsor fieldKeys start with `sponsor.`.
- * @property {'form' | 'letters' | 'itinerary' | 'review'} [screen] Where the section is edited. Defaults to 'form'.
+ * @property {'form' | 'letters' | 'reasonLetter' | 'itinerary' | 'review'} [screen] Defaults to 'form'.
  * @property {Condition} [isVisible]
  * @property {(context: CaseContext) => LocalizedText | null} [getNote] Computed text shown under the fields.
  * @property {(Field | FieldGroup)[]} fields

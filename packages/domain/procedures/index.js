@@ -1,4 +1,4 @@
-import { OTHER_DOCUMENTS } from '../documents/templates/otherDocuments.js';
+import { addCommonParts } from './addCommonParts.js';
 import { CARD_PROCEDURES } from './card/index.js';
 import { DEPENDENT_PROCEDURES } from './dependent/index.js';
 import { PERMANENT_PROCEDURES } from './permanent/index.js';
@@ -7,10 +7,6 @@ import { SPOUSE_PROCEDURES } from './spouse/index.js';
 import { STUDENT_PROCEDURES } from './student/index.js';
 import { VISIT_PROCEDURES } from './visit/index.js';
 import { WORK_PROCEDURES } from './work/index.js';
-
-function addCommonDocuments(procedure) {
-  return { ...procedure, documents: [...procedure.documents, OTHER_DOCUMENTS] };
-}
 
 /**
  * Every procedure, in the order in which a group lists them.
@@ -26,7 +22,7 @@ export const PROCEDURES = [
   ...CARD_PROCEDURES,
   ...PERMANENT_PROCEDURES,
   ...VISIT_PROCEDURES,
-].map(addCommonDocuments);
+].map(addCommonParts);
 
 export const PROCEDURE_CODES = PROCEDURES.map((procedure) => procedure.code);
 

@@ -25,6 +25,7 @@
  * @property {string[]} [applicantStatuses] The statuses that can use the procedure. Absent means any.
  * @property {boolean | ((applicant: import('../cases/types.js').Member) => boolean)} [hasSponsor]
  * @property {{ workbook: 'extension' | 'change' | 'coe', sheetLetter?: string }} [onlineApplication]
+ * @property {boolean} [isReasonLetterRequired]
  * @property {string[]} [unlistedAnswerPrefixes] Prefixes of answers that no section lists but a snapshot keeps.
  * @property {import('../fields/types.js').Section[]} sections
  * @property {import('../documents/types.js').DocumentTemplate[]} documents

@@ -1,7 +1,15 @@
+import { getExplanationName } from '@sorotta/domain/letters/explanationLetter.js';
+import { LETTER_SIGNATURE } from '@sorotta/domain/letters/reasonLetter.js';
+import { getTranslationName, TRANSLATOR_SIGNATURE } from '@sorotta/domain/translations/translationQuestions.js';
+
 import { CHECKLIST_TEXTS } from '../documents/checklistTexts.js';
 import { layoutAnswerSheet } from '../documents/layoutAnswerSheet.js';
 import { layoutChecklist } from '../documents/layoutChecklist.js';
 import { layoutForm } from '../layout/layoutForm.js';
+import { layoutExplanationLetter } from '../letters/layoutExplanationLetter.js';
+import { layoutReasonLetter } from '../letters/layoutReasonLetter.js';
+import { layoutResume } from '../letters/layoutResume.js';
+import { layoutTranslation } from '../translations/layoutTranslation.js';
 
 /**
  * One document of a set. An attached one has `files`, and a generated one has `layOut`.
@@ -10,6 +18,7 @@ import { layoutForm } from '../layout/layoutForm.js';
  * @property {string} id Unique in the set. A slot's own document has the slot's docCode.
  * @property {import('@sorotta/domain/text/localizedText.js').LocalizedText} name
  * @property {import('@sorotta/domain/documents/types.js').DocumentSlot} [slot]
+ * @property {import('@sorotta/domain/text/localizedText.js').LocalizedText[]} [signatures] Who signs it.
  * @property {import('@sorotta/domain/cases/types.js').CaseDocument[]} [files]
  * @property {import('../layout/layoutPhotoPages.js').PhotoLayout} [photoLayout]
  * @property {(context: import('../layout/types.js').LayoutContext) => import('../layout/types.js').DocumentLayout} [layOut]
@@ -20,8 +29,13 @@ export const CHECKLIST_ENTRY_ID = 'checklist';
 
 const OWNER_ORDER = ['applicant', 'sponsor'];
 
-/** By template kind: `(slot, context) => DocumentLayout`. */
-const SLOT_LAYOUTS = { form: layoutForm, answerSheet: layoutAnswerSheet };
+/** By letter type, or else by template kind: `(slot, context) => DocumentLayout`. */
+const SLOT_LAYOUTS = {
+  form: layoutForm,
+  answerSheet: layoutAnswerSheet,
+  reason: layoutReasonLetter,
+  resume: layoutResume,
+};
 
 function getPhotoLayout({ captureShape }, procedure) {
   if (captureShape === 'face') {
@@ -30,15 +44,39 @@ function getPhotoLayout({ captureShape }, procedure) {
   return captureShape === 'card' ? 'card' : 'page';
 }
 
-/** Returns what one slot adds to the set. A `physical` item and an attachment with no file add nothing. */
+function createExplanationEntry(slot) {
+  return {
+    id: `explanation:${slot.docCode}`,
+    name: getExplanationName(slot),
+    slot,
+    signatures: [LETTER_SIGNATURE],
+    layOut: (context) => layoutExplanationLetter(slot, context),
+  };
+}
+
+function createTranslationEntry(slot) {
+  return {
+    id: `translation:${slot.docCode}`,
+    name: getTranslationName(slot),
+    slot,
+    signatures: [TRANSLATOR_SIGNATURE],
+    layOut: (context) => layoutTranslation(slot, context),
+  };
+}
+
+/** Returns what one slot adds to the set. A `physical` item and a missing attachment add nothing. */
 function listSlotEntries(slot, resolvedCase) {
-  const { docCode, name, template, instance, files } = slot;
-  const layoutSlot = SLOT_LAYOUTS[template.kind];
+  const { docCode, name, template, instance, files, values } = slot;
+  const entry = { id: docCode, name, slot, signatures: template.signatures };
+  const layoutSlot = SLOT_LAYOUTS[template.letterType ?? template.kind];
   if (layoutSlot) {
-    return [{ id: docCode, name, slot, layOut: (context) => layoutSlot(slot, { ...context, instance }) }];
+    return [{ ...entry, layOut: (context) => layoutSlot(slot, { ...context, instance }) }];
   }
-  const photoLayout = getPhotoLayout(template, resolvedCase.procedure);
-  return files.length > 0 ? [{ id: docCode, name, slot, files, photoLayout }] : [];
+  if (files.length === 0) {
+    return slot.isWaived ? [createExplanationEntry(slot)] : [];
+  }
+  const attachmentEntry = { ...entry, files, photoLayout: getPhotoLayout(template, resolvedCase.procedure) };
+  return values.translationMethod === 'inApp' ? [attachmentEntry, createTranslationEntry(slot)] : [attachmentEntry];
 }
 
 /**

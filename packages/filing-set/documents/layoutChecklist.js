@@ -118,11 +118,9 @@ function listOpenItems(resolvedCase) {
   );
 }
 
-function listSignatures(slots) {
-  return slots.flatMap(({ name, template }) =>
-    (template.signatures ?? []).map((signature) =>
-      createLocalizedText((language) => `${name[language]}: ${signature[language]}`),
-    ),
+function listSignatures(entries) {
+  return entries.flatMap(({ name, signatures = [] }) =>
+    signatures.map((signature) => createLocalizedText((language) => `${name[language]}: ${signature[language]}`)),
   );
 }
 
@@ -160,7 +158,7 @@ export function layoutChecklist(entries, { resolvedCase, fontSet }) {
     ...buildTaskList(TEXTS.openItems, listOpenItems(resolvedCase), language),
     buildHeading(TEXTS.documents, language),
     buildDocumentTable(entries, resolvedCase),
-    ...buildTaskList(TEXTS.signatures, listSignatures(filedSlots), language),
+    ...buildTaskList(TEXTS.signatures, listSignatures(entries), language),
     ...buildTaskList(TEXTS.originals, originals, language),
     ...buildTaskList(TEXTS.printing, [TEXTS.printSettings], language),
     ...buildFootnotes(resolvedCase),

@@ -1,5 +1,10 @@
+import { getFullName, getPrintedName } from '../../members/memberNames.js';
+import { isSameSpelling } from '../../text/romanize.js';
+import { findRoleMember } from '../../translations/findRoleMember.js';
 import { createAnswerRule } from '../ruleFactories.js';
 import { ENFORCEMENT_REGULATION_URL } from '../sources.js';
+
+const OPPOSITE_ROLES = { husband: 'wife', wife: 'husband', father: 'mother', mother: 'father' };
 
 const TRANSLATION_PRESENT_RULE = createAnswerRule({
   code: 'translation_missing',
@@ -77,4 +82,86 @@ const TRANSLATOR_DETAILS_RULE = createAnswerRule({
   },
 });
 
-export const TRANSLATION_RULES = [TRANSLATION_PRESENT_RULE, TRANSLATOR_DETAILS_RULE];
+const isNameRow = ({ field, value }) => field.certificateRow?.itemKey === 'name' && Boolean(value);
+
+function isNameOf(member, name) {
+  const spellings = member
+    ? [getFullName(member), getPrintedName(member), member.nameKanji, `${member.givenName} ${member.familyName}`]
+    : [];
+  return spellings.some((spelling) => spelling && isSameSpelling(spelling, name));
+}
+
+function checkTranslatedNames(resolvedCase) {
+  return resolvedCase.documentSlots.flatMap(({ fields, memberId }) => {
+    const context = { ...resolvedCase, person: resolvedCase.family.find(({ id }) => id === memberId) };
+    return fields.filter(isNameRow).flatMap(({ fieldKey, field, value }) => {
+      const { role } = field.certificateRow;
+      const member = findRoleMember(role, context);
+      if (!member || isNameOf(member, value)) return [];
+      const isSwapped = isNameOf(findRoleMember(OPPOSITE_ROLES[role], context), value);
+      return [
+        {
+          severity: 'warning',
+          code: isSwapped ? 'translated_names_swapped' : 'translated_name_differs',
+          fieldKey,
+          parameters: { expectedName: getPrintedName(member) },
+        },
+      ];
+    });
+  });
+}
+
+const TRANSLATED_NAME_REASON = {
+  ja: '「家族」では{expectedName}となっています。',
+  en: 'Family has this person as {expectedName}.',
+  vi: 'Trong mục Gia đình, người này là {expectedName}.',
+  zh: '“家人”中此人为{expectedName}。',
+  ne: 'परिवारमा यो व्यक्ति {expectedName} हो।',
+};
+const TRANSLATED_NAME_REMEDY = {
+  ja: '原本と見比べて、旅券と同じつづりにしてください。',
+  en: 'Compare it with the original, and spell it as in the passport.',
+  vi: 'Hãy đối chiếu bản gốc và viết đúng như hộ chiếu.',
+  zh: '请对照原件，并按护照拼写。',
+  ne: 'सक्कलसँग भिडाएर राहदानीकै हिज्जे लेख्नुहोस्।',
+};
+
+const TRANSLATED_NAMES_RULE = {
+  code: 'translated_names',
+  source: 'https://breakthrough-law.jp/marriage-visa-translation-errors',
+  check: checkTranslatedNames,
+  hasInput: ({ documentSlots }) => documentSlots.some(({ fields }) => fields.some(isNameRow)),
+  title: {
+    ja: '訳文の氏名は家族の氏名と一致',
+    en: 'Names in translations match the family’s',
+    vi: 'Họ tên trong bản dịch khớp với gia đình',
+    zh: '译文中的姓名与家人一致',
+    ne: 'अनुवादका नाम परिवारसँग मिल्छन्',
+  },
+  messages: {
+    translated_name_differs: {
+      title: {
+        ja: '訳文の氏名が違います：{name}',
+        en: 'A translated name differs. {name}',
+        vi: 'Tên trong bản dịch bị khác. {name}',
+        zh: '译文姓名不一致：{name}',
+        ne: 'अनुवादको नाम फरक छ। {name}',
+      },
+      reason: TRANSLATED_NAME_REASON,
+      remedy: TRANSLATED_NAME_REMEDY,
+    },
+    translated_names_swapped: {
+      title: {
+        ja: '訳文で二人が入れ替わっているようです',
+        en: 'Two people seem swapped in the translation',
+        vi: 'Có vẻ hai người bị đảo trong bản dịch',
+        zh: '译文中两人似乎写反了',
+        ne: 'अनुवादमा दुई जनाको नाम साटिएको जस्तो छ',
+      },
+      reason: TRANSLATED_NAME_REASON,
+      remedy: TRANSLATED_NAME_REMEDY,
+    },
+  },
+};
+
+export const TRANSLATION_RULES = [TRANSLATION_PRESENT_RULE, TRANSLATOR_DETAILS_RULE, TRANSLATED_NAMES_RULE];

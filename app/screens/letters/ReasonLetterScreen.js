@@ -1,0 +1,79 @@
+import {
+  composeReasonLetter,
+  LETTER_CLOSING,
+  LETTER_OPENING,
+  LETTER_TOPICS,
+  REASON_LETTER,
+} from '@sorotta/domain/letters/reasonLetter.js';
+import { useTranslation } from 'react-i18next';
+import { CaseFields } from '../../components/fields/CaseFields.js';
+import { Banner, Button, Card, Disclaimer, ListCard, Screen, Section, TwoColumns } from '../../components/index.js';
+import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
+import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { FixedParagraph, TopicParagraph } from './LetterParagraphs.js';
+
+const CHOICE_FIELD_KEYS = LETTER_TOPICS.flatMap(({ key, fields = [] }) => [key, ...fields.map((field) => field.key)]);
+
+function LetterText({ caseId, focusedFieldKey }) {
+  const { t } = useTranslation('letters');
+  const paragraphs = useResolvedCase(caseId, composeReasonLetter);
+  if (!paragraphs?.length) return <Banner icon="lightbulb" message={t('reason.empty')} />;
+  return (
+    <ListCard>
+      <FixedParagraph text={LETTER_OPENING} />
+      {paragraphs.map((paragraph) => (
+        <TopicParagraph
+          key={paragraph.topicKey}
+          caseId={caseId}
+          paragraph={paragraph}
+          focusedFieldKey={focusedFieldKey}
+        />
+      ))}
+      <FixedParagraph text={LETTER_CLOSING} />
+    </ListCard>
+  );
+}
+
+/**
+ * The reason letter's topics, and beside them the Japanese that they produce with its meaning.
+ *
+ * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string, fieldKey?: string }>} props
+ * @returns {import('react').ReactNode}
+ */
+export function ReasonLetterScreen({ navigation, route }) {
+  const { caseId, fieldKey } = route.params;
+  const { t } = useTranslation('letters');
+  const localize = useLocalizedText();
+  const procedure = useResolvedCase(caseId, (resolvedCase) => resolvedCase.procedure);
+  const isInSet = useResolvedCase(caseId, REASON_LETTER.isVisible);
+  if (!procedure) return <MissingCaseScreen />;
+
+  const openPreview = () => navigation.navigate('Preview', { caseId, entryId: REASON_LETTER.code });
+  return (
+    <Screen
+      testID="reason-letter-screen"
+      isWide
+      title={localize(REASON_LETTER.name)}
+      headerAccessory={<SyncIndicator />}
+      footer={isInSet && <Button icon="eye" label={t('preview')} onPress={openPreview} />}
+    >
+      <TwoColumns
+        left={
+          <Section title={t('reason.topics')} description={t('reason.topicsHint')}>
+            <Card>
+              <CaseFields caseId={caseId} fieldKeys={CHOICE_FIELD_KEYS} focusedFieldKey={fieldKey} />
+            </Card>
+          </Section>
+        }
+        right={
+          <Section title={t('reason.letter')} description={t('reason.letterHint')}>
+            <LetterText caseId={caseId} focusedFieldKey={fieldKey} />
+          </Section>
+        }
+      />
+      <Disclaimer procedure={procedure} />
+    </Screen>
+  );
+}

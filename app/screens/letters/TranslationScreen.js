@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { CaseFields } from '../../components/fields/CaseFields.js';
+import { Banner, Button, Card, Disclaimer, Screen, Section } from '../../components/index.js';
+import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
+import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+
+function selectTranslation({ procedure, documentSlots }, docCode) {
+  const slot = documentSlots.find((candidate) => candidate.docCode === docCode);
+  const items = slot?.items.filter(({ field, group }) => (field ?? group).screen === 'translation');
+  return slot && { procedure, name: slot.name, fieldKeys: items.map(({ fieldKey }) => fieldKey) };
+}
+
+/**
+ * The rows of one certificate's translation.
+ *
+ * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string, docCode: string, fieldKey?: string }>} props
+ * @returns {import('react').ReactNode}
+ */
+export function TranslationScreen({ navigation, route }) {
+  const { caseId, docCode, fieldKey } = route.params;
+  const { t } = useTranslation('letters');
+  const localize = useLocalizedText();
+  const translation = useResolvedCase(caseId, (resolvedCase) => selectTranslation(resolvedCase, docCode));
+  if (!translation) return <MissingCaseScreen />;
+
+  const openPreview = () => navigation.navigate('Preview', { caseId, entryId: `translation:${docCode}` });
+  return (
+    <Screen
+      testID="translation-screen"
+      title={t('translation.screenTitle')}
+      headerAccessory={<SyncIndicator />}
+      footer={<Button icon="eye" label={t('preview')} onPress={openPreview} />}
+    >
+      <Banner icon="languages" message={t('translation.intro')} />
+      <Section title={localize(translation.name)}>
+        <Card>
+          <CaseFields caseId={caseId} fieldKeys={translation.fieldKeys} focusedFieldKey={fieldKey} />
+        </Card>
+      </Section>
+      <Disclaimer procedure={translation.procedure} />
+    </Screen>
+  );
+}
