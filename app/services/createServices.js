@@ -10,6 +10,7 @@ import { createAuthService } from './auth/createAuthService.js';
 import { createUnavailableBilling } from './billing/createUnavailableBilling.js';
 import { createAccountLifecycle } from './createAccountLifecycle.js';
 import { createEnvironment } from './createEnvironment.js';
+import { watchCasesForBlanks } from './export/officialBlanks.js';
 import { createPreferences } from './preferences/createPreferences.js';
 import { createReminderService } from './reminders/createReminderService.js';
 import { createAccountStore } from './storage/createAccountStore.js';
@@ -81,6 +82,7 @@ export function createServices({ platform, apiUrl, createBilling = createUnavail
   const accountStore = createAccountStore(platform);
   const documentFiles = createDocumentFiles({ platform, api, accountStore });
   const caseViews = createCaseViews({ accountStore, preferences, environment });
+  watchCasesForBlanks({ platform, api, environment, accountStore, caseViews });
   const actions = {
     ...createMemberActions({ platform, accountStore }),
     ...createCaseActions({ platform, clock, accountStore, caseViews }),

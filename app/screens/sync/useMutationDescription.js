@@ -1,5 +1,6 @@
 import { getDisplayValue } from '@sorotta/domain/fields/formatValue.js';
 import { normalizeValue } from '@sorotta/domain/fields/normalizeValue.js';
+import { findPlanField } from '@sorotta/domain/itinerary/planFields.js';
 import { MEMBER_FIELDS } from '@sorotta/domain/members/memberFields.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { findCaseOfDocument } from '@sorotta/domain/sync/records.js';
@@ -21,7 +22,9 @@ function findField(resolvedCase, { entity, key }) {
   const resolvedField = [...(resolvedCase?.fields.values() ?? [])].find(
     ({ fieldKey, binding }) => binding.entity === entity && (binding.property ?? fieldKey) === key,
   );
-  return resolvedField && { ...resolvedField.field, options: resolvedField.options, getOptions: undefined };
+  return resolvedField
+    ? { ...resolvedField.field, options: resolvedField.options, getOptions: undefined }
+    : findPlanField(key ?? '');
 }
 
 /**

@@ -18,7 +18,8 @@ import { listChanges } from './listChanges.js';
  */
 export async function loadAccountRecords(transaction, accountId) {
   await lockAccount(transaction, accountId);
-  const { members, cases } = applyChanges(EMPTY_RECORDS, await listChanges(transaction, accountId, 0));
+  const { changes } = await listChanges(transaction, accountId, 0);
+  const { members, cases } = applyChanges(EMPTY_RECORDS, changes);
   return { members: sortMembers(Object.values(members)), cases: sortCases(Object.values(cases)) };
 }
 

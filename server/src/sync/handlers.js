@@ -1,18 +1,15 @@
-import { lockAccount } from '../account/queries.js';
 import { applyMutations } from './applyMutations.js';
 import { listChanges, NO_CHANGES } from './listChanges.js';
 import { getRevision } from './queries.js';
 import { syncRoute } from './routes.js';
 
 async function pullChanges(database, accountId, cursor) {
-  if ((await getRevision(database, accountId)) === cursor) {
-    return { revision: cursor, changes: NO_CHANGES };
+  const revision = await getRevision(database, accountId);
+  if (revision === cursor) {
+    return { revision, changes: NO_CHANGES };
   }
-  return database.runTransaction(async (transaction) => {
-    const { revision } = await lockAccount(transaction, accountId);
-    // A cursor is ahead of the account after a database restore. That device pulls everything again.
-    return { revision, changes: await listChanges(transaction, accountId, cursor > revision ? 0 : cursor) };
-  });
+  // A cursor is ahead of the account after a database restore. That device pulls everything again.
+  return listChanges(database, accountId, cursor > revision ? 0 : cursor);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { toCamelCase } from '../database/createDatabase.js';
+
 const CHANGE_QUERIES = {
   members: 'SELECT id FROM members WHERE account_id = $1 AND revision > $2',
   memberValues: 'SELECT member_id, key, value, source FROM member_values WHERE account_id = $1 AND revision > $2',
@@ -16,6 +18,11 @@ const CHANGE_QUERIES = {
   tombstones: 'SELECT entity, id, case_id FROM tombstones WHERE account_id = $1 AND revision > $2',
 };
 
+const CHANGE_COLUMNS = Object.entries(CHANGE_QUERIES).map(
+  ([name, sql]) => `(SELECT coalesce(json_agg(change), '[]') FROM (${sql}) AS change) AS "${name}"`,
+);
+const SELECT_CHANGES = `SELECT (SELECT revision FROM accounts WHERE id = $1), ${CHANGE_COLUMNS.join(', ')}`;
+
 /** @type {import('@sorotta/domain/sync/applyChanges.js').Changes} */
 export const NO_CHANGES = Object.fromEntries(Object.keys(CHANGE_QUERIES).map((name) => [name, []]));
 
@@ -23,22 +30,27 @@ function omitNullValues(row) {
   return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
 }
 
+function convertKeys(row) {
+  return Object.fromEntries(Object.entries(row).map(([columnName, value]) => [toCamelCase(columnName), value]));
+}
+
 /**
- * Lists the rows that changed after `cursor`. Hold the account's lock, so that the rows belong to one revision.
+ * Lists the rows that changed after `cursor`. One statement reads one snapshot, so all rows belong to `revision`.
  *
- * @param {import('../database/createDatabase.js').Queryable} transaction
+ * @param {import('../database/createDatabase.js').Queryable} queryable
  * @param {string} accountId
  * @param {number} cursor
- * @returns {Promise<import('@sorotta/domain/sync/applyChanges.js').Changes>}
+ * @returns {Promise<{ revision: number, changes: import('@sorotta/domain/sync/applyChanges.js').Changes }>}
  */
-export async function listChanges(transaction, accountId, cursor) {
-  const changes = {};
-  for (const [name, sql] of Object.entries(CHANGE_QUERIES)) {
-    changes[name] = await transaction.query(sql, [accountId, cursor]);
-  }
+export async function listChanges(queryable, accountId, cursor) {
+  const { revision, ...rowLists } = await queryable.queryOne(SELECT_CHANGES, [accountId, cursor]);
+  const changes = Object.fromEntries(Object.entries(rowLists).map(([name, rows]) => [name, rows.map(convertKeys)]));
   return {
-    ...changes,
-    cases: changes.cases.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
-    documents: changes.documents.map(omitNullValues),
+    revision,
+    changes: {
+      ...changes,
+      cases: changes.cases.map((row) => ({ ...row, createdAt: new Date(row.createdAt).toISOString() })),
+      documents: changes.documents.map(omitNullValues),
+    },
   };
 }
