@@ -11,7 +11,7 @@ import { isEmployerFilling } from '../../fields/sections/employerSections.js';
 const EMPLOYER_SHEET_IDS = ['extension-n-employer-1', 'extension-n-employer-2'];
 
 function createFormN(name, firstSheetId) {
-  return createApplicationForm({
+  const form = createApplicationForm({
     name,
     sheetIds: (context) => [
       firstSheetId,
@@ -20,6 +20,7 @@ function createFormN(name, firstSheetId) {
     ],
     signatures: [APPLICANT_SIGNATURE, EMPLOYER_SIGNATURE],
   });
+  return { ...form, employerSheetIds: EMPLOYER_SHEET_IDS };
 }
 
 export const RENEWAL_FORM_N = createFormN(RENEWAL_FORM_NAME, 'extension-applicant-1');

@@ -254,7 +254,7 @@ export const JAPANESE_LEVEL_OPTIONS = [
   {
     value: 'n1',
     label: {
-      ja: 'N1・BJT480点以上・外国の大学で日本語専攻',
+      ja: 'N1、BJT480点以上又は外国の大学で日本語専攻',
       en: 'JLPT N1, BJT 480, or a Japanese major abroad',
       vi: 'JLPT N1, BJT 480 hoặc chuyên ngành tiếng Nhật ở nước ngoài',
       zh: 'N1、BJT480分或在外国大学主修日语',
@@ -264,7 +264,7 @@ export const JAPANESE_LEVEL_OPTIONS = [
   {
     value: 'n2',
     label: {
-      ja: 'N2・BJT400点以上',
+      ja: 'N2又はBJT400点以上',
       en: 'JLPT N2 or BJT 400',
       vi: 'JLPT N2 hoặc BJT 400',
       zh: 'N2或BJT400分',
