@@ -21,6 +21,13 @@ const REMEDIES = {
     zh: '请控制在{maxLength}个字符以内。',
     ne: 'बढीमा {maxLength} अक्षर लेख्नुहोस्।',
   },
+  character_unprintable: {
+    ja: '印字できない文字があります。ローマ字か日本語で入力してください。',
+    en: 'Some characters cannot be printed. Use Roman letters or Japanese.',
+    vi: 'Có ký tự không in được. Hãy dùng chữ Latinh hoặc tiếng Nhật.',
+    zh: '含有无法打印的字符，请使用拉丁字母或日文。',
+    ne: 'केही अक्षर छाप्न मिल्दैन। रोमन (अङ्ग्रेजी) अक्षर वा जापानीमा लेख्नुहोस्।',
+  },
   name_not_roman: {
     ja: '旅券のとおり、ローマ字で入力してください。',
     en: 'Use Roman letters, as in the passport.',

@@ -1,5 +1,6 @@
 import { MAX_ANSWER_LENGTH, MAX_LINE_LENGTH } from '../limits.js';
 import { cleanLine, cleanParagraphs } from '../text/cleanText.js';
+import { findUnprintableCharacters } from '../text/printableCharacters.js';
 import { parseChoice, parseMultiChoice } from './parsers/choiceParsers.js';
 import { parseDate, parseYearMonth } from './parsers/dateParsers.js';
 import {
@@ -67,5 +68,8 @@ export function normalizeValue(field, rawValue, context) {
   if (rawValue === '') return {};
   if (rawValue.length > getMaxLength(field)) return { errorCode: 'text_too_long' };
   const text = field.type === 'longText' ? cleanParagraphs(rawValue) : cleanLine(rawValue);
-  return text === '' ? {} : PARSERS[field.type](text, field, context);
+  if (text === '') return {};
+  const result = PARSERS[field.type](text, field, context);
+  const isUnprintable = result.value && field.isPrinted !== false && findUnprintableCharacters(result.value).length > 0;
+  return isUnprintable ? { errorCode: 'character_unprintable' } : result;
 }

@@ -11,7 +11,7 @@ const ROLE_BY_KINSHIP = {
 
 // RELATIVE_ROLES[a][b] is what b is to a, where a and b are roles relative to the account holder.
 const RELATIVE_ROLES = {
-  self: { spouse: 'spouse', child: 'child' },
+  self: { spouse: 'spouse', child: 'child', parent: 'parent' },
   spouse: {
     self: 'spouse',
     child: 'child',

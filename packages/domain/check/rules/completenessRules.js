@@ -1,4 +1,3 @@
-import { findUnprintableCharacters } from '../../text/printableCharacters.js';
 import { getValidationParameters } from '../describeFinding.js';
 import { createAnswerRule } from '../ruleFactories.js';
 import { APPLICATION_FORM_SOURCE, COMMON_DEFECTS_URL, COMMON_REFUSALS_URL } from '../sources.js';
@@ -220,58 +219,6 @@ export const HOME_COUNTRY_ADDRESS_RULE = {
         vi: 'Hãy nhập địa chỉ gia đình hoặc nơi ở cuối cùng tại quê nhà.',
         zh: '请填写老家或来日前的住址。',
         ne: 'परिवारको वा त्यहाँको पछिल्लो ठेगाना लेख्नुहोस्।',
-      },
-    },
-  },
-};
-
-function checkPrintableCharacters({ fields }) {
-  return [...fields.values()]
-    .filter(({ field, value, options }) => value && !options && field.isPrinted !== false)
-    .map(({ fieldKey, value }) => ({ fieldKey, characters: findUnprintableCharacters(value).slice(0, 5).join(' ') }))
-    .filter(({ characters }) => characters !== '')
-    .map(({ fieldKey, characters }) => ({
-      severity: 'error',
-      code: 'character_unprintable',
-      fieldKey,
-      parameters: { characters },
-    }));
-}
-
-/** @type {Rule} */
-export const PRINTABLE_CHARACTERS_RULE = {
-  code: 'printable_characters',
-  source: APPLICATION_FORM_SOURCE,
-  check: checkPrintableCharacters,
-  title: {
-    ja: 'すべての文字を印字できる',
-    en: 'Every character can be printed',
-    vi: 'Mọi ký tự đều in được',
-    zh: '所有字符均可打印',
-    ne: 'सबै अक्षर छाप्न मिल्छ',
-  },
-  messages: {
-    character_unprintable: {
-      title: {
-        ja: '印字できない文字：{name}',
-        en: 'Cannot be printed: {name}',
-        vi: 'Không in được: {name}',
-        zh: '无法打印：{name}',
-        ne: 'छाप्न मिल्दैन: {name}',
-      },
-      reason: {
-        ja: '「{characters}」は申請書に印字できません。',
-        en: 'The form cannot show these characters: {characters}',
-        vi: 'Đơn không in được các ký tự: {characters}',
-        zh: '申请表无法显示这些字符：{characters}',
-        ne: 'फारममा यी अक्षर छापिँदैनन्: {characters}',
-      },
-      remedy: {
-        ja: 'ローマ字か日本語で入力してください。',
-        en: 'Use Roman letters or Japanese.',
-        vi: 'Hãy dùng chữ Latinh hoặc tiếng Nhật.',
-        zh: '请使用拉丁字母或日文。',
-        ne: 'रोमन (अङ्ग्रेजी) अक्षर वा जापानीमा लेख्नुहोस्।',
       },
     },
   },
