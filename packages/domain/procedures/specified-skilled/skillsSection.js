@@ -1,7 +1,8 @@
 import { hasScopeValue, hasValue } from '../../cases/conditions.js';
 import { NATIONALITY_OPTIONS } from '../../fields/options/nationalities.js';
-import { INTERNSHIP_OPTIONS, LANGUAGE_EXAM_OPTIONS, listSkillExamOptions } from './examOptions.js';
+import { LANGUAGE_EXAM_OPTIONS, listSkillExamOptions } from './examOptions.js';
 import { getGrade, hasGrade } from './grades.js';
+import { INTERNSHIP_OPTIONS } from './internshipOptions.js';
 
 const PROOF_OPTIONS = [
   {

@@ -1,4 +1,4 @@
-import { INTERNSHIP_NAME_SEPARATOR } from '@sorotta/domain/procedures/specified-skilled/examOptions.js';
+import { INTERNSHIP_NAME_SEPARATOR } from '@sorotta/domain/procedures/specified-skilled/internshipOptions.js';
 
 /** @typedef {import('../../layout/createAnswerReader.js').AnswerReader} AnswerReader */
 
