@@ -10,7 +10,8 @@ function createNetworkError() {
 function injectNetworkFaults(api, faults, exchanges) {
   const sendRequest = api.defaults.adapter;
   api.defaults.adapter = async (config) => {
-    if (faults.shouldDropRequest(config)) throw createNetworkError();
+    // Blanks download in the background, and would draw on a seeded run's random faults at varying times.
+    if (config.url.startsWith('/blanks/') || faults.shouldDropRequest(config)) throw createNetworkError();
     const response = await sendRequest(config);
     exchanges.push({ url: config.url, requestBody: config.data, responseBody: response.data });
     await faults.beforeResponse(config);

@@ -9,7 +9,6 @@ import {
   Screen,
   Section,
   useConfirm,
-  useToast,
 } from '../../components/index.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRequestErrorToast } from '../../hooks/useRequestErrorToast.js';
@@ -25,11 +24,9 @@ export function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const { auth } = useServices();
   const confirm = useConfirm();
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const deletion = useMutation({
     mutationFn: auth.deleteAccount,
-    onSuccess: () => showToast(t('deletion.done')),
     onError: useRequestErrorToast(),
   });
 
