@@ -8,7 +8,7 @@ const SIZE_STEP = 0.5;
 const LINE_HEIGHT_EMS = 1.15;
 const BASELINE_EMS = 0.92;
 const VERTICAL_ALIGNMENT_RATIOS = { top: 0, middle: 0.5, bottom: 1 };
-const CONTINUATION_MARKS = ['（別紙に続く）', '別紙', '*'];
+const CONTINUATION_MARKS = ['（別紙に続く）', '(別紙)', '別紙', '*'];
 
 function getCapacity(box, ruledLineCount, size) {
   const { width, height } = getSize(box);

@@ -5,7 +5,7 @@ import { layoutFlow } from './flow/layoutFlow.js';
 import { layoutSheet } from './layoutSheet.js';
 
 const ADDENDUM_TABLE_SIZE = 8;
-const ADDENDUM_COLUMN_PADDING = 8;
+const ADDENDUM_COLUMN_PADDING = 30;
 
 function buildOverflowBlocks({ label, fieldKey, text, columns, rows }) {
   const heading = { type: 'heading', text: label };

@@ -41,6 +41,13 @@ function listRowItems({ columns, top, rowHeight, rowCount, secondBlockOffset = 0
   });
 }
 
+function layoutRowAnswers(table, rowIndex, context) {
+  const rowName = `${table.continuesOnNextSheet ? `${context.copyIndex + 1}枚目 ` : ''}${rowIndex + 1}行目`;
+  return listRowItems(table, rowIndex).flatMap((item) =>
+    layoutItemAnswers({ ...item, label: `${rowName} ${getItemLabel(item, context.reader)}` }, context),
+  );
+}
+
 function layoutPointer(table, overflowReaders, { fontSet, reader }) {
   const columns = table.columns.filter((column) => column.fieldKey || column.getText);
   const { right, y } = table.pointer ?? {
@@ -100,9 +107,7 @@ export function layoutTableAnswers(table, context) {
   const startIndex = table.continuesOnNextSheet ? context.copyIndex * capacity : 0;
   const answers = rowReaders
     .slice(startIndex, startIndex + capacity)
-    .flatMap((reader, rowIndex) =>
-      listRowItems(table, rowIndex).flatMap((item) => layoutItemAnswers(item, { ...context, reader })),
-    );
+    .flatMap((reader, rowIndex) => layoutRowAnswers(table, rowIndex, { ...context, reader }));
   const hasOverflow = !table.continuesOnNextSheet && rowReaders.length > capacity;
   return hasOverflow ? [...answers, layoutPointer(table, rowReaders.slice(capacity), context)] : answers;
 }
