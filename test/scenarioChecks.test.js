@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
@@ -11,6 +12,10 @@ const postalTable = await loadPostalTable();
 
 function listErrorTargets(caseInput) {
   return checkCase(resolveCase(caseInput)).errors.map(({ fieldKey, docCode }) => fieldKey ?? docCode);
+}
+
+function isSameAnswer(first, second) {
+  return first === second || (first.binding.entity === 'member' && isDeepStrictEqual(first.binding, second.binding));
 }
 
 test('every procedure has a scenario', () => {
@@ -35,7 +40,8 @@ for (const scenarioName of SCENARIO_NAMES) {
       );
 
       for (const field of requiredFields) {
-        assert.deepEqual(listErrorTargets(setFieldValue(freezeCase(resolvedCase), field, '')), [field.fieldKey]);
+        const { fieldKey } = requiredFields.find((other) => isSameAnswer(other, field));
+        assert.deepEqual(listErrorTargets(setFieldValue(freezeCase(resolvedCase), field, '')), [fieldKey]);
       }
     });
 

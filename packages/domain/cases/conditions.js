@@ -37,3 +37,12 @@ export function hasScopeValue(key, ...expectedValues) {
 export function matchAll(...conditions) {
   return (context) => conditions.every((condition) => condition(context));
 }
+
+/**
+ * @param {string} fieldKey A `multiChoice` field.
+ * @param {...string} expectedValues
+ * @returns {Condition} True when one of `expectedValues` is chosen.
+ */
+export function includesValue(fieldKey, ...expectedValues) {
+  return ({ values }) => (values[fieldKey] ?? '').split(',').some((value) => expectedValues.includes(value));
+}

@@ -4,6 +4,8 @@ import { COE_COLUMNS } from './coeColumns.js';
 import { CHANGE_COLUMNS, EXTENSION_COLUMNS } from './commonColumns.js';
 import { encodeCsv } from './encodeCsv.js';
 import { listSheetNColumns } from './sheetNColumns.js';
+import { listSheetPColumns } from './sheetPColumns.js';
+import { listSheetRColumns } from './sheetRColumns.js';
 import { listSheetUColumns } from './sheetUColumns.js';
 import { listSheetVColumns } from './sheetVColumns.js';
 
@@ -17,6 +19,8 @@ const NO_ONLINE_ROUTE_WORKSHEET = { name: '共通項目(オンライン申請の
 /** By sheet letter: `(workbook) => Column[]`. */
 const LETTER_COLUMN_LISTERS = {
   N: listSheetNColumns,
+  P: listSheetPColumns,
+  R: listSheetRColumns,
   U: listSheetUColumns,
   V: listSheetVColumns,
 };

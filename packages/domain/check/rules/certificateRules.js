@@ -1,5 +1,6 @@
 import { addMonths, countDaysBetween } from '../../dates/calendarDates.js';
 import { getTaxYearName, listTaxYears } from '../../documents/taxYears.js';
+import { CERTIFICATE_MAX_AGE_MONTHS } from '../../documents/templates/municipalDocuments.js';
 import { createAnswerRule, hasAnswer, listAnswers } from '../ruleFactories.js';
 import { COMMON_DEFECTS_URL, DEPENDENT_PAGE_URL, PERMANENT_RESIDENCE_LIST_URL } from '../sources.js';
 
@@ -11,9 +12,10 @@ const isDatedCertificate = ({ template, values }) => template.captureShape !== '
 
 function checkCertificateAge({ documentSlots, filingDate }) {
   return documentSlots.filter(isDatedCertificate).flatMap(({ docCode, template, values }) => {
-    const lastValidDate = addMonths(values.issuedOn, template.maxAgeMonths);
+    const monthCount = template.maxAgeMonths ?? CERTIFICATE_MAX_AGE_MONTHS;
+    const lastValidDate = addMonths(values.issuedOn, monthCount);
     const remainingDayCount = countDaysBetween(filingDate, lastValidDate);
-    const parameters = { lastValidDate, monthCount: template.maxAgeMonths };
+    const parameters = { lastValidDate, monthCount };
     if (remainingDayCount < 0) return [{ severity: 'error', code: 'certificate_expired', docCode, parameters }];
     if (remainingDayCount >= EXPIRY_WARNING_DAY_COUNT) return [];
     return [{ severity: 'warning', code: 'certificate_expiring', docCode, parameters }];

@@ -7,8 +7,17 @@ import { VALIDATION_MESSAGES } from '../validationMessages.js';
 
 const isBlank = ({ value, errorCode }) => value === undefined && !errorCode;
 
+/** A member's property can stand in several sections, such as the sponsor's and the relatives'. It is one answer. */
+function isFirstOccurrence({ binding }, index, fields) {
+  const isSameProperty = (other) =>
+    other.binding.memberId === binding.memberId && other.binding.property === binding.property;
+  return binding.entity !== 'member' || fields.findIndex(isSameProperty) === index;
+}
+
 function checkRequiredFields({ fields, groups }) {
-  const blankFields = [...fields.values()].filter((field) => field.isRequired && isBlank(field));
+  const blankFields = [...fields.values()]
+    .filter((field) => field.isRequired && isBlank(field))
+    .filter(isFirstOccurrence);
   const emptyGroups = [...groups.values()].filter((group) => group.isRequired && group.rows.length === 0);
   return [...blankFields, ...emptyGroups].map(({ fieldKey, group }) => ({
     severity: 'error',

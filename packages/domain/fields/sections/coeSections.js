@@ -14,6 +14,8 @@ import { CHECK_QUESTION } from './situationSection.js';
 
 const PASSPORT_FIELDS = [MEMBER_FIELDS.passportNumber, MEMBER_FIELDS.passportExpiry];
 const IDENTITY_SECTION = createIdentitySection([BIRTHPLACE_FIELD]);
+// The visa form prints airports in English, and this form in Japanese.
+const PORT_OPTIONS = AIRPORT_OPTIONS.map(({ value, label }) => ({ value, label }));
 const DECLARATION = { type: 'yesNo', isCaseSpecific: true };
 const COUNT = { type: 'integer', maxValue: 999, isCaseSpecific: true };
 const PAST_DATE = { type: 'date', dateRule: 'notFuture', isCaseSpecific: true };
@@ -85,7 +87,7 @@ const TRAVEL_FIELDS = [
     key: 'portOfEntry',
     type: 'choice',
     isCaseSpecific: true,
-    options: AIRPORT_OPTIONS,
+    options: PORT_OPTIONS,
     label: { ja: '上陸予定港', en: 'Arrival airport', vi: 'Sân bay nhập cảnh', zh: '入境机场', ne: 'आइपुग्ने विमानस्थल' },
   },
   {

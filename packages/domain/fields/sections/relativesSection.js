@@ -108,6 +108,8 @@ export const RELATIVES_SECTION = {
         },
         {
           key: 'employerName',
+          getSuggestedValue: ({ person, sponsor, values }) =>
+            person.id === sponsor?.id ? values['sponsor.employerName'] : undefined,
           type: 'text',
           isRequired: false,
           label: {

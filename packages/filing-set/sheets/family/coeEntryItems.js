@@ -1,0 +1,198 @@
+export const COE_TRAVEL_ITEMS = [
+  {
+    type: 'date',
+    fieldKey: 'plannedEntryDate',
+    ja: { text: '12 入国予定年月日', x: 16, y: 151.1, right: 39.2 },
+    en: { text: 'Date of entry', x: 21.1, y: 153.8, right: 31.6 },
+    line: { left: 44.8, right: 99.4, y: 154.4 },
+    units: { yearX: 64.6, monthX: 81.4, dayX: 96.1, y: 151, englishY: 153.7 },
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'portOfEntry',
+    ja: { text: '13 上陸予定港', x: 108.2, y: 151.1, right: 126 },
+    en: { text: 'Port of entry', x: 113.8, y: 153.8, right: 123.7 },
+    line: { left: 132.8, right: 190.2, y: 154.4 },
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'desiredPeriod',
+    ja: { text: '14 滞在予定期間', x: 16, y: 157.4, right: 36.5 },
+    en: { text: 'Intended length of stay', x: 21.1, y: 160.1, right: 39.6 },
+    line: { left: 44.8, right: 99.4, y: 160.7 },
+  },
+  {
+    type: 'circledChoice',
+    fieldKey: 'hasCompanions',
+    ja: { text: '15 同伴者の有無', x: 108.2, y: 157.4, right: 128.6 },
+    en: { text: 'Accompanying persons, if any', x: 113.8, y: 160.1, right: 138 },
+    captions: [
+      { text: '有 ・ 無', x: 150.5, y: 157.4, right: 161.5 },
+      { text: 'Yes / No', x: 150.3, y: 160.1, right: 161.3 },
+    ],
+    choices: [
+      { value: 'yes', x: 151.9, y: 156.4 },
+      { value: 'no', x: 160.2, y: 156.4 },
+    ],
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'visaApplicationPlace',
+    ja: { text: '16 査証申請予定地', x: 16, y: 163.7, right: 39.2 },
+    en: { text: 'Intended place to apply for visa', x: 21.1, y: 166.4, right: 46.2 },
+    line: { left: 53.2, right: 107.7, y: 167 },
+  },
+];
+
+export const COE_HISTORY_ITEMS = [
+  {
+    type: 'circledChoice',
+    fieldKey: 'hasPastEntries',
+    ja: { text: '17 過去の出入国歴', x: 16, y: 169.8, right: 39 },
+    en: { text: 'Past entry into / departure from Japan', x: 21.6, y: 172.5, right: 52.1 },
+    captions: [
+      { text: '有 ・ 無', x: 66.7, y: 169.8, right: 77.8 },
+      { text: 'Yes / No', x: 66.5, y: 172.5, right: 77.6 },
+      { text: '（上記で『有』を選択した場合）', x: 24.3, y: 175.3, right: 51.8, size: 6.2 },
+      { text: '(Fill in the followings when the answer is "Yes")', x: 53.3, y: 175.3, right: 91 },
+    ],
+    choices: [
+      { value: 'yes', x: 68.1, y: 168.9 },
+      { value: 'no', x: 76.4, y: 168.9 },
+    ],
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'pastEntryCount',
+    align: 'center',
+    ja: { text: '回数', x: 25.2, y: 178.2, right: 30.5 },
+    captions: [
+      { text: '回', x: 45.3, y: 178.2 },
+      { text: 'time(s)', x: 45.3, y: 180.8 },
+    ],
+    line: { left: 32.3, right: 44.9, y: 181.4 },
+  },
+  {
+    type: 'date',
+    fieldKey: 'lastEntryDate',
+    size: 8,
+    ja: { text: '直近の出入国歴', x: 57.9, y: 178.2, right: 76.5 },
+    en: { text: 'The latest entry from', x: 57.8, y: 180.8, right: 74.4 },
+    line: { left: 82.6, right: 132.9, y: 181.4 },
+    units: { yearX: 98.1, monthX: 114.9, dayX: 129.2, y: 178.1, englishY: 180.7 },
+  },
+  {
+    type: 'date',
+    fieldKey: 'lastDepartureDate',
+    size: 8,
+    ja: { text: 'から', x: 134.9, y: 178.1, right: 139.5 },
+    en: { text: 'to', x: 135.3, y: 180.8 },
+    line: { left: 141.2, right: 190.2, y: 181.4 },
+    units: { yearX: 156.7, monthX: 172.9, dayX: 186.6, y: 178.1, englishY: 180.7 },
+  },
+  {
+    type: 'circledChoice',
+    fieldKey: 'hasPastCoeApplications',
+    ja: { text: '18 過去の在留資格認定証明書交付申請歴', x: 16, y: 185.1, right: 65.7 },
+    en: { text: 'Past history of applying for a certificate of eligibility', x: 21.6, y: 187.8, right: 61.9 },
+    captions: [
+      { text: '有 ・ 無', x: 83.5, y: 185.1, right: 94.5 },
+      { text: 'Yes / No', x: 83.3, y: 187.7, right: 94.3 },
+      { text: '（上記で『有』を選択した場合）', x: 41.1, y: 192.4, right: 68.5, size: 6.2 },
+      { text: '(Fill in the followings when the answer is "Yes")', x: 41.6, y: 195.3, right: 79.3 },
+    ],
+    choices: [
+      { value: 'yes', x: 84.8, y: 184.2 },
+      { value: 'no', x: 93.2, y: 184.2 },
+    ],
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'pastCoeApplicationCount',
+    align: 'center',
+    ja: { text: '回数', x: 83.1, y: 192.5, right: 88.4 },
+    captions: [
+      { text: '回', x: 104, y: 192.5 },
+      { text: 'time(s)', x: 103.9, y: 195.3 },
+    ],
+    line: { left: 90.9, right: 103.5, y: 196.1 },
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'coeRefusalCount',
+    align: 'center',
+    ja: { text: '（うち不交付となった回数）', x: 112.4, y: 192.4, right: 136.3, size: 6.2 },
+    en: { text: '（Of these applications, the number of times of non-issuance）', x: 112.3, y: 195.3, right: 161.8 },
+    captions: [
+      { text: '回', x: 178.6, y: 192.5 },
+      { text: 'time(s)', x: 178.5, y: 195.3 },
+    ],
+    line: { left: 166, right: 178.1, y: 196.1 },
+  },
+  {
+    type: 'circledChoice',
+    fieldKey: 'hasCriminalRecord',
+    ja: {
+      text: '19 犯罪を理由とする処分を受けたことの有無 （日本国外におけるものを含む。）※交通違反等による処分を含む。',
+      x: 16,
+      y: 199.8,
+      right: 142.4,
+    },
+    en: {
+      text: 'Criminal record (in Japan / overseas)※Including dispositions due to traffic violations, etc.',
+      x: 24.3,
+      y: 202.5,
+      right: 95.7,
+    },
+    choices: [
+      { value: 'yes', x: 25.7, y: 204.4 },
+      { value: 'no', x: 180.3, y: 204.4 },
+    ],
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'criminalRecordDetails',
+    ja: { text: '有 （具体的内容', x: 24.4, y: 205.4, right: 43.3 },
+    en: { text: 'Yes ( Detail:', x: 24.3, y: 208, right: 35.2 },
+    captions: [
+      { text: '） ・ 無', x: 171.5, y: 205.4, right: 181.6 },
+      { text: ') / No', x: 171.7, y: 208, right: 181.7 },
+    ],
+    line: { left: 53.2, right: 170.1, y: 208.6 },
+  },
+  {
+    type: 'circledChoice',
+    fieldKey: 'hasDeportation',
+    ja: { text: '20 退去強制又は出国命令による出国の有無', x: 16, y: 211.5, right: 67 },
+    en: { text: 'Departure by deportation /departure order', x: 21.6, y: 214.2, right: 55.3 },
+    captions: [
+      { text: '有 ・ 無', x: 87.7, y: 211.5, right: 98.7 },
+      { text: 'Yes / No', x: 87.5, y: 214.2, right: 98.5 },
+      { text: '（上記で『有』を選択した場合）', x: 24.3, y: 217.2, right: 51.8, size: 6.2 },
+      { text: '(Fill in the followings when the answer is "Yes")', x: 24.8, y: 220, right: 62.5 },
+    ],
+    choices: [
+      { value: 'yes', x: 89, y: 210.6 },
+      { value: 'no', x: 97.4, y: 210.6 },
+    ],
+  },
+  {
+    type: 'textLine',
+    fieldKey: 'deportationCount',
+    align: 'center',
+    ja: { text: '回数', x: 74.7, y: 217.3, right: 80 },
+    captions: [
+      { text: '回', x: 95.6, y: 217.3 },
+      { text: 'time(s)', x: 95.5, y: 220 },
+    ],
+    line: { left: 82.6, right: 95.2, y: 220.6 },
+  },
+  {
+    type: 'date',
+    fieldKey: 'lastDeportationDate',
+    ja: { text: '直近の送還歴', x: 104, y: 217.3, right: 119.9 },
+    en: { text: 'The latest departure by deportation', x: 103.9, y: 220, right: 132.2 },
+    line: { left: 141.2, right: 190.2, y: 220.6 },
+    units: { yearX: 156.7, monthX: 172.9, dayX: 186.6, y: 217.1, englishY: 219.8 },
+  },
+];

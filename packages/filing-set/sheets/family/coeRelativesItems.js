@@ -1,0 +1,132 @@
+import { createRelativeColumns } from './relativeColumns.js';
+
+const COHABITATION_COLUMN = {
+  ja: { text: '有・無', x: 109, y: 244.9, right: 115.1, size: 7 },
+  en: { text: 'Yes / No', x: 108.2, y: 247.6, right: 115.9, size: 7 },
+  choices: [
+    { value: 'yes', x: 110.2, y: 244, width: 3.6, height: 3.2 },
+    { value: 'no', x: 113.9, y: 244, width: 3.6, height: 3.2 },
+  ],
+};
+
+export const COE_RELATIVES_ITEMS = [
+  {
+    type: 'circledChoice',
+    fieldKey: 'hasRelativesInJapan',
+    ja: {
+      text: '21 在日親族（父・母・配偶者・子・兄弟姉妹・祖父母・叔(伯)父・叔(伯)母など）及び同居者',
+      x: 16,
+      y: 223.5,
+      right: 115.2,
+    },
+    en: {
+      text: 'Family in Japan (father, mother, spouse, children, siblings, grandparents, uncle, aunt and others) and anyone you currently reside with',
+      x: 22.1,
+      y: 226.2,
+      right: 129.7,
+    },
+    captions: [
+      {
+        text: '有 （「有」の場合は，以下の欄に在日親族及び同居者を記入してください。）',
+        x: 24.4,
+        y: 229.7,
+        right: 108.6,
+      },
+      { text: '・ 無', x: 110.4, y: 229.7, right: 116.2 },
+      {
+        text: 'Yes (If yes, please fill in your family members in Japan and anyone you currently reside with in the following columns.)',
+        x: 24.3,
+        y: 232.3,
+        right: 119.3,
+      },
+      { text: '/ No', x: 122.3, y: 232.3, right: 128.1 },
+    ],
+    choices: [
+      { value: 'yes', x: 25.7, y: 228.7 },
+      { value: 'no', x: 114.9, y: 228.7 },
+    ],
+  },
+  {
+    type: 'table',
+    fieldKey: 'relatives',
+    top: 242.8,
+    rowHeight: 5.43,
+    rowCount: 4,
+    pointer: { right: 193.5, y: 268.4 },
+    columns: createRelativeColumns([15.5, 32.3, 70, 86.7, 103.5, 120.3, 158, 194.2], COHABITATION_COLUMN),
+    captions: [
+      { text: '在留カード番号', x: 169.8, y: 234.8, right: 182.7, size: 5.5 },
+      { text: '続 柄', x: 20.5, y: 237.7, right: 27.6 },
+      { text: '氏 名', x: 47.7, y: 237.7, right: 54.8 },
+      { text: '生年月日', x: 73.2, y: 237.7, right: 83.9 },
+      { text: '国 籍・地 域', x: 87.5, y: 237.7, right: 103.1 },
+      { text: '同居予定の有無', x: 104.3, y: 237.7, right: 119.8, size: 6.4 },
+      { text: '勤務先名称・通学先名称', x: 125.3, y: 237.7, right: 153.3 },
+      { text: '特別永住者証明書番号', x: 166.5, y: 237.4, right: 186, size: 5.5 },
+      { text: 'Intended to reside', x: 107.1, y: 239.9, right: 116.8, size: 4.2 },
+      { text: 'Residence card number', x: 167.8, y: 239.9, right: 184.7, size: 5.5 },
+      { text: 'Relationship', x: 19, y: 241.1, right: 29 },
+      { text: 'Name', x: 48.9, y: 241.1 },
+      { text: 'Date of birth', x: 73.6, y: 241.1, right: 83.5 },
+      { text: 'Nationality/Region', x: 87.9, y: 241.1, right: 102.6 },
+      { text: 'with applicant or not', x: 106.5, y: 241.9, right: 117.3, size: 4.2 },
+      { text: 'Place of employment/school', x: 128, y: 241.1, right: 150.6 },
+      { text: 'Special Permanent Resident Certificate number', x: 159.5, y: 242.2, right: 193, size: 5.5 },
+    ],
+    rules: [
+      { left: 15.6, right: 194.3, y: 232.9 },
+      { left: 15.6, right: 194.3, y: 242.8 },
+      { left: 15.9, right: 194.1, y: 248.2, isDashed: true },
+      { left: 15.9, right: 194.1, y: 253.7, isDashed: true },
+      { left: 15.9, right: 194.1, y: 259.1, isDashed: true },
+      { left: 15.6, right: 194.3, y: 264.5 },
+      { x: 32.3, top: 233, bottom: 264.6 },
+      { x: 70, top: 233, bottom: 264.6 },
+      { x: 86.7, top: 233, bottom: 264.6 },
+      { x: 103.5, top: 233, bottom: 264.6 },
+      { x: 120.3, top: 233, bottom: 264.6 },
+      { x: 158, top: 233, bottom: 264.6 },
+    ],
+  },
+  {
+    type: 'static',
+    captions: [
+      { text: '※', x: 21, y: 266.4, size: 5.5 },
+      {
+        text: '3について，有効な旅券を所持する場合は，旅券の身分事項ページのとおりに記載してください。',
+        x: 24.3,
+        y: 266.4,
+        right: 102.2,
+        size: 5.5,
+      },
+      {
+        text: 'Regarding item 3, if you possess your valid passport, please fill in your name as shown in the passport.',
+        x: 24.3,
+        y: 268.7,
+        right: 96.5,
+        size: 5.5,
+      },
+      {
+        text: '21については，記載欄が不足する場合は別紙に記入して添付すること。なお,「研修」，「技能実習」に係る申請の場合は，「在日親族」のみ記載してください。',
+        x: 24.3,
+        y: 271.1,
+        right: 150.2,
+        size: 5.5,
+      },
+      {
+        text: 'Regarding item 21, if there is not enough space in the given columns to write in all of your family in Japan, fill in and attach a separate sheet.',
+        x: 24.3,
+        y: 273.5,
+        right: 122.3,
+        size: 5.5,
+      },
+      {
+        text: 'In addition, take note that you are only required to fill in your family members in Japan for applications pertaining to “Trainee” or “Technical Intern Training”.',
+        x: 24.3,
+        y: 276,
+        right: 132.4,
+        size: 5.5,
+      },
+    ],
+  },
+];
