@@ -1,6 +1,6 @@
 import { getActivityKind } from '@sorotta/domain/itinerary/activities.js';
 import { findDestination } from '@sorotta/domain/itinerary/destinations/index.js';
-import { DAY_FIELDS } from '@sorotta/domain/itinerary/planFields.js';
+import { DAY_FIELDS, HOME_LODGING_FIELD } from '@sorotta/domain/itinerary/planFields.js';
 import { isBeyondDayTrip, getSeaTransport } from '@sorotta/domain/itinerary/transport.js';
 import { getDistanceKm } from '@sorotta/domain/postal/geometry.js';
 import { useWatch } from 'react-hook-form';
@@ -35,8 +35,16 @@ export function DayInputs({ form: { control, setValue, clearErrors }, origin, da
     Object.entries(values).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
   }
 
+  function toggleOvernight(value) {
+    setValues(value === 'no' && overnight === 'yes' ? { overnight: value, lodging: '' } : { overnight: value });
+  }
+
   function selectActivity(value) {
-    setValues(value === homeActivity ? { activity: value, overnight: 'no', distanceKm: '' } : { activity: value });
+    setValues({ activity: value });
+    if (value === homeActivity) {
+      setValues({ distanceKm: '' });
+      toggleOvernight('no');
+    }
   }
 
   function selectDestination(destination) {
@@ -74,8 +82,14 @@ export function DayInputs({ form: { control, setValue, clearErrors }, origin, da
         field={{ ...DAY_FIELDS.details, example: t(kind === 'transfer' ? 'day.flightExample' : 'day.detailsExample') }}
         isRequired={activity === 'custom'}
       />
-      {canToggleOvernight && <PlanInput control={control} field={DAY_FIELDS.overnight} />}
-      {overnight === 'yes' && <PlanInput control={control} field={DAY_FIELDS.lodging} />}
+      {canToggleOvernight && <PlanInput control={control} field={DAY_FIELDS.overnight} onChange={toggleOvernight} />}
+      {index < days.length - 1 && (
+        <PlanInput
+          control={control}
+          field={overnight === 'yes' ? DAY_FIELDS.lodging : HOME_LODGING_FIELD}
+          isRequired={overnight === 'yes'}
+        />
+      )}
       {kind !== 'local' && (
         <PlanInput control={control} field={DAY_FIELDS.distanceKm} isRequired={false}>
           {origin && endpoint && (

@@ -1,7 +1,11 @@
+import { getDisplayValue } from '@sorotta/domain/fields/formatValue.js';
+import { countEditedDays } from '@sorotta/domain/itinerary/editPlan.js';
+import { SETTING_FIELDS } from '@sorotta/domain/itinerary/planFields.js';
 import { MAX_VISIT_DAY_COUNT } from '@sorotta/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, XStack } from '../../components/index.js';
 import { useOpenFinding } from '../../hooks/useOpenFinding.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
 
 function getFormDifferences({ plan, formSettings }) {
   return Object.fromEntries(
@@ -11,24 +15,35 @@ function getFormDifferences({ plan, formSettings }) {
   );
 }
 
+function describeDifference(property, { plan, formSettings }, language) {
+  const field = SETTING_FIELDS[property];
+  const formatSetting = (settings) =>
+    getDisplayValue({ field, options: field.options, value: String(settings[property]) }, language);
+  return { name: field.label[language], planValue: formatSetting(plan), formValue: formatSetting(formSettings) };
+}
+
 /**
- * The one thing that the plan as a whole needs next, if any.
+ * The one thing that the plan needs next, if any.
  *
  * @param {{ caseId: string, visit: import('./useVisitPlan.js').VisitPlan,
  *   onChangeSettings: (changes: Partial<import('@sorotta/domain/itinerary/types.js').PlanSettings>) => void,
- *   onUpdateForm: () => void }} props
+ *   onUpdateForm: () => void, onSelectDays: (indexes: number[]) => void }} props
  * @returns {import('react').ReactElement | null}
  */
-export function PlanNotices({ caseId, visit, onChangeSettings, onUpdateForm }) {
+export function PlanNotices({ caseId, visit, onChangeSettings, onUpdateForm, onSelectDays }) {
   const { plan, origin } = visit;
   const { t } = useTranslation('itinerary');
+  const language = useLanguage();
   const openFinding = useOpenFinding(caseId);
   const differences = getFormDifferences(visit);
 
   if (Object.keys(differences).length > 0) {
     const { dayCount = plan.dayCount } = differences;
+    const lines = Object.keys(differences).map((property) =>
+      t('mismatch.difference', describeDifference(property, visit, language)),
+    );
     return (
-      <Banner tone="error" title={t('mismatch.title')} message={t('mismatch.message')}>
+      <Banner tone="error" title={t('mismatch.title')} message={[...lines, t('mismatch.question')].join('\n')}>
         <XStack flexWrap="wrap" gap="$sm" marginTop="$xs">
           <Button label={t('mismatch.keepPlan')} variant="outline" isCompact onPress={onUpdateForm} />
           {dayCount >= 1 && dayCount <= MAX_VISIT_DAY_COUNT && (
@@ -63,6 +78,18 @@ export function PlanNotices({ caseId, visit, onChangeSettings, onUpdateForm }) {
         message={t('moved.message')}
         actionLabel={t('moved.action')}
         onPress={() => onChangeSettings(visit.suggestedAirportChanges)}
+      />
+    );
+  }
+  const finding = visit.dayFindings.find(({ severity }) => severity === 'error') ?? visit.dayFindings[0];
+  if (finding && (plan.isConfirmed || countEditedDays(plan) > 0)) {
+    const { index } = visit.days.find(({ date }) => date === finding.date);
+    return (
+      <Banner
+        tone={finding.severity}
+        title={finding.title}
+        actionLabel={t('common:edit')}
+        onPress={() => onSelectDays([index])}
       />
     );
   }

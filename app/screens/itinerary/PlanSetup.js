@@ -1,4 +1,5 @@
 import { createPlan } from '@sorotta/domain/itinerary/planner/createPlan.js';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CaseFields } from '../../components/fields/CaseFields.js';
@@ -38,6 +39,15 @@ export function PlanSetup({ caseId, visit, isEditable }) {
   });
   const submitForm = form.handleSubmit((settings) => savePlanAndForm(createPlan(settings, visit.origin)));
 
+  const [isHomeFirst] = useState(!visit.origin);
+  const homeSection = (
+    <Section title={t('setup.homeTitle')} description={t('setup.homeDescription')}>
+      <Card>
+        <CaseFields caseId={caseId} fieldKeys={homeFieldKeys} />
+      </Card>
+    </Section>
+  );
+
   return (
     <Screen
       testID="itinerary-screen"
@@ -46,16 +56,13 @@ export function PlanSetup({ caseId, visit, isEditable }) {
     >
       {isEditable ? (
         <>
+          {isHomeFirst && homeSection}
           <Section title={t('setup.stayTitle')} description={t('setup.stayDescription')}>
             <Card gap="$xl">
               <StayInputs form={form} />
             </Card>
           </Section>
-          <Section title={t('setup.homeTitle')} description={t('setup.homeDescription')}>
-            <Card>
-              <CaseFields caseId={caseId} fieldKeys={homeFieldKeys} />
-            </Card>
-          </Section>
+          {!isHomeFirst && homeSection}
         </>
       ) : (
         <EmptyState title={t('noPlan')} />

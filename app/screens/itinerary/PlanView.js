@@ -83,6 +83,7 @@ export function PlanView({ caseId, visit, isEditable }) {
           visit={visit}
           onChangeSettings={changeSettings}
           onUpdateForm={() => savePlanAndForm(plan)}
+          onSelectDays={setSelectedIndexes}
         />
       )}
       <Timeline days={visit.days} findings={visit.dayFindings} onSelect={isEditable ? setSelectedIndexes : undefined} />

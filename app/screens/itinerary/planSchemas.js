@@ -37,7 +37,7 @@ export function resolveSettingsForm(values, context, options) {
 }
 
 /**
- * Validates the day form. Its output is a PlanDay in which the hidden inputs are cleared.
+ * Validates the day form. Its output is a PlanDay with a destination only for a trip.
  *
  * @param {Record<string, string>} values
  * @param {object} context
@@ -54,7 +54,7 @@ export function resolveDayForm(values, context, options) {
       text ? Number(text) : undefined,
     ),
     overnight: flagSchema,
-    lodging: values.overnight === 'yes' ? createTextSchema(DAY_FIELDS.lodging) : clearedSchema,
+    lodging: createTextSchema(DAY_FIELDS.lodging),
     contact: createTextSchema(DAY_FIELDS.contact),
   });
   return zodResolver(schema)(values, context, options);

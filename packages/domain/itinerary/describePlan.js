@@ -46,11 +46,11 @@ function getTransportText({ transport, viaAirport }) {
 }
 
 function getLodging(day, { destination, airport }) {
-  if (!day.overnight) {
-    return null;
-  }
   if (day.lodging) {
     return createLocalizedText(() => day.lodging);
+  }
+  if (!day.overnight) {
+    return null;
   }
   if (destination) {
     return interpolateText(NEARBY_HOTEL, { area: `${destination.city}内`, name: destination.name });

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import fc from 'fast-check';
+
 import { describePlan, groupDays } from './describePlan.js';
 import { countEditedDays, listSwapIndexes, regeneratePlan, swapDays, updateDay } from './editPlan.js';
 import { getPlanChanges, readPlan, serializePlan } from './planAnswers.js';
@@ -160,6 +162,44 @@ describe('storage', () => {
     assert.equal(readPlan({ ...serializePlan(PLAN), 'itinerary.arrivalDate': '2027-02-30' }), null);
     assert.equal(readPlan({ ...serializePlan(PLAN), 'itinerary.dayCount': '1000000000' }), null);
   });
+});
+
+test('any sequence of edits keeps the flights, the return days and the stored form intact', () => {
+  const selectInnerIndex = (plan, seed) => 1 + (seed % (plan.dayCount - 2));
+  const changesArbitrary = fc.constantFrom(
+    CEREMONY,
+    { activity: 'trip', destinationId: '首里城', overnight: true },
+    { activity: 'trip', destinationId: '浅草寺', overnight: false },
+    { activity: 'home', destinationId: undefined, overnight: false },
+  );
+  const operationArbitrary = fc.oneof(
+    fc.tuple(fc.nat(), changesArbitrary).map(
+      ([seed, changes]) =>
+        (plan) =>
+          editDay(selectInnerIndex(plan, seed), changes, plan),
+    ),
+    fc.nat().map((seed) => (plan) => {
+      const index = selectInnerIndex(plan, seed);
+      const indexes = listSwapIndexes(plan, index);
+      return indexes.length > 0 ? swapDays(plan, { index, otherIndex: indexes[seed % indexes.length] }) : plan;
+    }),
+    fc
+      .record({
+        dayCount: fc.integer({ min: 3, max: 90 }),
+        arrivalDate: fc.constantFrom('2027-04-01', '2027-04-09', '2027-12-20'),
+      })
+      .map((changes) => (plan) => regeneratePlan(plan, changes, SHINJUKU)),
+  );
+
+  const property = fc.property(fc.array(operationArbitrary, { minLength: 3 }), (operations) => {
+    const plan = operations.reduce((currentPlan, applyOperation) => applyOperation(currentPlan), PLAN);
+
+    assert.deepEqual([plan.days[0].activity, plan.days.at(-1).activity], ['arrival', 'departure']);
+    assert.ok(plan.days.every((day, index) => day.activity !== 'return' || plan.days[index - 1].overnight));
+    assert.ok(plan.days.every((day, index) => day.activity !== 'home' || !plan.days[index - 1].overnight));
+    assert.deepEqual(readPlan(serializePlan(plan)), plan);
+  });
+  fc.assert(property, { seed: 2027, numRuns: 300 });
 });
 
 test('groupDays joins a run of like days and splits it at a different contact', () => {

@@ -136,7 +136,7 @@ export const DAY_FIELDS = {
     type: 'integer',
     maxValue: MAX_DISTANCE_KM,
     label: {
-      ja: '自宅からの距離（km）',
+      ja: '距離（km）',
       en: 'Distance from home (km)',
       vi: 'Khoảng cách từ nhà (km)',
       zh: '离家距离（公里）',
@@ -206,6 +206,18 @@ export const DAY_FIELDS = {
       zh: '重新规划时保留',
       ne: 'फेरि योजना बनाउँदा राख्ने',
     },
+  },
+};
+
+/** @type {Field} */
+export const HOME_LODGING_FIELD = {
+  ...DAY_FIELDS.lodging,
+  hint: {
+    ja: '空欄なら招へい人宅になります。',
+    en: 'Leave blank for the host’s home.',
+    vi: 'Để trống nghĩa là ở nhà người mời.',
+    zh: '留空则为邀请人家中。',
+    ne: 'खाली छोडे बोलाउने व्यक्तिको घर राखिन्छ।',
   },
 };
 

@@ -11,7 +11,7 @@ const DEFAULT_GATEWAY = 'NRT';
 /** Beyond this distance from the airport, visitors take a domestic flight or a long-distance train. */
 const MAX_LOCAL_TRANSFER_KM = 150;
 /** Beyond this distance by land, or from the local airport, the transfer takes a day of its own. */
-const MAX_SAME_DAY_RAIL_KM = 350;
+const MAX_SAME_DAY_RAIL_KM = 490;
 const MAX_SAME_DAY_ONWARD_KM = 70;
 
 function findNearestAirport(origin, codes) {

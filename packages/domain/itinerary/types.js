@@ -39,7 +39,7 @@
  * @property {string} [destinationId] For 'trip'.
  * @property {Transport} [transport] Absent for local travel.
  * @property {string} [viaAirport] The local end of a domestic flight to or from the gateway.
- * @property {boolean} [overnight] The night is spent away from the sponsor's home.
+ * @property {boolean} [overnight] The day ends away from the sponsor's town, so the next one starts there.
  * @property {string} [details] The user's text: the whole of a 'custom' day, and an addition to any other.
  * @property {number} [distanceKm] Replaces the computed distance.
  * @property {string} [lodging] Replaces the default lodging.

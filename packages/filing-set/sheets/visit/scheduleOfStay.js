@@ -17,10 +17,10 @@ function listScheduleRows(answers) {
   const days = plan ? describePlan(plan, null) : [];
   const inviter = answers.withPrefix(getInviterPrefix(answers.resolvedCase));
   const inviterContact = `招へい人 ${PASSPORT_NAME.getText(inviter)}\n${inviter.getText('phone')}`.trim();
-  const firstNightAtHome = days.find((day) => !day.overnight);
+  const firstNightAtHome = days.find((day) => !day.overnight && !day.lodging);
 
   function getLodgingText(day) {
-    if (day.overnight || day === days.at(-1)) {
+    if (day.lodging || day.overnight || day === days.at(-1)) {
       return day.lodging?.ja;
     }
     return day === firstNightAtHome ? `招へい人宅\n${inviter.getText('address')}`.trim() : '招へい人宅';

@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
+import { describePlan } from '@sorotta/domain/itinerary/describePlan.js';
+import { getPlanChanges } from '@sorotta/domain/itinerary/planAnswers.js';
+import { createPlan } from '@sorotta/domain/itinerary/planner/createPlan.js';
+import { SHINJUKU } from '@sorotta/domain/itinerary/test/origins.js';
+import { buildManifest } from '@sorotta/filing-set/archive/buildManifest.js';
+
+import { fontSet, listLines, removeWhiteSpace } from '../support/exports.js';
+import { changeCase, loadScenario } from '../support/scenarios.js';
+
+const NO_BOX_LEFT = 190.4;
+const { caseInput } = await loadScenario('family-visit');
+
+async function layoutDocument(docCode, changes = {}, input = caseInput) {
+  const resolvedCase = resolveCase(changeCase(input, changes));
+  const entry = buildManifest(resolvedCase).find(({ id }) => id === docCode);
+  const { pages } = await fontSet.runLayout(() => entry.layOut({ resolvedCase, fontSet }));
+  const answers = pages.flatMap((page) => page.answers);
+  return {
+    pages,
+    answers,
+    text: removeWhiteSpace(listLines(answers.flatMap(({ operations }) => operations)).join('')),
+  };
+}
+
+async function listDeclarations(answers) {
+  const layout = await layoutDocument('visa-application:hung', { answers });
+  return layout.answers
+    .filter(({ fieldKey, operations }) => fieldKey === 'visitors.hung.hasVisaDeclaration' && operations.length > 0)
+    .map(({ box }) => (box.left === NO_BOX_LEFT ? 'no' : 'yes'));
+}
+
+test('each visitor gets two pages in English with day-first dates', async () => {
+  const { pages, text } = await layoutDocument('visa-application:hong');
+
+  assert.equal(pages.length, 2);
+  assert.match(text, /^DANGTHIHONG21\/11\/1968.*VIETNAM.*30DAYS06\/02\/2027HANEDAAIRPORT.*SONCOMPANYEMPLOYEE/);
+});
+
+test('ticks Yes only for the declarations that the visitor makes', async () => {
+  const answers = { 'visitors.hung.hasVisaDeclaration': 'yes', 'visitors.hung.visaDeclarations': 'deportation' };
+
+  assert.deepEqual(await listDeclarations(answers), ['no', 'no', 'yes', 'no', 'no', 'no']);
+});
+
+test('ticks no declaration while the question is unanswered', async () => {
+  assert.deepEqual(await listDeclarations({ 'visitors.hung.hasVisaDeclaration': '' }), []);
+});
+
+test('a letter to an embassy names the country, and one to a consulate the city', async () => {
+  assert.match((await layoutDocument('invitation-letter', { answers: { mission: 'embassy' } })).text, /^ベトナム/);
+  assert.match((await layoutDocument('invitation-letter')).text, /^ホーチミン/);
+});
+
+test('the guarantee letter is the same whether the case belongs to the parent or to the resident', async () => {
+  const ownCase = {
+    ...caseInput,
+    applicant: caseInput.sponsor,
+    sponsor: null,
+    relatives: [caseInput.applicant, ...caseInput.relatives],
+  };
+
+  assert.equal(
+    (await layoutDocument('visa-guarantee-letter', {}, ownCase)).text,
+    (await layoutDocument('visa-guarantee-letter')).text,
+  );
+});
+
+test('a 90-day schedule continues on further sheets and loses no day', async () => {
+  const plan = createPlan({ arrivalDate: '2027-04-03', dayCount: 90, pace: 'active' }, SHINJUKU);
+
+  const { pages, text } = await layoutDocument('schedule-of-stay', {
+    answers: getPlanChanges(caseInput.answers, plan),
+  });
+
+  assert.ok(pages.length > 2);
+  assert.deepEqual(
+    describePlan(plan, null).filter((day) => !text.includes(removeWhiteSpace(day.printedActivity))),
+    [],
+  );
+});
+
+test('a run of like days takes one row of the schedule', async () => {
+  assert.match(
+    (await layoutDocument('schedule-of-stay')).text,
+    /2月15日（月）～2027年2月17日（水）招へい人宅で家族と過ごす/,
+  );
+});
+
+test('six visitors take two sheets of the applicant list', async () => {
+  const relatives = ['A', 'B', 'C', 'D', 'E'].map((id) => ({ ...caseInput.relatives[0], id, givenName: id }));
+
+  const { pages, text } = await layoutDocument('applicant-list', {
+    relatives,
+    answers: { visitorIds: 'hung,A,B,C,D,E' },
+  });
+
+  assert.equal(pages.length, 2);
+  assert.match(text, /DANGE/);
+});
