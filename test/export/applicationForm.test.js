@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
-import { listPageOperations } from '@sorotta/filing-set/layout/drawOperations.js';
-import { createCenteredBox } from '@sorotta/filing-set/layout/geometry.js';
+import { listPageOperations, measureClusters } from '@sorotta/filing-set/layout/drawOperations.js';
+import { createCenteredBox, MILLIMETERS_PER_POINT } from '@sorotta/filing-set/layout/geometry.js';
 import { layoutSheet } from '@sorotta/filing-set/layout/layoutSheet.js';
 import sharp from 'sharp';
 
@@ -45,6 +45,31 @@ function createEightRelativesCase() {
   }));
   return changeCase(caseInput, { relatives });
 }
+
+function listCharacterPositions({ x, y, size, scaleX, runs = [] }) {
+  const emWidth = size * scaleX * MILLIMETERS_PER_POINT;
+  return runs.flatMap(({ offset, clusters }) =>
+    clusters.map(({ text }, index) => ({
+      text,
+      x: x + (offset + measureClusters(clusters.slice(0, index))) * emWidth,
+      y,
+    })),
+  );
+}
+
+test('draws every character where the layout put it', async () => {
+  const { pages } = await layoutApplication(caseInput);
+
+  const glyphs = await measureGlyphs(await openFirstSheet(caseInput));
+
+  const misplacedCharacters = listPageOperations(pages[0])
+    .flatMap(listCharacterPositions)
+    .filter(
+      ({ text, x, y }) =>
+        text.trim() && !glyphs.some((glyph) => glyph.text === text && Math.hypot(glyph.x - x, glyph.y - y) < 0.1),
+    );
+  assert.deepEqual(misplacedCharacters, []);
+});
 
 test('renders ink for every character of names and places in several scripts', async () => {
   const homeCountryAddress = '张伟 髙﨑 𠮷田 Thành phố Hồ Chí Minh Łódź';

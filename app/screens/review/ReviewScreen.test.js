@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createExportServices } from '../../test/createExportServices.js';
 import { COMPLETE_CASE } from '../../test/fixtures.js';
 import { renderScreen } from '../../test/renderScreen.js';
@@ -12,6 +12,8 @@ async function renderReview(caseChanges = {}) {
   const services = await createExportServices({ cases: [caseRecord] });
   const result = await renderScreen('Review', { params: { caseId: caseRecord.id }, services });
   await screen.findByTestId('thumbnail-0', {}, { timeout: 100_000 });
+  // The photos on the pages resolve their URIs after the pages appear.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
   return { ...result, getCaseState: () => services.accountStore.getState().cases[0].state };
 }
 

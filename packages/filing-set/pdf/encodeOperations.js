@@ -33,8 +33,7 @@ function encodeRuns(runs, resources) {
   let position = { x: 0, y: 0 };
 
   function encodeGlyphs(codes, x, y) {
-    const isMoved = x !== position.x || y !== position.y;
-    const move = isMoved ? `${roundNumber(x - position.x)} ${roundNumber(y - position.y)} Td` : '';
+    const move = `${roundNumber(x - position.x)} ${roundNumber(y - position.y)} Td`;
     position = { x, y };
     return `${move}<${codes}>Tj`;
   }
