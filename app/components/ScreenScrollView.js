@@ -58,6 +58,7 @@ export function ScreenScrollView({ ref, bottomOffset, onRefresh, children }) {
     <KeyboardAwareScrollView
       ref={scrollRef}
       testID="screen-scroll-view"
+      tabIndex={0}
       bottomOffset={bottomOffset}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

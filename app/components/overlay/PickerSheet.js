@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { SPACE } from '../../theme/tokens.js';
 import { ChoiceRow } from '../Choices.js';
 import { Input } from '../Input.js';
@@ -40,7 +40,8 @@ function SearchableList({ options, renderOption }) {
           onChangeText={setQuery}
         />
       </YStack>
-      <FlashList
+      {/* FlashList 2.0 throws when a row's layout event arrives after a search has removed that row. */}
+      <FlatList
         data={matchingOptions}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
@@ -52,7 +53,7 @@ function SearchableList({ options, renderOption }) {
             </Text>
           </YStack>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: SPACE.lg }}
       />

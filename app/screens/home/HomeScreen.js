@@ -37,7 +37,7 @@ function HomeHeader({ caseId }) {
   const self = useMembers().find(({ relation }) => relation === 'self');
   const greeting = (
     <YStack>
-      <XStack alignItems="center" justifyContent="space-between" marginBottom={-10}>
+      <XStack alignItems="center" justifyContent="space-between" marginBottom={-6}>
         <Text variant="secondary">{date}</Text>
         <SyncIndicator />
       </XStack>
