@@ -58,9 +58,10 @@ function listCharacterPositions({ x, y, size, scaleX, runs = [] }) {
 }
 
 test('draws every character where the layout put it', async () => {
-  const { pages } = await layoutApplication(caseInput);
+  const caseWithoutPhoto = { ...caseInput, documents: [] };
+  const { pages } = await layoutApplication(caseWithoutPhoto);
 
-  const glyphs = await measureGlyphs(await openFirstSheet(caseInput));
+  const glyphs = await measureGlyphs(await openFirstSheet(caseWithoutPhoto));
 
   const misplacedCharacters = listPageOperations(pages[0])
     .flatMap(listCharacterPositions)

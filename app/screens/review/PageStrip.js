@@ -75,7 +75,6 @@ export function PageStrip({ preview: { items, tones, hasFailed, retry }, onOpen 
         renderItem={({ item, index }) => (
           <Touchable
             testID={`thumbnail-${index}`}
-            aria-label={`${localize(item.entry.name)}, ${t('preview.position', { number: index + 1, total: items.length })}`}
             width={THUMBNAIL_SIZE.width}
             gap="$xs"
             marginRight="$md"
