@@ -21,6 +21,9 @@ export const scenes = [
   { name: 'list-empty', account: CASE_WITHOUT_DOCUMENTS, prepare: openList },
   { name: 'list-complete', account: COMPLETE_CASE, prepare: openList },
   defineDetailScene('missing', CASE_WITHOUT_DOCUMENTS, 'tax-certificates'),
+  defineDetailScene('waived', CASE_WITHOUT_DOCUMENTS, 'tax-certificates', ({ page }) =>
+    page.getByRole('switch').click(),
+  ),
   defineDetailScene('alternatives', CASE_WITHOUT_DOCUMENTS, 'category-proof'),
   defineDetailScene('sample', CASE_WITHOUT_DOCUMENTS, 'tax-certificates', (device) =>
     pressButton(device, 'documents:sample.enlarge'),

@@ -3,8 +3,7 @@ import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CaseFields } from '../../components/fields/CaseFields.js';
-import { Banner, Button, Card, Disclaimer, Screen, Section } from '../../components/index.js';
+import { Banner, Button, Disclaimer, Screen, Section } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useActions } from '../../hooks/useActions.js';
@@ -23,6 +22,7 @@ import { FileList } from './FileList.js';
 import { PhotoReadCard } from './PhotoReadCard.js';
 import { PrintSheetCard } from './PrintSheetCard.js';
 import { ReuseSection } from './ReuseSection.js';
+import { SlotQuestions } from './SlotQuestions.js';
 
 function FindingBanners({ docCode, checkResult: { errors, warnings }, resolvedCase }) {
   return [...errors, ...warnings]
@@ -48,7 +48,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
   const checkResult = useCheckResult(caseId);
   const scrollRef = useRef(null);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
-  const { docCode, files, fields, template } = slot;
+  const { docCode, files, template } = slot;
   const options = getCaptureOptions(template);
   const openCapture = (params) => navigation.navigate('Capture', { caseId, docCode, ...params });
 
@@ -91,11 +91,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
           onRead={() => navigation.navigate('PhotoRead', { caseId, docCode })}
         />
       )}
-      {fields.length > 0 && (
-        <Card gap="$lg">
-          <CaseFields caseId={caseId} fieldKeys={fields.map((field) => field.fieldKey)} focusedFieldKey={fieldKey} />
-        </Card>
-      )}
+      <SlotQuestions caseId={caseId} slot={slot} focusedFieldKey={fieldKey} />
       {isFace && firstPhoto && <PrintSheetCard key={firstPhoto.id} file={firstPhoto} />}
       {canAttach && hasFiles && <Section title={t(getAddTitleKey(options.shape, files))}>{addButtons}</Section>}
       {hasFiles && guideCard}

@@ -1,6 +1,6 @@
 import { MAX_CASE_BYTES } from '@sorotta/domain/limits.js';
 import { screen, userEvent } from '@testing-library/react-native';
-import { TEST_ACCOUNT } from '../../test/createTestServices.js';
+import { createTestServices, TEST_ACCOUNT } from '../../test/createTestServices.js';
 import { BLANK_CASE, COMPLETE_CASE, TEST_MEMBERS } from '../../test/fixtures.js';
 import { renderScreen } from '../../test/renderScreen.js';
 
@@ -16,7 +16,10 @@ const EARLIER_CASE = { ...CARD_CASE, id: 'earlier-case' };
 
 async function renderCardSlot(cases, options) {
   const params = { caseId: BLANK_CASE.id, docCode: 'residence-card' };
-  const { services } = await renderScreen('DocumentDetail', { params, members: TEST_MEMBERS, cases, ...options });
+  const services = await createTestServices({ members: TEST_MEMBERS, cases, ...options });
+  // The fixtures have no stored bytes, so their thumbnails stay in the loading state.
+  jest.spyOn(services.actions, 'getDocumentUri').mockReturnValue(new Promise(() => {}));
+  await renderScreen('DocumentDetail', { params, services });
   return () =>
     services.caseViews
       .getResolvedCase(params.caseId)
@@ -77,4 +80,15 @@ test('offers no way to add a file to a cancelled case', async () => {
   await renderCardSlot([{ ...CARD_CASE, state: 'cancelled' }]);
 
   expect(screen.queryByTestId('open-camera')).toBeNull();
+});
+
+test('"I cannot get this" leads to the explanation letter', async () => {
+  const params = { caseId: COMPLETE_CASE.id, docCode: 'tax-certificates' };
+  const cases = [{ ...COMPLETE_CASE, documents: [] }];
+  const { getCurrentRoute } = await renderScreen('DocumentDetail', { params, members: TEST_MEMBERS, cases });
+
+  await userEvent.press(screen.getByRole('switch', { name: /I cannot get this/ }));
+  await pressButton('See the explanation letter');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Preview', params: { entryId: 'explanation:tax-certificates' } });
 });

@@ -24,7 +24,10 @@ export function ReuseSection({ caseId, slot: targetSlot }) {
   const otherCases = useCases()
     .filter(({ id, documents }) => id !== caseId && documents.length > 0)
     .map(({ id }) => caseViews.getResolvedCase(id));
-  const candidates = findReusableSlots(targetSlot, otherCases);
+  const candidates = findReusableSlots(
+    { slot: targetSlot, resolvedCase: caseViews.getResolvedCase(caseId) },
+    otherCases,
+  );
   if (candidates.length === 0) return null;
 
   function reuseFiles(files) {

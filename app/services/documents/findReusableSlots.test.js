@@ -1,39 +1,52 @@
 import { findReusableSlots } from './findReusableSlots.js';
 
-function createSlot(sampleImage, memberId, properties) {
-  return { template: { sampleImage }, memberId, files: [{ fileId: 'file-1' }], ...properties };
+function createCase(applicantId, sampleImage, { code = sampleImage, ...slotProperties } = {}) {
+  const slot = {
+    template: { code, sampleImage },
+    memberId: applicantId,
+    files: [{ fileId: 'file-1' }],
+    ...slotProperties,
+  };
+  return { applicant: { id: applicantId }, documentSlots: [slot] };
 }
 
-const findSlots = (targetSlot, ...sourceSlots) =>
-  findReusableSlots(
-    targetSlot,
-    sourceSlots.map((slot) => ({ documentSlots: [slot] })),
-  ).map(({ slot }) => slot);
+const countOffers = (resolvedCase, ...otherCases) =>
+  findReusableSlots({ slot: resolvedCase.documentSlots[0], resolvedCase }, otherCases).length;
 
-test('offers a member’s own passport', () => {
-  expect(findSlots(createSlot('passport', 'an'), createSlot('passport', 'an'))).toHaveLength(1);
+test('offers a member’s passport where that member is the sponsor', () => {
+  const spouseCase = createCase('mai', 'passport', { code: 'sponsor-passport', memberId: 'an' });
+
+  expect(countOffers(spouseCase, createCase('an', 'passport'))).toBe(1);
 });
 
 test('does not offer another member’s passport', () => {
-  expect(findSlots(createSlot('passport', 'mai'), createSlot('passport', 'an'))).toEqual([]);
+  expect(countOffers(createCase('mai', 'passport'), createCase('an', 'passport'))).toBe(0);
 });
 
 test('offers a marriage certificate to the other spouse', () => {
-  expect(findSlots(createSlot('marriage-certificate', 'mai'), createSlot('marriage-certificate', 'an'))).toHaveLength(
-    1,
-  );
+  expect(countOffers(createCase('mai', 'marriage-certificate'), createCase('an', 'marriage-certificate'))).toBe(1);
+});
+
+test('does not offer a document from another member’s employer', () => {
+  const cases = ['mai', 'an'].map((applicantId) => createCase(applicantId, 'contract', { memberId: undefined }));
+
+  expect(countOffers(...cases)).toBe(0);
+});
+
+test('does not offer a different document that has the same generic drawing', () => {
+  const cases = ['resume', 'recommendation'].map((code) => createCase('an', 'letter', { code }));
+
+  expect(countOffers(...cases)).toBe(0);
 });
 
 test('does not offer the certificate of another year', () => {
-  const [targetSlot, sourceSlot] = ['2026', '2025'].map((id) =>
-    createSlot('tax-certificate', 'an', { instance: { id } }),
-  );
+  const cases = ['2026', '2025'].map((id) => createCase('an', 'tax-certificate', { instance: { id } }));
 
-  expect(findSlots(targetSlot, sourceSlot)).toEqual([]);
+  expect(countOffers(...cases)).toBe(0);
 });
 
 test('lists a file that two cases share once', () => {
-  const slot = createSlot('passport', 'an');
+  const resolvedCase = createCase('an', 'passport');
 
-  expect(findSlots(slot, slot, slot)).toHaveLength(1);
+  expect(countOffers(resolvedCase, resolvedCase, resolvedCase)).toBe(1);
 });

@@ -12,8 +12,7 @@ const OPEN_STATES = ['missing', 'unanswered', 'invalid'];
  * @returns {SlotState}
  */
 export function getSlotState(slot, { errors, warnings }) {
-  if (slot.files.length === 0) {
-    if (slot.isWaived) return 'waived';
+  if (slot.files.length === 0 && !slot.isWaived) {
     return slot.isRequired ? 'missing' : 'optional';
   }
   const concernsSlot = ({ docCode, fieldKey }) =>
@@ -21,6 +20,7 @@ export function getSlotState(slot, { errors, warnings }) {
   if (slot.fields.some(({ isRequired, value, errorCode }) => isRequired && value === undefined && !errorCode))
     return 'unanswered';
   if (errors.some(concernsSlot)) return 'invalid';
+  if (slot.isWaived) return 'waived';
   return warnings.some(concernsSlot) ? 'doubtful' : 'added';
 }
 
