@@ -3,6 +3,7 @@ import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmployerPacketCard } from '../../components/cases/EmployerPacketCard.js';
 import { Banner, Button, Disclaimer, Screen, Section } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
@@ -23,6 +24,8 @@ import { PhotoReadCard } from './PhotoReadCard.js';
 import { PrintSheetCard } from './PrintSheetCard.js';
 import { ReuseSection } from './ReuseSection.js';
 import { SlotQuestions } from './SlotQuestions.js';
+
+const EMPLOYER_PREPARERS = ['employer', 'dispatchHost'];
 
 function FindingBanners({ docCode, checkResult: { errors, warnings }, resolvedCase }) {
   return [...errors, ...warnings]
@@ -84,6 +87,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
         <FindingBanners docCode={docCode} checkResult={checkResult} resolvedCase={resolvedCase} />
       )}
       {hasFiles ? <FileList caseId={caseId} slot={slot} isEditable={isEditable} onCapture={openCapture} /> : guideCard}
+      {isAwaitingFile && EMPLOYER_PREPARERS.includes(template.preparedBy) && <EmployerPacketCard caseId={caseId} />}
       {isAwaitingFile && <ReuseSection caseId={caseId} slot={slot} />}
       {canAttach && firstPhoto && template.readType && slot.memberId && (
         <PhotoReadCard
