@@ -26,6 +26,26 @@ async function openDay(device, date) {
 }
 
 export const scenes = [
+  {
+    name: 'guide',
+    account: COMPLETE_VISIT,
+    prepare: ({ navigate, account }) => navigate('Guide', { procedureCode: 'family-visit', caseId: account.caseId }),
+  },
+  {
+    name: 'visitors',
+    account: COMPLETE_VISIT,
+    prepare: ({ navigate, account }) => navigate('Form', { caseId: account.caseId, fieldKey: 'visitorIds' }),
+  },
+  {
+    name: 'invitation',
+    account: COMPLETE_VISIT,
+    prepare: ({ navigate, account }) => navigate('Form', { caseId: account.caseId, fieldKey: 'invitationPurposes' }),
+  },
+  {
+    name: 'documents',
+    account: COMPLETE_VISIT,
+    prepare: ({ navigate, account }) => navigate('Documents', { caseId: account.caseId }),
+  },
   { name: 'setup', account: NEW_VISIT, prepare: openItinerary },
   {
     name: 'draft',

@@ -1,7 +1,7 @@
 import { readPlan, serializePlan } from '@sorotta/domain/itinerary/planAnswers.js';
 import { createPlan } from '@sorotta/domain/itinerary/planner/createPlan.js';
 import { SHINJUKU } from '@sorotta/domain/itinerary/test/origins.js';
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
 import { renderScreen } from '../../test/renderScreen.js';
 
 const HOST = {
@@ -27,7 +27,7 @@ async function renderItinerary({ answers = PLAN_ANSWERS, host = HOST, state = 'd
   return { services, getAnswers, getPlan: () => readPlan(getAnswers()) };
 }
 
-const pressControl = (role, name) => fireEventAsync.press(screen.getByRole(role, { name }));
+const pressControl = (role, name) => userEvent.press(screen.getByRole(role, { name }));
 const typeText = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 const openDay = (date) => fireEventAsync.press(screen.getByTestId(`day-${date}`));
 
@@ -78,7 +78,7 @@ test('refuses text that the schedule cannot print', async () => {
 
   await saveCustomDay(REST_DATE, 'मन्दिर');
 
-  expect(screen.getByText(/use Japanese or Roman letters/)).toBeOnTheScreen();
+  expect(screen.getByText(/Use Roman letters or Japanese/)).toBeOnTheScreen();
   expect(getPlan().days[1].activity).toBe('rest');
 });
 

@@ -12,6 +12,10 @@ import { usePlanText } from './usePlanText.js';
 const DATE_COLUMN_WIDTH = 58;
 const TRANSPORT_ICONS = { rail: 'train-front', ferry: 'ship', flight: 'plane', flightAndFerry: 'plane' };
 
+function capitalizeText(text) {
+  return text[0].toUpperCase() + text.slice(1);
+}
+
 function formatRange(group, formatEndpoint) {
   const endpoints = group.length > 1 ? [group[0], group.at(-1)] : group;
   return endpoints.map(({ date }) => formatEndpoint(date)).join('–');
@@ -97,7 +101,7 @@ function MonthSections({ days, findings, onSelect }) {
   const months = [...new Set(days.map(({ date }) => date.slice(0, 7)))];
 
   return months.map((month) => (
-    <Section key={month} title={formatDate(month, language)}>
+    <Section key={month} title={capitalizeText(formatDate(month, language))}>
       <ListCard>
         {groupDays(days.filter(({ date }) => date.startsWith(month))).map((group) => (
           <TimelineRow

@@ -1,18 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { DAY_FIELDS, SETTING_FIELDS } from '@sorotta/domain/itinerary/planFields.js';
 import { MAX_VISIT_DAY_COUNT } from '@sorotta/domain/limits.js';
-import { findUnprintableCharacters } from '@sorotta/domain/text/printableCharacters.js';
 import { z } from 'zod';
 import { createValueSchema } from '../../components/fields/createValueSchema.js';
 
 /** The error codes that this screen words itself. The domain words every other one. */
-export const SCREEN_ERROR_CODES = ['required', 'day_count_range', 'unprintable'];
+export const SCREEN_ERROR_CODES = ['required', 'day_count_range'];
 
 const flagSchema = z.string().transform((value) => value === 'yes');
-
-function createTextSchema(field) {
-  return createValueSchema(field, {}).refine((value) => findUnprintableCharacters(value).length === 0, 'unprintable');
-}
 
 /**
  * Validates the settings form. Its output is a PlanSettings.
@@ -49,13 +44,16 @@ export function resolveDayForm(values, context, options) {
   const schema = z.object({
     activity: z.string(),
     destinationId: values.activity === 'trip' ? z.string().refine(Boolean, 'required') : clearedSchema,
-    details: createTextSchema(DAY_FIELDS.details).refine((text) => values.activity !== 'custom' || text, 'required'),
+    details: createValueSchema(DAY_FIELDS.details, context).refine(
+      (text) => values.activity !== 'custom' || text,
+      'required',
+    ),
     distanceKm: createValueSchema(DAY_FIELDS.distanceKm, context).transform((text) =>
       text ? Number(text) : undefined,
     ),
     overnight: flagSchema,
-    lodging: createTextSchema(DAY_FIELDS.lodging),
-    contact: createTextSchema(DAY_FIELDS.contact),
+    lodging: createValueSchema(DAY_FIELDS.lodging, context),
+    contact: createValueSchema(DAY_FIELDS.contact, context),
   });
   return zodResolver(schema)(values, context, options);
 }

@@ -50,7 +50,7 @@ export const NAME_TEMPLATES = {
   zoo: { en: '{name} Zoo', vi: 'Vườn thú {name}', ne: '{name} चिडियाखाना' },
 };
 
-/** Most of these close on Mondays and over the New Year holidays. */
+/** Many of these close on Mondays or over the New Year holidays. */
 export const FACILITY_TYPES = new Set([
   'aquarium',
   'artMuseum',

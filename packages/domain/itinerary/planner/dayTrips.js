@@ -15,7 +15,7 @@ const FERRY_EQUIVALENT_KM = 20;
 const RANK_WEIGHT_KM = { near: 40, far: 70 };
 /** Added for each earlier trip to the same type of destination. */
 const REPEATED_TYPE_PENALTY_KM = 8;
-/** Prefectural borders mostly follow mountains. */
+/** Prefectural borders often follow mountains. */
 const BORDER_PENALTY_KM = 20;
 const FAR_TRIP_SHARE = 0.3;
 const LOCAL_OUTINGS = ['walk', 'meal', 'shopping', 'cooking'];
