@@ -27,12 +27,13 @@ function resolveNewCase(caseInput, earlierInputs = []) {
 const hasDocument = (caseInput, docCode) =>
   resolveCase(caseInput).documentSlots.some((slot) => slot.docCode === docCode);
 
-/** Toggles always have a value, so they are not counted. */
+/** Toggles always have a value, so they are not counted. A fact that stands in two sections counts once. */
 function measurePrefill({ sections }) {
-  const questions = sections
+  const requiredFields = sections
     .filter(({ section }) => (section.screen ?? 'form') === 'form')
     .flatMap(({ fields }) => fields)
     .filter(({ isRequired, field }) => isRequired && field.type !== 'toggle');
+  const questions = [...new Map(requiredFields.map((field) => [`${field.memberId} ${field.factKey}`, field])).values()];
   const blankKeys = questions.filter(({ value }) => value === undefined).map(({ fieldKey }) => fieldKey);
   const filledCount = questions.length - blankKeys.length;
   return { ratio: filledCount / questions.length, summary: `${filledCount} of ${questions.length}`, blankKeys };
@@ -42,7 +43,7 @@ describe('pre-fill after the engineer’s renewal', () => {
   test('answers at least 80% of the spouse’s required questions', (t) => {
     const { ratio, summary } = measurePrefill(resolveNewCase(spouseInput, [engineerInput]));
 
-    t.diagnostic(summary);
+    t.diagnostic(`${summary}; from Family alone, ${measurePrefill(resolveNewCase(spouseInput)).summary}`);
     assert.ok(ratio >= 0.8, summary);
   });
 
@@ -82,6 +83,12 @@ describe('facts that are asked once', () => {
 
   test('the marriage registration reaches the newborn’s questionnaire', () => {
     assert.equal(resolveNewCase(newbornInput, [spouseInput]).values.parentsMarriageDate, '2021-12-18');
+  });
+
+  test('the sponsor’s stated relationship reaches the table of relatives', () => {
+    const { values } = resolveCase(changeCase(coeInput, { answers: { 'sponsor.kinshipToApplicant': 'father' } }));
+
+    assert.equal(values['relatives.ram.kinshipToApplicant'], 'father');
   });
 
   test('the sponsor’s employer reaches the table of relatives', () => {

@@ -15,7 +15,7 @@ export const COE_TERMS = {
     zh: '请在家属来日之前尽早申请。',
     ne: 'उहाँ जापान आउनुभन्दा निकै अघि आवेदन दिनुहोस्।',
   },
-  processingTime: { ja: '1〜3か月', en: '1 to 3 months', vi: '1 đến 3 tháng', zh: '1至3个月', ne: '१ देखि ३ महिना' },
+  processingTime: { ja: '1〜3か月', en: '1 to 3 months', vi: '1 đến 3 tháng', zh: '1至3个月', ne: '1 देखि 3 महिना' },
   filingSteps: [
     PRINT_STEP,
     {
@@ -37,7 +37,7 @@ export const COE_TERMS = {
       en: 'They must arrive within 3 months of the certificate’s date.',
       vi: 'Phải nhập cảnh trong vòng 3 tháng kể từ ngày cấp giấy.',
       zh: '须在证明书签发后3个月内入境。',
-      ne: 'प्रमाणपत्र जारी भएको ३ महिनाभित्र जापान आइपुग्नुपर्छ।',
+      ne: 'प्रमाणपत्र जारी भएको 3 महिनाभित्र जापान आइपुग्नुपर्छ।',
     },
   ],
   notes: [],

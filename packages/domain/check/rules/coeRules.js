@@ -40,7 +40,7 @@ const TB_CERTIFICATE_AGE_RULE = {
         en: 'It is valid for 180 days from the X-ray, until {lastValidDate}.',
         vi: 'Giấy có giá trị 180 ngày từ ngày chụp X-quang, đến {lastValidDate}.',
         zh: '有效期为X光检查起180天，至{lastValidDate}。',
-        ne: 'एक्स-रे गरेको १८० दिन, अर्थात् {lastValidDate} सम्म मान्य हुन्छ।',
+        ne: 'एक्स-रे गरेको 180 दिन, अर्थात् {lastValidDate} सम्म मान्य हुन्छ।',
       },
       remedy: {
         ja: '指定医療機関で再度受診してください。',
@@ -79,7 +79,7 @@ const ENTRY_DATE_RULE = createCaseRule({
       en: 'The certificate takes 1 to 3 months, and the visa comes after it.',
       vi: 'Xét duyệt mất 1–3 tháng, sau đó còn phải xin visa.',
       zh: '审查需1至3个月，之后还要办签证。',
-      ne: 'प्रमाणपत्रलाई १ देखि ३ महिना लाग्छ, त्यसपछि भिसा लिनुपर्छ।',
+      ne: 'प्रमाणपत्रलाई 1 देखि 3 महिना लाग्छ, त्यसपछि भिसा लिनुपर्छ।',
     },
     remedy: {
       ja: '日付を遅らせ、航空券の購入は結果を待ってください。',

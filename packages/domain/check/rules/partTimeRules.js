@@ -34,7 +34,7 @@ const WEEKLY_HOURS_RULE = {
     en: 'Part-time work is within 28 hours a week',
     vi: 'Làm thêm không quá 28 giờ mỗi tuần',
     zh: '打工时间在每周28小时以内',
-    ne: 'पार्ट-टाइम काम हप्तामा २८ घण्टाभित्र छ',
+    ne: 'पार्ट-टाइम काम हप्तामा 28 घण्टाभित्र छ',
   },
   messages: {
     part_time_hours_exceeded: {
@@ -50,7 +50,7 @@ const WEEKLY_HOURS_RULE = {
         en: 'The limit is 28 hours for all jobs together. Students may work 8 hours a day only in official long holidays.',
         vi: 'Giới hạn là 28 giờ cho tất cả các việc. Du học sinh chỉ được làm 8 giờ mỗi ngày trong kỳ nghỉ dài.',
         zh: '上限为所有工作合计28小时。留学生仅在学校长假期间可每天工作8小时。',
-        ne: 'सबै काम जोडेर सीमा २८ घण्टा हो। विद्यार्थीले लामो बिदामा मात्र दिनको ८ घण्टा काम गर्न पाउँछन्।',
+        ne: 'सबै काम जोडेर सीमा 28 घण्टा हो। विद्यार्थीले लामो बिदामा मात्र दिनको 8 घण्टा काम गर्न पाउँछन्।',
       },
       remedy: CONSULT_PROFESSIONAL_REMEDY,
       suggestsProfessional: true,

@@ -72,7 +72,7 @@ export const TB_CERTIFICATE = {
     en: 'From a clinic that Japan has designated in that country. Valid for 180 days from the X-ray.',
     vi: 'Xin tại cơ sở y tế do Nhật chỉ định ở nước đó. Có giá trị 180 ngày kể từ ngày chụp X-quang.',
     zh: '在日本指定的当地医疗机构办理，自X光检查起180天内有效。',
-    ne: 'जापानले तोकेको त्यहाँको क्लिनिकबाट लिनुहोस्। एक्स-रे गरेको १८० दिनसम्म मान्य हुन्छ।',
+    ne: 'जापानले तोकेको त्यहाँको क्लिनिकबाट लिनुहोस्। एक्स-रे गरेको 180 दिनसम्म मान्य हुन्छ।',
   },
   isVisible: (context) => isFromScreenedCountry(context) && context.values.livesInUnscreenedCountry !== 'yes',
   conditionText: {
@@ -80,7 +80,7 @@ export const TB_CERTIFICATE = {
     en: 'For nationals living in the Philippines, Nepal or Vietnam. Indonesia was scheduled from 4 January 2027',
     vi: 'Công dân sống tại Philippines, Nepal, Việt Nam. Indonesia dự kiến từ 4/1/2027',
     zh: '居住在菲律宾、尼泊尔、越南的该国国民（印度尼西亚预定自2027年1月4日起）',
-    ne: 'फिलिपिन्स, नेपाल वा भियतनाममा बस्ने त्यहाँका नागरिक। इन्डोनेसियाका लागि ४ जनवरी २०२७ तोकिएको थियो',
+    ne: 'फिलिपिन्स, नेपाल वा भियतनाममा बस्ने त्यहाँका नागरिक। इन्डोनेसियाका लागि 4 जनवरी 2027 तोकिएको थियो',
   },
   questions: [
     {

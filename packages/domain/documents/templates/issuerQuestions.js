@@ -42,7 +42,7 @@ export function createIssuerQuestions(event) {
         en: 'The date beside the official seal, not the date of registration. 令和8年 is 2026.',
         vi: 'Ngày cạnh con dấu, không phải ngày đăng ký. 令和8年 là năm 2026.',
         zh: '公章旁的日期，而非登记日期。令和8年即2026年。',
-        ne: 'छापनजिकको मिति, दर्ता मिति होइन। 令和8年 भनेको २०२६ हो।',
+        ne: 'छापनजिकको मिति, दर्ता मिति होइन। 令和8年 भनेको 2026 हो।',
       },
     },
   ];

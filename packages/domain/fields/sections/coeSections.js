@@ -1,21 +1,17 @@
 import { hasValue } from '../../cases/conditions.js';
-import { AIRPORT_OPTIONS } from '../../itinerary/airports.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
-import { isFromScreenedCountry } from '../../documents/templates/coeDocuments.js';
 import { isSameAddress } from '../../text/compareAddresses.js';
 import { createPeriodOptions } from '../options/periods.js';
 import { BIRTHPLACE_FIELD, createIdentitySection, CRIMINAL_RECORD_FIELDS } from './applicantSections.js';
 import { createDesiredStatusField } from './changeSections.js';
+import { COE_TRAVEL_FIELDS } from './coeTravelFields.js';
 import { overrideFields } from './overrideFields.js';
 import { RELATIVES_SECTION } from './relativesSection.js';
-import { CHECK_QUESTION } from './situationSection.js';
 
 /** @typedef {import('../types.js').Section} Section */
 
 const PASSPORT_FIELDS = [MEMBER_FIELDS.passportNumber, MEMBER_FIELDS.passportExpiry];
 const IDENTITY_SECTION = createIdentitySection([BIRTHPLACE_FIELD]);
-// The visa form prints airports in English, and this form in Japanese.
-const PORT_OPTIONS = AIRPORT_OPTIONS.map(({ value, label }) => ({ value, label }));
 const DECLARATION = { type: 'yesNo', isCaseSpecific: true };
 const COUNT = { type: 'integer', maxValue: 999, isCaseSpecific: true };
 const PAST_DATE = { type: 'date', dateRule: 'notFuture', isCaseSpecific: true };
@@ -62,86 +58,6 @@ export const COE_IDENTITY_SECTION = {
   fields: [...SPONSORED_IDENTITY_SECTION.fields, MEMBER_FIELDS.homeCountryAddress],
 };
 
-const TRAVEL_FIELDS = [
-  {
-    key: 'plannedEntryDate',
-    type: 'date',
-    dateRule: 'future',
-    isCaseSpecific: true,
-    label: {
-      ja: '入国予定年月日',
-      en: 'Planned date of entry',
-      vi: 'Ngày dự định nhập cảnh',
-      zh: '预定入境日期',
-      ne: 'जापान आउने अनुमानित मिति',
-    },
-    hint: {
-      ja: 'おおよその日で構いません。審査に1〜3か月かかり、その後に査証を申請します。',
-      en: 'An estimate is fine. Allow 1 to 3 months for the certificate, then time for the visa.',
-      vi: 'Chỉ cần ước tính. Xét duyệt mất 1–3 tháng, sau đó còn xin visa.',
-      zh: '大致日期即可。审查需1至3个月，之后还要办签证。',
-      ne: 'अनुमान भए पुग्छ। प्रमाणपत्रलाई १ देखि ३ महिना, अनि भिसालाई थप समय लाग्छ।',
-    },
-  },
-  {
-    key: 'portOfEntry',
-    type: 'choice',
-    isCaseSpecific: true,
-    options: PORT_OPTIONS,
-    label: { ja: '上陸予定港', en: 'Arrival airport', vi: 'Sân bay nhập cảnh', zh: '入境机场', ne: 'आइपुग्ने विमानस्थल' },
-  },
-  {
-    ...DECLARATION,
-    key: 'hasCompanions',
-    label: {
-      ja: '同伴者の有無',
-      en: 'Is anyone travelling with them?',
-      vi: 'Có ai đi cùng không?',
-      zh: '是否有同行者？',
-      ne: 'सँगै अरू कोही आउँदै हुनुहुन्छ?',
-    },
-  },
-  {
-    key: 'visaApplicationPlace',
-    type: 'text',
-    example: 'Hanoi',
-    label: {
-      ja: '査証申請予定地',
-      en: 'City where they will apply for the visa',
-      vi: 'Thành phố sẽ xin visa',
-      zh: '预定申请签证的城市',
-      ne: 'भिसा आवेदन दिने सहर',
-    },
-    hint: {
-      ja: '住所地を管轄する日本大使館・総領事館のある都市です。',
-      en: 'The city of the Japanese embassy or consulate for their home.',
-      vi: 'Nơi có đại sứ quán hoặc lãnh sự quán Nhật phụ trách nơi ở.',
-      zh: '管辖其住址的日本使领馆所在城市。',
-      ne: 'उहाँको ठेगाना हेर्ने जापानी दूतावास भएको सहर।',
-    },
-  },
-  {
-    ...CHECK_QUESTION,
-    key: 'livesInUnscreenedCountry',
-    type: 'toggle',
-    isVisible: isFromScreenedCountry,
-    label: {
-      ja: 'フィリピン・ネパール・ベトナム・インドネシア以外に住んでいる',
-      en: 'They live outside the Philippines, Nepal, Vietnam and Indonesia',
-      vi: 'Đang sống ngoài Philippines, Nepal, Việt Nam và Indonesia',
-      zh: '居住在菲律宾、尼泊尔、越南、印度尼西亚以外',
-      ne: 'फिलिपिन्स, नेपाल, भियतनाम र इन्डोनेसियाबाहिर बस्नुहुन्छ',
-    },
-    hint: {
-      ja: 'この場合、結核非発病証明書は不要です。',
-      en: 'Then no TB certificate is needed.',
-      vi: 'Khi đó không cần giấy chứng nhận không mắc lao.',
-      zh: '此时无需结核未发病证明。',
-      ne: 'त्यसो भए क्षयरोगको प्रमाणपत्र चाहिँदैन।',
-    },
-  },
-];
-
 /**
  * Builds the section for items 11 to 16 of the certificate of eligibility's first sheet.
  *
@@ -178,7 +94,7 @@ export function createEntryPlanSection({ statuses, getSuggestedStatus, periodMon
           ne: 'बस्ने अनुमानित अवधि',
         },
       },
-      ...TRAVEL_FIELDS,
+      ...COE_TRAVEL_FIELDS,
     ],
   };
 }

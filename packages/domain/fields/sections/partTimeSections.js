@@ -77,7 +77,7 @@ export const PART_TIME_PERMISSION_TOGGLE = {
     en: 'It is free, and allows up to 28 hours a week.',
     vi: 'Miễn phí, cho phép làm tối đa 28 giờ mỗi tuần.',
     zh: '免费，获准后每周最多可工作28小时。',
-    ne: 'निःशुल्क हो, हप्तामा २८ घण्टासम्म काम गर्न पाइन्छ।',
+    ne: 'निःशुल्क हो, हप्तामा 28 घण्टासम्म काम गर्न पाइन्छ।',
   },
 };
 

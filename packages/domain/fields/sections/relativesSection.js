@@ -13,6 +13,12 @@ export function listFamilyInJapan({ family }) {
   return family.filter(livesInJapan);
 }
 
+/** The sponsor's row follows what the sponsor's own section says, so that two sheets do not disagree. */
+function suggestKinship({ applicant, person, sponsor, values }) {
+  const statedKinship = person.id === sponsor?.id && values['sponsor.kinshipToApplicant'];
+  return KINSHIP_OPTIONS.some(({ value }) => value === statedKinship) ? statedKinship : inferKinship(applicant, person);
+}
+
 function suggestCohabitation({ values, person }) {
   if (!values.address || !person.address) return undefined;
   return isSameAddress(values.address, person.address) ? 'yes' : 'no';
@@ -31,7 +37,7 @@ export const KINSHIP_TO_APPLICANT_FIELD = {
     zh: '与申请人的关系',
     ne: 'आवेदकसँगको नाता',
   },
-  getSuggestedValue: ({ applicant, person }) => inferKinship(applicant, person),
+  getSuggestedValue: suggestKinship,
 };
 
 /** @type {import('../types.js').Section} */

@@ -25,7 +25,7 @@ const KINSHIP_PROOF = {
     en: 'From the office where it was registered. One issued in Japan must be at most 3 months old.',
     vi: 'Do nơi đăng ký cấp. Giấy cấp tại Nhật phải trong vòng 3 tháng.',
     zh: '由登记机关出具。日本出具的须在3个月以内。',
-    ne: 'दर्ता भएको कार्यालयबाट लिनुहोस्। जापानमा जारी भएको भए ३ महिनाभित्रको हुनुपर्छ।',
+    ne: 'दर्ता भएको कार्यालयबाट लिनुहोस्। जापानमा जारी भएको भए 3 महिनाभित्रको हुनुपर्छ।',
   },
 };
 

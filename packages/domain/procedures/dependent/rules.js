@@ -38,7 +38,7 @@ const SPONSOR_STATUS_RULE = createCaseRule({
       en: 'Students and most workers can, but not Specified Skilled (i) workers or interns. The family of a Japanese national or permanent resident uses another status.',
       vi: 'Du học sinh và hầu hết diện lao động được bảo lãnh, trừ kỹ năng đặc định số 1 và thực tập sinh. Gia đình của người Nhật, người vĩnh trú dùng tư cách khác.',
       zh: '留学生和多数工作资格可以，特定技能1号和技能实习不可以。日本人、永住者的家属适用其他在留资格。',
-      ne: 'विद्यार्थी र धेरैजसो कामदारलाई मिल्छ, विशेष सीप (१) र प्रशिक्षार्थीलाई मिल्दैन। जापानी वा स्थायी बासिन्दाको परिवारलाई अर्कै योग्यता हुन्छ।',
+      ne: 'विद्यार्थी र धेरैजसो कामदारलाई मिल्छ, विशेष सीप (1) र प्रशिक्षार्थीलाई मिल्दैन। जापानी वा स्थायी बासिन्दाको परिवारलाई अर्कै योग्यता हुन्छ।',
     },
     remedy: {
       ja: '扶養者と手続きが正しいか確認し、行政書士や弁護士に相談してください。',

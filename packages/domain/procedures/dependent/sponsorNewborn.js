@@ -64,7 +64,7 @@ const JAPANESE_PARENT_RULE = createCaseRule({
       en: 'Ask your city office or the immigration bureau before the 30 days end.',
       vi: 'Hãy hỏi tòa thị chính hoặc Cục Xuất nhập cảnh trước khi hết 30 ngày.',
       zh: '请在30天期限内向市区町村或入管局确认。',
-      ne: '३० दिन नसकिँदै नगर कार्यालय वा अध्यागमन कार्यालयमा सोध्नुहोस्।',
+      ne: '30 दिन नसकिँदै नगर कार्यालय वा अध्यागमन कार्यालयमा सोध्नुहोस्।',
     },
   },
 });
@@ -162,7 +162,7 @@ export const SPONSOR_NEWBORN = {
     en: 'For a baby born in Japan who will stay more than 60 days',
     vi: 'Dành cho trẻ sinh tại Nhật và sẽ ở quá 60 ngày',
     zh: '适用于在日本出生并将停留60天以上的婴儿',
-    ne: 'जापानमा जन्मेर ६० दिनभन्दा बढी बस्ने शिशुका लागि',
+    ne: 'जापानमा जन्मेर 60 दिनभन्दा बढी बस्ने शिशुका लागि',
   },
   sourceCheckedAt: '2026-10-18',
   venue: 'applicantBureau',
@@ -174,7 +174,7 @@ export const SPONSOR_NEWBORN = {
     en: 'File within 30 days of the birth.',
     vi: 'Nộp trong vòng 30 ngày kể từ ngày sinh.',
     zh: '请在出生后30天内申请。',
-    ne: 'जन्मेको ३० दिनभित्र आवेदन दिनुहोस्।',
+    ne: 'जन्मेको 30 दिनभित्र आवेदन दिनुहोस्।',
   },
   getFilingPeriod: createEventDeadline('birthDate', FILING_DAY_COUNT),
   filingSteps: [

@@ -59,7 +59,7 @@ export const CARD_PART_TIME = {
     en: '2 weeks to 2 months',
     vi: '2 tuần đến 2 tháng',
     zh: '2周至2个月',
-    ne: '२ हप्तादेखि २ महिना',
+    ne: '2 हप्तादेखि 2 महिना',
   },
   filingSteps: [
     {
@@ -78,7 +78,7 @@ export const CARD_PART_TIME = {
       en: 'The limit is 28 hours in any 7 days, all jobs together. Students may work 8 hours a day in official long holidays.',
       vi: 'Tối đa 28 giờ trong 7 ngày bất kỳ, tính mọi việc. Du học sinh được làm 8 giờ mỗi ngày trong kỳ nghỉ dài.',
       zh: '所有工作合计，任意7天内不超过28小时。留学生在长假期间每天可工作8小时。',
-      ne: 'सबै काम जोडेर कुनै पनि ७ दिनमा २८ घण्टा। विद्यार्थीले लामो बिदामा दिनको ८ घण्टा काम गर्न पाउँछन्।',
+      ne: 'सबै काम जोडेर कुनै पनि 7 दिनमा 28 घण्टा। विद्यार्थीले लामो बिदामा दिनको 8 घण्टा काम गर्न पाउँछन्।',
     },
     {
       ja: 'この許可では、風俗営業の店やパチンコ店・ゲームセンターなどで働けません。',

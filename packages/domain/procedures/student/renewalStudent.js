@@ -19,7 +19,8 @@ import {
 import { RENEWAL_TERMS } from '../filingTerms.js';
 import { FUNDING_SECTION } from './fundingSection.js';
 import { JAPANESE_SECTION } from './japaneseSection.js';
-import { CUSTODIAN_SECTION, PREVIOUS_SCHOOL_SECTION, SCHOOL_SECTION } from './schoolSections.js';
+import { CUSTODIAN_SECTION } from './custodianSection.js';
+import { PREVIOUS_SCHOOL_SECTION, SCHOOL_SECTION } from './schoolSections.js';
 import { STUDENT_DOCUMENTS } from './studentDocuments.js';
 
 const PERIOD_MONTH_COUNTS = [51, 48, 39, 36, 27, 24, 15, 12, 6, 3];

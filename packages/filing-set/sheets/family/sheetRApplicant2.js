@@ -18,9 +18,7 @@ export const APPLICANT_HEADER_ITEM = {
       right: 124.5,
       typeface: 'gothic',
     },
-    { text: '（EPA家族）', x: 124.5, y: 13.7, right: 140.2, size: 9.2, typeface: 'gothic' },
-    { text: '，', x: 140.3, y: 13.7, size: 9.2 },
-    { text: '（本邦大卒者家族）', x: 142.4, y: 13.7, right: 168.5, size: 9.2, typeface: 'gothic' },
+    { text: '（EPA家族），（本邦大卒者家族）', x: 124.5, y: 13.7, right: 168.5, size: 9.2, typeface: 'gothic' },
     { text: '」）', x: 168.5, y: 13.7, right: 172.1 },
     { text: 'For applicant, part 2 R', x: 20.3, y: 17.9, right: 44 },
     {
