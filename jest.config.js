@@ -12,6 +12,10 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createProject(platform) {
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    plugins: ['./app/test/transformDynamicImports.cjs'],
+  };
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/packages'],
@@ -19,7 +23,7 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/app/test/setUpJest.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',

@@ -15,13 +15,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-// Jest cannot evaluate import(), so the same table is loaded with require.
-jest.mock('../services/postal/loadPostalTable.js', () => ({
-  async loadPostalTable() {
-    const { createPostalTable } = require('@sorotta/domain/postal/postalTable.js');
-    return createPostalTable(require('@sorotta/domain/postal/postalData.json'));
-  },
-}));
-
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

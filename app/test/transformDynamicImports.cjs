@@ -2,9 +2,12 @@
 module.exports = function transformDynamicImports({ template }) {
   return {
     visitor: {
-      Import({ parentPath }) {
+      Import({ parentPath }, { file }) {
         const [specifier] = parentPath.node.arguments;
-        parentPath.replaceWith(template.expression.ast`Promise.resolve().then(() => require(${specifier}))`);
+        const toNamespace = file.addHelper('interopRequireWildcard');
+        parentPath.replaceWith(
+          template.expression.ast`Promise.resolve().then(() => ${toNamespace}(require(${specifier})))`,
+        );
       },
     },
   };
