@@ -1,5 +1,15 @@
 export const SPONSOR_PREFIX = 'sponsor.';
 
+const JOB_FACT_KEY =
+  /^(employer|employment|host|dispatch|contractType|workTerm|salary|hasJobTitle|jobTitle|jobType|otherJobTypes|duties)/;
+
+/** Without this, a new employer's name would pre-fill beside the previous employer's capital and salary. */
+function deleteJobFacts(facts = {}) {
+  for (const factKey of Object.keys(facts)) {
+    if (JOB_FACT_KEY.test(factKey)) delete facts[factKey];
+  }
+}
+
 /** Returns whom an answer describes, and its key relative to that person. */
 function locateFact(caseRecord, fieldKey, memberIds) {
   if (fieldKey.startsWith(SPONSOR_PREFIX)) {
@@ -22,6 +32,8 @@ function locateFact(caseRecord, fieldKey, memberIds) {
 export function collectKnownFacts(cases, memberIds) {
   const factsByMemberId = new Map(memberIds.map((memberId) => [memberId, {}]));
   for (const caseRecord of cases) {
+    const reportsNewJob = ['started', 'both'].includes(caseRecord.answers.jobChangeType);
+    if (reportsNewJob) deleteJobFacts(factsByMemberId.get(caseRecord.memberId));
     for (const [fieldKey, value] of Object.entries(caseRecord.answers)) {
       const { memberId, factKey } = locateFact(caseRecord, fieldKey, memberIds);
       const facts = factsByMemberId.get(memberId);
