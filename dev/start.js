@@ -57,11 +57,17 @@ await runEntryPoint(async () => {
     environment: { EXPO_PUBLIC_API_PORT: String(server.port) },
     stdio: 'inherit',
   });
-  const bundlers = [app];
+  const staffConsole = await startExpo({
+    projectDirectory: 'dev/console',
+    firstPort: app.port + 1,
+    environment: { EXPO_PUBLIC_API_PORT: String(server.port) },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const bundlers = [app, staffConsole];
 
   Promise.all(bundlers.map(waitForBundler)).then(() => {
     console.log(`\nSorotta is running. Press Ctrl-C to stop.\n\n${describePhoneAccess(app.port)}`);
-    console.log(`  App preview  ${app.url}\n${server.instructions}\n`);
+    console.log(`  App preview  ${app.url}\n  Console      ${staffConsole.url}\n${server.instructions}\n`);
   });
 
   // In a terminal, Expo reads Ctrl-C as a key and exits, so its exit also ends the run.

@@ -42,7 +42,8 @@ function parseFilter(optionName, allowedValues) {
 
 const areas = parseFilter('area', AREAS);
 const languages = parseFilter('language', LANGUAGES);
-const sizes = parseFilter('size', Object.keys(VIEWPORTS));
+const sizes = parseFilter('size', ['360', '390', 'tablet']);
+const consoleSizes = ['desktop', ...sizes.filter((size) => size === 'tablet')];
 const themes = parseFilter('theme', ['light', 'dark']);
 
 function reportProblems(label, problems) {
@@ -67,7 +68,7 @@ async function captureVariant(page, { size, theme, outputPath }) {
   }
 }
 
-/** Prepares the scene once, then changes only the size and the theme. */
+/** Prepares the scene once, then changes only the size and the theme. `prepareConsole` returns a console to capture. */
 async function captureScene(harness, area, scene, language) {
   const pathPrefix = path.join(options['output-directory'], `${area}-${scene.name}-${language}`);
   const account = scene.account === null ? undefined : await harness.createAccount({ language, ...scene.account });
@@ -75,14 +76,15 @@ async function captureScene(harness, area, scene, language) {
   try {
     await device.synchronize();
     await scene.prepare?.(device, harness);
+    const { page } = (await scene.prepareConsole?.(device, harness)) ?? device;
     if (options['large-text']) {
-      await waitForLayout(device.page);
-      await scaleText(device.page, LARGE_TEXT_SCALE);
+      await waitForLayout(page);
+      await scaleText(page, LARGE_TEXT_SCALE);
     }
-    for (const size of sizes) {
+    for (const size of scene.prepareConsole ? consoleSizes : sizes) {
       for (const theme of themes) {
         const outputPath = `${pathPrefix}-${size}-${theme}${options['large-text'] ? '-large-text' : ''}.png`;
-        await captureVariant(device.page, { size, theme, outputPath });
+        await captureVariant(page, { size, theme, outputPath });
       }
     }
     console.log(pathPrefix);

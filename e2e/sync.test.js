@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { openThread } from './support/offices.js';
 import { setUpBrowserTests } from './support/setUpBrowserTests.js';
 
 const harness = await setUpBrowserTests();
@@ -13,14 +14,23 @@ async function openPassportField(account) {
   return { ...device, input, getIndicator };
 }
 
-test('acceptance check 12: a field edited offline syncs after reconnecting', async () => {
+test('acceptance check 12: a field edited offline syncs after reconnecting, and the assistant showed a notice', async () => {
   const account = await harness.createAccount({ scenarioName: 'renewal-engineer' });
   const phone = await openPassportField(account);
   await phone.setOffline(true);
   await phone.input.fill('K7654321');
   await phone.getIndicator('waiting').waitFor();
+  await openThread(phone, 'ai');
+  const offlineNotice = phone.page.getByTestId('thread-screen').getByTestId('offline-notice');
+  assert.equal(await offlineNotice.innerText(), phone.t('messages:offline'));
+  assert.equal(await phone.page.getByTestId('message-input').isEditable(), false);
 
   await phone.setOffline(false);
+  await offlineNotice.waitFor({ state: 'detached' });
+  await phone.page.evaluate(
+    (caseId) => globalThis.sorotta.navigationRef.navigate('Form', { caseId }, { pop: true }),
+    account.caseId,
+  );
   await phone.getIndicator('saved').waitFor();
 
   const tablet = await openPassportField(account);

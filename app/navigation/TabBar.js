@@ -2,6 +2,8 @@ import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Text, Touchable, XStack, YStack } from '../components/index.js';
+import { UnreadBadge } from '../components/UnreadBadge.js';
+import { useUnreadCount } from '../hooks/useChat.js';
 import { CONTENT_MAX_WIDTH } from '../theme/tokens.js';
 
 /** The tabs' icons by route name, in tab order. */
@@ -21,6 +23,7 @@ export const TAB_ICONS = {
  */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
@@ -61,6 +64,9 @@ export function TabBar({ state, navigation, insets }) {
               >
                 {label}
               </Text>
+              {name === 'Messages' && (
+                <UnreadBadge count={unreadCount} position="absolute" top={3} left="50%" marginLeft={4} />
+              )}
             </Touchable>
           );
         })}

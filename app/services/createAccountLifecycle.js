@@ -5,7 +5,8 @@ import { getAccountDirectory } from './storage/accountPaths.js';
  *
  * @param {Pick<import('./createServices.js').Services,
  *   'platform' | 'queryClient' | 'accountStore' | 'documentFiles' | 'sync' | 'account' | 'reminders' | 'appLock'
- * >} dependencies
+ *   | 'chat'
+ * > & { chatStorage: ReturnType<typeof import('./chat/createChatStorage.js').createChatStorage> }} dependencies
  * @returns {{
  *   openAccount(accountId: string, options: { isSignIn: boolean }): Promise<void>,
  *   refreshAccount(): Promise<unknown>,
@@ -13,13 +14,15 @@ import { getAccountDirectory } from './storage/accountPaths.js';
  * }}
  */
 export function createAccountLifecycle(dependencies) {
-  const { platform, queryClient, accountStore, documentFiles, sync, account, reminders, appLock } = dependencies;
+  const { platform, queryClient, accountStore, documentFiles, sync, account, reminders, appLock, chat, chatStorage } =
+    dependencies;
   const refreshAccount = () => Promise.all([sync.synchronize(), account.refresh()]);
 
   async function openAccount(accountId, { isSignIn }) {
-    await accountStore.open(accountId);
+    await Promise.all([accountStore.open(accountId), chatStorage.open(accountId)]);
     platform.crashReports.setAccountId(accountId);
     sync.start();
+    chat.start();
     if (isSignIn) {
       account.markLanguageChanged();
       await refreshAccount();
@@ -32,6 +35,12 @@ export function createAccountLifecycle(dependencies) {
   async function closeAccount(signOutReason) {
     const { accountId } = accountStore.getState();
     const shouldErase = signOutReason === null || signOutReason === 'deleted';
+    // The storage closes first, so that it does not save the state that `chat.stop` empties.
+    const chatErasure = chatStorage.close({
+      shouldEraseCache: signOutReason !== 'expired',
+      shouldEraseUnsent: shouldErase,
+    });
+    chat.stop();
     sync.stop();
     queryClient.clear();
     platform.crashReports.setAccountId(null);
@@ -39,7 +48,7 @@ export function createAccountLifecycle(dependencies) {
       accountStore.removeSyncedData();
       await documentFiles.removeUnreferencedFiles();
     }
-    await accountStore.close({ shouldErase });
+    await Promise.all([accountStore.close({ shouldErase }), chatErasure]);
     if (signOutReason !== 'expired') {
       await reminders.cancelAll();
     }

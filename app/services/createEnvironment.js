@@ -10,6 +10,16 @@ import { createStore } from 'zustand/vanilla';
  * @property {() => void} refreshToday
  */
 
+export const SYSTEM_CLOCK = { now: () => new Date() };
+
+/**
+ * @param {{ isOnline: boolean, appState: string }} environmentState
+ * @returns {boolean}
+ */
+export function canReachServer({ isOnline, appState }) {
+  return isOnline && appState !== 'background';
+}
+
 /**
  * Tracks what changes outside the app: the network, the foreground state and the date.
  *

@@ -1,4 +1,3 @@
-import { QueryClient } from '@tanstack/react-query';
 import { createAccountService } from './account/createAccountService.js';
 import { createCaseActions } from './actions/createCaseActions.js';
 import { createDocumentActions } from './actions/createDocumentActions.js';
@@ -8,8 +7,11 @@ import { createApiClient } from './api/createApiClient.js';
 import { createAppLock } from './auth/createAppLock.js';
 import { createAuthService } from './auth/createAuthService.js';
 import { createUnavailableBilling } from './billing/createUnavailableBilling.js';
+import { createChatService } from './chat/createChatService.js';
+import { createChatStorage } from './chat/createChatStorage.js';
 import { createAccountLifecycle } from './createAccountLifecycle.js';
-import { createEnvironment } from './createEnvironment.js';
+import { canReachServer, createEnvironment, SYSTEM_CLOCK } from './createEnvironment.js';
+import { createQueryClient } from './createQueryClient.js';
 import { watchCasesForBlanks } from './export/officialBlanks.js';
 import { createPreferences } from './preferences/createPreferences.js';
 import { createReminderService } from './reminders/createReminderService.js';
@@ -31,7 +33,7 @@ import { createSyncService } from './sync/createSyncService.js';
  * @property {string} apiUrl
  * @property {{ now(): Date }} clock
  * @property {import('axios').AxiosInstance} api
- * @property {QueryClient} queryClient
+ * @property {import('@tanstack/react-query').QueryClient} queryClient
  * @property {import('./createEnvironment.js').Environment} environment
  * @property {ReturnType<typeof createPreferences>} preferences
  * @property {import('./storage/createAccountStore.js').AccountStore} accountStore
@@ -44,17 +46,22 @@ import { createSyncService } from './sync/createSyncService.js';
  * @property {import('./billing/createUnavailableBilling.js').Billing} billing
  * @property {import('./reminders/createReminderService.js').ReminderService} reminders
  * @property {import('./auth/createAppLock.js').AppLock} appLock
+ * @property {import('./chat/createChatService.js').ChatService} chat
  * @property {() => Promise<void>} start Restores the preferences and the session.
  * @property {() => void} stop Removes every timer and platform listener.
  */
 
-const SYSTEM_CLOCK = { now: () => new Date() };
-
-// Screens show their own offline and retry states, so react-query neither pauses nor repeats a request.
-const REQUEST_OPTIONS = { retry: false, networkMode: 'always' };
-
-function canReachServer({ isOnline, appState }) {
-  return isOnline && appState !== 'background';
+function linkChatToAccount({ chat, sync, account, accountStore }) {
+  chat.addListener('connect', () => sync.synchronize());
+  chat.addListener('case:progress', () => sync.synchronize());
+  chat.addListener('sync:changed', ({ revision }) => revision > accountStore.getState().cursor && sync.synchronize());
+  chat.addListener('message:new', ({ message }) => message.details.isAnswered && account.refresh());
+  // The tier decides which threads are locked.
+  accountStore.subscribe((state, previousState) => {
+    if (state.account?.tier !== previousState.account?.tier && chat.store.getState().connectionStatus === 'connected') {
+      chat.refreshThreads();
+    }
+  });
 }
 
 /**
@@ -65,19 +72,27 @@ function canReachServer({ isOnline, appState }) {
  * @param {string} options.apiUrl
  * @param {(dependencies: Pick<Services, 'api' | 'account'>) => Services['billing']} [options.createBilling]
  * @param {Services['clock']} [options.clock]
+ * @param {typeof import('socket.io-client').io} [options.createSocket]
  * @returns {Services}
  */
-export function createServices({ platform, apiUrl, createBilling = createUnavailableBilling, clock = SYSTEM_CLOCK }) {
+export function createServices({
+  platform,
+  apiUrl,
+  createBilling = createUnavailableBilling,
+  clock = SYSTEM_CLOCK,
+  createSocket,
+}) {
   const { reportError } = platform.crashReports;
   const environment = createEnvironment({ platform, clock });
   const preferences = createPreferences(platform);
   const getLanguage = () => preferences.store.getState().language;
-  const queryClient = new QueryClient({ defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS } });
-  const api = createApiClient({
+  const queryClient = createQueryClient();
+  const connectionOptions = {
     apiUrl,
     getToken: () => auth.getToken(),
     onUnauthorized: (error) => auth.handleUnauthorized(error).catch(reportError),
-  });
+  };
+  const api = createApiClient(connectionOptions);
 
   const accountStore = createAccountStore(platform);
   const documentFiles = createDocumentFiles({ platform, api, accountStore });
@@ -94,6 +109,9 @@ export function createServices({ platform, apiUrl, createBilling = createUnavail
   const billing = createBilling({ api, account });
   const reminders = createReminderService({ platform, clock, accountStore, preferences, environment });
   const appLock = createAppLock({ platform, clock, environment });
+  const chat = createChatService({ platform, clock, api, environment, createSocket, ...connectionOptions });
+  const chatStorage = createChatStorage(platform, chat.store);
+  linkChatToAccount({ chat, sync, account, accountStore });
 
   const lifecycle = createAccountLifecycle({
     platform,
@@ -104,6 +122,8 @@ export function createServices({ platform, apiUrl, createBilling = createUnavail
     account,
     reminders,
     appLock,
+    chat,
+    chatStorage,
   });
   const auth = createAuthService({
     api,
@@ -143,6 +163,8 @@ export function createServices({ platform, apiUrl, createBilling = createUnavail
 
   function stop() {
     sync.stop();
+    chatStorage.close();
+    chat.stop();
     environment.stop();
     queryClient.clear();
   }
@@ -165,6 +187,7 @@ export function createServices({ platform, apiUrl, createBilling = createUnavail
     billing,
     reminders,
     appLock,
+    chat,
     start,
     stop,
   };

@@ -3,6 +3,7 @@ import { ApiError } from '../services/api/ApiError.js';
 import { createServices } from '../services/createServices.js';
 import { createDraftCase } from '../services/storage/applyOutboxEntry.js';
 import { createAccountStorage } from '../services/storage/createAccountStorage.js';
+import { createFakeSocket } from './createFakeSocket.js';
 
 export const TEST_ACCOUNT = {
   id: '00000000-0000-4000-8000-000000000001',
@@ -51,6 +52,7 @@ export async function createTestServices({
   isOnline = false,
   platform = createMemoryPlatform({ isOnline, language }),
   createBilling,
+  socket = createFakeSocket(),
 } = {}) {
   const clock = { now: () => new Date(now) };
   if (isSignedIn) {
@@ -62,7 +64,13 @@ export async function createTestServices({
     });
   }
 
-  const services = createServices({ platform, apiUrl: 'http://api.invalid', clock, createBilling });
+  const services = createServices({
+    platform,
+    apiUrl: 'http://api.invalid',
+    clock,
+    createBilling,
+    createSocket: () => socket,
+  });
   services.api.defaults.adapter = async ({ method, url }) => {
     throw new ApiError({ code: 'network_unavailable', message: `${method} ${url} is not stubbed` });
   };

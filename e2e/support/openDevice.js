@@ -5,6 +5,7 @@ export const VIEWPORTS = {
   360: { width: 360, height: 740 },
   390: { width: 390, height: 844 },
   tablet: { width: 1024, height: 768 },
+  desktop: { width: 1440, height: 900 },
 };
 
 const MAX_ERROR_LINE_COUNT = 5;

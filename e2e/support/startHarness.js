@@ -4,7 +4,7 @@ import { startTestServer } from '../../server/test/startTestServer.js';
 import { TEST_INSTANT } from './fixtures.js';
 import { launchChromium } from './launchChromium.js';
 import { openDevice } from './openDevice.js';
-import { serveWebBuild } from './webBuild.js';
+import { createWebBuild, serveWebBuild } from './webBuild.js';
 
 /** Creates an account that holds a scenario's people and case, further `members`, or nothing. */
 async function createAccount(server, { language = 'en', members = [], scenarioName, changeCase } = {}) {
@@ -16,12 +16,19 @@ async function createAccount(server, { language = 'en', members = [], scenarioNa
   return { ...session, members: [...(scenario?.members ?? []), ...extraMembers], caseId: scenario?.caseRecord.id };
 }
 
+async function startConsoleServer() {
+  const { directory, removeDirectory } = await createWebBuild('dev/console');
+  const webServer = await serveWebBuild(directory);
+  return { ...webServer, stop: () => webServer.stop().finally(removeDirectory) };
+}
+
 /** Starts the real server on a temporary database, a web server for the app's build, and Chromium. */
 export async function startHarness({ buildDirectory, serverOptions, browserArguments }) {
   const browser = await launchChromium(browserArguments);
   const server = await startTestServer({ isDev: true, ...serverOptions });
   const webServer = await serveWebBuild(buildDirectory);
   const devices = [];
+  let consoleServer;
   server.clock.set(TEST_INSTANT);
 
   return {
@@ -29,6 +36,13 @@ export async function startHarness({ buildDirectory, serverOptions, browserArgum
     createAccount: (options) => createAccount(server, options),
     async openDevice(options = {}) {
       const device = await openDevice({ browser, server, webServer }, options);
+      devices.push(device);
+      return device;
+    },
+    /** Opens the staff console, which is built on first use. `account` is a staff session. */
+    async openConsole(options) {
+      consoleServer ??= await startConsoleServer();
+      const device = await openDevice({ browser, server, webServer: consoleServer }, { size: 'desktop', ...options });
       devices.push(device);
       return device;
     },
@@ -40,7 +54,7 @@ export async function startHarness({ buildDirectory, serverOptions, browserArgum
     },
     async stop() {
       await browser.close();
-      await Promise.all([webServer.stop(), server.stop()]);
+      await Promise.all([webServer.stop(), consoleServer?.stop(), server.stop()]);
     },
   };
 }

@@ -10,22 +10,30 @@ const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
 const EXPO_CLI_PATH = path.join(ROOT_DIRECTORY, 'node_modules/expo/bin/cli');
 const CONTENT_TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.css': 'text/css' };
 
-/** Builds the dev entry for the web, calls `callback` with the build's directory, and removes that directory. */
-export async function withWebBuild(callback) {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sorotta-web-'));
+/** Builds the entry point in `projectDirectory` for the web, into a temporary directory. */
+export async function createWebBuild(projectDirectory) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'sorotta-web-'));
+  const removeDirectory = () => rm(directory, { recursive: true, force: true });
   try {
     await promisify(execFile)(
       process.execPath,
-      [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+      [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', '--output-dir', directory],
       {
-        cwd: path.join(ROOT_DIRECTORY, 'dev'),
+        cwd: path.join(ROOT_DIRECTORY, projectDirectory),
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       },
     );
-    return await callback(outputDirectory);
-  } finally {
-    await rm(outputDirectory, { recursive: true, force: true });
+  } catch (error) {
+    await removeDirectory();
+    throw error;
   }
+  return { directory, removeDirectory };
+}
+
+/** Builds the dev entry for the web, calls `callback` with the build's directory, and removes that directory. */
+export async function withWebBuild(callback) {
+  const { directory, removeDirectory } = await createWebBuild('dev');
+  return callback(directory).finally(removeDirectory);
 }
 
 /** Serves `buildDirectory` on a free loopback port. */

@@ -35,7 +35,7 @@ function createFaults() {
  * Runs the app's real services against the server at `apiUrl`, on an in-memory disk. `faults` injects failures.
  * The app starts in the background, so that it synchronises only when the test says so.
  */
-export async function createTestDevice({ apiUrl, token, clock }) {
+export async function createTestDevice({ apiUrl, token, clock, createSocket }) {
   const disk = createMemoryDisk();
   if (token) disk.secureItems.set('sessionToken', token);
 
@@ -68,7 +68,7 @@ export async function createTestDevice({ apiUrl, token, clock }) {
       if (faults.isStorageFull && !isRemoval) throw new Error('no space left on device');
     }
     const platform = createMemoryPlatform({ disk, beforeWrite });
-    const services = createServices({ platform, apiUrl: device.apiUrl, clock });
+    const services = createServices({ platform, apiUrl: device.apiUrl, clock, createSocket });
     injectNetworkFaults(services.api, faults, device.exchanges);
     Object.assign(device, { faults, platform, services, actions: services.actions });
 

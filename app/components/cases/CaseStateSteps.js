@@ -1,4 +1,5 @@
 import { CASE_STATE_ORDER } from '@sorotta/domain/cases/caseStates.js';
+import { isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPACE } from '../../theme/tokens.js';
@@ -6,6 +7,17 @@ import { YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
 
 const OFFICE_STATES = ['sent', 'received'];
+
+/**
+ * @param {{ state: string, milestones: { state: string }[] }} caseProgress
+ * @returns {boolean} Whether the case was filed without ever going to an office.
+ */
+export function isCaseFiledAlone(caseProgress) {
+  return (
+    isCaseSubmitted(caseProgress) &&
+    ![caseProgress, ...caseProgress.milestones].some(({ state }) => OFFICE_STATES.includes(state))
+  );
+}
 
 /**
  * The states of a case as a segmented bar. A case filed without an office has no office steps.

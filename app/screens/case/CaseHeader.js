@@ -1,10 +1,9 @@
 import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
-import { isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { CaseProgressIndicator } from '../../components/cases/CaseProgressIndicator.js';
-import { CaseStateSteps } from '../../components/cases/CaseStateSteps.js';
+import { CaseStateSteps, isCaseFiledAlone } from '../../components/cases/CaseStateSteps.js';
 import { Text, XStack, YStack } from '../../components/index.js';
 import { useCase } from '../../hooks/useCases.js';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
@@ -31,7 +30,7 @@ export function CaseHeader({ caseId }) {
   const language = useLanguage();
   const { state, isFiledAlone } = useCase(caseId, (record) => ({
     state: record.state,
-    isFiledAlone: isCaseSubmitted(record) && !record.officeId,
+    isFiledAlone: isCaseFiledAlone(record),
   }));
   const headline = useCaseProgress(caseId, selectHeadline);
   const { applicantName, deadline } = useResolvedCase(caseId, (resolvedCase) => ({

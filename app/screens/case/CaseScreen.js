@@ -12,6 +12,8 @@ import { useServices } from '../../hooks/useServices.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { CaseHeader } from './CaseHeader.js';
 import { CaseSteps } from './CaseSteps.js';
+import { CaseMilestones } from './milestones/CaseMilestones.js';
+import { MarkFiledButton } from './milestones/MarkFiledButton.js';
 
 /**
  * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string }>} props
@@ -66,8 +68,10 @@ export function CaseScreen({ navigation, route }) {
       onRefresh={sync.synchronize}
     >
       {!isOnline && <OfflineNotice />}
+      <CaseMilestones caseId={caseId} />
       <CaseSteps caseId={caseId} />
       <FilingVenue context={context} />
+      <MarkFiledButton caseId={caseId} />
       <ListCard>
         <ListRow
           icon="book-open"

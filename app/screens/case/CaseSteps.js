@@ -19,6 +19,7 @@ export function CaseSteps({ caseId }) {
   const { t } = useTranslation('case');
   const navigation = useNavigation();
   const isEditable = useCase(caseId, isCaseEditable);
+  const hasOffice = useCase(caseId, ({ officeId }) => Boolean(officeId));
   const tallies = useCaseProgress(caseId, ({ formSections, documents, sections }) => ({
     formSections,
     documents,
@@ -30,19 +31,19 @@ export function CaseSteps({ caseId }) {
     createTallyRow('Documents', 'camera', tallies.documents),
     { routeName: 'Letters', icon: 'file-pen-line', tone: 'info' },
     { routeName: 'Review', icon: 'shield-check', tone: 'neutral' },
-    isEditable && { routeName: 'Send', icon: 'send', tone: 'neutral' },
-  ].filter((row) => row && navigation.getState().routeNames.includes(row.routeName));
+    isEditable && { routeName: 'Send', textKey: hasOffice ? 'SendMore' : 'Send', icon: 'send', tone: 'neutral' },
+  ].filter(Boolean);
 
   return (
     <ListCard>
-      {rows.map(({ routeName, icon, tone, tally }) => (
+      {rows.map(({ routeName, textKey = routeName, icon, tone, tally }) => (
         <ListRow
           key={routeName}
           testID={`case-row-${routeName}`}
           icon={icon}
           tone={tone}
-          title={t(`rows.${routeName}.title`)}
-          subtitle={t(`rows.${routeName}.subtitle`, { ...tally })}
+          title={t(`rows.${textKey}.title`)}
+          subtitle={t(`rows.${textKey}.subtitle`, { ...tally })}
           onPress={() => navigation.navigate(routeName, { caseId })}
         />
       ))}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChoiceChip, PickerSheet, XStack } from '../../components/index.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { DayInputs } from './DayInputs.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet } from '../../components/overlay/FormSheet.js';
 import { resolveDayForm } from './planSchemas.js';
 import { usePlanText } from './usePlanText.js';
 

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/index.js';
 import { useToday } from '../../hooks/useToday.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet } from '../../components/overlay/FormSheet.js';
 import { PlanInput } from './PlanInput.js';
 import { resolveSettingsForm } from './planSchemas.js';
 import { StayInputs } from './StayInputs.js';

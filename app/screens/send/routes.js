@@ -1,1 +1,1 @@
-export const routes = [];
+export const routes = [{ name: 'Send', getComponent: () => require('./SendScreen.js').SendScreen }];

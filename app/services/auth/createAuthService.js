@@ -35,9 +35,18 @@ const RENEWAL_AGE_SECONDS = 7 * 24 * 60 * 60;
  * @param {(accountId: string, options: { isSignIn: boolean }) => Promise<void>} dependencies.onSessionStart Awaited
  *   before the status becomes 'signedIn'.
  * @param {(reason: Session['signOutReason']) => Promise<void>} dependencies.onSessionEnd
+ * @param {'/auth' | '/auth/staff'} [dependencies.signInPath]
  * @returns {AuthService}
  */
-export function createAuthService({ api, platform, clock, getLanguage, onSessionStart, onSessionEnd }) {
+export function createAuthService({
+  api,
+  platform,
+  clock,
+  getLanguage,
+  onSessionStart,
+  onSessionEnd,
+  signInPath = '/auth',
+}) {
   const { secureStorage, device } = platform;
   const store = createStore(() => ({ status: 'loading', accountId: null, signOutReason: null }));
   let token = null;
@@ -84,11 +93,11 @@ export function createAuthService({ api, platform, clock, getLanguage, onSession
     getToken: () => token,
     getChannels: async () => (await api.get('/auth/channels')).data.channels,
     async requestCode({ channel, recipient }) {
-      return (await api.post('/auth/codes', { channel, recipient, language: getLanguage() })).data;
+      return (await api.post(`${signInPath}/codes`, { channel, recipient, language: getLanguage() })).data;
     },
     async verifyCode({ channel, recipient, code }) {
       const body = { channel, recipient, code, language: getLanguage(), deviceName: device.name };
-      const { data } = await api.post('/auth/sessions', body);
+      const { data } = await api.post(`${signInPath}/sessions`, body);
       await saveToken(data.token);
       await startSession({ isSignIn: true });
       return { isNewAccount: data.isNewAccount };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, useConfirm } from '../../components/index.js';
+import { BottomSheet } from './BottomSheet.js';
+import { useConfirm } from './overlayStore.js';
 
 /**
  * An open sheet that asks before it closes over unsaved input.

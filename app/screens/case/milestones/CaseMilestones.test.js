@@ -1,0 +1,57 @@
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { COMPLETE_CASE, TEST_MEMBERS } from '../../../test/fixtures.js';
+import { renderScreen } from '../../../test/renderScreen.js';
+
+const pressButton = (testID) => fireEventAsync.press(screen.getByTestId(testID));
+
+async function enterDate(fieldKey, isoDate) {
+  for (const [index, text] of isoDate.split('-').entries()) {
+    await fireEventAsync.changeText(
+      within(screen.getByTestId(`field-${fieldKey}`)).getAllByDisplayValue(/^/)[index],
+      text,
+    );
+  }
+}
+
+async function renderFiledCase() {
+  const { services } = await renderScreen('Case', {
+    params: { caseId: COMPLETE_CASE.id },
+    members: TEST_MEMBERS,
+    cases: [COMPLETE_CASE],
+  });
+  await pressButton('mark-filed');
+  await enterDate('occurredOn', '2027-01-05');
+  await pressButton('submit-sheet');
+  await screen.findByTestId('milestone-filed');
+  return services;
+}
+
+test('shows the date on which the applicant filed alone, and no office milestones', async () => {
+  await renderFiledCase();
+
+  expect(screen.getByTestId('milestone-filed')).toHaveTextContent(/5 January 2027/);
+  expect(screen.getByTestId('case-milestones')).not.toHaveTextContent(/office/i);
+});
+
+test('refuses a decision dated before the filing', async () => {
+  await renderFiledCase();
+  await pressButton('mark-decided');
+
+  await enterDate('occurredOn', '2027-01-04');
+  await pressButton('submit-sheet');
+
+  expect(screen.getByText('Enter 5 January 2027 or a later date.')).toBeOnTheScreen();
+});
+
+test("asks for the new expiry date after a grant, and saves it as the member's", async () => {
+  const services = await renderFiledCase();
+  await pressButton('mark-decided');
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Granted' }));
+  await pressButton('submit-sheet');
+
+  await enterDate('cardExpiry', '2030-03-14');
+  await pressButton('submit-sheet');
+
+  expect(services.accountStore.getState().members[0].cardExpiry).toBe('2030-03-14');
+  expect(screen.queryByTestId('new-card-prompt')).toBeNull();
+});

@@ -1,0 +1,155 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Chip,
+  EmptyState,
+  ErrorState,
+  ListCard,
+  ListRow,
+  OfflineNotice,
+  Screen,
+  Section,
+  SkeletonList,
+  YStack,
+} from '../../components/index.js';
+import { useChat, useThreads } from '../../hooks/useChat.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useLayout } from '../../theme/useLayout.js';
+import { useMessageText } from './conversation/useMessageText.js';
+import { LICENSE_STYLES } from './offices/OfficeCard.js';
+import { OfficeDetailsButton } from './offices/OfficeDetailsButton.js';
+import { PaneHeader } from './PaneHeader.js';
+import { ApplicantThread } from './thread/ApplicantThread.js';
+import { ThreadRow } from './ThreadRow.js';
+import { useThreadText } from './useThreadText.js';
+
+const KIND_STYLES = { ai: { icon: 'bot', tone: 'primary' }, advisor: { icon: 'headset', tone: 'accent' } };
+const LOCK_TONES = {
+  consent_required: 'neutral',
+  awaiting_quote: 'warning',
+  quota_exceeded: 'warning',
+  plan_required: 'accent',
+};
+
+function ApplicantThreadRow({ thread, ...cardProps }) {
+  const { t } = useTranslation('messages');
+  const { summarizeMessage } = useMessageText();
+  const { getTitle, getFreeCountText } = useThreadText();
+  const { kind, office, lastMessage, lockReason, openQuoteId, consentAt } = thread;
+
+  function getStatus() {
+    if (openQuoteId && consentAt) {
+      return { tone: 'accent', label: t('quote.waiting') };
+    }
+    return lockReason
+      ? { tone: LOCK_TONES[lockReason], label: t(`locks.${lockReason}.title`) }
+      : { label: getFreeCountText(thread) };
+  }
+
+  const status = getStatus();
+  return (
+    <ThreadRow
+      testID={`thread-row-${kind}`}
+      {...(KIND_STYLES[kind] ?? LICENSE_STYLES[office.licenseType])}
+      title={getTitle(thread)}
+      preview={lastMessage ? summarizeMessage(lastMessage) : t(`${kind}.summary`)}
+      updatedAt={lastMessage?.sentAt}
+      unreadCount={thread.unreadCount}
+      {...cardProps}
+    >
+      {status.label && <Chip {...status} />}
+    </ThreadRow>
+  );
+}
+
+function UnloadedList() {
+  const { t } = useTranslation('messages');
+  const { chat } = useServices();
+  const hasFailed = useChat(({ threadListStatus }) => threadListStatus === 'failed');
+  if (!useIsOnline()) {
+    return <EmptyState illustration="offline" title={t('offlineTitle')} message={t('offline')} />;
+  }
+  return hasFailed ? <ErrorState onRetry={chat.refreshThreads} /> : <SkeletonList rowCount={3} />;
+}
+
+/**
+ * @param {import('../../navigation/routes.js').ScreenProps} props
+ * @returns {import('react').ReactNode}
+ */
+export function MessagesScreen({ navigation }) {
+  const { t } = useTranslation('messages');
+  const { chat } = useServices();
+  const { isWide } = useLayout();
+  const { getTitle } = useThreadText();
+  const isOnline = useIsOnline();
+  const threads = useThreads();
+  const [selectedId, setSelectedId] = useState();
+  const screenProps = { testID: 'messages-screen', title: t('common:tabs.Messages'), onRefresh: chat.refreshThreads };
+  const selectedThread = threads.find(({ id }) => id === selectedId) ?? threads.find(({ kind }) => kind === 'ai');
+  if (!selectedThread) {
+    return (
+      <Screen {...screenProps}>
+        <UnloadedList />
+      </Screen>
+    );
+  }
+
+  const renderRows = (rowKind) =>
+    threads
+      .filter(({ kind }) => kind === rowKind)
+      .map((thread) => (
+        <ApplicantThreadRow
+          key={thread.id}
+          thread={thread}
+          isSelected={isWide && thread === selectedThread}
+          onPress={() => (isWide ? setSelectedId(thread.id) : navigation.navigate('Thread', { threadId: thread.id }))}
+        />
+      ));
+  const threadList = (
+    <YStack gap="$md">
+      {renderRows('ai')}
+      {renderRows('advisor')}
+      <Section title={t('offices.section')} marginTop="$xs">
+        {renderRows('office')}
+        <ListCard>
+          <ListRow
+            testID="request-lawyer"
+            icon="scale"
+            tone="info"
+            title={t('offices.title')}
+            subtitle={t('offices.summary')}
+            onPress={() => navigation.navigate('Offices')}
+          />
+        </ListCard>
+      </Section>
+    </YStack>
+  );
+
+  if (!isWide) {
+    return (
+      <Screen {...screenProps}>
+        {!isOnline && <OfflineNotice message={t('offline')} />}
+        {threadList}
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...screenProps} isWide isScrollable={false} sidebar={threadList}>
+      <YStack
+        flex={1}
+        margin="$lg"
+        marginRight="$xl"
+        overflow="hidden"
+        borderRadius="$large"
+        borderWidth={1}
+        borderColor="$divider"
+      >
+        <PaneHeader title={getTitle(selectedThread)}>
+          <OfficeDetailsButton thread={selectedThread} />
+        </PaneHeader>
+        <ApplicantThread key={selectedThread.id} threadId={selectedThread.id} />
+      </YStack>
+    </Screen>
+  );
+}

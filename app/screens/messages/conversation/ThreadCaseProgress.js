@@ -1,0 +1,36 @@
+import { getProcedure } from '@sorotta/domain/procedures/index.js';
+import { CaseStateSteps, isCaseFiledAlone } from '../../../components/cases/CaseStateSteps.js';
+import { Icon, Text, Touchable, XStack, YStack } from '../../../components/index.js';
+import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
+
+/**
+ * The state of a thread's case, at the top of the thread.
+ *
+ * @param {{ caseProgress: import('../../case/milestones/MilestoneList.js').CaseProgress, applicantName?: string,
+ *   onPress?: () => void }} props
+ * @returns {import('react').ReactNode}
+ */
+export function ThreadCaseProgress({ caseProgress, applicantName, ...pressProps }) {
+  const localize = useLocalizedText();
+  const Container = pressProps.onPress ? Touchable : YStack;
+  return (
+    <Container
+      testID="thread-case-progress"
+      gap="$sm"
+      paddingHorizontal="$lg"
+      paddingVertical={10}
+      borderBottomWidth={1}
+      borderColor="$divider"
+      backgroundColor="$card"
+      {...pressProps}
+    >
+      <XStack alignItems="center" gap="$sm">
+        <Text variant="label" flex={1} numberOfLines={1}>
+          {[localize(getProcedure(caseProgress.procedureCode).title), applicantName].filter(Boolean).join(' · ')}
+        </Text>
+        {pressProps.onPress && <Icon name="chevron-right" size={18} color="$secondaryText" />}
+      </XStack>
+      <CaseStateSteps state={caseProgress.state} isFiledAlone={isCaseFiledAlone(caseProgress)} />
+    </Container>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/index.js';
+import { ConsentSheet } from '../offices/ConsentSheet.js';
+import { useOpenRoute } from './useOpenRoute.js';
+
+/**
+ * Says why the account holder cannot write in `thread`, and leads to what unlocks it.
+ *
+ * @param {{ thread: import('../../../services/chat/createChatStore.js').Thread }} props
+ * @returns {import('react').ReactNode}
+ */
+export function LockNotice({ thread: { lockReason, office, openQuoteId } }) {
+  const { t } = useTranslation('messages');
+  const openRoute = useOpenRoute();
+  const [isConsentOpen, setIsConsentOpen] = useState(false);
+  const planProps = { tone: 'accent', actionLabel: t('seePlan'), onPress: () => openRoute('Plan') };
+  const propsByReason = {
+    consent_required: { icon: 'lock', actionLabel: t('consent.again'), onPress: () => setIsConsentOpen(true) },
+    awaiting_quote: openQuoteId
+      ? { tone: 'accent', icon: 'japanese-yen', title: t('quote.waiting'), message: t('quote.unlocks') }
+      : { tone: 'warning', icon: 'hourglass' },
+    plan_required: planProps,
+    quota_exceeded: planProps,
+  };
+  return (
+    <>
+      <Banner
+        testID="lock-notice"
+        title={t(`locks.${lockReason}.title`)}
+        message={t(`locks.${lockReason}.message`)}
+        {...propsByReason[lockReason]}
+      />
+      {isConsentOpen && <ConsentSheet office={office} onClose={() => setIsConsentOpen(false)} />}
+    </>
+  );
+}

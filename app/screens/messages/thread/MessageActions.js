@@ -1,0 +1,134 @@
+import { formatAmount } from '@sorotta/domain/fields/formatValue.js';
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button, useConfirm, useToast, XStack } from '../../../components/index.js';
+import { useCase } from '../../../hooks/useCases.js';
+import { useChat } from '../../../hooks/useChat.js';
+import { useDocumentSlot } from '../../../hooks/useDocumentSlot.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
+import { SuggestedQuestions } from './SuggestedQuestions.js';
+import { useOpenRoute } from './useOpenRoute.js';
+
+function AnswerActions({ thread, message }) {
+  const { t } = useTranslation('messages');
+  const { links } = useServices().platform;
+  const openRoute = useOpenRoute();
+  const { sourceUrl, screenLink, followUpQuestions } = message.details;
+  // The assistant links to Messages when it recommends a professional.
+  const routeName = screenLink?.route === 'Messages' ? 'Offices' : screenLink?.route;
+  return (
+    <>
+      {Boolean(routeName || sourceUrl) && (
+        <XStack flexWrap="wrap" gap="$sm" maxWidth="100%">
+          {routeName && (
+            <Button
+              testID="screen-link"
+              isCompact
+              variant="secondary"
+              icon="arrow-right"
+              label={t([`ai.links.${routeName}`, 'ai.links.other'])}
+              onPress={() => openRoute(routeName, screenLink.params ?? {})}
+            />
+          )}
+          {sourceUrl && (
+            <Button
+              role="link"
+              isCompact
+              variant="text"
+              icon="external-link"
+              label={t('ai.source')}
+              onPress={() => links.openUrl(sourceUrl)}
+            />
+          )}
+        </XStack>
+      )}
+      {message.id === thread.lastMessage.id && <SuggestedQuestions thread={thread} questions={followUpQuestions} />}
+    </>
+  );
+}
+
+function AcceptQuoteButton({ thread, message }) {
+  const { t } = useTranslation('messages');
+  const { chat, platform } = useServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const isConnected = useChat(({ connectionStatus }) => connectionStatus === 'connected');
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => chat.acceptQuote(thread.id, message.id),
+    onSuccess: () => platform.haptics.playSuccess(),
+    onError: ({ code }) =>
+      showToast(t(code === 'quote_closed' ? 'quote.closed' : 'common:error.message'), { tone: 'error' }),
+  });
+
+  async function confirmQuote() {
+    const request = {
+      title: t('quote.confirmTitle', { amount: formatAmount(message.quoteJpy) }),
+      message: t('quote.confirmMessage', { office: thread.office.name }),
+      confirmLabel: t('quote.confirm'),
+    };
+    if (await confirm(request)) {
+      mutate();
+    }
+  }
+
+  return (
+    <Button
+      testID="accept-quote"
+      isCompact
+      icon="check"
+      label={t('quote.accept')}
+      isDisabled={!isConnected}
+      isLoading={isPending}
+      onPress={confirmQuote}
+    />
+  );
+}
+
+function AddDocumentButton({ caseId, docCode }) {
+  const { t } = useTranslation('messages');
+  const localize = useLocalizedText();
+  const openRoute = useOpenRoute();
+  const slot = useDocumentSlot(caseId, docCode);
+  const caseRecord = useCase(caseId, ({ state, officeId }) => ({ state, officeId }));
+  if (!caseRecord || !isCaseEditable(caseRecord)) {
+    return null;
+  }
+
+  // Capture returns to the screen under it, from which an office's copy of the case is updated.
+  function openCapture() {
+    openRoute(caseRecord.officeId ? 'Send' : 'Documents', { caseId });
+    if (slot) {
+      openRoute('Capture', { caseId, docCode });
+    }
+  }
+
+  const label = slot ? t('case:nextAction.addDocument', { name: localize(slot.name) }) : t('addDocument');
+  return (
+    <Button
+      testID="add-requested-document"
+      isCompact
+      variant="secondary"
+      icon="camera"
+      label={label}
+      onPress={openCapture}
+    />
+  );
+}
+
+/**
+ * @param {import('../../../services/chat/createChatStore.js').Thread} thread
+ * @param {import('../../../services/chat/createChatStore.js').Message} message
+ * @returns {import('react').ReactNode} The account holder's buttons under `message`, or null.
+ */
+export function renderMessageActions(thread, message) {
+  if (message.kind === 'answer') {
+    return <AnswerActions thread={thread} message={message} />;
+  }
+  if (message.kind === 'documentRequest') {
+    return <AddDocumentButton caseId={message.details.caseId} docCode={message.details.docCode} />;
+  }
+  const isOpenQuote = message.id === thread.openQuoteId && thread.consentAt;
+  return isOpenQuote ? <AcceptQuoteButton thread={thread} message={message} /> : null;
+}
