@@ -82,7 +82,7 @@ export function Findings({ caseId, resolvedCase, checkResult: { errors, warnings
 
   const findings = [...errors, ...warnings, ...notices];
   const shownFindings = isExpanded ? findings : findings.slice(0, COLLAPSED_FINDING_COUNT);
-  const suggestsProfessional = warnings.some((finding) => describeFinding(finding, resolvedCase).suggestsProfessional);
+  const suggestsProfessional = findings.some((finding) => describeFinding(finding, resolvedCase).suggestsProfessional);
   const summary = [
     errors.length > 0 && t('findings.errorCount', { count: errors.length }),
     findings.length > errors.length && t('findings.otherCount', { count: findings.length - errors.length }),
@@ -108,7 +108,7 @@ export function Findings({ caseId, resolvedCase, checkResult: { errors, warnings
             tone="accent"
             title={t('professional.title')}
             subtitle={t('professional.subtitle')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Messages' })}
+            onPress={() => navigation.navigate('Offices')}
           />
         )}
         {passedRules.length > 0 && <PassedRulesRow rules={passedRules} />}
