@@ -9,7 +9,7 @@ function serializeError(error) {
     frames: error.stack
       ?.replace(error.message, '')
       .split('\n')
-      .slice(1)
+      .filter((line) => line.startsWith('    at '))
       .map((frame) => frame.trim()),
   };
 }

@@ -115,3 +115,27 @@ test('renews a token that is over a week old', async () => {
 
   assert.equal((await phone.services.account.fetchAccount()).id, phone.user.accountId);
 });
+
+for (const dayCount of [0, 200]) {
+  test(`erases a device that reconnects ${dayCount} days after the account was deleted elsewhere`, async () => {
+    const { phone, tablet, caseId } = await createDevicePair();
+    await addPhoto(phone, caseId);
+    await tablet.services.auth.deleteAccount();
+    server.clock.advance(dayCount * DAY);
+
+    await phone.synchronize();
+
+    assert.equal(getSession(phone).signOutReason, 'deleted');
+    await waitUntil(() => listStoredKeys(phone).length === 0);
+  });
+}
+
+test('completes a deletion whose acknowledgement was dropped when the user repeats it', async () => {
+  const { phone } = await createDevicePair();
+  phone.faults.shouldDropResponse = () => true;
+  await assert.rejects(phone.services.auth.deleteAccount(), { code: 'network_unavailable' });
+
+  await phone.services.auth.deleteAccount();
+
+  assert.deepEqual(listStoredKeys(phone), []);
+});

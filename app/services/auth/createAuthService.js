@@ -4,6 +4,7 @@ import { ignoreApiError } from '../api/ApiError.js';
 
 const TOKEN_KEY = 'sessionToken';
 const RENEWAL_AGE_SECONDS = 7 * 24 * 60 * 60;
+const SIGN_OUT_REASONS_BY_CODE = { session_revoked: 'revoked', account_deleted: 'deleted' };
 
 /**
  * @typedef {object} Session
@@ -123,16 +124,21 @@ export function createAuthService({
     async deleteAccount() {
       isDeletingAccount = true;
       try {
-        await api.delete('/account');
+        await api.delete('/account').catch((error) => {
+          // An earlier attempt may have succeeded without its response arriving.
+          if (error.code !== 'account_deleted') {
+            throw error;
+          }
+        });
         await endSession('deleted');
       } finally {
         isDeletingAccount = false;
       }
     },
     async handleUnauthorized({ code }) {
-      // Deletion revokes this session too, and ending it as revoked would leave unsent work on the device.
+      // A deletion from this device ends the session itself, so that its caller can await the erasure.
       if (token && !isDeletingAccount) {
-        await endSession(code === 'session_revoked' ? 'revoked' : 'expired');
+        await endSession(SIGN_OUT_REASONS_BY_CODE[code] ?? 'expired');
       }
     },
   };

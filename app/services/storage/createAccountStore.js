@@ -36,7 +36,7 @@ import { supersedeIssue, updateIssues } from './syncIssues.js';
  * @property {(options: { shouldErase: boolean }) => Promise<void>} close
  * @property {() => Promise<void>} flush Saves the current state, and sets `hasStorageError`.
  * @property {(entries: Partial<OutboxEntry>[]) => void} enqueue Assigns `sequence`, `mutationId` and `baseRevision`.
- * @property {(response: { results: import('./syncIssues.js').MutationResult[], revision?: number,
+ * @property {(response: { results: import('./syncIssues.js').MutationResult[], revision?: number, isReset?: boolean,
  *   changes?: import('@sorotta/domain/sync/applyChanges.js').Changes }) => void} applyResponse
  * @property {(entries: OutboxEntry[]) => void} markSent Later writes no longer replace these entries.
  * @property {(issueId: string) => void} removeIssue
@@ -154,13 +154,13 @@ export function createAccountStore({ keyValueStorage, ids }) {
     markSent(entries) {
       lastSentSequence = Math.max(lastSentSequence, ...entries.map(({ sequence }) => sequence));
     },
-    applyResponse({ results, changes, revision }) {
+    applyResponse({ results, changes, revision, isReset }) {
       const state = store.getState();
       const cursor = revision ?? state.cursor;
       if (results.length === 0 && cursor === state.cursor) {
         return;
       }
-      const confirmed = changes ? applyChanges(state.confirmed, changes) : state.confirmed;
+      const confirmed = changes ? applyChanges(isReset ? EMPTY_RECORDS : state.confirmed, changes) : state.confirmed;
       const answeredIds = new Set(results.map(({ mutationId }) => mutationId));
       const outbox = state.outbox.filter(({ mutation }) => !answeredIds.has(mutation.mutationId));
       const issues = updateIssues(state, { results, confirmed });

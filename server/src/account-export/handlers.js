@@ -32,7 +32,7 @@ export function registerAccountExportHandlers(app, services) {
     const threads = await listThreads(database, session);
     return context.json({
       account: await describeAccount(database, accountId, now),
-      ...(await database.runTransaction((transaction) => loadAccountRecords(transaction, accountId))),
+      ...(await loadAccountRecords(database, accountId)),
       snapshots: await listSnapshots(database, accountId),
       submissions: await listSubmissions(database, { accountId }),
       threads: await Promise.all(threads.map((thread) => exportThread(services, thread))),

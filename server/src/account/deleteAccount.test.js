@@ -14,6 +14,7 @@ const SHARED_TABLES = [
   'blanks',
   'rate_limits',
   'sign_in_codes',
+  'deleted_accounts',
   'storage_deletions',
   'socket_io_attachments',
 ];
@@ -68,7 +69,8 @@ test("signs out every device and removes the thread from the office's console", 
   await otherDevice.delete('/account');
 
   await user.socket.waitForDisconnect();
-  assert.equal((await user.get('/account')).body.error.code, 'session_revoked');
+  assert.deepEqual(user.socket.getEvents('session:revoked'), [{ code: 'account_deleted' }]);
+  assert.equal((await user.get('/account')).body.error.code, 'account_deleted');
   assert.deepEqual(await office.socket.waitForEvent('thread:removed'), { threadId });
 });
 

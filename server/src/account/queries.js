@@ -7,10 +7,14 @@ import { ApiError } from '../http/ApiError.js';
 
 const SELECT_ACCOUNT = 'SELECT id, language, vip_until, revision FROM accounts WHERE id = $1';
 
+function createDeletionError(accountId) {
+  return new ApiError(401, 'account_deleted', `accountId ${accountId} was deleted`);
+}
+
 // Another device can delete the account after this request was authenticated.
 function requireAccount(account, accountId) {
   if (!account) {
-    throw new ApiError(401, 'session_revoked', `accountId ${accountId} was deleted`);
+    throw createDeletionError(accountId);
   }
   return account;
 }
@@ -38,12 +42,13 @@ export async function lockAccount(transaction, accountId) {
 /**
  * @param {Queryable} transaction
  * @param {string} accountId
+ * @param {number} [changeCount]
  * @returns {Promise<number>} The new revision.
  */
-export async function incrementRevision(transaction, accountId) {
+export async function incrementRevision(transaction, accountId, changeCount = 1) {
   const account = await transaction.queryOne(
-    'UPDATE accounts SET revision = revision + 1 WHERE id = $1 RETURNING revision',
-    [accountId],
+    'UPDATE accounts SET revision = revision + $2 WHERE id = $1 RETURNING revision',
+    [accountId, changeCount],
   );
   return requireAccount(account, accountId).revision;
 }
@@ -83,12 +88,30 @@ export async function updateVipUntil(queryable, accountId, vipUntil) {
 }
 
 /**
- * Deletes the account. Foreign keys cascade to every row that it owns.
+ * Deletes the account. Foreign keys cascade to every row that it owns, and only a hash of its id remains.
  *
  * @param {Queryable} queryable
  * @param {string} accountId
  * @returns {Promise<void>}
  */
 export async function deleteAccount(queryable, accountId) {
-  await queryable.query('DELETE FROM accounts WHERE id = $1', [accountId]);
+  await queryable.query(
+    `WITH deleted AS (DELETE FROM accounts WHERE id = $1 RETURNING id)
+     INSERT INTO deleted_accounts SELECT sha256(uuid_send(id)) FROM deleted`,
+    [accountId],
+  );
+}
+
+/**
+ * Throws a 401 error if the account's holder has deleted it.
+ *
+ * @param {Queryable} queryable
+ * @param {string} accountId
+ * @returns {Promise<void>}
+ */
+export async function assertAccountNotDeleted(queryable, accountId) {
+  const sql = 'SELECT FROM deleted_accounts WHERE account_id_sha256 = sha256(uuid_send($1))';
+  if (await queryable.queryOne(sql, [accountId])) {
+    throw createDeletionError(accountId);
+  }
 }

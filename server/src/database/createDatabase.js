@@ -23,11 +23,7 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/**
- * @param {string} columnName
- * @returns {string}
- */
-export function toCamelCase(columnName) {
+function toCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
 }
 

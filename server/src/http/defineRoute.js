@@ -49,6 +49,16 @@ function limitBody(maxBodyBytes) {
   });
 }
 
+function reserveUpload(maxBodyBytes) {
+  return async (context, next) => {
+    const byteCount = Math.min(Number(context.req.header('content-length') ?? maxBodyBytes), maxBodyBytes);
+    const releaseBytes = context
+      .get('services')
+      .uploadLimiter.reserveBytes(context.get('session').accountId, byteCount);
+    await next().finally(releaseBytes);
+  };
+}
+
 /**
  * Builds the OpenAPI contract of a route, with the middleware that enforces its `access` and body limit.
  *
@@ -69,7 +79,11 @@ export function defineRoute(definition) {
     summary,
     'x-access': access,
     security: isPublic ? [] : [{ sessionToken: [] }],
-    middleware: [!isPublic && requireSession(access), requestContent && limitBody(maxBodyBytes)].filter(Boolean),
+    middleware: [
+      !isPublic && requireSession(access),
+      definition.binaryBody && reserveUpload(maxBodyBytes),
+      requestContent && limitBody(maxBodyBytes),
+    ].filter(Boolean),
     // Without `required`, a request with no Content-Type skips validation.
     request: { params, query, body: requestContent && { required: true, content: requestContent } },
     responses: {

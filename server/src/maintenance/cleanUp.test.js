@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { buildValueMutation, createAccountWithDraft, createSyncClient } from '../../test/createSyncClient.js';
 import { listStoredPaths, uploadFile } from '../../test/files.js';
 import { createEngagedCase } from '../../test/participants.js';
 import { setUpTestServer } from '../../test/setUpTestServer.js';
@@ -40,4 +42,17 @@ test('deletes expired codes, rate limits and sessions, and keeps live ones', asy
   await deleteExpiredRows(server.services);
 
   assert.deepEqual(await Promise.all(['sign_in_codes', 'rate_limits', 'sessions'].map(countRows)), [1, 3, 1]);
+});
+
+test('deletes old mutation results, after which a replay still undoes no correction', async () => {
+  const { user, device, caseId } = await createAccountWithDraft(server);
+  const mutation = { ...buildValueMutation(caseId, 'first'), mutationId: randomUUID() };
+  const { revision: baseRevision } = await device.synchronize([mutation]);
+  server.clock.advance(91 * DAY);
+  await createSyncClient(user).synchronize([buildValueMutation(caseId, 'corrected', { baseRevision })]);
+
+  await deleteExpiredRows(server.services);
+
+  assert.equal(await countRows('mutation_results'), 1);
+  assert.equal((await device.synchronize([mutation])).changes.answers[0].value, 'corrected');
 });

@@ -1,6 +1,6 @@
 import { addMonths, getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
 
-const EXPIRING_TABLES = ['sign_in_codes', 'rate_limits', 'sessions'];
+const EXPIRING_TABLES = ['sign_in_codes', 'rate_limits', 'sessions', 'mutation_results'];
 
 /**
  * @param {import('../createServices.js').Services} services

@@ -14,7 +14,7 @@ import { loadAccountRecords } from '../sync/accountRecords.js';
 export async function askAssistant({ assistant, database, clock }, thread, question) {
   const { accountId, language, caseProgress } = thread;
   const today = getTokyoDate(clock.now());
-  const records = await database.runTransaction((transaction) => loadAccountRecords(transaction, accountId));
+  const records = await loadAccountRecords(database, accountId);
   const isRegistered = ({ id }) => id === caseProgress?.caseId;
   const cases = records.cases
     .filter(isCaseEditable)

@@ -83,3 +83,20 @@ export function findConsentedThread(queryable, { accountId, officeId }) {
     [accountId, officeId],
   );
 }
+
+/**
+ * Takes every case of the thread's account from the office. A case keeps its state, and the applicant can send it again
+ * or record its progress alone.
+ *
+ * @param {Queryable} transaction
+ * @param {{ thread: ThreadKey, officeId: string, revision: number }} withdrawal
+ * @returns {Promise<void>}
+ */
+export async function releaseCases(transaction, { thread, officeId, revision }) {
+  await transaction.query('DELETE FROM shared_cases WHERE thread_id = $1', [thread.id]);
+  await transaction.query(
+    `UPDATE cases SET office_id = NULL, revision = $3
+     WHERE account_id = $1 AND office_id = $2`,
+    [thread.accountId, officeId, revision],
+  );
+}

@@ -5,6 +5,7 @@ import { getAccount, updateVipUntil } from '../account/queries.js';
 import { dateSchema, languageSchema } from '../http/schemas.js';
 import { listOffices, upsertOffice } from '../offices/queries.js';
 import { officeSchema, priceSchema } from '../offices/schemas.js';
+import { deleteAllSessions } from '../sessions/queries.js';
 import { ConfigurationError } from '../settings.js';
 import { normalizeEmail, normalizePhone } from '../sign-in/normalizeRecipient.js';
 import { deactivateStaff, findStaffByEmail, insertStaff, listStaff } from '../staff/queries.js';
@@ -127,6 +128,15 @@ export const OPERATOR_COMMANDS = {
     async run(database, { account }) {
       await updateVipUntil(database, await getAccountId(database, account), null);
       return `${account} has the free plan`;
+    },
+  },
+
+  'revoke-sessions': {
+    usage: '',
+    options: {},
+    async run(database) {
+      await deleteAllSessions(database);
+      return 'Every device and console must sign in again';
     },
   },
 };

@@ -51,8 +51,8 @@ export function createRealtime(settings, logger) {
     serveClient: false,
   });
 
-  function disconnectRoom(room) {
-    io.to(room).emit('session:revoked');
+  function disconnectRoom(room, code) {
+    io.to(room).emit('session:revoked', { code });
     io.in(room).disconnectSockets();
   }
 
@@ -60,8 +60,8 @@ export function createRealtime(settings, logger) {
     io,
     emitToAccount: (accountId, event, payload) => io.to(getAccountRoom(accountId)).emit(event, payload),
     emitToStaff: (officeId, event, payload) => io.to(getStaffRoom(officeId)).emit(event, payload),
-    disconnectSession: (sessionId) => disconnectRoom(getSessionRoom(sessionId)),
-    disconnectAccount: (accountId) => disconnectRoom(getAccountRoom(accountId)),
+    disconnectSession: (sessionId) => disconnectRoom(getSessionRoom(sessionId), 'session_revoked'),
+    disconnectAccount: (accountId) => disconnectRoom(getAccountRoom(accountId), 'account_deleted'),
     async close() {
       await io.close();
       await pool.end();

@@ -92,3 +92,11 @@ export async function deleteSession(queryable, owner, sessionId) {
   );
   return row !== undefined;
 }
+
+/**
+ * @param {Queryable} queryable
+ * @returns {Promise<void>}
+ */
+export async function deleteAllSessions(queryable) {
+  await queryable.query('DELETE FROM sessions');
+}

@@ -1,4 +1,5 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { assertAccountNotDeleted } from '../account/queries.js';
 import { deriveKey } from '../crypto/deriveKey.js';
 import { ApiError } from '../http/ApiError.js';
 import { addMilliseconds, DAY, HOUR, MINUTE } from '../time.js';
@@ -30,11 +31,13 @@ function signToken(key, { id, role, accountId, staffId }, now) {
 async function verifyToken(key, token, now) {
   try {
     const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM], currentDate: now });
-    return payload;
+    return { claims: payload, isExpired: false };
   } catch (error) {
-    throw error instanceof errors.JWTExpired
-      ? new ApiError(401, 'session_expired', 'The session token has expired')
-      : new ApiError(401, 'unauthenticated', 'The session token is absent or invalid');
+    // jose checks the expiry after the signature, so these claims are authentic.
+    if (error instanceof errors.JWTExpired) {
+      return { claims: error.payload, isExpired: true };
+    }
+    throw new ApiError(401, 'unauthenticated', 'The session token is absent or invalid');
   }
 }
 
@@ -80,10 +83,14 @@ export async function renewSession({ database, clock, keys }, session) {
  */
 export async function authenticateToken({ database, clock, keys }, token) {
   const now = clock.now();
-  const { sid: sessionId } = await verifyToken(keys.token, token, now);
-  const session = await findSession(database, sessionId);
+  const { claims, isExpired } = await verifyToken(keys.token, token, now);
+  const sessionId = claims.sid;
+  const session = isExpired ? undefined : await findSession(database, sessionId);
   if (!session) {
-    throw new ApiError(401, 'session_revoked', `sessionId ${sessionId} was revoked`);
+    await assertAccountNotDeleted(database, claims.sub);
+    throw isExpired
+      ? new ApiError(401, 'session_expired', 'The session token has expired')
+      : new ApiError(401, 'session_revoked', `sessionId ${sessionId} was revoked`);
   }
   if (now - session.lastSeenAt > LAST_SEEN_RESOLUTION) {
     await updateSession(database, { sessionId, lastSeenAt: now });

@@ -1,9 +1,6 @@
 import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
 import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
-import { isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
-import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
-import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
-import { getAccount } from '../account/queries.js';
+import { lockAccount } from '../account/queries.js';
 import { createNotFoundError } from '../http/ApiError.js';
 import { loadAccountRecords } from '../sync/accountRecords.js';
 
@@ -22,25 +19,12 @@ import { loadAccountRecords } from '../sync/accountRecords.js';
  *   revision: number }>}
  */
 export async function loadCase(transaction, { accountId, caseId, now }) {
+  const { language, revision } = await lockAccount(transaction, accountId);
   const records = await loadAccountRecords(transaction, accountId);
   const caseRecord = records.cases.find(({ id }) => id === caseId);
   if (!caseRecord) {
     throw createNotFoundError('caseId', caseId);
   }
-  const { language, revision } = await getAccount(transaction, accountId);
   const caseInput = buildCaseInput({ ...records, caseRecord, today: getTokyoDate(now), language });
   return { caseRecord, caseInput, revision };
-}
-
-/**
- * Returns what an advisor sees of a shared case: its snapshot once it is sent or filed, and until then its current
- * contents, without the account's other cases.
- *
- * @param {Queryable} transaction
- * @param {CaseSelector} selector
- * @returns {Promise<CaseInput>}
- */
-export async function loadAdvisorCaseInput(transaction, selector) {
-  const { caseRecord, caseInput } = await loadCase(transaction, selector);
-  return isCaseSubmitted(caseRecord) ? caseRecord.snapshot : freezeCase(resolveCase(caseInput));
 }

@@ -14,20 +14,34 @@ import { getThreadAccess } from '../threads/access.js';
 
 const SELECT_SHARED_CASES = `
   SELECT shared.case_id, shared.thread_id, shared.account_id, applicant_name, procedure_code, state, outcome, milestones,
-    cases.office_id, shared_at, threads.updated_at, staff_unread_count AS unread_count,
-    coalesce(
-      (SELECT file_count FROM submissions WHERE thread_id = threads.id AND case_id = cases.id
-       ORDER BY version DESC LIMIT 1),
-      (SELECT count(*) FROM documents WHERE account_id = cases.account_id AND case_id = cases.id)
-    ) AS file_count,
-    (SELECT coalesce(sum(cardinality(added_document_ids)), 0) FROM submissions
-     WHERE thread_id = threads.id AND case_id = cases.id) AS added_file_count
+    cases.office_id, shared_at, threads.updated_at, staff_unread_count AS unread_count
   FROM shared_cases AS shared
   JOIN threads ON threads.id = shared.thread_id
   JOIN cases ON cases.account_id = shared.account_id AND cases.id = shared.case_id`;
 
+// As an outer query, the counts run for the returned rows only, and not for those that OFFSET skips.
+function addFileCounts(sharedCasesSql) {
+  const submissions = 'submissions WHERE thread_id = page.thread_id AND case_id = page.case_id';
+  return `
+    SELECT page.*,
+      coalesce(
+        (SELECT file_count FROM ${submissions} ORDER BY version DESC LIMIT 1),
+        (SELECT count(*) FROM documents WHERE account_id = page.account_id AND case_id = page.case_id)
+      ) AS file_count,
+      (SELECT coalesce(sum(cardinality(added_document_ids)), 0) FROM ${submissions}
+       AND version > (SELECT max(version) FROM ${submissions} AND kind = 'set')) AS added_file_count
+    FROM (${sharedCasesSql}) AS page ORDER BY updated_at DESC, shared_at DESC`;
+}
+
 function normalizeSearchText(text) {
   return romanizeName(cleanLine(text));
+}
+
+function buildSearchPatterns(search) {
+  return normalizeSearchText(search)
+    .split(' ')
+    .filter(Boolean)
+    .map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
 /**
@@ -39,11 +53,10 @@ function normalizeSearchText(text) {
 export function listSharedCases(queryable, viewer, { search, state, limit, offset }) {
   const { condition, value } = getThreadAccess(viewer);
   return queryable.query(
-    `${SELECT_SHARED_CASES}
-     WHERE ${condition} AND state = coalesce($2, state)
-       AND NOT EXISTS (SELECT FROM unnest($3::text[]) AS term WHERE strpos(search_text, term) = 0)
-     ORDER BY threads.updated_at DESC, shared_at DESC LIMIT $4 OFFSET $5`,
-    [value, state, normalizeSearchText(search).split(' '), limit, offset],
+    addFileCounts(`${SELECT_SHARED_CASES}
+      WHERE ${condition} AND ($2::text IS NULL OR state = $2) AND search_text LIKE ALL ($3)
+      ORDER BY threads.updated_at DESC, shared_at DESC LIMIT $4 OFFSET $5`),
+    [value, state, buildSearchPatterns(search), limit, offset],
   );
 }
 
@@ -59,7 +72,7 @@ export async function getSharedCase(queryable, viewer, caseId) {
   const { condition, value } = getThreadAccess(viewer);
   // Clients choose case ids, so the order keeps a later copy of an id from replacing the original.
   const sharedCase = await queryable.queryOne(
-    `${SELECT_SHARED_CASES} WHERE ${condition} AND shared.case_id = $2 ORDER BY shared_at LIMIT 1`,
+    addFileCounts(`${SELECT_SHARED_CASES} WHERE ${condition} AND shared.case_id = $2 ORDER BY shared_at LIMIT 1`),
     [value, caseId],
   );
   if (!sharedCase) {
@@ -83,22 +96,16 @@ export async function listSharingOfficeIds(queryable, { accountId, caseId }) {
 }
 
 /**
- * Returns the progress of one of the account's cases, or throws a 404 error.
- *
  * @param {Queryable} queryable
  * @param {{ accountId: string, caseId: string }} selector
- * @returns {Promise<import('./schemas.js').CaseProgress & { revision: number }>}
+ * @returns {Promise<(import('./schemas.js').CaseProgress & { revision: number }) | undefined>}
  */
-export async function getCaseProgress(queryable, { accountId, caseId }) {
-  const caseProgress = await queryable.queryOne(
+export function findCaseProgress(queryable, { accountId, caseId }) {
+  return queryable.queryOne(
     `SELECT id AS case_id, procedure_code, state, outcome, milestones, revision
      FROM cases WHERE account_id = $1 AND id = $2`,
     [accountId, caseId],
   );
-  if (!caseProgress) {
-    throw createNotFoundError('caseId', caseId);
-  }
-  return caseProgress;
 }
 
 /**

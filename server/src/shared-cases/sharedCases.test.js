@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
+import { buildStateMutation } from '../../test/createSyncClient.js';
 import { createAdvisor, createConsentedCase, createSentCase, createUser } from '../../test/participants.js';
 import { setUpTestServer } from '../../test/setUpTestServer.js';
 
@@ -144,4 +145,30 @@ test("an advisor's milestone also reaches the office", async () => {
   await recordMilestone(advisor, caseId, { state: 'received' });
 
   assert.ok(await office.socket.waitForEvent('case:progress', ({ state }) => state === 'received'));
+});
+
+test("the applicant's own milestone reaches the advisor live", async () => {
+  const { user, caseId } = await createConsentedCase(server);
+  const { advisor } = await shareWithAdvisor({ user, caseId });
+
+  await user.synchronize(buildStateMutation(caseId, 'filed'));
+
+  assert.equal((await advisor.socket.waitForEvent('case:progress')).state, 'filed');
+});
+
+test('deleting a shared case removes it from the thread live', async () => {
+  const { user, caseId } = await createConsentedCase(server);
+  const { advisor } = await shareWithAdvisor({ user, caseId });
+
+  await user.synchronize({ type: 'deleteCase', caseId });
+
+  assert.deepEqual((await advisor.socket.waitForEvent('thread:changed')).thread.sharedCaseIds, []);
+});
+
+test('the inbox searches for wildcard characters literally', async () => {
+  const { office } = await createSentCase(server);
+
+  for (const search of ['%', '_', '\\']) {
+    assert.deepEqual((await office.get(`/shared-cases?search=${encodeURIComponent(search)}`)).body.cases, []);
+  }
 });

@@ -4,7 +4,9 @@ import { ApiError } from '../http/ApiError.js';
 
 const DIGIT_SEPARATORS = new RegExp(`${HYPHEN_PATTERN}|[ ().]`, 'g');
 const E164_NUMBER = /^\+[1-9]\d{7,14}$/;
-const JAPANESE_MOBILE_NUMBER = /^(?:\+810?|0)([6-9]0\d{8})$/;
+// People keep the domestic 0 after a country code. In these countries it is never part of the number.
+const TRUNK_PREFIX = /^(\+(?:62|63|66|81|82|84|86|91|94|95|880|886|977))0/;
+const JAPANESE_MOBILE_NUMBER = /^(?:\+81|0)([6-9]0\d{8})$/;
 
 /**
  * Converts full-width and Devanagari digits to ASCII, and removes the separators that people type between digits.
@@ -29,7 +31,7 @@ export function normalizeEmail(text) {
  * @returns {string | undefined} An E.164 number, or undefined when `text` cannot receive a code.
  */
 export function normalizePhone(text) {
-  const number = normalizeDigits(text);
+  const number = normalizeDigits(text).replace(TRUNK_PREFIX, '$1');
   const [, subscriberNumber] = number.match(JAPANESE_MOBILE_NUMBER) ?? [];
   if (subscriberNumber) {
     return `+81${subscriberNumber}`;

@@ -34,3 +34,7 @@ test('rejects an address that is incomplete or names several recipients', () => 
     assert.throws(() => normalizeRecipient({ channel: 'email', recipient }), { code: 'invalid_email' }, recipient);
   }
 });
+
+test('removes the trunk prefix that follows a foreign country code', () => {
+  assert.equal(normalizeRecipient({ channel: 'phone', recipient: '+84 0912 345 678' }), '+84912345678');
+});

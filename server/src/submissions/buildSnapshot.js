@@ -17,6 +17,15 @@ function freezeCheckedCase(currentCase) {
   return freezeCase(currentCase);
 }
 
+// The office copy holds only the documents that the snapshot's own answers ask for.
+function assertDocumentsListed(snapshot, documents) {
+  const docCodes = resolveCase(snapshot).documentSlots.map(({ docCode }) => docCode);
+  const unlistedDocument = documents.find(({ docCode }) => !docCodes.includes(docCode));
+  if (unlistedDocument) {
+    throw new ApiError(409, 'correction_required', `docCode ${unlistedDocument.docCode} depends on an unsent answer`);
+  }
+}
+
 // Only the new files and the first answers to the questions about them are taken from the current case.
 function appendDocuments(sentCase, currentCase, addedDocuments) {
   const documents = [...sentCase.documents, ...addedDocuments];
@@ -29,13 +38,15 @@ function appendDocuments(sentCase, currentCase, addedDocuments) {
     .flatMap(({ fields }) => fields)
     .filter(({ fieldKey, binding }) => binding.entity === 'answer' && !sentCase.input.answers[fieldKey])
     .map(({ fieldKey, rawValue }) => [fieldKey, rawValue]);
-  return {
+  const snapshot = {
     ...sentCase.input,
     // An added certificate can be newer than the set, and its issue date must not read as a future one.
     today: currentCase.today,
     answers: { ...sentCase.input.answers, ...Object.fromEntries(addedAnswers) },
     documents,
   };
+  assertDocumentsListed(snapshot, addedDocuments);
+  return snapshot;
 }
 
 /**

@@ -1,4 +1,5 @@
-import { getCaseProgress } from '../shared-cases/queries.js';
+import { createNotFoundError } from '../http/ApiError.js';
+import { findCaseProgress } from '../shared-cases/queries.js';
 import { listSubmissions } from './queries.js';
 import { createSubmissionRoute, listSubmissionsRoute } from './routes.js';
 import { submitCase } from './submitCase.js';
@@ -17,7 +18,10 @@ export function registerSubmissionHandlers(app, services) {
 
   app.openapi(listSubmissionsRoute, async (context) => {
     const { accountId } = context.get('session');
-    const { caseId } = await getCaseProgress(database, { accountId, ...context.req.valid('param') });
+    const { caseId } = context.req.valid('param');
+    if (!(await findCaseProgress(database, { accountId, caseId }))) {
+      throw createNotFoundError('caseId', caseId);
+    }
     return context.json({ submissions: await listSubmissions(database, { accountId, caseId }) });
   });
 }

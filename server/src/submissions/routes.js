@@ -20,7 +20,7 @@ export const createSubmissionRoute = defineRoute({
   errors: {
     403: 'consent_required',
     404: 'not_found',
-    409: 'revision_mismatch, invalid_transition, nothing_to_send',
+    409: 'revision_mismatch, invalid_transition, nothing_to_send, correction_required',
     422: 'check_failed, case_file_limit, case_size_limit',
   },
 });

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
 import { createConsentedCase, createOffice, createSentCase, createUser } from '../../test/participants.js';
 import { setUpTestServer } from '../../test/setUpTestServer.js';
+import { DAY } from '../time.js';
 
 const server = setUpTestServer();
 
@@ -166,4 +168,43 @@ test('consenting again does not share the case again', async () => {
   await user.grantConsent(office);
 
   assert.equal((await getSharedCase(office, caseId)).error.code, 'not_found');
+});
+
+test('a received case that goes to another office waits for that office to receive it', async () => {
+  const { user, office, caseId } = await createSentCase(server);
+  const otherOffice = await createOffice(server);
+  await office.post(`/shared-cases/${caseId}/milestones`, { state: 'received' });
+  await user.withdrawConsent(office);
+  await user.grantConsent(otherOffice);
+  server.clock.advance(3 * DAY);
+
+  await user.submitCase(caseId, otherOffice);
+
+  const { state, milestones } = await pullCase(user);
+  assert.equal(state, 'sent');
+  assert.deepEqual(milestones.slice(1), [{ state: 'sent', occurredOn: getTokyoDate(server.clock.now()) }]);
+});
+
+test('a set that is sent to the same office again shows none of the earlier additions', async () => {
+  const { user, office, caseId } = await createSentCase(server);
+  await user.addPhoto(caseId, 'passport');
+  await user.submitCase(caseId, office, { kind: 'addition' });
+  await user.withdrawConsent(office);
+  await user.grantConsent(office);
+
+  await user.submitCase(caseId, office);
+
+  const { addedFileCount, submissions } = await getSharedCase(office, caseId);
+  assert.equal(addedFileCount, 0);
+  assert.equal(submissions.length, 1);
+});
+
+test('does not add a file that only an unsent answer asks for, since the office copy would leave it out', async () => {
+  const { user, office, caseId } = await createSentCase(server);
+  await user.setAnswer(caseId, 'hasChangedOrganization', 'yes');
+  await user.addPhoto(caseId, 'employment-contract');
+
+  const { body } = await user.submitCase(caseId, office, { kind: 'addition' });
+
+  assert.equal(body.error?.code, 'correction_required');
 });

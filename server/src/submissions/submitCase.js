@@ -1,4 +1,3 @@
-import { CASE_STATE_ORDER, isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { ApiError } from '../http/ApiError.js';
 import { insertMessage } from '../messages/queries.js';
@@ -26,15 +25,10 @@ function assertSendable({ caseRecord, revision }, { kind, officeId, expectedRevi
   }
 }
 
-// A draft has just passed the check, so it reaches `ready` on its way to `sent`.
-function getSentProgress(caseRecord, today) {
-  const { state, milestones } = caseRecord;
-  const newStates = CASE_STATE_ORDER.slice(CASE_STATE_ORDER.indexOf(state) + 1, CASE_STATE_ORDER.indexOf('sent') + 1);
-  return {
-    state: isInPreparation(state) ? 'sent' : state,
-    outcome: null,
-    milestones: [...milestones, ...newStates.map((newState) => ({ state: newState, occurredOn: today }))],
-  };
+// A draft has just passed the check, so it reaches `ready` too. The milestones of a previous office no longer apply.
+function createSentProgress({ milestones }, today) {
+  const readyMilestone = milestones.find(({ state }) => state === 'ready') ?? { state: 'ready', occurredOn: today };
+  return { state: 'sent', outcome: null, milestones: [readyMilestone, { state: 'sent', occurredOn: today }] };
 }
 
 function createSubmissionMessage({ kind, caseId, fileCount, addedDocumentIds, changedAnswers, sentAt }, procedureCode) {
@@ -82,12 +76,8 @@ async function createSubmission(transaction, request) {
   const contents = buildSnapshot(request.kind, caseInput, caseRecord.snapshot);
 
   const submission = await storeSubmission(transaction, request, { thread, ...contents });
-  await writeCaseProgress(transaction, {
-    accountId,
-    caseId,
-    officeId,
-    ...getSentProgress(caseRecord, caseInput.today),
-  });
+  const progress = request.kind === 'set' ? createSentProgress(caseRecord, caseInput.today) : caseRecord;
+  await writeCaseProgress(transaction, { ...progress, accountId, caseId, officeId });
   const message = await insertMessage(
     transaction,
     thread,

@@ -85,3 +85,13 @@ test('lets the applicant neither file nor delete a case that an office holds', a
 
   assert.deepEqual(outcomes, ['invalid_transition', 'case_locked']);
 });
+
+test('keeps the sent snapshot when a case is filed after its applicant was deleted', async () => {
+  const { user, office, caseId } = await createEngagedCase(server);
+  const [{ memberId, snapshot }] = (await user.synchronize()).changes.cases;
+  await user.withdrawConsent(office);
+
+  const { changes } = await user.synchronize({ type: 'deleteMember', memberId }, buildStateMutation(caseId, 'filed'));
+
+  assert.deepEqual(changes.cases[0].snapshot, snapshot);
+});

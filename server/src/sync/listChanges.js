@@ -1,21 +1,22 @@
-import { toCamelCase } from '../database/createDatabase.js';
-
 const CHANGE_QUERIES = {
   members: 'SELECT id FROM members WHERE account_id = $1 AND revision > $2',
-  memberValues: 'SELECT member_id, key, value, source FROM member_values WHERE account_id = $1 AND revision > $2',
+  memberValues: `
+    SELECT member_id AS "memberId", key, value, source FROM member_values WHERE account_id = $1 AND revision > $2`,
   cases: `
-    SELECT id, procedure_code, member_id, sponsor_member_id, state, office_id, outcome, milestones, created_at,
-      created_revision,
+    SELECT id, procedure_code AS "procedureCode", member_id AS "memberId", sponsor_member_id AS "sponsorMemberId",
+      state, office_id AS "officeId", outcome, milestones, created_at AS "createdAt",
+      created_revision AS "createdRevision",
       (SELECT case_input FROM case_snapshots WHERE account_id = $1 AND case_id = cases.id
        ORDER BY version DESC LIMIT 1) AS snapshot
     FROM cases WHERE account_id = $1 AND revision > $2`,
-  answers: 'SELECT case_id, key, value, source FROM answers WHERE account_id = $1 AND revision > $2',
+  answers: 'SELECT case_id AS "caseId", key, value, source FROM answers WHERE account_id = $1 AND revision > $2',
   documents: `
-    SELECT documents.id, case_id, doc_code, file_id, file_name, position, quality_issues, read_fields, issued_on,
-      mime, pages, byte_count, pixel_width, pixel_height
+    SELECT documents.id, case_id AS "caseId", doc_code AS "docCode", file_id AS "fileId", file_name AS "fileName",
+      position, quality_issues AS "qualityIssues", read_fields AS "readFields", issued_on AS "issuedOn",
+      mime, pages, byte_count AS "byteCount", pixel_width AS "pixelWidth", pixel_height AS "pixelHeight"
     FROM documents JOIN files ON files.account_id = $1 AND files.id = file_id
     WHERE documents.account_id = $1 AND revision > $2`,
-  tombstones: 'SELECT entity, id, case_id FROM tombstones WHERE account_id = $1 AND revision > $2',
+  tombstones: 'SELECT entity, id, case_id AS "caseId" FROM tombstones WHERE account_id = $1 AND revision > $2',
 };
 
 const CHANGE_COLUMNS = Object.entries(CHANGE_QUERIES).map(
@@ -30,10 +31,6 @@ function omitNullValues(row) {
   return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
 }
 
-function convertKeys(row) {
-  return Object.fromEntries(Object.entries(row).map(([columnName, value]) => [toCamelCase(columnName), value]));
-}
-
 /**
  * Lists the rows that changed after `cursor`. One statement reads one snapshot, so all rows belong to `revision`.
  *
@@ -43,8 +40,7 @@ function convertKeys(row) {
  * @returns {Promise<{ revision: number, changes: import('@sorotta/domain/sync/applyChanges.js').Changes }>}
  */
 export async function listChanges(queryable, accountId, cursor) {
-  const { revision, ...rowLists } = await queryable.queryOne(SELECT_CHANGES, [accountId, cursor]);
-  const changes = Object.fromEntries(Object.entries(rowLists).map(([name, rows]) => [name, rows.map(convertKeys)]));
+  const { revision, ...changes } = await queryable.queryOne(SELECT_CHANGES, [accountId, cursor]);
   return {
     revision,
     changes: {

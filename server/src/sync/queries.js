@@ -1,16 +1,12 @@
+import { addMilliseconds, DAY } from '../time.js';
+
 /**
  * @typedef {import('../database/createDatabase.js').Queryable} Queryable
  * @typedef {{ mutationId: string, status: 'applied' | 'conflict' | 'rejected', code: string | null }} MutationResult
  */
 
-/**
- * @param {Queryable} queryable
- * @param {string} accountId
- * @returns {Promise<number | undefined>}
- */
-export async function getRevision(queryable, accountId) {
-  return (await queryable.queryOne('SELECT revision FROM accounts WHERE id = $1', [accountId]))?.revision;
-}
+// A later replay is evaluated again. Conflict detection and tombstones still keep it from undoing anything.
+const RESULT_LIFETIME = 90 * DAY;
 
 /**
  * @param {Queryable} queryable
@@ -27,11 +23,13 @@ export function listMutationResults(queryable, accountId, mutationIds) {
 
 /**
  * @param {Queryable} queryable
- * @param {string} accountId
- * @param {MutationResult} result
+ * @param {{ accountId: string, results: MutationResult[], now: Date }} batch
  * @returns {Promise<void>}
  */
-export async function insertMutationResult(queryable, accountId, { mutationId, status, code }) {
-  const sql = 'INSERT INTO mutation_results (account_id, mutation_id, status, code) VALUES ($1, $2, $3, $4)';
-  await queryable.query(sql, [accountId, mutationId, status, code]);
+export async function insertMutationResults(queryable, { accountId, results, now }) {
+  await queryable.query(
+    `INSERT INTO mutation_results (account_id, expires_at, mutation_id, status, code)
+     SELECT $1, $2, * FROM json_to_recordset($3) AS result ("mutationId" uuid, status text, code text)`,
+    [accountId, addMilliseconds(now, RESULT_LIFETIME), JSON.stringify(results)],
+  );
 }

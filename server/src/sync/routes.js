@@ -1,22 +1,17 @@
 import { z } from '@hono/zod-openapi';
-import { CASE_STATES } from '@sorotta/domain/cases/caseStates.js';
 import { MAX_SYNC_BATCH_SIZE, MAX_SYNC_BODY_BYTES } from '@sorotta/domain/limits.js';
 import { defineRoute } from '../http/defineRoute.js';
-import { dateSchema, idSchema, instantSchema } from '../http/schemas.js';
-import { mutationSchema, newDocumentSchema, outcomeSchema, revisionSchema, sourceSchema } from './mutationSchema.js';
+import { idSchema, instantSchema } from '../http/schemas.js';
+import { caseProgressSchema } from '../shared-cases/schemas.js';
+import { mutationSchema, newDocumentSchema, revisionSchema, sourceSchema } from './mutationSchema.js';
 
-const stateSchema = z.enum(CASE_STATES);
 const valueShape = { key: z.string(), value: z.string(), source: sourceSchema };
 
-const caseChangeSchema = z.object({
+const caseChangeSchema = caseProgressSchema.omit({ caseId: true }).extend({
   id: idSchema,
-  procedureCode: z.string(),
   memberId: idSchema,
   sponsorMemberId: idSchema.nullable(),
-  state: stateSchema,
   officeId: idSchema.nullable(),
-  outcome: outcomeSchema.nullable(),
-  milestones: z.array(z.object({ state: stateSchema, occurredOn: dateSchema })),
   createdAt: instantSchema,
   createdRevision: revisionSchema,
   snapshot: z.looseObject({}).nullable().describe('The latest frozen CaseInput.'),
@@ -58,6 +53,11 @@ export const syncRoute = defineRoute({
     .object({ deviceId: idSchema, cursor: revisionSchema, mutations: z.array(mutationSchema).max(MAX_SYNC_BATCH_SIZE) })
     .openapi('SyncRequest'),
   response: z
-    .object({ results: z.array(resultSchema), revision: revisionSchema, changes: changesSchema })
+    .object({
+      results: z.array(resultSchema),
+      revision: revisionSchema,
+      changes: changesSchema,
+      isReset: z.boolean().describe("The cursor was unknown. `changes` is complete and replaces the device's records."),
+    })
     .openapi('SyncResponse'),
 });

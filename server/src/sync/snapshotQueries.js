@@ -21,3 +21,16 @@ export async function insertCaseSnapshot(transaction, { accountId, caseId, caseI
   );
   return version;
 }
+
+/**
+ * @param {import('../database/createDatabase.js').Queryable} queryable
+ * @param {{ accountId: string, caseId: string }} selector
+ * @returns {Promise<import('@sorotta/domain/cases/types.js').CaseInput | undefined>}
+ */
+export async function findLatestSnapshot(queryable, { accountId, caseId }) {
+  const snapshot = await queryable.queryOne(
+    'SELECT case_input FROM case_snapshots WHERE account_id = $1 AND case_id = $2 ORDER BY version DESC LIMIT 1',
+    [accountId, caseId],
+  );
+  return snapshot?.caseInput;
+}

@@ -34,6 +34,8 @@ const SELECT_THREADS = `
      ) AS message) AS last_message
   FROM threads JOIN accounts ON accounts.id = threads.account_id`;
 
+const THREAD_ORDER = 'ORDER BY updated_at DESC, kind DESC';
+
 /**
  * @param {Queryable} queryable
  * @param {Viewer} viewer
@@ -42,9 +44,10 @@ const SELECT_THREADS = `
  */
 export function listThreads(queryable, viewer, { limit, offset } = {}) {
   const { condition, value } = getThreadAccess(viewer);
+  // The page is selected first, so that the rows that OFFSET skips are not described.
   return queryable.query(
-    `${SELECT_THREADS} WHERE ${condition}
-     ORDER BY updated_at DESC, kind DESC LIMIT $2 OFFSET $3`,
+    `${SELECT_THREADS}
+     WHERE threads.id IN (SELECT id FROM threads WHERE ${condition} ${THREAD_ORDER} LIMIT $2 OFFSET $3) ${THREAD_ORDER}`,
     [value, limit, offset],
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_CASE_COUNT } from '@sorotta/domain/limits.js';
-import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
+import { PROCEDURE_CODES } from '@sorotta/domain/procedures/index.js';
 import { isCaseDeletable } from '@sorotta/domain/sync/caseRules.js';
 import { MutationRejection } from './MutationRejection.js';
 import { assertIdUnused, assertMemberExists, countAccountRows, findCase, insertTombstone } from './recordQueries.js';
@@ -13,7 +13,7 @@ import { assertIdUnused, assertMemberExists, countAccountRows, findCase, insertT
  */
 export async function createCase(context, { caseId, procedureCode, memberId, sponsorMemberId }) {
   const { transaction, accountId, revision, now } = context;
-  if (!PROCEDURES.some(({ code }) => code === procedureCode)) {
+  if (!PROCEDURE_CODES.includes(procedureCode)) {
     throw new MutationRejection('unknown_procedure');
   }
   await assertIdUnused(context, caseId);
@@ -34,7 +34,7 @@ export async function createCase(context, { caseId, procedureCode, memberId, spo
  * @returns {Promise<void>}
  */
 export async function deleteCase(context, { caseId }) {
-  const { transaction, accountId, releasedFileIds } = context;
+  const { transaction, accountId, effects } = context;
   const caseRow = await findCase(context, caseId);
   if (!caseRow) {
     return;
@@ -47,7 +47,13 @@ export async function deleteCase(context, { caseId }) {
      UNION SELECT file_id FROM case_snapshot_files WHERE account_id = $1 AND case_id = $2`,
     [accountId, caseId],
   );
-  fileRows.forEach(({ fileId }) => releasedFileIds.add(fileId));
+  fileRows.forEach(({ fileId }) => effects.releasedFileIds.add(fileId));
+  const threadRows = await transaction.query(
+    `SELECT thread_id FROM shared_cases WHERE account_id = $1 AND case_id = $2
+     UNION SELECT id FROM threads WHERE account_id = $1 AND case_id = $2`,
+    [accountId, caseId],
+  );
+  threadRows.forEach(({ threadId }) => effects.changedThreadIds.add(threadId));
   await transaction.query('DELETE FROM cases WHERE account_id = $1 AND id = $2', [accountId, caseId]);
   await insertTombstone(context, { entity: 'case', id: caseId });
 }

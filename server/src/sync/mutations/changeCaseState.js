@@ -3,8 +3,8 @@ import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
-import { canApplicantChangeState } from '@sorotta/domain/sync/caseRules.js';
-import { loadAccountRecords, writeCaseProgress } from '../accountRecords.js';
+import { canApplicantChangeState, isReadFromSnapshot } from '@sorotta/domain/sync/caseRules.js';
+import { loadAccountRecords, updateCaseProgress } from '../accountRecords.js';
 import { insertCaseSnapshot } from '../snapshotQueries.js';
 import { MutationRejection } from './MutationRejection.js';
 import { requireCase } from './recordQueries.js';
@@ -13,7 +13,10 @@ async function evaluateStoredCase({ transaction, accountId, now, language, logge
   const { members, cases } = await loadAccountRecords(transaction, accountId);
   const caseRecord = cases.find(({ id }) => id === caseId);
   try {
-    return evaluate(resolveCase(buildCaseInput({ caseRecord, members, cases, today: getTokyoDate(now), language })));
+    const caseInput = isReadFromSnapshot(caseRecord, members)
+      ? caseRecord.snapshot
+      : buildCaseInput({ caseRecord, members, cases, today: getTokyoDate(now), language });
+    return evaluate(resolveCase(caseInput));
   } catch (error) {
     // A defect in one procedure's rules would otherwise fail every retry of the batch, and block the device's outbox.
     logger.error({ err: error }, 'case evaluation failed');
@@ -29,7 +32,7 @@ async function evaluateStoredCase({ transaction, accountId, now, language, logge
  * @returns {Promise<void>}
  */
 export async function changeCaseState(context, { caseId, state, occurredOn, outcome }) {
-  const { transaction, accountId, now } = context;
+  const { transaction, accountId, now, revision, effects } = context;
   const caseRow = await requireCase(context, caseId);
   // The app requests 'ready' by itself, so a case that another device has moved on is nothing to report.
   if (caseRow.state === state || (state === 'ready' && caseRow.state !== 'draft')) {
@@ -39,7 +42,7 @@ export async function changeCaseState(context, { caseId, state, occurredOn, outc
     throw new MutationRejection('invalid_transition');
   }
   if (state === 'ready') {
-    const { errors } = await evaluateStoredCase(context, caseId, (resolvedCase) => checkCase(resolvedCase, {}));
+    const { errors } = await evaluateStoredCase(context, caseId, checkCase);
     if (errors.length > 0) {
       throw new MutationRejection('check_failed');
     }
@@ -50,12 +53,14 @@ export async function changeCaseState(context, { caseId, state, occurredOn, outc
   }
 
   const today = getTokyoDate(now);
-  await writeCaseProgress(transaction, {
+  await updateCaseProgress(transaction, {
     accountId,
+    revision,
     caseId,
     state,
     officeId: caseRow.officeId,
     outcome: state === 'decided' ? outcome : null,
     milestones: [...caseRow.milestones, { state, occurredOn: occurredOn < today ? occurredOn : today }],
   });
+  effects.advancedCaseIds.add(caseId);
 }

@@ -28,12 +28,12 @@ async function findEditableDocument(context, { caseId, documentId }) {
  * @returns {Promise<void>}
  */
 export async function removeDocument(context, { caseId, documentId }) {
-  const { transaction, accountId, releasedFileIds } = context;
+  const { transaction, accountId, effects } = context;
   const document = await findEditableDocument(context, { caseId, documentId });
   if (document) {
     await transaction.query('DELETE FROM documents WHERE account_id = $1 AND id = $2', [accountId, documentId]);
     await insertTombstone(context, { entity: 'document', id: documentId, caseId });
-    releasedFileIds.add(document.fileId);
+    effects.releasedFileIds.add(document.fileId);
   }
 }
 

@@ -8,8 +8,17 @@
  * @property {number} revision The revision of the rows that this mutation changes.
  * @property {Date} now
  * @property {import('@sorotta/domain/text/localizedText.js').Language} language
- * @property {Set<string>} releasedFileIds Files that lost a reference. They are considered for deletion after the commit.
+ * @property {MutationEffects} effects
  * @property {import('pino').Logger} logger
+ */
+
+/**
+ * What handlers leave to be published or cleaned up after the commit.
+ *
+ * @typedef {object} MutationEffects
+ * @property {Set<string>} advancedCaseIds
+ * @property {Set<string>} changedThreadIds
+ * @property {Set<string>} releasedFileIds Files that lost a reference.
  */
 
 /**

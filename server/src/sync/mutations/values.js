@@ -13,20 +13,18 @@ async function loadMemberValue(context, { entityId, key }) {
 }
 
 async function loadAnswer(context, { entityId, key, value }) {
-  const { transaction, accountId } = context;
   await assertCaseEditable(context, entityId);
-  const { byteCount } = await transaction.queryOne(
-    `SELECT coalesce(sum(octet_length(key) + octet_length(value)), 0) AS byte_count FROM answers
-     WHERE account_id = $1 AND case_id = $2 AND key <> $3`,
-    [accountId, entityId, key],
+  const { otherByteCount, ...answer } = await context.transaction.queryOne(
+    `SELECT other_byte_count, value, revision, device_id
+     FROM (SELECT coalesce(sum(octet_length(key) + octet_length(value)), 0) AS other_byte_count FROM answers
+           WHERE account_id = $1 AND case_id = $2 AND key <> $3) AS other_answers
+     LEFT JOIN answers ON account_id = $1 AND case_id = $2 AND key = $3`,
+    [context.accountId, entityId, key],
   );
-  if (byteCount + Buffer.byteLength(key + value) > MAX_CASE_ANSWER_BYTES) {
+  if (otherByteCount + Buffer.byteLength(key + value) > MAX_CASE_ANSWER_BYTES) {
     throw new MutationRejection('case_answer_limit');
   }
-  return transaction.queryOne(
-    'SELECT value, revision, device_id FROM answers WHERE account_id = $1 AND case_id = $2 AND key = $3',
-    [accountId, entityId, key],
-  );
+  return answer.revision === null ? undefined : answer;
 }
 
 async function loadSponsor(context, { entityId, value }) {
