@@ -13,8 +13,8 @@ import { StaffThread } from './StaffThread.js';
 import { Tabs } from './Tabs.js';
 import { useStaff } from './useConsoleQueries.js';
 
-const INBOX_WIDTH = 348;
-const THREAD_WIDTH = 410;
+const INBOX_WIDTH = 368;
+const THREAD_WIDTH = 400;
 const THREE_COLUMN_MIN_WIDTH = 1240;
 
 function ConsoleHeader({ onBack }) {
@@ -101,7 +101,9 @@ export function ConsoleScreen() {
               onOpenCase={(caseId) => setSelection({ ...selection, caseId })}
             />
           )}
-          {!selection && isWide && <EmptyState title={t('unselected.title')} message={t('unselected.message')} />}
+          {!selection && isWide && (
+            <EmptyState illustration="messages" title={t('unselected.title')} message={t('unselected.message')} />
+          )}
         </YStack>
       </XStack>
     </YStack>

@@ -66,7 +66,7 @@ function getQuoteStatusKey({ hasAcceptedQuote, openQuoteId, freeLeft }) {
  */
 export function StaffThread({ threadId, openCaseId, onOpenCase }) {
   const { t } = useTranslation('console');
-  const { thread, placeholder } = useLoadedThread(threadId);
+  const { thread, placeholder, failureNotice } = useLoadedThread(threadId);
   if (!thread) {
     return placeholder;
   }
@@ -82,6 +82,7 @@ export function StaffThread({ threadId, openCaseId, onOpenCase }) {
       {caseProgress && caseProgress.caseId !== openCaseId && (
         <ThreadCaseProgress caseProgress={caseProgress} onPress={() => onOpenCase(caseProgress.caseId)} />
       )}
+      {failureNotice}
       <Conversation
         thread={thread}
         side="staff"

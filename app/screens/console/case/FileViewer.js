@@ -56,6 +56,17 @@ export function FileViewer({ files, index, onIndexChange, onClose }) {
   });
   const saveFile = () => platform.sharing.shareFile({ fileName: `${title}.${EXTENSIONS_BY_MIME[mime]}`, mime, bytes });
 
+  useEffect(() => {
+    const actionsByKey = {
+      Escape: onClose,
+      ArrowLeft: () => onIndexChange(Math.max(index - 1, 0)),
+      ArrowRight: () => onIndexChange(Math.min(index + 1, files.length - 1)),
+    };
+    const handleKeyDown = ({ key }) => actionsByKey[key]?.();
+    globalThis.addEventListener('keydown', handleKeyDown);
+    return () => globalThis.removeEventListener('keydown', handleKeyDown);
+  }, [index, files.length, onIndexChange, onClose]);
+
   return (
     <Overlay label={title} onClose={onClose}>
       <YStack

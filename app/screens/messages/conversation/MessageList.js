@@ -1,45 +1,14 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
-import { View } from 'react-native';
-import { YStack } from '../../../components/index.js';
 import { useRequestErrorToast } from '../../../hooks/useRequestErrorToast.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useTextStyle } from '../../../theme/FontProvider.js';
 import { useColors } from '../../../theme/useColors.js';
 import { DeliveryFailure } from './DeliveryFailure.js';
+import { LIST_PROPS } from './listProps.js';
 import { MessageBubble } from './MessageBubble.js';
 import { useMessageText } from './useMessageText.js';
 
 /** @typedef {import('../../../services/chat/createChatStore.js').Message} Message */
-
-// The chat view makes each bubble one accessibility element, so a message's buttons go under it, in the same cell.
-function MessageCell({ item, style, onLayout, onFocusCapture, children }) {
-  return (
-    <View style={style} onLayout={onLayout} onFocusCapture={onFocusCapture}>
-      <View>
-        <View>{children}</View>
-        {item.metadata?.actions && (
-          <YStack
-            alignItems="flex-start"
-            gap="$sm"
-            marginTop={4 - item.offset}
-            paddingLeft={20}
-            paddingRight="$lg"
-            paddingBottom="$lg"
-          >
-            {item.metadata.actions}
-          </YStack>
-        )}
-      </View>
-    </View>
-  );
-}
-
-const LIST_PROPS = {
-  testID: 'message-list',
-  CellRendererComponent: MessageCell,
-  contentContainerStyle: { flexGrow: 1 },
-  keyboardShouldPersistTaps: 'handled',
-};
 
 const renderBubble = ({ message: { metadata } }) => <MessageBubble message={metadata.message} isOwn={metadata.isOwn} />;
 const renderNothing = () => null;

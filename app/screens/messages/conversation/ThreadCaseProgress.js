@@ -3,6 +3,14 @@ import { CaseStateSteps, isCaseFiledAlone } from '../../../components/cases/Case
 import { Icon, Text, Touchable, XStack, YStack } from '../../../components/index.js';
 import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
 
+export const CASE_BAR_PROPS = {
+  paddingHorizontal: '$lg',
+  paddingVertical: 10,
+  borderBottomWidth: 1,
+  borderColor: '$divider',
+  backgroundColor: '$card',
+};
+
 /**
  * The state of a thread's case, at the top of the thread.
  *
@@ -14,16 +22,7 @@ export function ThreadCaseProgress({ caseProgress, applicantName, ...pressProps 
   const localize = useLocalizedText();
   const Container = pressProps.onPress ? Touchable : YStack;
   return (
-    <Container
-      testID="thread-case-progress"
-      gap="$sm"
-      paddingHorizontal="$lg"
-      paddingVertical={10}
-      borderBottomWidth={1}
-      borderColor="$divider"
-      backgroundColor="$card"
-      {...pressProps}
-    >
+    <Container testID="thread-case-progress" gap="$sm" {...CASE_BAR_PROPS} {...pressProps}>
       <XStack alignItems="center" gap="$sm">
         <Text variant="label" flex={1} numberOfLines={1}>
           {[localize(getProcedure(caseProgress.procedureCode).title), applicantName].filter(Boolean).join(' · ')}

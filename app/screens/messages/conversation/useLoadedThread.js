@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, SkeletonList, YStack } from '../../../components/index.js';
+import { Banner, EmptyState, ErrorState, SkeletonList, YStack } from '../../../components/index.js';
 import { useChat } from '../../../hooks/useChat.js';
 import { useServices } from '../../../hooks/useServices.js';
 
@@ -21,13 +21,17 @@ function ThreadPlaceholder({ query: { isFetching, error, refetch } }) {
  *
  * @param {string} threadId
  * @returns {{ thread: import('../../../services/chat/createChatStore.js').Thread | undefined,
- *   placeholder: import('react').ReactNode }} `placeholder` is the state to show while there is no thread.
+ *   placeholder: import('react').ReactNode, failureNotice: import('react').ReactNode }} `placeholder` replaces a missing
+ *   thread. `failureNotice` goes above a thread whose messages did not load.
  */
 export function useLoadedThread(threadId) {
+  const { t } = useTranslation('messages');
   const { chat } = useServices();
   const thread = useChat(({ threads }) => threads[threadId]);
+  const isConnected = useChat(({ connectionStatus }) => connectionStatus === 'connected');
   const query = useQuery({
-    queryKey: ['thread', threadId],
+    // Staff lose a thread's messages on a withdrawal, and need them again after new consent.
+    queryKey: ['thread', threadId, thread?.consentAt],
     queryFn: () => chat.loadThread(threadId).then(() => threadId),
   });
   const placeholder = (
@@ -35,5 +39,14 @@ export function useLoadedThread(threadId) {
       <ThreadPlaceholder query={query} />
     </YStack>
   );
-  return { thread, placeholder };
+  const failureNotice = isConnected && query.isError && (
+    <Banner
+      tone="warning"
+      borderRadius={0}
+      title={t('historyFailed')}
+      actionLabel={t('common:retry')}
+      onPress={() => query.refetch()}
+    />
+  );
+  return { thread, placeholder, failureNotice };
 }

@@ -1,34 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getShortName } from '../../../components/members/memberText.js';
-import { useCase } from '../../../hooks/useCases.js';
-import { useResolvedCase } from '../../../hooks/useResolvedCase.js';
 import { Composer } from '../conversation/Composer.js';
 import { Conversation } from '../conversation/Conversation.js';
-import { ThreadCaseProgress } from '../conversation/ThreadCaseProgress.js';
 import { useLoadedThread } from '../conversation/useLoadedThread.js';
 import { useThreadText } from '../useThreadText.js';
+import { LinkedCase } from './LinkedCase.js';
 import { LockNotice } from './LockNotice.js';
 import { renderMessageActions } from './MessageActions.js';
 import { ThreadIntroduction } from './ThreadIntroduction.js';
 import { ThreadMenu } from './ThreadMenu.js';
-
-function LinkedCase({ caseId }) {
-  const navigation = useNavigation();
-  const caseRecord = useCase(caseId, ({ procedureCode, state, milestones }) => ({ procedureCode, state, milestones }));
-  const applicantName = useResolvedCase(caseId, ({ applicant }) => getShortName(applicant));
-  if (!caseRecord || caseRecord.state === 'cancelled') {
-    return null;
-  }
-  return (
-    <ThreadCaseProgress
-      caseProgress={caseRecord}
-      applicantName={applicantName}
-      onPress={() => navigation.navigate('Case', { caseId })}
-    />
-  );
-}
 
 /**
  * A thread as the account holder sees it.
@@ -39,14 +19,15 @@ function LinkedCase({ caseId }) {
 export function ApplicantThread({ threadId }) {
   const { t } = useTranslation('messages');
   const { getFreeCountText } = useThreadText();
-  const { thread, placeholder } = useLoadedThread(threadId);
+  const { thread, placeholder, failureNotice } = useLoadedThread(threadId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!thread) {
     return placeholder;
   }
   return (
     <>
-      {thread.caseProgress && <LinkedCase caseId={thread.caseProgress.caseId} />}
+      <LinkedCase thread={thread} />
+      {failureNotice}
       <Conversation
         thread={thread}
         side="user"

@@ -1,15 +1,13 @@
-import { formatAmount } from '@sorotta/domain/fields/formatValue.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Button, useConfirm, useToast, XStack } from '../../../components/index.js';
+import { Button, Text, XStack } from '../../../components/index.js';
 import { useCase } from '../../../hooks/useCases.js';
-import { useChat } from '../../../hooks/useChat.js';
 import { useDocumentSlot } from '../../../hooks/useDocumentSlot.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
 import { SuggestedQuestions } from './SuggestedQuestions.js';
 import { useOpenRoute } from './useOpenRoute.js';
+import { useQuoteAcceptance } from './useQuoteAcceptance.js';
 
 function AnswerActions({ thread, message }) {
   const { t } = useTranslation('messages');
@@ -49,40 +47,28 @@ function AnswerActions({ thread, message }) {
   );
 }
 
-function AcceptQuoteButton({ thread, message }) {
+function AcceptQuoteButton({ thread }) {
   const { t } = useTranslation('messages');
-  const { chat, platform } = useServices();
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const isConnected = useChat(({ connectionStatus }) => connectionStatus === 'connected');
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => chat.acceptQuote(thread.id, message.id),
-    onSuccess: () => platform.haptics.playSuccess(),
-    onError: ({ code }) =>
-      showToast(t(code === 'quote_closed' ? 'quote.closed' : 'common:error.message'), { tone: 'error' }),
-  });
-
-  async function confirmQuote() {
-    const request = {
-      title: t('quote.confirmTitle', { amount: formatAmount(message.quoteJpy) }),
-      message: t('quote.confirmMessage', { office: thread.office.name }),
-      confirmLabel: t('quote.confirm'),
-    };
-    if (await confirm(request)) {
-      mutate();
-    }
-  }
-
+  const { canAccept, isAccepting, confirmQuote } = useQuoteAcceptance(thread);
   return (
     <Button
       testID="accept-quote"
       isCompact
       icon="check"
       label={t('quote.accept')}
-      isDisabled={!isConnected}
-      isLoading={isPending}
+      isDisabled={!canAccept}
+      isLoading={isAccepting}
       onPress={confirmQuote}
     />
+  );
+}
+
+function AssistantPhotoNote() {
+  const { t } = useTranslation('messages');
+  return (
+    <Text variant="caption" textAlign="right" style={{ alignSelf: 'flex-end' }}>
+      {t('ai.photoNote')}
+    </Text>
   );
 }
 
@@ -126,9 +112,14 @@ export function renderMessageActions(thread, message) {
   if (message.kind === 'answer') {
     return <AnswerActions thread={thread} message={message} />;
   }
+  if (thread.kind === 'ai' && message.photoKey) {
+    return <AssistantPhotoNote />;
+  }
+  if (thread.lockReason === 'consent_required') {
+    return null;
+  }
   if (message.kind === 'documentRequest') {
     return <AddDocumentButton caseId={message.details.caseId} docCode={message.details.docCode} />;
   }
-  const isOpenQuote = message.id === thread.openQuoteId && thread.consentAt;
-  return isOpenQuote ? <AcceptQuoteButton thread={thread} message={message} /> : null;
+  return message.id === thread.openQuoteId ? <AcceptQuoteButton thread={thread} /> : null;
 }

@@ -13,9 +13,10 @@ import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
 import { CaseRow } from './CaseRow.js';
 
 function useCaseRegistration(threadId, onSuccess) {
-  const { chat, sync } = useServices();
+  const { chat, sync, actions } = useServices();
   return useMutation({
-    async mutationFn({ caseId, isRemoval }) {
+    async mutationFn({ existingCaseId, newCase, isRemoval }) {
+      const caseId = existingCaseId ?? actions.startCase(newCase);
       await sync.drainOutbox();
       await (isRemoval ? chat.unregisterCase(threadId, caseId) : chat.registerCase(threadId, caseId));
     },
@@ -34,7 +35,6 @@ export function RegisterCaseSheet({ thread, onClose }) {
   const { t } = useTranslation('messages');
   const localize = useLocalizedText();
   const navigation = useNavigation();
-  const { actions } = useServices();
   const members = useMembers();
   const registeredIds = thread.kind === 'advisor' ? thread.sharedCaseIds : [thread.caseProgress?.caseId];
   const caseIds = useCases((cases) =>
@@ -58,7 +58,7 @@ export function RegisterCaseSheet({ thread, onClose }) {
         isOpen
         title={t('register.chooseMember')}
         options={members.map((member) => ({ value: member.id, label: getFullName(member) }))}
-        onSelect={(memberId) => mutate({ caseId: actions.startCase({ ...newCase, memberId }) })}
+        onSelect={(memberId) => mutate({ newCase: { ...newCase, memberId } })}
         onClose={() => setNewCase(null)}
       />
     );
@@ -100,7 +100,7 @@ export function RegisterCaseSheet({ thread, onClose }) {
               {...(isRemoval && { icon: 'check', tone: 'primary' })}
               actionLabel={t(isRemoval ? 'register.remove' : 'register.add')}
               isDisabled={isPending}
-              onPress={() => mutate({ caseId, isRemoval })}
+              onPress={() => mutate({ existingCaseId: caseId, isRemoval })}
             />
           );
         })}

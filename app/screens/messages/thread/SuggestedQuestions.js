@@ -1,4 +1,4 @@
-import { Button } from '../../../components/index.js';
+import { Icon, Text, Touchable } from '../../../components/index.js';
 import { useChat } from '../../../hooks/useChat.js';
 import { useServices } from '../../../hooks/useServices.js';
 
@@ -18,15 +18,25 @@ export function SuggestedQuestions({ thread, questions }) {
     return null;
   }
   return questions.map((text) => (
-    <Button
+    <Touchable
       key={text}
       testID="suggested-question"
-      isCompact
-      variant="outline"
-      borderRadius="$sheet"
-      paddingHorizontal="$lg"
-      label={text}
+      flexDirection="row"
+      alignItems="center"
+      gap="$sm"
+      maxWidth="100%"
+      paddingHorizontal="$md"
+      paddingVertical="$sm"
+      borderRadius="$input"
+      borderWidth={1}
+      borderColor="$inputBorder"
+      backgroundColor="$card"
       onPress={() => chat.sendMessage(thread.id, { text })}
-    />
+    >
+      <Icon name="circle-help" size={18} color="$primary" />
+      <Text variant="secondary" color="$color">
+        {text}
+      </Text>
+    </Touchable>
   ));
 }

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { isClosed } from '@sorotta/domain/cases/caseStates.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/index.js';
+import { getShortName } from '../../../components/members/memberText.js';
+import { useCase, useCases } from '../../../hooks/useCases.js';
+import { useIsOnline } from '../../../hooks/useIsOnline.js';
+import { useResolvedCase } from '../../../hooks/useResolvedCase.js';
+import { CASE_BAR_PROPS, ThreadCaseProgress } from '../conversation/ThreadCaseProgress.js';
+import { RegisterCaseSheet } from './RegisterCaseSheet.js';
+
+function CaseProgressLink({ caseId }) {
+  const navigation = useNavigation();
+  const caseProgress = useCase(caseId, ({ procedureCode, state, milestones }) => ({
+    procedureCode,
+    state,
+    milestones,
+  }));
+  const applicantName = useResolvedCase(caseId, ({ applicant }) => getShortName(applicant));
+  return (
+    caseProgress && (
+      <ThreadCaseProgress
+        caseProgress={caseProgress}
+        applicantName={applicantName}
+        onPress={() => navigation.navigate('Case', { caseId })}
+      />
+    )
+  );
+}
+
+// The assistant knows every open case, so its thread shows the latest one until another is registered.
+function findShownCase(cases, { kind, caseProgress }) {
+  const registeredCase = cases.find(({ id, state }) => id === caseProgress?.caseId && state !== 'cancelled');
+  return registeredCase ?? cases.findLast(({ state }) => kind === 'ai' && !isClosed(state));
+}
+
+/**
+ * The progress of the thread's case, or a prompt to register one.
+ *
+ * @param {{ thread: import('../../../services/chat/createChatStore.js').Thread }} props
+ * @returns {import('react').ReactNode}
+ */
+export function LinkedCase({ thread }) {
+  const { t } = useTranslation('messages');
+  const isOnline = useIsOnline();
+  const caseId = useCases((cases) => findShownCase(cases, thread)?.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      {caseId && <CaseProgressLink caseId={caseId} />}
+      {!caseId && isOnline && !thread.lockReason && (
+        <ListRow
+          {...CASE_BAR_PROPS}
+          titleVariant="secondary"
+          title={t('register.none')}
+          actionLabel={t('register.add')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && <RegisterCaseSheet thread={thread} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
