@@ -1,16 +1,26 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
-import { loadCase } from '../src/shared-cases/loadCase.js';
+import { getCaseProgress } from '@sorotta/domain/check/getCaseProgress.js';
+import { loadAccountRecords } from '../src/sync/accountRecords.js';
 import { createUser } from '../test/participants.js';
 import { setUpTestServer } from '../test/setUpTestServer.js';
+import { createEmail } from './createTestLogins.js';
 import { createDatabaseIfAbsent } from './databases.js';
 import { DEMO_FAMILY_EMAIL, seedDemoFamily } from './demo/family.js';
 import { DEMO_STAFF_EMAILS } from './demo/offices.js';
 import { startSmtpSink } from './mail/startSmtpSink.js';
 
 const server = setUpTestServer({ isDev: true });
+
+async function loadResolvedCases(email, today) {
+  const records = await loadAccountRecords(server.services.database, (await server.signIn(email)).accountId);
+  return records.cases.map((caseRecord) =>
+    resolveCase(buildCaseInput({ ...records, caseRecord, today, language: 'en' })),
+  );
+}
 
 test('the inbox page lists the code of the phone fake', async () => {
   await server.anonymous.post('/auth/codes', { channel: 'phone', recipient: '090-1111-2222', language: 'en' });
@@ -46,19 +56,28 @@ test('the stand-in office echoes, then quotes after the last free message', asyn
   );
 });
 
-test('the demo family has one complete and one incomplete case, on any date, however often it is seeded', async () => {
-  server.clock.set('2029-08-15T00:00:00Z');
+for (const today of ['2025-06-30', '2027-07-01', '2028-02-29', '2035-12-31']) {
+  test(`on ${today} the demo family has a complete case and the spouse's half-done one`, async () => {
+    const email = createEmail();
+    server.clock.set(today);
+    await seedDemoFamily(server.services, email);
+
+    const [completeCase, spouseCase] = await loadResolvedCases(email, today);
+
+    const { errors, warnings } = checkCase(completeCase);
+    assert.deepEqual([...errors, ...warnings], []);
+    const { percent } = getCaseProgress(spouseCase, checkCase(spouseCase));
+    assert.equal(spouseCase.procedure.code, 'renewal-dependent');
+    assert.ok(percent > 30 && percent < 100, `percent ${percent}`);
+  });
+}
+
+test('seeds the demo family once', async () => {
   await seedDemoFamily(server.services);
   await seedDemoFamily(server.services);
-  const user = await createUser(server, DEMO_FAMILY_EMAIL);
 
-  const errorCounts = [];
-  for (const { id: caseId } of (await user.get('/account/export')).body.cases) {
-    const { caseInput } = await loadCase(server.services.database, { ...user, caseId, now: server.clock.now() });
-    errorCounts.push(checkCase(resolveCase(caseInput)).errors.length);
-  }
-
-  assert.deepEqual(errorCounts.map(Math.sign), [0, 1]);
+  const user = await server.signIn(DEMO_FAMILY_EMAIL);
+  assert.equal((await user.get('/account/export')).body.cases.length, 2);
 });
 
 test('says in one line what to set when PostgreSQL does not answer', async () => {

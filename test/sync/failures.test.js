@@ -1,24 +1,10 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { test } from 'node:test';
 import { BYTES_PER_MEGABYTE, MAX_ANSWER_LENGTH } from '@sorotta/domain/limits.js';
+import { startServerProcess } from '../../server/dev/startServerProcess.js';
 import { addPhoto, createPaddedJpeg, setUpSyncTests, synchronizeInOrder } from '../support/setUpSyncTests.js';
 
-const SERVER_ENTRY_PATH = path.join(import.meta.dirname, '../../server/src/index.js');
-
 const { server, createDevicePair } = setUpSyncTests();
-
-async function spawnServerProcess() {
-  const env = { ...process.env, ...server.environment, SMTP_URL: server.services.settings.SMTP_URL, LOG_LEVEL: 'info' };
-  const serverProcess = spawn(process.execPath, [SERVER_ENTRY_PATH], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-  for await (const line of createInterface({ input: serverProcess.stdout })) {
-    const { port } = JSON.parse(line);
-    if (port) return { url: `http://127.0.0.1:${port}`, kill: () => serverProcess.kill('SIGKILL') };
-  }
-  throw new Error('the server process exited before it listened');
-}
 
 test('keeps a 3 MB photo queued offline across a restart, outside AsyncStorage', async () => {
   const { phone, tablet, caseId } = await createDevicePair();
@@ -59,10 +45,11 @@ test('uploads a file again after the server is killed mid-upload', async (contex
   const { phone, tablet, caseId } = await createDevicePair();
   const bytes = await createPaddedJpeg(20 * BYTES_PER_MEGABYTE);
   const document = await addPhoto(phone, caseId, { bytes });
-  const serverProcess = await spawnServerProcess();
-  context.after(serverProcess.kill);
+  const serverProcess = await startServerProcess(server.environment);
+  const killServer = () => serverProcess.stop('SIGKILL');
+  context.after(killServer);
   phone.services.api.defaults.baseURL = serverProcess.url;
-  phone.services.api.defaults.onUploadProgress = serverProcess.kill;
+  phone.services.api.defaults.onUploadProgress = killServer;
   await phone.synchronize();
   assert.equal(phone.getStatus(), 'waiting');
 

@@ -1,24 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
+import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
 import { findOrCreateAccount } from '../../src/account/identities.js';
 import { getAccount } from '../../src/account/queries.js';
 import { seedRecords } from '../seedRecords.js';
-import { seedScenario } from './seedScenario.js';
+import { readScenario, seedScenario } from './seedScenario.js';
 
 export const DEMO_FAMILY_EMAIL = 'demo@sorotta.test';
 
-// The spouse's case has a few answers and no documents. The family and the complete case pre-fill much of the rest.
-function createHalfDoneCase(completeCase, spouse) {
-  const procedure =
-    PROCEDURES.find(
-      ({ group, applicantStatuses }) => group === 'renewal' && applicantStatuses?.includes(spouse.status),
-    ) ?? PROCEDURES.find(({ code }) => code === completeCase.procedureCode);
+// The family and the complete case pre-fill the sponsor's details. The part-time job and the documents are left to do.
+const ANSWERED_FIELD_KEYS = /^(desiredPeriod|hasCriminalRecord|marriage\w+|sponsor\.(isWorking|annualIncome))$/;
+
+async function createSpouseCase(services, [sponsor, ...relatives]) {
+  const { procedureCode, answers } = await readScenario('renewal-dependent', getTokyoDate(services.clock.now()));
   return {
     id: randomUUID(),
-    procedureCode: procedure.code,
-    memberId: spouse.id,
-    sponsorMemberId: procedure.hasSponsor ? completeCase.memberId : null,
-    answers: { maritalStatus: 'married', entryDate: '2022-04-10', hasCriminalRecord: 'no' },
+    procedureCode,
+    memberId: relatives.find(({ relation }) => relation === 'spouse').id,
+    sponsorMemberId: sponsor.id,
+    answers: Object.fromEntries(Object.entries(answers).filter(([fieldKey]) => ANSWERED_FIELD_KEYS.test(fieldKey))),
   };
 }
 
@@ -34,7 +33,6 @@ export async function seedDemoFamily(services, email = DEMO_FAMILY_EMAIL) {
   if ((await getAccount(services.database, accountId)).revision > 0) {
     return;
   }
-  const { members, caseRecord } = await seedScenario(services, { accountId, scenarioName: 'renewal-engineer' });
-  const spouse = members.find(({ relation }) => relation === 'spouse');
-  await seedRecords(services, { accountId, cases: [createHalfDoneCase(caseRecord, spouse)] });
+  const { members } = await seedScenario(services, { accountId, scenarioName: 'renewal-engineer' });
+  await seedRecords(services, { accountId, cases: [await createSpouseCase(services, members)] });
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { addDays, addMonths, countDaysBetween, getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
+import { listTaxYears } from '@sorotta/domain/documents/taxYears.js';
 import { storeFile } from '../../src/files/storedFiles.js';
 import { seedRecords } from '../seedRecords.js';
 
@@ -14,13 +15,26 @@ const RECENT_MONTH_COUNT = 6;
  * @typedef {import('@sorotta/domain/cases/types.js').CaseRecord} CaseRecord
  */
 
-// Recent and future dates keep their distance from today, so that no certificate or card expires as time passes.
-async function readScenario(scenarioName, today) {
+/**
+ * Reads test/scenarios/<scenarioName>.json. Recent dates, future dates and tax years keep their distance from `today`,
+ * so that no certificate or card expires as time passes.
+ *
+ * @param {string} scenarioName
+ * @param {string} today
+ * @returns {Promise<object>} A case file.
+ */
+export async function readScenario(scenarioName, today) {
   const json = await readFile(path.join(SCENARIO_DIRECTORY, `${scenarioName}.json`), 'utf8');
   const scenarioToday = JSON.parse(json).today;
   const dayCount = countDaysBetween(scenarioToday, today);
+  const taxYearCount = listTaxYears(today, 1)[0] - listTaxYears(scenarioToday, 1)[0];
   const isRecentDate = (value) => ISO_DATE.test(value) && value > addMonths(scenarioToday, -RECENT_MONTH_COUNT);
-  return JSON.parse(json, (_, value) => (isRecentDate(value) ? addDays(value, dayCount) : value));
+  return JSON.parse(json, (key, value) => {
+    if (key.endsWith('.taxYear')) {
+      return String(Number(value) + taxYearCount);
+    }
+    return isRecentDate(value) ? addDays(value, dayCount) : value;
+  });
 }
 
 // A scenario names its members with short ids, which also occur as answers and inside field keys and document codes.
