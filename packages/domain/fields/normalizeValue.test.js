@@ -60,7 +60,7 @@ const ACCEPTED_INPUTS = [
   {
     field: { type: 'email' },
     expected: 'an@example.com',
-    inputs: [' An@Example.com ', 'ａｎ＠ｅｘａｍｐｌｅ。ｃｏｍ'],
+    inputs: [' An@Example.com ', 'an @example. com', 'ａｎ＠ｅｘａｍｐｌｅ。ｃｏｍ'],
   },
   {
     field: { type: 'address' },
@@ -106,6 +106,13 @@ const REJECTED_INPUTS = [
   },
   { field: { type: 'address' }, errorCode: 'address_without_municipality', inputs: ['1-2-3 Hyakunincho'] },
   { field: { type: 'romanName' }, errorCode: 'name_not_roman', inputs: ['张伟', 'राम', 'AN 😀'] },
+  { field: { type: 'text' }, errorCode: 'character_unprintable', inputs: ['काठमाडौं', 'Hanoi 😀'] },
+  { field: { type: 'katakana' }, errorCode: 'katakana_invalid', inputs: ['NGUYEN'] },
+  { field: { type: 'choice', options: NATIONALITY_OPTIONS }, errorCode: 'choice_invalid', inputs: ['Atlantis'] },
+  { field: { type: 'digits' }, errorCode: 'digits_invalid', inputs: ['12a'] },
+  { field: { type: 'digits', digitCount: 11 }, errorCode: 'digit_count_invalid', inputs: ['1301-123456'] },
+  { field: { type: 'internationalPhone' }, errorCode: 'international_phone_invalid', inputs: ['+84 12'] },
+  { field: { type: 'passportNumber' }, errorCode: 'passport_number_invalid', inputs: ['C12', 'C1234567#'] },
   { field: { type: 'text' }, errorCode: 'text_too_long', inputs: ['a'.repeat(601)] },
 ];
 

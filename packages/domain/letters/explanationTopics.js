@@ -1,94 +1,13 @@
 import { hasValue } from '../cases/conditions.js';
-import { getRows } from '../fields/rows.js';
 
 const CAUSE_LABEL = { ja: '理由', en: 'Main reason', vi: 'Lý do chính', zh: '主要原因', ne: 'मुख्य कारण' };
 
-function livesApartFromSpouse(context) {
-  return getRows(context, 'relatives').some(
-    ({ values }) => ['husband', 'wife'].includes(values.kinshipToApplicant) && values.livesWithApplicant === 'no',
-  );
-}
-
 /**
- * Topics that explain a circumstance that an examiner would ask about.
+ * Topics about income and public duties that an examiner would ask about.
  *
  * @type {import('./types.js').LetterTopic[]}
  */
 export const EXPLANATION_TOPICS = [
-  {
-    key: 'mentionsLivingApart',
-    isVisible: livesApartFromSpouse,
-    label: {
-      ja: '配偶者と別居している理由',
-      en: 'Why my spouse and I live apart',
-      vi: 'Lý do vợ chồng tôi sống riêng',
-      zh: '与配偶分居的原因',
-      ne: 'पति/पत्नी छुट्टै बस्नुको कारण',
-    },
-    fields: [
-      {
-        key: 'livingApartCause',
-        type: 'choice',
-        label: CAUSE_LABEL,
-        options: [
-          { value: 'work', label: { ja: '仕事の都合', en: 'work', vi: 'công việc', zh: '工作', ne: 'काम' } },
-          { value: 'studies', label: { ja: '通学の都合', en: 'studies', vi: 'việc học', zh: '上学', ne: 'पढाइ' } },
-          {
-            value: 'care',
-            label: {
-              ja: '親族の介護',
-              en: 'caring for a relative',
-              vi: 'chăm sóc người thân',
-              zh: '照顾亲属',
-              ne: 'नातेदारको हेरचाह',
-            },
-          },
-          {
-            value: 'childbirth',
-            label: {
-              ja: '出産及び育児',
-              en: 'childbirth and child care',
-              vi: 'sinh con và nuôi con',
-              zh: '生育和育儿',
-              ne: 'सुत्केरी र बच्चाको हेरचाह',
-            },
-          },
-          {
-            value: 'treatment',
-            label: { ja: '病気の治療', en: 'medical treatment', vi: 'chữa bệnh', zh: '治病', ne: 'उपचार' },
-          },
-        ],
-      },
-      {
-        key: 'reunionMonth',
-        type: 'yearMonth',
-        isRequired: false,
-        label: {
-          ja: '同居する予定の時期',
-          en: 'When you plan to live together',
-          vi: 'Thời điểm dự định sống chung',
-          zh: '计划同住的时间',
-          ne: 'सँगै बस्ने योजना गरेको समय',
-        },
-      },
-    ],
-    sentences: [
-      {
-        ja: '現在、{livingApartCause}のため、配偶者とは別の住所で生活しております。',
-        en: 'My spouse and I live at different addresses because of {livingApartCause}.',
-        vi: 'Vợ chồng tôi hiện sống ở hai nơi vì {livingApartCause}.',
-        zh: '因{livingApartCause}，我目前与配偶分住两处。',
-        ne: '{livingApartCause} का कारण हामी पति/पत्नी फरक ठेगानामा बस्छौँ।',
-      },
-      {
-        ja: '{reunionMonth}頃から同居する予定です。',
-        en: 'We plan to live together from about {reunionMonth}.',
-        vi: 'Chúng tôi dự định sống chung từ khoảng {reunionMonth}.',
-        zh: '计划从{reunionMonth}前后开始同住。',
-        ne: 'हामी करिब {reunionMonth} देखि सँगै बस्ने योजनामा छौँ।',
-      },
-    ],
-  },
   {
     key: 'mentionsIncomeChange',
     isVisible: ({ values }) => Boolean(values.salary || values.annualIncome),
@@ -165,6 +84,26 @@ export const EXPLANATION_TOPICS = [
         vi: 'Thu nhập trên giấy thuế khác với hiện tại vì {incomeChangeCause}.',
         zh: '课税证明上的收入与目前收入不同，是因为{incomeChangeCause}。',
         ne: 'कर प्रमाणपत्रको आम्दानी हालको भन्दा फरक छ, किनकि {incomeChangeCause}।',
+      },
+    ],
+  },
+  {
+    key: 'mentionsPayments',
+    isVisible: hasValue('hasArrears', 'no'),
+    label: {
+      ja: '税金・年金・保険を納めている',
+      en: 'My tax, pension and insurance are paid',
+      vi: 'Tôi đã nộp đủ thuế, lương hưu, bảo hiểm',
+      zh: '我已缴清税款、年金和保险',
+      ne: 'मैले कर, पेन्सन र बिमा तिरेको छु',
+    },
+    sentences: [
+      {
+        ja: '税金、年金及び健康保険料に未納はございません。',
+        en: 'I owe no tax, pension or health insurance.',
+        vi: 'Tôi không nợ thuế, lương hưu hay bảo hiểm y tế.',
+        zh: '我没有欠缴税款、年金及健康保险费。',
+        ne: 'मेरो कर, पेन्सन वा स्वास्थ्य बिमा तिर्न बाँकी छैन।',
       },
     ],
   },

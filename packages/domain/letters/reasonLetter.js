@@ -1,11 +1,12 @@
 import { hasValue } from '../cases/conditions.js';
+import { CAREER_TOPICS } from './careerTopics.js';
 import { CLOSING_TOPICS } from './closingTopics.js';
 import { EXPLANATION_TOPICS } from './explanationTopics.js';
+import { FAMILY_TOPICS } from './familyTopics.js';
 import { composeSentences } from './letterFacts.js';
-import { LIFE_TOPICS } from './lifeTopics.js';
 
 /** @type {import('./types.js').LetterTopic[]} */
-export const LETTER_TOPICS = [...LIFE_TOPICS, ...EXPLANATION_TOPICS, ...CLOSING_TOPICS];
+export const LETTER_TOPICS = [...CAREER_TOPICS, ...FAMILY_TOPICS, ...EXPLANATION_TOPICS, ...CLOSING_TOPICS];
 
 export const LETTER_OPENING = {
   ja: 'このたびの手続に当たり、事情を次のとおりご説明申し上げます。',

@@ -4,6 +4,7 @@ import { romanizeName } from '../../text/romanize.js';
 /** @typedef {import('../normalizeValue.js').Parser} Parser */
 
 const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9][a-z0-9-]*\.)+[a-z]{2,}$/;
+const HYPHENS = new RegExp(HYPHEN_PATTERN, 'g');
 const HYPHEN_AFTER_DIGIT = new RegExp(`(\\d) ?${HYPHEN_PATTERN} ?(?=\\d)`, 'g');
 const LEADING_POSTAL_CODE = /^〒? ?\d{3}-?\d{4} ?/;
 const BLOCK_NUMBER = /\d|[一二三四五六七八九十百千〇無](番地|番(?![町丁])|号)/;
@@ -33,7 +34,11 @@ export function parseKatakana(text) {
 
 /** @type {Parser} */
 export function parseEmail(text) {
-  const value = text.toLowerCase().replace(/。/g, '.');
+  const value = text
+    .toLowerCase()
+    .replace(/。/g, '.')
+    .replace(/ ?([@.]) ?/g, '$1')
+    .replace(HYPHENS, '-');
   return EMAIL_PATTERN.test(value) ? { value } : { errorCode: 'email_invalid' };
 }
 

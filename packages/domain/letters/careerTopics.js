@@ -1,12 +1,11 @@
 import { hasValue } from '../cases/conditions.js';
-import { getRows } from '../fields/rows.js';
 
 /**
- * Topics that restate the form's answers as prose.
+ * Topics about the applicant's arrival, studies and work.
  *
  * @type {import('./types.js').LetterTopic[]}
  */
-export const LIFE_TOPICS = [
+export const CAREER_TOPICS = [
   {
     key: 'mentionsArrival',
     isVisible: ({ values }) => Boolean(values.entryDate),
@@ -283,87 +282,6 @@ export const LIFE_TOPICS = [
         vi: 'Công việc của tôi vận dụng {relevantBackground}.',
         zh: '我的工作运用了{relevantBackground}。',
         ne: 'मेरो काममा {relevantBackground} प्रयोग हुन्छ।',
-      },
-    ],
-  },
-  {
-    key: 'mentionsSponsor',
-    isVisible: ({ values }) => Boolean(values['sponsor.familyName']),
-    label: {
-      ja: '日本にいる家族と暮らしたい',
-      en: 'I want to live with my family in Japan',
-      vi: 'Tôi muốn sống cùng gia đình tại Nhật',
-      zh: '我希望与在日家人共同生活',
-      ne: 'म जापानमा परिवारसँग बस्न चाहन्छु',
-    },
-    sentences: [
-      {
-        ja: '私の{sponsorKinship}である{sponsorName}は、日本に居住しております。',
-        en: '{sponsorName} ({sponsorKinship}) lives in Japan.',
-        vi: '{sponsorName} ({sponsorKinship}) đang sống tại Nhật.',
-        zh: '我的{sponsorKinship}{sponsorName}居住在日本。',
-        ne: '{sponsorName} ({sponsorKinship}) जापानमा बस्नुहुन्छ।',
-      },
-      {
-        ja: '同人は、{sponsorEmployerName}に勤務しております。',
-        en: 'They work for {sponsorEmployerName}.',
-        vi: 'Người này làm việc tại {sponsorEmployerName}.',
-        zh: '其在{sponsorEmployerName}工作。',
-        ne: 'उहाँ {sponsorEmployerName} मा काम गर्नुहुन्छ।',
-      },
-      {
-        ja: '同人の年収は{sponsorAnnualIncome}円です。',
-        en: 'Their yearly income is ¥{sponsorAnnualIncome}.',
-        vi: 'Thu nhập năm của người này là {sponsorAnnualIncome} yên.',
-        zh: '其年收入为{sponsorAnnualIncome}日元。',
-        ne: 'उहाँको वार्षिक आम्दानी {sponsorAnnualIncome} येन हो।',
-      },
-      {
-        ja: '家族として、日本で共に生活することを希望しております。',
-        en: 'We wish to live together in Japan as a family.',
-        vi: 'Chúng tôi mong được sống cùng nhau tại Nhật.',
-        zh: '我们希望作为一家人在日本共同生活。',
-        ne: 'हामी परिवारका रूपमा जापानमा सँगै बस्न चाहन्छौँ।',
-      },
-    ],
-  },
-  {
-    key: 'mentionsHousehold',
-    isVisible: (context) => getRows(context, 'relatives').some((row) => row.values.livesWithApplicant === 'yes'),
-    label: {
-      ja: '同居している家族',
-      en: 'Who I live with',
-      vi: 'Những người sống cùng tôi',
-      zh: '与我同住的人',
-      ne: 'मसँग बस्ने मानिस',
-    },
-    sentences: [
-      {
-        ja: '現在、{household}と同居しております。',
-        en: 'I live with {household}.',
-        vi: 'Tôi đang sống cùng {household}.',
-        zh: '我目前与{household}同住。',
-        ne: 'म {household} सँग बस्छु।',
-      },
-    ],
-  },
-  {
-    key: 'mentionsPayments',
-    isVisible: hasValue('hasArrears', 'no'),
-    label: {
-      ja: '税金・年金・保険を納めている',
-      en: 'My tax, pension and insurance are paid',
-      vi: 'Tôi đã nộp đủ thuế, lương hưu, bảo hiểm',
-      zh: '我已缴清税款、年金和保险',
-      ne: 'मैले कर, पेन्सन र बिमा तिरेको छु',
-    },
-    sentences: [
-      {
-        ja: '税金、年金及び健康保険料に未納はございません。',
-        en: 'I owe no tax, pension or health insurance.',
-        vi: 'Tôi không nợ thuế, lương hưu hay bảo hiểm y tế.',
-        zh: '我没有欠缴税款、年金及健康保险费。',
-        ne: 'मेरो कर, पेन्सन वा स्वास्थ्य बिमा तिर्न बाँकी छैन।',
       },
     ],
   },
