@@ -17,6 +17,7 @@ import {
 } from '../../components/index.js';
 import { MemberPickerSheet } from '../../components/members/MemberPickerSheet.js';
 import { useActions } from '../../hooks/useActions.js';
+import { useOpenCase } from '../../hooks/useOpenCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { GuideDocuments } from './GuideDocuments.js';
 import { GuideTerms } from './GuideTerms.js';
@@ -79,25 +80,21 @@ function TextList({ title, texts = [], isNumbered = false }) {
 export function GuideScreen({ navigation, route }) {
   const { t } = useTranslation('guide');
   const actions = useActions();
+  const openCase = useOpenCase();
   const { resolvedCase, isStored } = useGuideCase(route.params);
   const [isPickingMember, setIsPickingMember] = useState(false);
   const { procedure, applicant } = resolvedCase;
 
-  /** Leaves only the tabs under the case, so that Back does not return through the pickers. */
-  function openCase(caseId) {
-    const state = navigation.getState();
-    const caseRoute = state.routes.find(({ name, params }) => name === 'Case' && params.caseId === caseId);
-    navigation.reset({
-      ...state,
-      index: 1,
-      routes: [state.routes[0], caseRoute ?? { name: 'Case', params: { caseId } }],
-    });
-  }
-
   function startCase(memberId) {
     setIsPickingMember(!memberId);
-    if (memberId) {
-      openCase(actions.startCase({ procedureCode: procedure.code, memberId }));
+    if (!memberId) {
+      return;
+    }
+    const newCase = { procedureCode: procedure.code, memberId };
+    if (procedure.screener && !actions.findOpenCaseId(newCase)) {
+      navigation.navigate('Screener', newCase);
+    } else {
+      openCase(actions.startCase(newCase));
     }
   }
 

@@ -1,19 +1,9 @@
-import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
-import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
-import { suggestSponsor } from '@sorotta/domain/cases/suggestSponsor.js';
-import { getProcedure } from '@sorotta/domain/procedures/index.js';
+import { resolveUnsavedCase } from '@sorotta/domain/cases/resolveUnsavedCase.js';
 import { useMemo } from 'react';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-
-function resolveBlankCase({ procedureCode, memberId, members, today, language }) {
-  const applicant = members.find(({ id }) => id === memberId) ?? {};
-  const sponsorMemberId = suggestSponsor(getProcedure(procedureCode), applicant, members)?.id;
-  const caseRecord = { procedureCode, memberId: applicant.id, sponsorMemberId, answers: {}, documents: [] };
-  return resolveCase(buildCaseInput({ caseRecord, members, cases: [], today, language }));
-}
 
 /**
  * Returns the case that a guide describes: the stored one, or else a blank one that is never saved.
@@ -27,7 +17,7 @@ export function useGuideCase({ procedureCode, memberId, caseId }) {
   const today = useToday();
   const language = useLanguage();
   const resolvedCase = useMemo(
-    () => storedCase ?? resolveBlankCase({ procedureCode, memberId, members, today, language }),
+    () => storedCase ?? resolveUnsavedCase({ procedureCode, memberId, members, today, language }),
     [storedCase, procedureCode, memberId, members, today, language],
   );
   return { resolvedCase, isStored: Boolean(storedCase) };

@@ -70,7 +70,9 @@ export function GroupProcedures({ groupCode, title }) {
   function openGuide(memberId) {
     const procedureCode = procedure.code;
     setProcedure(null);
-    navigation.navigate('Guide', { procedureCode, caseId: memberId && actions.startCase({ procedureCode, memberId }) });
+    // A procedure with a screener gets its case from the screener, which the guide's Start button opens.
+    const getCaseId = procedure.screener ? actions.findOpenCaseId : actions.startCase;
+    navigation.navigate('Guide', { procedureCode, caseId: memberId && getCaseId({ procedureCode, memberId }) });
   }
 
   return (

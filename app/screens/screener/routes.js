@@ -1,1 +1,4 @@
-export const routes = [];
+export const routes = [
+  { name: 'Screener', getComponent: () => require('./ScreenerScreen.js').ScreenerScreen },
+  { name: 'ScreenerResults', getComponent: () => require('./ScreenerResultsScreen.js').ScreenerResultsScreen },
+];

@@ -17,6 +17,7 @@ const MAX_STORED_VALUE_LENGTH = 5 * MAX_ANSWER_LENGTH;
  *
  * @typedef {object} CaseActions
  * @property {(newCase: NewCase) => string} createCase Returns the case id. The sponsor defaults to the likeliest one.
+ * @property {(newCase: NewCase) => string | undefined} findOpenCaseId The case that `startCase` would resume.
  * @property {(newCase: NewCase) => string} startCase Resumes the member's open case of that procedure, or creates one.
  * @property {(caseId: string) => void} deleteCase
  * @property {(caseId: string, state: 'ready' | 'filed' | 'decided' | 'cancelled',
@@ -50,14 +51,18 @@ export function createCaseActions({ platform: { ids }, clock, accountStore, case
     return caseId;
   }
 
-  function startCase(newCase) {
+  function findOpenCaseId(newCase) {
     const openCase = accountStore
       .getState()
       .cases.filter(({ state }) => isInPreparation(state))
       .findLast(
         ({ procedureCode, memberId }) => procedureCode === newCase.procedureCode && memberId === newCase.memberId,
       );
-    return openCase?.id ?? createCase(newCase);
+    return openCase?.id;
+  }
+
+  function startCase(newCase) {
+    return findOpenCaseId(newCase) ?? createCase(newCase);
   }
 
   function deleteCase(caseId) {
@@ -103,5 +108,5 @@ export function createCaseActions({ platform: { ids }, clock, accountStore, case
     setValues(caseId, writes);
   }
 
-  return { createCase, startCase, deleteCase, changeCaseState, setFieldValue, setAnswers };
+  return { createCase, findOpenCaseId, startCase, deleteCase, changeCaseState, setFieldValue, setAnswers };
 }

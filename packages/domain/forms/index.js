@@ -2,6 +2,7 @@ import { ENGINEER_BLANKS } from './engineer.js';
 import { FAMILY_BLANKS } from './family.js';
 import { NOTIFICATION_BLANKS } from './notifications.js';
 import { PERMANENT_BLANKS } from './permanent.js';
+import { SPOUSE_BLANKS } from './spouse.js';
 import { STUDENT_BLANKS } from './student.js';
 import { VISIT_BLANKS } from './visit.js';
 import { WORK_BLANKS } from './work.js';
@@ -21,6 +22,7 @@ export const OFFICIAL_BLANKS = [
   ...WORK_BLANKS,
   ...FAMILY_BLANKS,
   ...STUDENT_BLANKS,
+  ...SPOUSE_BLANKS,
   ...PERMANENT_BLANKS,
   ...NOTIFICATION_BLANKS,
   ...VISIT_BLANKS,

@@ -13,7 +13,7 @@ const RESUME_SUMMARY = {
 
 export const hasGeneratedResume = hasValue('hasGeneratedResume', 'yes');
 
-const SCHOOL_HISTORY_GROUP = {
+export const SCHOOL_HISTORY_GROUP = {
   key: 'schoolHistory',
   type: 'rows',
   label: { ja: '学歴', en: 'Schools', vi: 'Các trường đã học', zh: '学历', ne: 'पढेका विद्यालय' },

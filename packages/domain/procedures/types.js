@@ -26,6 +26,7 @@
  * @property {boolean | ((applicant: import('../cases/types.js').Member) => boolean)} [hasSponsor]
  * @property {{ workbook: 'extension' | 'change' | 'coe', sheetLetter?: string }} [onlineApplication]
  * @property {boolean} [isReasonLetterRequired]
+ * @property {import('./permanent/conditions.js').Screener} [screener] Shown before a case starts.
  * @property {string[]} [unlistedAnswerPrefixes] Prefixes of answers that no section lists but a snapshot keeps.
  * @property {import('../fields/types.js').Section[]} sections
  * @property {import('../documents/types.js').DocumentTemplate[]} documents

@@ -6,6 +6,7 @@ import { encodeCsv } from './encodeCsv.js';
 import { listSheetNColumns } from './sheetNColumns.js';
 import { listSheetPColumns } from './sheetPColumns.js';
 import { listSheetRColumns } from './sheetRColumns.js';
+import { listSheetTColumns } from './sheetTColumns.js';
 import { listSheetUColumns } from './sheetUColumns.js';
 import { listSheetVColumns } from './sheetVColumns.js';
 
@@ -21,6 +22,7 @@ const LETTER_COLUMN_LISTERS = {
   N: listSheetNColumns,
   P: listSheetPColumns,
   R: listSheetRColumns,
+  T: listSheetTColumns,
   U: listSheetUColumns,
   V: listSheetVColumns,
 };

@@ -3,7 +3,7 @@ import { ADOPTIVE_PARENT_LABELS, OTHER_LABELS } from './sheetRColumns.js';
 
 const BLOCK_COUNT = 10;
 
-const SOURCE_LABELS = {
+export const FUNDING_SOURCE_LABELS = {
   self: '本人負担 Self',
   overseasSupporter: '在外経費支弁者負担 Supporter living abroad',
   localSupporter: '在日経費支弁者負担 Supporter in Japan',
@@ -11,7 +11,7 @@ const SOURCE_LABELS = {
   ...OTHER_LABELS,
 };
 
-const TRANSFER_LABELS = {
+export const TRANSFER_LABELS = {
   carried: '外国からの携行 Carrying from abroad',
   remitted: '外国からの送金 Remittances from abroad',
   ...OTHER_LABELS,
@@ -47,7 +47,7 @@ function listSourceColumns(sourceIndex) {
   return [
     {
       header: `滞在費支弁方法等${sourceIndex + 1} 滞在費支弁方法等\u3000(1)支弁方法`,
-      getValue: readChoice('fundingSources', SOURCE_LABELS, sourceIndex),
+      getValue: readChoice('fundingSources', FUNDING_SOURCE_LABELS, sourceIndex),
     },
     { header: '滞在費支弁方法等　(1)支弁方法　その他' },
     {
@@ -73,7 +73,7 @@ function readFirstTransferAmount(answers) {
   return method && answers.getValue(`${method}TransferAmount`);
 }
 
-const readPhoneDigits = (key) => (answers) => answers.getValue(key)?.replace('+', '');
+export const readPhoneDigits = (key) => (answers) => answers.getValue(key)?.replace('+', '');
 
 export const FUNDING_COLUMNS = [
   ...Array.from({ length: BLOCK_COUNT }, (_, sourceIndex) => listSourceColumns(sourceIndex)).flat(),

@@ -50,17 +50,17 @@ const hasOtherKinship = (answers) =>
   Boolean(answers.getValue('kinshipToApplicant')) && !getFamilyEvent(answers.resolvedCase);
 const scopeToSponsor = (columns) => scopeColumns(columns, () => 'sponsor.');
 
+/** Their keys follow the name of the event: marriage, birth or adoption. */
+export const REGISTRATION_COLUMNS = [
+  { header: `${REGISTRATION_TITLE}\u3000(1)日本国届出先`, getValue: readText('JapanOffice') },
+  { header: `${REGISTRATION_TITLE}(1)日本国届出年月日`, getValue: readDate('JapanDate') },
+  { header: `${REGISTRATION_TITLE}\u3000(2)本国等届出先`, getValue: readText('ForeignOffice') },
+  { header: `${REGISTRATION_TITLE}(2)本国等届出年月日`, getValue: readDate('ForeignDate') },
+];
+
 const FAMILY_COLUMNS = [
   { header: REGISTRATION_TITLE, getValue: (answers) => FAMILY_EVENT_LABELS[getFamilyEvent(answers.resolvedCase)] },
-  ...scopeColumns(
-    [
-      { header: `${REGISTRATION_TITLE}\u3000(1)日本国届出先`, getValue: readText('JapanOffice') },
-      { header: `${REGISTRATION_TITLE}(1)日本国届出年月日`, getValue: readDate('JapanDate') },
-      { header: `${REGISTRATION_TITLE}\u3000(2)本国等届出先`, getValue: readText('ForeignOffice') },
-      { header: `${REGISTRATION_TITLE}(2)本国等届出年月日`, getValue: readDate('ForeignDate') },
-    ],
-    (answers) => getFamilyEvent(answers.resolvedCase),
-  ),
+  ...scopeColumns(REGISTRATION_COLUMNS, (answers) => getFamilyEvent(answers.resolvedCase)),
   { header: '滞在費支弁方法', getValue: readChoice('supportMethods', SUPPORT_METHOD_LABELS) },
   { header: '滞在費支弁方法　その他　入力内容', getValue: readText('supportMethodOther') },
 ];
@@ -92,15 +92,7 @@ export const SPONSOR_REPRESENTATIVE_COLUMNS = scopeToSponsor([
   { header: '代理人　(3)携帯電話番号', getValue: readPhone('mobile', 'phone') },
 ]);
 
-const SUPPORTER_COLUMNS = scopeToSponsor([
-  { header: '扶養者との同時申請の有無' },
-  { header: '扶養者　(1)氏名', getValue: readText('familyName', 'givenName') },
-  { header: '扶養者　(2)生年月日', getValue: readDate('birthDate') },
-  { header: '扶養者　(3)国籍・地域', getValue: readChoice('nationality', NATIONALITY_LABELS) },
-  { header: '扶養者　(4)在留カード番号', getValue: readValue('cardNumber') },
-  { header: '扶養者　(5)在留資格', getValue: readChoice('status', STATUS_LABELS) },
-  { header: '扶養者　(6)在留期間', getValue: readFullWidthText('periodOfStay') },
-  { header: '扶養者　(7)在留期間の満了日', getValue: readDate('stayExpiry') },
+export const SUPPORTER_KINSHIP_COLUMNS = [
   {
     header: '扶養者　(8)申請人との関係(続柄)',
     getValue: (answers) =>
@@ -110,6 +102,18 @@ const SUPPORTER_COLUMNS = scopeToSponsor([
     header: '扶養者　(8)申請人との関係(続柄)　その他',
     getValue: (answers) => (hasOtherKinship(answers) ? answers.getText('kinshipToApplicant') : undefined),
   },
+];
+
+const SUPPORTER_COLUMNS = scopeToSponsor([
+  { header: '扶養者との同時申請の有無' },
+  { header: '扶養者　(1)氏名', getValue: readText('familyName', 'givenName') },
+  { header: '扶養者　(2)生年月日', getValue: readDate('birthDate') },
+  { header: '扶養者　(3)国籍・地域', getValue: readChoice('nationality', NATIONALITY_LABELS) },
+  { header: '扶養者　(4)在留カード番号', getValue: readValue('cardNumber') },
+  { header: '扶養者　(5)在留資格', getValue: readChoice('status', STATUS_LABELS) },
+  { header: '扶養者　(6)在留期間', getValue: readFullWidthText('periodOfStay') },
+  { header: '扶養者　(7)在留期間の満了日', getValue: readDate('stayExpiry') },
+  ...SUPPORTER_KINSHIP_COLUMNS,
   { header: '扶養者　(9)勤務先名称', getValue: readFullWidthText('employerName') },
   {
     header: '扶養者　(10)法人番号の有無',

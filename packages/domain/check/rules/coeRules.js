@@ -129,7 +129,7 @@ const REFUSAL_COUNT_RULE = createCaseRule({
   },
 });
 
-const DEPORTATION_RULE = createAnswerRule({
+export const DEPORTATION_RULE = createAnswerRule({
   code: 'deportation_declared',
   source: APPLICATION_FORM_SOURCE,
   key: 'hasDeportation',

@@ -26,7 +26,10 @@ function listIncomes(resolvedCase) {
 }
 
 function checkPayPeriod(resolvedCase) {
+  // A supported applicant often works part-time, for a yearly income as low as a month's pay.
+  const isSecondaryIncome = ({ fieldKey }) => fieldKey === 'annualIncome' && resolvedCase.values.isSupported === 'yes';
   return listIncomes(resolvedCase)
+    .filter((income) => !isSecondaryIncome(income))
     .filter(({ period, amount }) => (period === 'annual') === amount < UNIT_CONFUSION_THRESHOLD_YEN)
     .map(({ fieldKey, period, amount }) => ({
       severity: 'warning',
