@@ -12,12 +12,15 @@ import { getThreadAccess } from '../threads/access.js';
  *   & { accountId: string, officeId: string | null }} SharedCaseRow
  */
 
-const SELECT_SHARED_CASES = `
-  SELECT shared.case_id, shared.thread_id, shared.account_id, applicant_name, procedure_code, state, outcome, milestones,
-    cases.office_id, shared_at, threads.updated_at, staff_unread_count AS unread_count
-  FROM shared_cases AS shared
-  JOIN threads ON threads.id = shared.thread_id
-  JOIN cases ON cases.account_id = shared.account_id AND cases.id = shared.case_id`;
+// The sorted subquery lets PostgreSQL follow the threads' index and stop once a page is full.
+function buildSharedCaseQuery(threadCondition) {
+  return `
+    SELECT shared.case_id, shared.thread_id, shared.account_id, applicant_name, procedure_code, state, outcome,
+      milestones, cases.office_id, shared_at, threads.updated_at, staff_unread_count AS unread_count
+    FROM (SELECT * FROM threads WHERE ${threadCondition} ORDER BY updated_at DESC) AS threads
+    JOIN shared_cases AS shared ON shared.thread_id = threads.id
+    JOIN cases ON cases.account_id = shared.account_id AND cases.id = shared.case_id`;
+}
 
 // As an outer query, the counts run for the returned rows only, and not for those that OFFSET skips.
 function addFileCounts(sharedCasesSql) {
@@ -53,8 +56,8 @@ function buildSearchPatterns(search) {
 export function listSharedCases(queryable, viewer, { search, state, limit, offset }) {
   const { condition, value } = getThreadAccess(viewer);
   return queryable.query(
-    addFileCounts(`${SELECT_SHARED_CASES}
-      WHERE ${condition} AND ($2::text IS NULL OR state = $2) AND search_text LIKE ALL ($3)
+    addFileCounts(`${buildSharedCaseQuery(condition)}
+      WHERE ($2::text IS NULL OR state = $2) AND search_text LIKE ALL ($3)
       ORDER BY threads.updated_at DESC, shared_at DESC LIMIT $4 OFFSET $5`),
     [value, state, buildSearchPatterns(search), limit, offset],
   );
@@ -70,9 +73,10 @@ export function listSharedCases(queryable, viewer, { search, state, limit, offse
  */
 export async function getSharedCase(queryable, viewer, caseId) {
   const { condition, value } = getThreadAccess(viewer);
+  const threadCondition = `${condition} AND id IN (SELECT thread_id FROM shared_cases WHERE case_id = $2)`;
   // Clients choose case ids, so the order keeps a later copy of an id from replacing the original.
   const sharedCase = await queryable.queryOne(
-    addFileCounts(`${SELECT_SHARED_CASES} WHERE ${condition} AND shared.case_id = $2 ORDER BY shared_at LIMIT 1`),
+    addFileCounts(`${buildSharedCaseQuery(threadCondition)} WHERE shared.case_id = $2 ORDER BY shared_at LIMIT 1`),
     [value, caseId],
   );
   if (!sharedCase) {
