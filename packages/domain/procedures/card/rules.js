@@ -1,5 +1,5 @@
 import { createAnswerRule } from '../../check/ruleFactories.js';
-import { APPLICATION_FORM_SOURCE, IMMIGRATION_ACT_URL } from '../../check/sources.js';
+import { APPLICATION_FORM_SOURCE, ENFORCEMENT_REGULATION_URL } from '../../check/sources.js';
 import { getFullName } from '../../members/memberNames.js';
 import { canonicalizeAddress } from '../../text/compareAddresses.js';
 
@@ -67,7 +67,7 @@ export const CHANGED_VALUES_RULE = {
 
 export const NEW_EMPLOYER_PERMISSION_RULE = createAnswerRule({
   code: 'new_employer_not_permitted',
-  source: IMMIGRATION_ACT_URL,
+  source: ENFORCEMENT_REGULATION_URL,
   key: 'isNewEmployerPermitted',
   triggerValue: 'no',
   severity: 'warning',
