@@ -116,6 +116,10 @@ describe('getCaseProgress', () => {
     assert.equal(measureProgress(caseInput).percent, 100);
   });
 
+  test('is 50% with every answer and no document', () => {
+    assert.equal(measureProgress({ ...caseInput, documents: [] }).percent, 50);
+  });
+
   test('points to an open answer before a missing document', () => {
     const input = removeDocument(changeCase(caseInput, { answers: { salary: '' } }), 'passport');
 

@@ -1,11 +1,12 @@
-import { useStore } from 'zustand';
+import { useSelection } from './useSelection.js';
 import { useServices } from './useServices.js';
 
 /**
  * @returns {import('@sorotta/domain/cases/types.js').Member[]} Self, spouse, children, then others.
  */
 export function useMembers() {
-  return useStore(useServices().accountStore, (state) => state.members);
+  const { accountStore } = useServices();
+  return useSelection(accountStore.subscribe, () => accountStore.getState().members);
 }
 
 /**
@@ -13,5 +14,6 @@ export function useMembers() {
  * @returns {import('@sorotta/domain/cases/types.js').Member | undefined}
  */
 export function useMember(memberId) {
-  return useStore(useServices().accountStore, (state) => state.records.members[memberId]);
+  const { accountStore } = useServices();
+  return useSelection(accountStore.subscribe, () => accountStore.getState().records.members[memberId]);
 }

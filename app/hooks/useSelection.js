@@ -1,9 +1,21 @@
+import { NavigationContext } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useRef, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useRef, useSyncExternalStore } from 'react';
+
+function selectValue(source, selector, previousSelection) {
+  if (!selector || source === undefined) {
+    return source;
+  }
+  const selection = selector(source);
+  return replaceEqualDeep(previousSelection, selection) === previousSelection ? previousSelection : selection;
+}
 
 /**
  * Subscribes to `selector(getSource())`, and re-renders only when that value changes. Plain objects and arrays are
  * compared deeply. Without a selector, or while the source is undefined, it returns the source.
+ *
+ * An unfocused screen keeps its last source until it is focused again, so a keystroke costs nothing in the screens
+ * under the current one.
  *
  * @template Source, Selection
  * @param {(listener: () => void) => () => void} subscribe
@@ -12,18 +24,21 @@ import { useRef, useSyncExternalStore } from 'react';
  * @returns {Selection | undefined}
  */
 export function useSelection(subscribe, getSource, selector) {
-  const cacheRef = useRef({});
+  const navigation = useContext(NavigationContext);
+  const cacheRef = useRef(null);
+  const subscribeWithFocus = useCallback(
+    (listener) => {
+      const unsubscribeFunctions = [subscribe(listener), navigation?.addListener('focus', listener)];
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [subscribe, navigation],
+  );
 
-  return useSyncExternalStore(subscribe, () => {
-    const source = getSource();
-    if (!selector || source === undefined) {
-      return source;
-    }
+  return useSyncExternalStore(subscribeWithFocus, () => {
     const cache = cacheRef.current;
-    if (cache.source !== source || cache.selector !== selector) {
-      const selection = selector(source);
-      const isUnchanged = replaceEqualDeep(cache.selection, selection) === cache.selection;
-      cacheRef.current = { source, selector, selection: isUnchanged ? cache.selection : selection };
+    const source = cache && navigation?.isFocused() === false ? cache.source : getSource();
+    if (!cache || cache.source !== source || cache.selector !== selector) {
+      cacheRef.current = { source, selector, selection: selectValue(source, selector, cache?.selection) };
     }
     return cacheRef.current.selection;
   });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { getFieldOptions } from '@sorotta/domain/fields/parsers/choiceParsers.js';
 import { createRowId } from '@sorotta/domain/fields/rows.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
@@ -12,10 +11,9 @@ import { SPACE } from '../../theme/tokens.js';
 import { Button, IconButton } from '../Button.js';
 import { FormControl } from '../FormControl.js';
 import { useConfirm } from '../overlay/overlayStore.js';
-import { XStack, YStack } from '../Stacks.js';
-import { Text } from '../Text.js';
 import { useScrollIntoView } from '../useScrollIntoView.js';
-import { CaseField } from './CaseField.js';
+import { GroupRow } from './GroupRow.js';
+import { MemberRows } from './MemberRows.js';
 import { outlineItems } from './outlineItems.js';
 
 /** Selects the group's structure without its values, so that typing in a cell does not re-render the group. */
@@ -57,45 +55,6 @@ function createBlankRow(groupKey, id, blankColumns) {
     isBlank: true,
     cells: outlineItems(blankCells).map((cell, index) => ({ ...cell, blankCell: blankCells[index] })),
   };
-}
-
-function GroupRow({ form, title, cells, accessory }) {
-  return (
-    <YStack borderRadius="$input" borderWidth={1} borderColor="$divider" overflow="hidden">
-      <XStack alignItems="center" minHeight="$target" paddingLeft="$md" backgroundColor="$neutralTint">
-        <Text variant="label" role="heading" aria-level={3} flex={1}>
-          {title}
-        </Text>
-        {accessory}
-      </XStack>
-      <YStack gap="$lg" padding="$md">
-        {cells.map(({ fieldKey, nextFieldKey, blankCell }) => (
-          <CaseField key={fieldKey} form={form} fieldKey={fieldKey} nextFieldKey={nextFieldKey} blankCell={blankCell} />
-        ))}
-      </YStack>
-    </YStack>
-  );
-}
-
-function MemberRows({ form, rows }) {
-  const { t } = useTranslation('family');
-  const navigation = useNavigation();
-  return (
-    <>
-      {rows.map(({ id, title, cells }) => (
-        <GroupRow key={id} form={form} title={title} cells={cells} />
-      ))}
-      {!form.isReadOnly && (
-        <Button
-          label={t('addMember')}
-          icon="user-plus"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('MemberEdit')}
-        />
-      )}
-    </>
-  );
 }
 
 function RepeatingRows({ form, groupKey, group, rows: storedRows, blankColumns, isRequired }) {
@@ -174,7 +133,7 @@ export function CaseFieldGroup({ form, groupKey }) {
   if (!outline) {
     return null;
   }
-  const { label, hint, type } = outline.group;
+  const { label, hint, type, newMemberValues } = outline.group;
 
   return (
     <View ref={viewRef} testID={`field-${groupKey}`} style={{ gap: SPACE.md }}>
@@ -185,7 +144,7 @@ export function CaseFieldGroup({ form, groupKey }) {
         isOptional={type === 'rows' && !outline.isRequired}
       />
       {type === 'members' ? (
-        <MemberRows form={form} rows={outline.rows} />
+        <MemberRows form={form} rows={outline.rows} newMemberValues={newMemberValues} />
       ) : (
         <RepeatingRows form={form} groupKey={groupKey} {...outline} />
       )}

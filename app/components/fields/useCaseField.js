@@ -97,7 +97,8 @@ export function useCaseField({ caseId, control, setValue, isReadOnly, focusedFie
     if (isOversized) {
       return { severity: 'error', remedy: describeValueError(field, 'text_too_long', language) };
     }
-    const isVisited = rawValue !== '' || isEdited || fieldState.isTouched || fieldKey === focusedFieldKey;
+    // A form that was opened at a finding marks every blank answer, not only the focused one.
+    const isVisited = rawValue !== '' || isEdited || fieldState.isTouched || Boolean(focusedFieldKey);
     return isVisited && !isReadOnly && (!isTyping || isIdle) ? finding : undefined;
   }
 

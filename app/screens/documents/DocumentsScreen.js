@@ -31,7 +31,15 @@ function getGroup({ template: { kind, owner } }, { hasSponsor }) {
   return kind === 'physical' ? 'physical' : 'generated';
 }
 
-function SlotRow({ slot, checkResult, onOpen }) {
+/** A visit's slots name their own people, because its case may belong to the host or to a visitor. */
+function listOwners(group, slots, resolvedCase) {
+  const { procedure, applicant, sponsor, family } = resolvedCase;
+  if (!['applicant', 'sponsor'].includes(group)) return [];
+  if (procedure.group !== 'visit') return sponsor ? [resolvedCase[group]] : [];
+  return [applicant, ...family].filter(({ id }) => slots.some(({ instance }) => instance?.memberId === id));
+}
+
+function SlotRow({ slot, checkResult, onOpen, onPreview }) {
   const { t } = useTranslation('documents');
   const localize = useLocalizedText();
   const { kind, sampleImage, preparedBy, hint } = slot.template;
@@ -42,8 +50,8 @@ function SlotRow({ slot, checkResult, onOpen }) {
     leading: <SampleImage name={sampleImage} size={64} />,
   };
 
-  if (kind !== 'attachment')
-    return <ListRow {...rowProps} subtitle={kind === 'physical' ? localize(hint) : undefined} />;
+  if (kind === 'physical') return <ListRow {...rowProps} subtitle={localize(hint)} />;
+  if (kind !== 'attachment') return <ListRow {...rowProps} onPress={() => onPreview(slot)} />;
   return (
     <ListRow
       {...rowProps}
@@ -75,6 +83,7 @@ export function DocumentsScreen({ navigation, route }) {
 
   const [nextSlot] = listOpenSlots(resolvedCase.documentSlots, checkResult);
   const openSlot = ({ docCode }) => navigation.navigate('DocumentDetail', { caseId, docCode });
+  const previewSlot = ({ docCode }) => navigation.navigate('Preview', { caseId, entryId: docCode });
   const footer = nextSlot ? (
     <Button label={t('next', { name: localize(nextSlot.name) })} onPress={() => openSlot(nextSlot)} />
   ) : (
@@ -102,13 +111,23 @@ export function DocumentsScreen({ navigation, route }) {
       {isEditable && !nextSlot && <Banner tone="primary" title={t(tally.totalCount > 0 ? 'complete' : 'noneNeeded')} />}
       {GROUPS.map((group) => {
         const slots = resolvedCase.documentSlots.filter((slot) => getGroup(slot, resolvedCase.procedure) === group);
-        const person = resolvedCase.sponsor && resolvedCase[group];
+        const ownerNames = listOwners(group, slots, resolvedCase).map(getFullName).join(' · ');
         return (
           slots.length > 0 && (
-            <Section key={group} title={t(`groups.${group}`)} description={person ? getFullName(person) : undefined}>
+            <Section
+              key={group}
+              title={t(`groups.${group}`, { context: resolvedCase.procedure.group })}
+              description={ownerNames || undefined}
+            >
               <ListCard>
                 {slots.map((slot) => (
-                  <SlotRow key={slot.docCode} slot={slot} checkResult={checkResult} onOpen={openSlot} />
+                  <SlotRow
+                    key={slot.docCode}
+                    slot={slot}
+                    checkResult={checkResult}
+                    onOpen={openSlot}
+                    onPreview={previewSlot}
+                  />
                 ))}
               </ListCard>
             </Section>

@@ -1,10 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { MAX_MEMBER_COUNT } from '@sorotta/domain/limits.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
+import { suggestMemberValues } from '@sorotta/domain/members/suggestMemberValues.js';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Screen, useConfirm, useToast } from '../../components/index.js';
+import { useAccount } from '../../hooks/useAccount.js';
 import { useMember, useMembers } from '../../hooks/useMembers.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -52,13 +54,17 @@ export function MemberEditScreen({ navigation, route }) {
   const confirm = useConfirm();
   const showToast = useToast();
   const today = useToday();
+  const account = useAccount();
   const members = useMembers();
   const member = useMember(memberId);
   const [canBeSelf] = useState(member?.relation === 'self' || !members.some(({ relation }) => relation === 'self'));
+  const [relation, setRelation] = useState('');
   const [scrollRequest, setScrollRequest] = useState(null);
   const isNewSelf = !memberId && canBeSelf && !initialValues;
+  const selfValues = isNewSelf ? { relation: 'self', email: account?.email } : {};
+  const suggestedValues = suggestMemberValues(relation, members);
   const storedValues = toFormValues(
-    member ?? { relation: isNewSelf ? 'self' : '', ...initialValues, ...readFields },
+    member ?? { ...selfValues, ...suggestedValues, ...initialValues, ...readFields },
     today,
   );
   const form = useForm({
@@ -69,6 +75,15 @@ export function MemberEditScreen({ navigation, route }) {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
     shouldFocusError: false,
   });
+  useEffect(
+    () =>
+      form.subscribe({
+        name: 'relation',
+        formState: { values: true },
+        callback: ({ values }) => setRelation(values.relation),
+      }),
+    [form],
+  );
   const leaveScreen = useDiscardGuard(
     navigation,
     Object.keys({ ...form.formState.dirtyFields, ...readFields }).length > 0,
@@ -78,6 +93,7 @@ export function MemberEditScreen({ navigation, route }) {
       .filter((property) => !form.formState.dirtyFields[property])
       .map((property) => [property, 'photoRead']),
   );
+  const suggestedSources = Object.fromEntries(Object.keys(suggestedValues).map((property) => [property, 'suggested']));
   const isAtLimit = !member && members.length >= MAX_MEMBER_COUNT;
 
   function saveMember(values) {
@@ -126,7 +142,7 @@ export function MemberEditScreen({ navigation, route }) {
       }
     >
       {isAtLimit && <Banner tone="warning" message={t('form.limit', { limit: MAX_MEMBER_COUNT })} />}
-      {!memberId && !isAtLimit && !route.params?.readFields && (
+      {!memberId && !isAtLimit && !route.params?.readFields && !initialValues?.livesAbroad && (
         <Button
           label={t('capture:scanMember')}
           icon="scan-line"
@@ -137,7 +153,7 @@ export function MemberEditScreen({ navigation, route }) {
       <MemberFields
         form={form}
         canBeSelf={canBeSelf}
-        fieldSources={member?.fieldSources ?? readSources}
+        fieldSources={member ? member.fieldSources : { ...suggestedSources, ...readSources }}
         scrollRequest={scrollRequest}
       />
       {member && <Button label={t('delete.action')} icon="trash-2" variant="destructiveText" onPress={deleteMember} />}

@@ -26,6 +26,17 @@ test('marks the blank required fields and saves nothing', async () => {
   expect(listMembers()).toEqual([]);
 });
 
+test('a new child starts with the account holder’s address and nationality, and keeps what was typed', async () => {
+  await renderMemberEdit();
+  await enterText('Family name', 'Lê');
+
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Child' }));
+
+  expect(screen.getByLabelText('Address in Japan')).toHaveDisplayValue(TEST_MEMBERS[0].address);
+  expect(screen.getByTestId('field-nationality')).toHaveTextContent(/Vietnam/);
+  expect(screen.getByLabelText('Family name')).toHaveDisplayValue('Lê');
+});
+
 test('names the calendar of a Bikram Sambat birth date', async () => {
   await renderMemberEdit({ memberId: 'an' });
 

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaseSection } from '../../components/fields/CaseSection.js';
-import { Button, Disclaimer, ProgressBar, Screen } from '../../components/index.js';
+import { Button, Disclaimer, ProgressBar, Screen, XStack } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
@@ -21,10 +22,26 @@ function listSectionKeys(resolvedCase, fieldKey) {
     .map(({ key }) => key);
 }
 
-/** A new case starts at the top, so that the user sees every pre-filled value once. */
-function findResumeKey(caseViews, caseId, sectionKeys) {
-  const hasAnswers = Object.keys(caseViews.getResolvedCase(caseId).input.answers).length > 0;
-  return sectionKeys.find((key) => !hasAnswers || !caseViews.getProgress(caseId).sections[key].isComplete);
+function findIncompleteKey({ sections }, sectionKeys) {
+  return sectionKeys.find((key) => !sections[key].isComplete);
+}
+
+function PreviewButton({ caseId }) {
+  const { t } = useTranslation('review');
+  const navigation = useNavigation();
+  const entryId = useResolvedCase(
+    caseId,
+    ({ documentSlots }) =>
+      documentSlots.find(({ template }) => ['form', 'answerSheet'].includes(template.kind))?.docCode,
+  );
+  return (
+    <Button
+      label={t('preview.title')}
+      icon="eye"
+      variant="outline"
+      onPress={() => navigation.navigate('Preview', { caseId, entryId })}
+    />
+  );
 }
 
 function FormProgress({ caseId, sectionKeys }) {
@@ -43,7 +60,8 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, onFinish }) {
   const [selection, setSelection] = useState(() => ({
     focusedFieldKey: fieldKey,
     sectionKey:
-      findSectionKey(caseViews.getResolvedCase(caseId), fieldKey) ?? findResumeKey(caseViews, caseId, sectionKeys),
+      findSectionKey(caseViews.getResolvedCase(caseId), fieldKey) ??
+      findIncompleteKey(caseViews.getProgress(caseId), sectionKeys),
   }));
   const expandedKey = selection.sectionKey ?? (isWide ? sectionKeys[0] : undefined);
   const nextKey = expandedKey && !fieldKey ? sectionKeys[sectionKeys.indexOf(expandedKey) + 1] : undefined;
@@ -62,11 +80,14 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, onFinish }) {
         )
       }
       footer={
-        nextKey ? (
-          <Button label={t('nextSection')} onPress={() => expandSection(nextKey)} />
-        ) : (
-          <Button label={t('common:done')} onPress={onFinish} />
-        )
+        <XStack flexWrap="wrap" gap="$sm">
+          {!fieldKey && <PreviewButton caseId={caseId} />}
+          <Button
+            label={t(nextKey ? 'nextSection' : 'common:done')}
+            flexGrow={1}
+            onPress={nextKey ? () => expandSection(nextKey) : onFinish}
+          />
+        </XStack>
       }
     >
       {(isWide ? [expandedKey] : sectionKeys).map((sectionKey) => {

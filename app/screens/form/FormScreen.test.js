@@ -19,14 +19,32 @@ async function renderForm(fieldKey, caseRecord = BLANK_CASE) {
 const getInput = (label) => screen.getByLabelText(label);
 const withinField = (fieldKey) => within(screen.getByTestId(`field-${fieldKey}`));
 
-test('a new case opens at its first section, although that is pre-filled', async () => {
-  await renderForm();
+test('opens the preview at the application form', async () => {
+  const { getCurrentRoute } = await renderForm();
 
-  expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/About you/);
+  fireEvent.press(screen.getByRole('button', { name: 'Preview' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Preview', params: { caseId, entryId: 'application-form' } });
 });
 
-test('resumes at the first incomplete section, and moves on with Next section', async () => {
-  await renderForm(undefined, { ...BLANK_CASE, answers: { maritalStatus: 'married' } });
+test('summarises a relative’s known values until Edit is pressed', async () => {
+  await renderForm('relatives');
+  expect(screen.getByText('EF23456789GH')).toBeOnTheScreen();
+  expect(screen.queryByTestId('field-relatives.mai.cardNumber')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Edit Trần Thị Mai' }));
+
+  expect(screen.getByTestId('field-relatives.mai.cardNumber')).toBeOnTheScreen();
+});
+
+test('gives a relative’s known value an input when opened at that field', async () => {
+  await renderForm('relatives.mai.cardNumber');
+
+  expect(getInput('Residence card number')).toHaveDisplayValue('EF23456789GH');
+});
+
+test('opens at the first incomplete section, and moves on with Next section', async () => {
+  await renderForm();
   expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Your request/);
 
   fireEvent.press(screen.getByRole('button', { name: 'Next section' }));

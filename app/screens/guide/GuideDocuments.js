@@ -1,3 +1,4 @@
+import { OTHER_DOCUMENTS } from '@sorotta/domain/documents/templates/otherDocuments.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -75,19 +76,31 @@ function DocumentSheet({ template, onClose }) {
   );
 }
 
+/** Until the case has an answer, the documents that most applicants need are listed with those that apply. */
+function partitionTemplates({ procedure, documentSlots, input }) {
+  const isApplicable = (template) => !template.isVisible || documentSlots.some((slot) => slot.template === template);
+  const isUnanswered = Object.keys(input.answers).length === 0;
+  const templates = procedure.documents.filter((template) => template !== OTHER_DOCUMENTS);
+  const listedTemplates = templates.filter((template) => isApplicable(template) || (isUnanswered && template.isCommon));
+  return {
+    isApplicable,
+    listedTemplates,
+    conditionalTemplates: templates.filter((template) => !listedTemplates.includes(template) && !template.letterType),
+  };
+}
+
 /**
  * "What to prepare": the documents that apply so far, then, collapsed, those that other answers would add.
  *
  * @param {{ resolvedCase: import('@sorotta/domain/cases/types.js').ResolvedCase }} props
  * @returns {import('react').ReactNode}
  */
-export function GuideDocuments({ resolvedCase: { procedure, documentSlots } }) {
+export function GuideDocuments({ resolvedCase }) {
   const { t } = useTranslation('guide');
   const localize = useLocalizedText();
   const [selectedTemplate, setSelectedTemplate] = useState(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const applicableTemplates = [...new Set(documentSlots.map(({ template }) => template))];
-  const conditionalTemplates = procedure.documents.filter((template) => !applicableTemplates.includes(template));
+  const { isApplicable, listedTemplates, conditionalTemplates } = partitionTemplates(resolvedCase);
 
   const renderRow = (template) => (
     <ListRow
@@ -100,7 +113,7 @@ export function GuideDocuments({ resolvedCase: { procedure, documentSlots } }) {
       }
       title={localize(template.name)}
       japaneseName={template.name.ja}
-      subtitle={conditionalTemplates.includes(template) ? localize(template.conditionText) : undefined}
+      subtitle={isApplicable(template) ? undefined : localize(template.conditionText)}
       onPress={() => setSelectedTemplate(template)}
     >
       <DocumentChips template={template} />
@@ -110,7 +123,7 @@ export function GuideDocuments({ resolvedCase: { procedure, documentSlots } }) {
   return (
     <Section title={t('documents.title')} description={t('documents.description')}>
       <ListCard>
-        {applicableTemplates.map(renderRow)}
+        {listedTemplates.map(renderRow)}
         {conditionalTemplates.length > 0 && (
           <ListRow
             testID="conditional-documents"

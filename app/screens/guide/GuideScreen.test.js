@@ -11,6 +11,13 @@ test.each(PROCEDURE_CODES)('the guide of %s renders without a member, with its s
   expect(screen.getByTestId('disclaimer')).toHaveTextContent(/Source checked .*20\d\d/);
 });
 
+test('lists the commonly needed conditional documents, but not the slot for other documents', async () => {
+  await renderScreen('Guide', { params: { procedureCode } });
+
+  expect(screen.getByTestId('guide-document-tax-certificates')).toHaveTextContent(/category 3 or 4/);
+  expect(screen.queryByTestId('guide-document-other-documents')).toBeNull();
+});
+
 test('asks for an unknown postal code, names the district office, and saves the code', async () => {
   const members = [{ ...TEST_MEMBERS[0], postalCode: '' }];
   const { services } = await renderScreen('Guide', { params: { procedureCode, memberId: 'an' }, members });

@@ -14,10 +14,10 @@ import {
 } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { useCaseExport } from '../../hooks/useCaseExport.js';
+import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useOpenFinding } from '../../hooks/useOpenFinding.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { ZoomablePage } from './pages/ZoomablePage.js';
-import { useFocusedCase } from './useFocusedCase.js';
 import { useSetPreview } from './useSetPreview.js';
 
 function AttachedPdf({ resolvedCase, item: { entry, pdfDocument } }) {
@@ -146,6 +146,6 @@ function SetPages({ caseId, resolvedCase, entryId, itemIndex: initialIndex }) {
  * @returns {import('react').ReactNode}
  */
 export function PreviewScreen({ route }) {
-  const resolvedCase = useFocusedCase(route.params.caseId);
+  const resolvedCase = useResolvedCase(route.params.caseId);
   return resolvedCase ? <SetPages {...route.params} resolvedCase={resolvedCase} /> : <MissingCaseScreen />;
 }

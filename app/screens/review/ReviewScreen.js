@@ -1,18 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { BYTES_PER_MEGABYTE } from '@sorotta/domain/limits.js';
 import { buildManifest } from '@sorotta/filing-set/archive/buildManifest.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaseSection } from '../../components/fields/CaseSection.js';
-import { Button, Disclaimer, ProgressBar, Screen, Text, useConfirm } from '../../components/index.js';
+import {
+  Button,
+  Disclaimer,
+  ListCard,
+  ListRow,
+  ProgressBar,
+  Screen,
+  Text,
+  useConfirm,
+} from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { useCaseExport } from '../../hooks/useCaseExport.js';
+import { useCase } from '../../hooks/useCases.js';
+import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { BackgroundNote } from './BackgroundNote.js';
 import { CopyChoice } from './CopyChoice.js';
 import { Findings } from './Findings.js';
 import { PageStrip } from './PageStrip.js';
 import { ReadyCard } from './ReadyCard.js';
 import { SingleDocuments } from './SingleDocuments.js';
-import { useFocusedCase } from './useFocusedCase.js';
 import { useSetPreview } from './useSetPreview.js';
 
 const TYPICAL_GENERATED_BYTES = 150_000;
@@ -36,6 +48,26 @@ function DownloadFooter({ documentCount, byteCount, progress, isExporting, onDow
       {progress && <ProgressBar ratio={(progress.completedCount + 1) / (progress.totalCount + 1)} label={status} />}
       <Button label={t('export.download')} icon="download" isLoading={isExporting} onPress={onDownload} />
     </>
+  );
+}
+
+function SendLink({ caseId }) {
+  const { t } = useTranslation('case');
+  const navigation = useNavigation();
+  const isUnsent = useCase(caseId, ({ state }) => isInPreparation(state));
+  if (!isUnsent) {
+    return null;
+  }
+  return (
+    <ListCard>
+      <ListRow
+        icon="send"
+        tone="accent"
+        title={t('rows.Send.title')}
+        subtitle={t('rows.Send.subtitle')}
+        onPress={() => navigation.navigate('Send', { caseId })}
+      />
+    </ListCard>
   );
 }
 
@@ -95,6 +127,7 @@ function CaseReview({ caseId, resolvedCase, onOpenPreview }) {
         onSelect={setCopy}
       />
       <SingleDocuments manifest={manifest} isDisabled={isExporting} onExport={confirmAndExport} />
+      <SendLink caseId={caseId} />
       <Disclaimer procedure={procedure} />
     </Screen>
   );
@@ -106,7 +139,7 @@ function CaseReview({ caseId, resolvedCase, onOpenPreview }) {
  */
 export function ReviewScreen({ navigation, route }) {
   const { caseId } = route.params;
-  const resolvedCase = useFocusedCase(caseId);
+  const resolvedCase = useResolvedCase(caseId);
   if (!resolvedCase) {
     return <MissingCaseScreen />;
   }

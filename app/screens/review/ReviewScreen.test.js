@@ -42,6 +42,13 @@ test('a finding opens its field', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'Form', params: { fieldKey: 'employerName' } });
 });
 
+test('counts several blank answers per section', async () => {
+  await renderReview({ answers: { employerName: '', employerPhone: '', salary: '' } });
+
+  expect(screen.getByText('3 questions are not answered')).toBeOnTheScreen();
+  expect(screen.getByTestId('finding-employerName')).toHaveTextContent('Your employer2');
+});
+
 test('shares a set with errors only after a confirmation', async () => {
   const { services } = await renderReview({ documents: [] });
   const { sharedFiles } = services.platform.calls;

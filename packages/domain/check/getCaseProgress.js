@@ -2,7 +2,7 @@
  * @typedef {{ doneCount: number, totalCount: number, isComplete: boolean }} Tally
  *
  * @typedef {object} CaseProgress
- * @property {number} percent 100 only when the check has no errors.
+ * @property {number} percent Answers and documents weigh half each. 100 only when the check has no errors.
  * @property {Record<string, Tally>} sections Required or faulty answers, by section key.
  * @property {Tally} formSections How many of the form's sections are complete.
  * @property {Tally} documents Required or faulty attachments. One with an open question is not done.
@@ -12,6 +12,13 @@
 function createTally(items, isDone) {
   const doneCount = items.filter(isDone).length;
   return { doneCount, totalCount: items.length, isComplete: doneCount === items.length };
+}
+
+function getMeanPercent(tallies) {
+  const ratios = tallies
+    .filter(({ totalCount }) => totalCount > 0)
+    .map(({ doneCount, totalCount }) => doneCount / totalCount);
+  return Math.floor(ratios.reduce((sum, ratio) => sum + (100 * ratio) / ratios.length, 0));
 }
 
 /**
@@ -40,14 +47,16 @@ export function getCaseProgress({ sections, documentSlots }, { errors }) {
   const slots = documentSlots.filter(
     (slot) => slot.template.kind === 'attachment' && (slot.isRequired || findSlotError(slot)),
   );
-  const errorsInScreenOrder = [...sections.flatMap(listCountedItems).map(findItemError), ...slots.map(findSlotError)];
-  const { doneCount, totalCount } = createTally(errorsInScreenOrder, (error) => !error);
+  const answerErrors = sections.flatMap(listCountedItems).map(findItemError);
+  const documentErrors = slots.map(findSlotError);
+  const answers = createTally(answerErrors, (error) => !error);
+  const documents = createTally(documentErrors, (error) => !error);
 
   return {
-    percent: errors.length === 0 ? 100 : Math.min(99, Math.floor((100 * doneCount) / Math.max(totalCount, 1))),
+    percent: errors.length === 0 ? 100 : Math.min(99, getMeanPercent([answers, documents])),
     sections: sectionTallies,
     formSections: createTally(formSections, ({ section }) => sectionTallies[section.key].isComplete),
-    documents: createTally(slots, (slot) => !findSlotError(slot)),
-    nextFinding: errorsInScreenOrder.find(Boolean) ?? errors[0] ?? null,
+    documents,
+    nextFinding: [...answerErrors, ...documentErrors].find(Boolean) ?? errors[0] ?? null,
   };
 }

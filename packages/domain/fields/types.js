@@ -60,6 +60,7 @@
  * @property {boolean} [isCaseSpecific] For `rows`: no row is pre-filled from another case.
  * @property {boolean | Condition} [isRequired] For `rows`: at least one row. Defaults to false.
  * @property {(context: CaseContext) => import('../cases/types.js').Member[]} [selectMembers] For `members`.
+ * @property {Record<string, string>} [newMemberValues] For `members`: pre-fills a person who is added from the group.
  */
 
 /**

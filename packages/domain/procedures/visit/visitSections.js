@@ -77,6 +77,7 @@ export const VISITORS_SECTION = {
       isRequired: (context) => listVisitorCandidates(context).length === 0,
       label: { ja: 'ビザ申請人', en: 'Visitors', vi: 'Người sang thăm', zh: '来访者', ne: 'पाहुना' },
       selectMembers: listVisitors,
+      newMemberValues: { livesAbroad: 'yes' },
       columns: [...VISITOR_FIELDS, ...VISITOR_HISTORY_FIELDS],
     },
   ],

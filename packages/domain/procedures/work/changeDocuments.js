@@ -59,6 +59,7 @@ export const VOCATIONAL_TITLE_PROOF = {
 const RESUME = {
   ...ON_SECOND_CHECKLIST,
   code: 'resume',
+  isCommon: true,
   kind: 'attachment',
   owner: 'applicant',
   preparedBy: 'applicant',
@@ -77,6 +78,7 @@ const RESUME = {
 const CAREER_PROOF = {
   ...ON_SECOND_CHECKLIST,
   code: 'career-proof',
+  isCommon: true,
   kind: 'attachment',
   owner: 'applicant',
   preparedBy: 'school',
