@@ -29,7 +29,8 @@ async function startExpo({ projectDirectory, firstPort, environment, stdio }) {
   const port = await findFreePort(firstPort);
   const child = spawn(process.execPath, [EXPO_CLI_PATH, 'start', projectDirectory, '--port', String(port)], {
     cwd: ROOT_DIRECTORY,
-    env: { ...OFFLINE_ENVIRONMENT, ...process.env, ...environment },
+    // Metro cannot serve a lazy bundle for an import() outside projectDirectory.
+    env: { ...OFFLINE_ENVIRONMENT, EXPO_NO_METRO_LAZY: '1', ...process.env, ...environment },
     stdio,
   });
   return { url: `http://localhost:${port}`, port, child, exit: once(child, 'exit') };

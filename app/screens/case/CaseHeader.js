@@ -28,8 +28,9 @@ function selectHeadline({ sections, documents, nextFinding }) {
 export function CaseHeader({ caseId }) {
   const { t } = useTranslation('case');
   const language = useLanguage();
-  const { state, isFiledAlone } = useCase(caseId, (record) => ({
+  const { state, outcome, isFiledAlone } = useCase(caseId, (record) => ({
     state: record.state,
+    outcome: record.outcome,
     isFiledAlone: isCaseFiledAlone(record),
   }));
   const headline = useCaseProgress(caseId, selectHeadline);
@@ -37,6 +38,7 @@ export function CaseHeader({ caseId }) {
     applicantName: getFullName(resolvedCase.applicant),
     deadline: resolvedCase.procedure.getFilingPeriod(resolvedCase).deadline,
   }));
+  const stateKey = outcome ? `send:milestones.${outcome}` : `headline.${state}`;
   const isPreparing = isInPreparation(state);
   const deadlineText = isPreparing && deadline && t('fileBy', { date: formatDate(deadline, language) });
 
@@ -46,7 +48,7 @@ export function CaseHeader({ caseId }) {
         <CaseProgressIndicator caseId={caseId} size={72} />
         <YStack flex={1} gap={2}>
           <Text variant="title">
-            {isPreparing ? t(`headline.${headline.key}`, { count: headline.count }) : t(`headline.${state}`)}
+            {isPreparing ? t(`headline.${headline.key}`, { count: headline.count }) : t(stateKey)}
           </Text>
           <Text variant="secondary">{[applicantName, deadlineText].filter(Boolean).join(' · ')}</Text>
         </YStack>

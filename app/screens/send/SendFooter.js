@@ -8,6 +8,8 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServices } from '../../hooks/useServices.js';
 import { sendCase } from '../../services/chat/sendCase.js';
 
+export const SEND_MUTATION_KEY = ['sendCase'];
+
 const NAMED_ITEM_COUNT = 2;
 const EXPLAINED_ERROR_CODES = [
   'check_failed',
@@ -15,6 +17,7 @@ const EXPLAINED_ERROR_CODES = [
   'case_file_limit',
   'case_size_limit',
   'consent_required',
+  'correction_required',
   'invalid_transition',
 ];
 
@@ -33,6 +36,7 @@ function useSendRequest(request) {
   const showToast = useToast();
   const [progress, setProgress] = useState(null);
   const mutation = useMutation({
+    mutationKey: SEND_MUTATION_KEY,
     mutationFn: (sentRequest) => sendCase(services, { ...sentRequest, onProgress: setProgress }),
     onMutate: ({ fileCount }) => setProgress({ sentCount: 0, totalCount: fileCount }),
     onSuccess(result, { kind, fileCount }) {
@@ -67,6 +71,7 @@ export function SendFooter({ request, resolvedCase, errors = [], label, disabled
   const { startSending, isSending, progress, error } = useSendRequest(request);
   const isInterrupted = Boolean(error) && !EXPLAINED_ERROR_CODES.includes(error.code);
   const disabledLabel = errors.length > 0 ? describeMissingItems(t, errors, resolvedCase) : disabledReason;
+  const idleLabel = disabledLabel || (isInterrupted ? t('resume') : label);
   const syncLinkProps = error?.code === 'needs_attention' && {
     actionLabel: t('errors.openSync'),
     onPress: () => navigation.navigate('Sync'),
@@ -93,7 +98,7 @@ export function SendFooter({ request, resolvedCase, errors = [], label, disabled
       <Button
         testID={`send-${request.kind}`}
         icon={disabledLabel ? undefined : 'send'}
-        label={disabledLabel || (isInterrupted ? t('resume') : label)}
+        label={isSending ? t('sending') : idleLabel}
         isDisabled={Boolean(disabledLabel) || !isOnline}
         isLoading={isSending}
         onPress={startSending}

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,12 +19,12 @@ import { ConsentTerms } from '../messages/offices/ConsentTerms.js';
 import { OfficeCard } from '../messages/offices/OfficeCard.js';
 import { OfficesPlaceholder } from '../messages/offices/OfficesPlaceholder.js';
 import { MissingItems } from './MissingItems.js';
-import { SendFooter } from './SendFooter.js';
+import { SEND_MUTATION_KEY, SendFooter } from './SendFooter.js';
 
-function OfficeChoice({ offices, selectedOffice, onSelect }) {
+function OfficeChoice({ offices, selectedOffice, isDisabled, onSelect }) {
   const { t } = useTranslation('send');
   const [isOpen, setIsOpen] = useState(false);
-  const changeButton = offices.length > 1 && (
+  const changeButton = offices.length > 1 && !isDisabled && (
     <Button
       testID="change-office"
       isCompact
@@ -77,6 +78,7 @@ export function UnsentSetView({ caseRecord: { id: caseId }, resolvedCase }) {
   const { t } = useTranslation('send');
   const isOnline = useIsOnline();
   const { errors } = useCheckResult(caseId);
+  const isSending = useIsMutating({ mutationKey: SEND_MUTATION_KEY }) > 0;
   const officesQuery = useOffices();
   // Consent names one office, so choosing another one discards `hasConsent`.
   const [selection, setSelection] = useState({});
@@ -105,7 +107,12 @@ export function UnsentSetView({ caseRecord: { id: caseId }, resolvedCase }) {
       )}
       {office ? (
         <>
-          <OfficeChoice offices={offices} selectedOffice={office} onSelect={(officeId) => setSelection({ officeId })} />
+          <OfficeChoice
+            offices={offices}
+            selectedOffice={office}
+            isDisabled={isSending}
+            onSelect={(officeId) => setSelection({ officeId })}
+          />
           <Section title={t('consent.title')}>
             <Card gap="$lg">
               <ConsentTerms caseText={t('consent.caseContents', { count: fileCount })} />
@@ -115,6 +122,7 @@ export function UnsentSetView({ caseRecord: { id: caseId }, resolvedCase }) {
                 hasBorder
                 label={t('consent.agree', { office: office.name })}
                 isSelected={hasConsent}
+                isDisabled={isSending}
                 onPress={() => setSelection({ officeId: office.id, hasConsent: !hasConsent })}
               />
             </Card>

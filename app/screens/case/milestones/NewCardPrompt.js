@@ -7,19 +7,23 @@ import { useMember } from '../../../hooks/useMembers.js';
 import { useResolvedCase } from '../../../hooks/useResolvedCase.js';
 import { FieldsSheet } from '../../../components/fields/FieldsSheet.js';
 
+function getCardKey({ cardExpiry, cardNumber }) {
+  return [cardExpiry, cardNumber].join();
+}
+
 // A procedure takes a resident's face photo exactly when it ends in a new card.
 function selectFiledCard({ applicant, input, procedure }) {
   const hasFacePhoto = procedure.documents.some(({ captureShape }) => captureShape === 'face');
   return {
     memberId: applicant.id,
-    cardExpiry: input.applicant.cardExpiry ?? '',
+    cardKey: getCardKey(input.applicant),
     isStatusKept: procedure.group === 'renewal',
     isReplaced: hasFacePhoto && applicant.livesAbroad !== 'yes',
   };
 }
 
 /**
- * After a grant, asks for the new card's details until the member's expiry date differs from the one that was filed.
+ * After a grant, asks for the new card's details until the member's card differs from the one that was filed.
  *
  * @param {{ caseId: string, isInitiallyOpen: boolean }} props
  * @returns {import('react').ReactNode}
@@ -31,13 +35,15 @@ export function NewCardPrompt({ caseId, isInitiallyOpen }) {
   const filedCard = useResolvedCase(caseId, selectFiledCard);
   const member = useMember(filedCard.memberId);
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
-  if (!member || !filedCard.isReplaced || (member.cardExpiry ?? '') !== filedCard.cardExpiry) {
+  if (!member || !filedCard.isReplaced || getCardKey(member) !== filedCard.cardKey) {
     return null;
   }
 
-  // The old card's number, period and last day of stay no longer apply, so what is left blank is cleared.
+  // A new expiry date also ends the old period of stay. A card reissued with the same date keeps it.
   function saveCard(values) {
-    saveMember({ id: member.id, stayExpiry: '', ...values });
+    const isSameStay = values.cardExpiry === member.cardExpiry;
+    const stay = isSameStay ? { periodOfStay: values.periodOfStay || member.periodOfStay || '' } : { stayExpiry: '' };
+    saveMember({ id: member.id, ...values, ...stay });
     showToast(t('newCard.saved'));
   }
 

@@ -12,22 +12,14 @@ import { FileViewer } from './FileViewer.js';
  * @param {import('./SharedCasePane.js').SharedCaseProps} props
  * @returns {import('react').ReactNode}
  */
-export function CaseFiles({
-  sharedCase: { fileCount, addedFileCount, submissions },
-  resolvedCase: { documents, documentSlots },
-}) {
+export function CaseFiles({ sharedCase: { fileCount, addedFileCount, submissions }, resolvedCase: { documentSlots } }) {
   const { t } = useTranslation('console');
   const localize = useLocalizedText();
   const [openDocumentId, setOpenDocumentId] = useState(null);
   const addedIds = submissions.flatMap(({ addedDocumentIds }) => addedDocumentIds);
-  const slotFiles = documentSlots.flatMap((slot) =>
+  const files = documentSlots.flatMap((slot) =>
     slot.files.map((document) => ({ document, slot, title: localize(slot.name) })),
   );
-  // An addition can belong to a slot that only an answer not yet sent makes visible.
-  const otherFiles = documents
-    .filter(({ id }) => !slotFiles.some(({ document }) => document.id === id))
-    .map((document) => ({ document, title: document.fileName }));
-  const files = [...slotFiles, ...otherFiles];
   const openIndex = files.findIndex(({ document }) => document.id === openDocumentId);
 
   return (
@@ -44,7 +36,7 @@ export function CaseFiles({
             <ListRow
               key={document.id}
               testID="case-file"
-              leading={slot && <SampleImage name={slot.template.sampleImage} size={44} />}
+              leading={<SampleImage name={slot.template.sampleImage} size={44} />}
               title={title}
               subtitle={
                 document.mime === 'application/pdf'
