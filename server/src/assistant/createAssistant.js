@@ -1,6 +1,7 @@
 import { createKnowledgeBase } from './createKnowledgeBase.js';
 import { describeSource } from './describeSource.js';
 import { buildCasePassage } from './passages/buildCasePassage.js';
+import { findCaseTopic } from './passages/caseTopics.js';
 import { REPLY_TEXTS } from './replyTexts.js';
 import { requestModelAnswer } from './requestModelAnswer.js';
 import { suggestQuestions } from './suggestQuestions.js';
@@ -47,7 +48,7 @@ export function createAssistant({
   timeoutMilliseconds = MODEL_TIMEOUT_MILLISECONDS,
   logger,
 } = {}) {
-  const { analyzeText, findPassage, conceptsByProcedure } = createKnowledgeBase();
+  const { analyzeText, findPassage } = createKnowledgeBase();
 
   async function rewordPassage({ answer, source }, question, language) {
     const passageText = answer[language];
@@ -74,10 +75,9 @@ export function createAssistant({
     const passage = findPassage(analysis);
     if (!passage) return buildUnansweredReply({ language, isGreeting: isOnlyGreeting(analysis) });
 
-    const { caseTopic } = passage;
+    const caseTopic = findCaseTopic(passage, analysis.concepts);
     const casePassage =
-      caseTopic &&
-      buildCasePassage({ caseTopic, concepts: analysis.concepts, cases, conceptsByProcedure, language, today });
+      caseTopic && buildCasePassage({ caseTopic, concepts: analysis.concepts, cases, language, today });
     // A case passage holds form contents, so it never reaches the model.
     const text = casePassage ? casePassage.answer[language] : await rewordPassage(passage, question, language);
     const { source, screenLink = { route: 'Home' } } = casePassage ?? passage;

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getFee, summarizeFee } from '@sorotta/domain/procedures/fees.js';
+import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
 import { buildCompletion, startModelServer } from '../../test/startModelServer.js';
 import { createAssistant } from './createAssistant.js';
 
@@ -19,7 +21,7 @@ const APPLICANT = {
 };
 const defaultAssistant = createAssistant();
 
-function buildCase(caseId, applicantChanges = {}) {
+function buildCase(caseId, applicantChanges = {}, caseChanges = {}) {
   const applicant = { ...APPLICANT, ...applicantChanges };
   return {
     caseId,
@@ -30,6 +32,7 @@ function buildCase(caseId, applicantChanges = {}) {
       applicant,
       answers: {},
       documents: [],
+      ...caseChanges,
     },
   };
 }
@@ -108,6 +111,60 @@ test('ignores an open case of another procedure', async () => {
 
   assert.match(reply.answer, /¥200,000/);
 });
+
+test('selects the case of the notice that the question names', async () => {
+  const cases = [buildCase('notice', {}, { procedureCode: 'card-address-notice' }), buildCase('own')];
+
+  const reply = await askQuestion('What is missing for my address notice?', { cases });
+
+  assert.equal(reply.screenLink.params.caseId, 'notice');
+  assert.doesNotMatch(reply.answer, /Engineer renewal/);
+});
+
+test('gives the time limit of a notice that has no processing time', async () => {
+  const cases = [buildCase('notice', {}, { procedureCode: 'card-address-notice' })];
+
+  const reply = await askQuestion('How long does it take?', { cases });
+
+  assert.match(reply.answer, /no standard processing time.*Within 14 days/s);
+});
+
+test('names the sponsor’s office for a dependent who is abroad', async () => {
+  const spouse = { id: 'mai', relation: 'spouse', postalCode: undefined };
+  const cases = [buildCase('spouse', spouse, { procedureCode: 'sponsor-dependent', sponsor: APPLICANT })];
+
+  const reply = await askQuestion('Where do I apply to bring my wife?', { cases });
+
+  assert.match(reply.answer, /Yokohama District Office/);
+});
+
+test('lists what is missing from a parent’s visit', async () => {
+  const mother = { id: 'hong', relation: 'other', kinship: 'mother' };
+  const cases = [buildCase('visit', mother, { procedureCode: 'family-visit', sponsor: APPLICANT }), buildCase('own')];
+
+  const reply = await askQuestion('What is missing for my mother’s visit?', { cases });
+
+  assert.match(reply.answer, /^Visitor visa for family.*Proof of kinship/s);
+});
+
+test('cites the fee’s own source for a permanent residence case', async () => {
+  const cases = [buildCase('permanent', {}, { procedureCode: 'permanent-work' })];
+
+  const reply = await askQuestion('How much is the fee?', { cases });
+
+  assert.match(reply.answer, /Fee: ¥200,000/);
+  assert.equal(reply.sourceUrl, 'https://www.moj.go.jp/isa/applications/procedures/16-4.html');
+});
+
+for (const { code, title, feeSchedule } of PROCEDURES) {
+  test(`states the scheduled fee of ${code}`, async () => {
+    const fee = getFee(feeSchedule, TODAY);
+
+    const reply = await askQuestion(`${title.en}: how much is the fee?`);
+
+    assert.match(reply.answer, fee.bands.length > 0 ? new RegExp(summarizeFee(fee).en) : /is free|no fee/);
+  });
+}
 
 test('returns the model’s wording with the retrieved source', async (testContext) => {
   const { modelUrl } = await startModelServer(testContext, { body: buildCompletion('It is 4 cm by 3 cm.') });

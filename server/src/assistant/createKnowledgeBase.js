@@ -2,7 +2,7 @@ import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
 import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
 import { ENTRIES } from './entries/index.js';
 import { BUREAU_PASSAGES } from './passages/bureauPassages.js';
-import { buildProcedurePassages, getProcedureConcepts } from './passages/procedurePassages.js';
+import { buildProcedurePassages } from './passages/procedurePassages.js';
 import { createAnalyzer } from './retrieval/createAnalyzer.js';
 import { createRetriever } from './retrieval/createRetriever.js';
 
@@ -13,7 +13,6 @@ const MIN_LANGUAGE_MARGIN = 2;
  * Indexes the written entries, the procedure definitions and the bureaus.
  *
  * @returns {{
- *   conceptsByProcedure: Map<string, string[]>,
  *   analyzeText: (text: string, language: import('./types.js').Language) => import('./types.js').TextAnalysis,
  *   findPassage: ReturnType<typeof createRetriever>,
  * }}
@@ -25,12 +24,7 @@ export function createKnowledgeBase() {
       return [language, createAnalyzer(language, corpusTexts)];
     }),
   );
-  const conceptsByProcedure = new Map(
-    PROCEDURES.map((procedure) => [procedure.code, getProcedureConcepts(procedure, analyzers)]),
-  );
-  const procedurePassages = PROCEDURES.flatMap((procedure) =>
-    buildProcedurePassages(procedure, conceptsByProcedure.get(procedure.code)),
-  );
+  const procedurePassages = PROCEDURES.flatMap(buildProcedurePassages);
 
   function analyzeText(text, language) {
     const analysis = analyzers[language](text);
@@ -42,7 +36,6 @@ export function createKnowledgeBase() {
   }
 
   return {
-    conceptsByProcedure,
     analyzeText,
     findPassage: createRetriever([...ENTRIES, ...procedurePassages, ...BUREAU_PASSAGES], analyzers),
   };

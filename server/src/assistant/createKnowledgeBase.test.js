@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
 import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
 import { createKnowledgeBase } from './createKnowledgeBase.js';
 import { ENTRIES } from './entries/index.js';
 import { CONCEPTS } from './lexicon/concepts.js';
 import { LEXICONS } from './lexicon/index.js';
 import { BUREAU_PASSAGES } from './passages/bureauPassages.js';
+import { PROCEDURE_PATTERNS } from './passages/procedurePatterns.js';
+import { UNCOVERED_PATTERNS } from './retrieval/uncoveredPatterns.js';
 
-const { analyzeText, findPassage, conceptsByProcedure } = createKnowledgeBase();
+const { analyzeText, findPassage } = createKnowledgeBase();
 
 function findPassageId(language, question) {
   return findPassage(analyzeText(question, language))?.id ?? null;
@@ -24,7 +27,9 @@ test('omits a source only from entries about the app and the refusal to predict'
 });
 
 test('uses only declared concepts in patterns and lexicons', () => {
-  const patternConcepts = [...ENTRIES, ...BUREAU_PASSAGES].flatMap(({ patterns }) => patterns.join(' ').match(/\w+/g));
+  const passagePatterns = [...ENTRIES, ...BUREAU_PASSAGES].flatMap(({ patterns }) => patterns);
+  const patterns = [...passagePatterns, ...Object.values(PROCEDURE_PATTERNS).flat(), ...UNCOVERED_PATTERNS];
+  const patternConcepts = patterns.join(' ').match(/\w+/g);
   const lexiconConcepts = Object.values(LEXICONS).flatMap(({ termsByConcept }) => Object.keys(termsByConcept));
 
   assert.deepEqual(
@@ -33,11 +38,8 @@ test('uses only declared concepts in patterns and lexicons', () => {
   );
 });
 
-test('derives at least one concept for every procedure', () => {
-  assert.deepEqual(
-    [...conceptsByProcedure].filter(([, concepts]) => concepts.length === 0),
-    [],
-  );
+test('has patterns for every procedure', () => {
+  assert.deepEqual(Object.keys(PROCEDURE_PATTERNS).sort(), PROCEDURES.map(({ code }) => code).sort());
 });
 
 for (const language of LANGUAGES) {
@@ -64,6 +66,14 @@ const RETRIEVAL_CASES = [
   ['a language other than the account’s', 'ja', 'Gia hạn visa mất bao lâu?', 'renewal-processing'],
   ['a prefecture', 'en', 'Which immigration office covers Hyogo?', 'bureau:kobe'],
   ['a procedure and a topic', 'en', 'Where do I file an engineer renewal?', 'renewal-engineer:where'],
+  ['a stay that has yet to expire', 'en', 'My visa expires next month, what should I do?', 'renewal-steps'],
+  ['a stay that has expired', 'en', 'My visa expired last month, what should I do?', 'overstay'],
+  ['expiry after filing', 'ne', 'आवेदन दिएपछि भिसा सकियो भने के हुन्छ', 'grace-period'],
+  ['the new status of a change', 'zh', '工签转家族滞在需要什么材料', 'dependent-documents'],
+  ['a new status that is named first', 'en', 'Papers to change to engineer from dependent', 'student-to-work'],
+  ['a detail of a procedure', 'en', 'Where do I get the tax certificate for my engineer renewal?', 'tax-certificates'],
+  ['the date of a result', 'en', 'When will I get my engineer renewal result?', 'renewal-engineer:duration'],
+  ['a sponsor’s status', 'en', 'I have PR. What papers do I need to bring my wife?', 'sponsor-spouse:documents'],
 ];
 
 for (const [description, language, question, expectedId] of RETRIEVAL_CASES) {
@@ -78,6 +88,9 @@ const DECLINED_CASES = [
   ['a shared noun', 'en', 'How long does it take to cook rice?'],
   ['an uncovered procedure', 'en', 'How do I apply for Japanese citizenship?'],
   ['an uncovered fact about a covered subject', 'en', 'Is there parking at the immigration bureau?'],
+  ['a status that the nearest passage does not cover', 'en', 'Can a technical intern bring his wife?'],
+  ['the extension of a visit', 'zh', '探亲签证可以延期吗'],
+  ['another issuer’s card', 'vi', 'mất thẻ bảo hiểm'],
   ['punctuation alone', 'zh', '？*！'],
 ];
 

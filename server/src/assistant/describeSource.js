@@ -15,8 +15,8 @@ function describeSourceDate(checkedAt, language) {
  * @param {import('./types.js').Language} language
  * @returns {string}
  */
-export function describeSource({ url, checkedAt }, language) {
+export function describeSource({ url, checkedAt, isUnconfirmed }, language) {
   const dateText = describeSourceDate(checkedAt, language);
-  const isOfficial = new URL(url).hostname.endsWith('.go.jp');
+  const isOfficial = !isUnconfirmed && new URL(url).hostname.endsWith('.go.jp');
   return isOfficial ? dateText : `${REPLY_TEXTS.unofficialSource[language]}\n${dateText}`;
 }

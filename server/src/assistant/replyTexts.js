@@ -56,6 +56,27 @@ export const REPLY_TEXTS = {
     zh: '手续费：{amount}',
     ne: 'शुल्क: {amount}',
   },
+  onlineFee: {
+    ja: '{counterAmount}（オンライン{onlineAmount}）',
+    en: '{counterAmount} ({onlineAmount} online)',
+    vi: '{counterAmount} (trực tuyến {onlineAmount})',
+    zh: '{counterAmount}（在线{onlineAmount}）',
+    ne: '{counterAmount} (अनलाइन {onlineAmount})',
+  },
+  noFee: {
+    ja: '手数料はかかりません。',
+    en: 'There is no fee.',
+    vi: 'Không mất lệ phí.',
+    zh: '不收手续费。',
+    ne: 'शुल्क लाग्दैन।',
+  },
+  noProcessingTime: {
+    ja: 'この手続きにかかる期間の目安は分かりません。提出の期限は次のとおりです。',
+    en: 'I know of no standard processing time for this. The time limit for filing is:',
+    vi: 'Tôi không có thời gian xử lý tiêu chuẩn của thủ tục này. Hạn nộp như sau:',
+    zh: '我不清楚此手续的标准处理时间。提交期限如下：',
+    ne: 'यसमा लाग्ने मानक समय मलाई थाहा छैन। बुझाउने म्याद यस्तो छ:',
+  },
   processingTime: {
     ja: '審査期間の目安：{time}',
     en: 'Usual processing time: {time}',

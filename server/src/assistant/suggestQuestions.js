@@ -24,8 +24,8 @@ function listRelatedEntries(passage) {
   }
   if (passage?.procedureGroup) {
     return ENTRIES.filter(
-      ({ screenLink, caseTopic }) =>
-        screenLink?.params?.group === passage.procedureGroup && caseTopic !== passage.caseTopic,
+      ({ screenLink, caseTopics }) =>
+        screenLink?.params?.group === passage.procedureGroup && !caseTopics?.includes(passage.caseTopics[0]),
     );
   }
   return ENTRIES.filter(({ id }) => STARTER_ENTRY_IDS.includes(id));

@@ -1,7 +1,9 @@
 /**
  * @typedef {import('@sorotta/domain/text/localizedText.js').Language} Language
  * @typedef {import('@sorotta/domain/text/localizedText.js').LocalizedText} LocalizedText
- * @typedef {{ url: string, checkedAt?: string }} Source `checkedAt` is YYYY-MM-DD, YYYY-MM or YYYY; absent if undated.
+ * @typedef {{ url: string, checkedAt?: string, isUnconfirmed?: boolean }} Source `checkedAt` is YYYY-MM-DD, YYYY-MM or
+ *   YYYY; absent if undated. `isUnconfirmed` marks facts that were not read on the page at `url`.
+ * @typedef {'documents' | 'missing' | 'where' | 'when' | 'fee' | 'duration' | 'how'} CaseTopic
  * @typedef {{ route: string, params?: Record<string, string> }} ScreenLink
  * @typedef {{ caseId: string, caseInput: import('@sorotta/domain/cases/types.js').CaseInput }} OpenCase
  */
@@ -18,8 +20,7 @@
  * @property {Source} [source] Absent when the answer is about the app.
  * @property {ScreenLink} [screenLink] Defaults to Home.
  * @property {string} [procedureGroup] Present on a passage derived from a procedure.
- * @property {'documents' | 'missing' | 'where' | 'when' | 'fee' | 'duration' | 'how'} [caseTopic] An open case that
- *   fits the question answers this topic instead.
+ * @property {CaseTopic[]} [caseTopics] When the question asks for one of these, an open case that fits answers instead.
  */
 
 /**

@@ -194,8 +194,10 @@ export const APP_USAGE_ENTRIES = [
       'missing documents|apply|renew|change|permanent',
       'missing documents renew|change|permanent|visit|dependent|engineer',
       'missing documents renew|change dependent|engineer|student|spouse|child',
+      'missing visit|bring|eligibility|newborn|jobChange|address|partTime',
+      'missing visit|bring parent|relative|family|spouse|child',
     ],
-    caseTopic: 'missing',
+    caseTopics: ['missing'],
     screenLink: { route: 'Home' },
     question: {
       ja: '私の手続きで足りないものは何ですか？',

@@ -12,6 +12,7 @@ export const CARD_ENTRIES = [
       'lost newCard',
     ],
     source: SOURCES.cardReissue,
+    caseTopics: ['documents', 'when', 'where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '在留カードをなくしました。どうすればいいですか？',
@@ -36,6 +37,7 @@ export const CARD_ENTRIES = [
       'permanent renew',
     ],
     source: SOURCES.cardValidity,
+    caseTopics: ['documents', 'when', 'where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '永住者も在留カードの更新が必要ですか？',
@@ -45,11 +47,11 @@ export const CARD_ENTRIES = [
       ne: 'स्थायी बसोबास भए पनि कार्ड नवीकरण गर्नुपर्छ?',
     },
     answer: {
-      ja: '永住者と高度専門職2号もカードの更新は必要で、有効期限の3か月前から（16歳で切れるカードは6か月前から）入管で申請します。写真、パスポート、カードが必要です。無料で、通常は当日に交付されます。',
-      en: 'A permanent resident renews the card but not the status. Apply at the bureau from 3 months before the card expires, or 6 months for a card that ends at age 16. Take a photo, passport and the card. It is free and usually issued the same day.',
-      vi: 'Người vĩnh trú chỉ cần gia hạn thẻ. Nộp tại Cục từ 3 tháng trước khi thẻ hết hạn, hoặc 6 tháng với thẻ hết hạn lúc 16 tuổi. Mang ảnh, hộ chiếu và thẻ. Miễn phí và thường cấp trong ngày.',
-      zh: '永住者只需更新卡片。可从卡片到期前3个月起（16岁到期的卡为6个月）到入管局办理，需带照片、护照和在留卡。免费，通常当天发放。',
-      ne: 'स्थायी निवासीले कार्ड मात्र नवीकरण गर्नुपर्छ। म्याद सकिनु 3 महिना अघिदेखि (16 वर्षमा सकिने कार्ड 6 महिना अघिदेखि) फोटो, राहदानी र कार्ड लिएर अध्यागमन जानुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ।',
+      ja: '永住者と高度専門職2号はカードだけを更新します。有効期限の3か月前から（16歳で切れるカードは6か月前から）入管で申請します。写真、パスポート、カードが必要です。無料で、通常は当日に交付されます。すでに切れている場合は、すぐ入管へ行ってください。',
+      en: 'A permanent resident or highly skilled professional 2 renews the card but not the status. Apply at the bureau from 3 months before the card expires, or 6 months for a card that ends at age 16. Take a photo, passport and the card. It is free and usually issued the same day. If it has already expired, go to the bureau at once.',
+      vi: 'Người vĩnh trú và nhân lực chất lượng cao số 2 chỉ cần gia hạn thẻ. Nộp tại Cục từ 3 tháng trước khi thẻ hết hạn, hoặc 6 tháng với thẻ hết hạn lúc 16 tuổi. Mang ảnh, hộ chiếu và thẻ. Miễn phí và thường cấp trong ngày. Nếu thẻ đã hết hạn, hãy đến Cục ngay.',
+      zh: '永住者和高度专门职2号只需更新卡片。可从卡片到期前3个月起（16岁到期的卡为6个月）到入管局办理，需带照片、护照和在留卡。免费，通常当天发放。如已过期，请立即去入管局。',
+      ne: 'स्थायी निवासी र उच्च दक्ष 2 ले कार्ड मात्र नवीकरण गर्नुपर्छ। म्याद सकिनु 3 महिना अघिदेखि (16 वर्षमा सकिने कार्ड 6 महिना अघिदेखि) फोटो, राहदानी र कार्ड लिएर अध्यागमन जानुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ। म्याद सकिइसकेको भए तुरुन्त अध्यागमन जानुहोस्।',
     },
   },
   {
@@ -59,8 +61,10 @@ export const CARD_ENTRIES = [
       'move report|card|deadline|where|how|forgot|duration|bureau',
       'address change|report',
       'address change|report|renew|move card|where|deadline|duration|forgot|bureau|how',
+      'address|move report where|how|when|deadline',
     ],
     source: SOURCES.addressNotice,
+    caseTopics: ['when'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '引っ越したら、どこに届け出ますか？',
@@ -85,6 +89,7 @@ export const CARD_ENTRIES = [
       'name|nationality change card|report marriage',
     ],
     source: SOURCES.immigrationAct,
+    caseTopics: ['documents', 'when', 'where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '氏名や国籍が変わったらどうしますか？',

@@ -104,11 +104,11 @@ export const CERTIFICATE_ENTRIES = [
       ne: 'राष्ट्रिय कर प्रमाणपत्र (その3) कहाँ पाइन्छ?',
     },
     answer: {
-      ja: '住所地の税務署で取ります。永住申請に必要で、源泉所得税、申告所得税、消費税、相続税、贈与税の5税目すべてについて頼んでください。',
-      en: 'At the tax office for your home address. Permanent residence needs it for all five taxes: withheld income, self-assessed income, consumption, inheritance and gift tax.',
-      vi: 'Tại sở thuế nơi bạn sống. Hồ sơ vĩnh trú cần giấy này cho đủ 5 loại: thuế thu nhập khấu trừ, thu nhập tự khai, tiêu dùng, thừa kế và quà tặng.',
-      zh: '在住址所属的税务署开。申请永住时需要，须涵盖源泉所得税、申告所得税、消费税、继承税和赠与税五项。',
-      ne: 'आफ्नो क्षेत्रको कर कार्यालयमा। स्थायी बसोबासका लागि पाँचै करको चाहिन्छ: कट्टी आयकर, स्वघोषित आयकर, उपभोग, उत्तराधिकार र उपहार कर।',
+      ja: '住所地の税務署で取ります。永住申請で通常求められます。源泉所得税、申告所得税、消費税、相続税、贈与税の5税目すべてについて頼んでください。',
+      en: 'At the tax office for your home address. For permanent residence it is usually asked for, covering all five taxes: withheld income, self-assessed income, consumption, inheritance and gift tax.',
+      vi: 'Tại sở thuế nơi bạn sống. Hồ sơ vĩnh trú thường cần giấy này cho đủ 5 loại: thuế thu nhập khấu trừ, thu nhập tự khai, tiêu dùng, thừa kế và quà tặng.',
+      zh: '在住址所属的税务署开。申请永住时通常需要，须涵盖源泉所得税、申告所得税、消费税、继承税和赠与税五项。',
+      ne: 'आफ्नो क्षेत्रको कर कार्यालयमा। स्थायी बसोबासका लागि प्रायः पाँचै करको चाहिन्छ: कट्टी आयकर, स्वघोषित आयकर, उपभोग, उत्तराधिकार र उपहार कर।',
     },
   },
   {
@@ -167,11 +167,11 @@ export const CERTIFICATE_ENTRIES = [
       ne: 'कार्यरत प्रमाणपत्र कहाँ पाइन्छ?',
     },
     answer: {
-      ja: '今そこで働いていることの証明書なので、勤務先に頼んでください。家族滞在の扶養者や永住の申請で必要になり、発行から3か月以内のものを出します。',
-      en: "Ask your employer for a 在職証明書, which shows that you work there now. A dependent's sponsor and applicants for permanent residence need one. It must be at most 3 months old.",
-      vi: 'Hãy xin 在職証明書 ở công ty bạn đang làm. Người bảo lãnh visa gia đình và người xin vĩnh trú cần giấy này, cấp trong vòng 3 tháng.',
-      zh: '请向工作单位申请。家族滞在的扶养人和永住申请人需要此证明，须为3个月内开具。',
-      ne: 'आफ्नो रोजगारदातासँग 在職証明書 माग्नुहोस्। डिपेन्डेन्टका प्रायोजक र स्थायी बसोबासका आवेदकलाई चाहिन्छ। 3 महिनाभित्र जारी भएको हुनुपर्छ।',
+      ja: '今そこで働いていることの証明書なので、勤務先に頼んでください。家族滞在の扶養者や永住の申請で通常求められ、発行から3か月以内のものを出します。',
+      en: "Ask your employer for a 在職証明書, which shows that you work there now. A dependent's sponsor and applicants for permanent residence are usually asked for one. It must be at most 3 months old.",
+      vi: 'Hãy xin 在職証明書 ở công ty bạn đang làm. Người bảo lãnh visa gia đình và người xin vĩnh trú thường cần giấy này, cấp trong vòng 3 tháng.',
+      zh: '请向工作单位申请。家族滞在的扶养人和永住申请人通常需要此证明，须为3个月内开具。',
+      ne: 'आफ्नो रोजगारदातासँग 在職証明書 माग्नुहोस्। डिपेन्डेन्टका प्रायोजक र स्थायी बसोबासका आवेदकलाई प्रायः चाहिन्छ। 3 महिनाभित्र जारी भएको हुनुपर्छ।',
     },
   },
   {
@@ -195,7 +195,7 @@ export const CERTIFICATE_ENTRIES = [
   },
   {
     id: 'family-register',
-    patterns: ['familyRegister', 'familyRegister where|obtain|how|japaneseSpouse'],
+    patterns: ['familyRegister', 'familyRegister where|obtain|how|japaneseSpouse !documents'],
     source: SOURCES.spouseRenewal,
     question: {
       ja: '戸籍謄本はどんなものが必要ですか？',
@@ -218,7 +218,7 @@ export const CERTIFICATE_ENTRIES = [
       'guarantor',
       'guarantor visa|permanent|japaneseSpouse|renew|who|meaning|documents',
       'guarantor permanent who|documents|requirements',
-    ],
+    ].map((pattern) => `${pattern} !visit`),
     source: SOURCES.permanentChecklist,
     screenLink: { route: 'ProcedurePicker', params: { group: 'permanent' } },
     question: {

@@ -13,8 +13,10 @@ export const FAMILY_ENTRIES = [
       'spouse|child live visa|bring',
       'dependent visa apply|obtain how !renew',
       'dependent spouse|child apply|obtain how !renew !change',
+      'eligibility spouse|child|family|dependent how|where',
     ],
     source: SOURCES.eligibility,
+    caseTopics: ['where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'sponsor' } },
     question: {
       ja: '配偶者や子どもを日本に呼ぶにはどうしますか？',
@@ -36,6 +38,7 @@ export const FAMILY_ENTRIES = [
     patterns: [
       'eligibility duration|validity|expire|expired|deadline|when',
       'bring spouse|child|family|dependent duration',
+      'eligibility spouse|child|family|dependent|bring duration|validity|expire|deadline|when',
     ],
     source: SOURCES.eligibility,
     screenLink: { route: 'ProcedurePicker', params: { group: 'sponsor' } },
@@ -61,11 +64,13 @@ export const FAMILY_ENTRIES = [
       'dependent documents|requirements',
       'dependent renew|change|eligibility documents|how',
       'spouse|child|family renew documents|how',
+      'spouse|child|family expire documents !passport',
       'spouse|child|family|dependent bring documents',
       'eligibility documents',
       'kinshipCertificate',
     ],
     source: SOURCES.dependent,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'sponsor' } },
     question: {
       ja: '家族滞在に必要な書類は？',
@@ -151,16 +156,21 @@ export const FAMILY_ENTRIES = [
     },
     answer: {
       ja: 'フィリピン、ネパール、ベトナムに住むその国の方は、認定証明書の申請に指定医療機関の結核非発病証明書が必要です。X線撮影から180日間有効で、特定技能は対象外です。インドネシアは2027年1月4日開始予定とされ、中国とミャンマーは未定です。',
-      en: 'A certificate of eligibility for someone living in the Philippines, Nepal or Vietnam needs a TB clearance certificate from a designated clinic, valid for 180 days from the X-ray. Specified skilled workers are exempt. Indonesia was scheduled for 4 January 2027; China and Myanmar have no date.',
-      vi: 'Xin COE cho người sống ở Việt Nam, Nepal hoặc Philippines cần giấy chứng nhận không mắc lao của cơ sở y tế chỉ định, có hiệu lực 180 ngày từ ngày chụp X-quang. Kỹ năng đặc định được miễn. Indonesia dự kiến từ 4/1/2027; Trung Quốc và Myanmar chưa có ngày.',
-      zh: '居住在菲律宾、尼泊尔、越南的人申请认定证明书时，须提交指定医院的结核非发病证明，自拍X光起180天有效，特定技能除外。印度尼西亚原定2027年1月4日开始，中国和缅甸尚无日期。',
-      ne: 'नेपाल, फिलिपिन्स वा भियतनाममा बस्नेको COE का लागि तोकिएको क्लिनिकको क्षयरोग नभएको प्रमाणपत्र चाहिन्छ, जुन एक्सरेको 180 दिनसम्म मान्य हुन्छ। तोकुतेइ गिनोलाई छुट छ। इन्डोनेसियामा 4 जनवरी 2027 देखि भनिएको थियो; चीन र म्यानमारको मिति छैन।',
+      en: 'A certificate of eligibility for a national of the Philippines, Nepal or Vietnam who lives there needs a TB clearance certificate from a designated clinic, valid for 180 days from the X-ray. Specified skilled workers are exempt. Indonesia was scheduled for 4 January 2027; China and Myanmar have no date.',
+      vi: 'Xin COE cho công dân Việt Nam, Nepal hoặc Philippines đang sống ở nước mình cần giấy chứng nhận không mắc lao của cơ sở y tế chỉ định, có hiệu lực 180 ngày từ ngày chụp X-quang. Kỹ năng đặc định được miễn. Indonesia dự kiến từ 4/1/2027; Trung Quốc và Myanmar chưa có ngày.',
+      zh: '居住在菲律宾、尼泊尔、越南的该国公民申请认定证明书时，须提交指定医院的结核非发病证明，自拍X光起180天有效，特定技能除外。印度尼西亚原定2027年1月4日开始，中国和缅甸尚无日期。',
+      ne: 'नेपाल, फिलिपिन्स वा भियतनाममा बस्ने त्यहाँका नागरिकको COE का लागि तोकिएको क्लिनिकको क्षयरोग नभएको प्रमाणपत्र चाहिन्छ, जुन एक्सरेको 180 दिनसम्म मान्य हुन्छ। तोकुतेइ गिनोलाई छुट छ। इन्डोनेसियामा 4 जनवरी 2027 देखि भनिएको थियो; चीन र म्यानमारको मिति छैन।',
     },
   },
   {
     id: 'newborn-deadline',
-    patterns: ['newborn', 'newborn visa|deadline|when|how|fee|where|apply|duration|card|dependent'],
+    patterns: [
+      'newborn !fee',
+      'newborn visa|deadline|when|how|where|apply|duration|card|dependent',
+      'newborn visa deadline|when|how|where|fee',
+    ],
     source: SOURCES.acquisition,
+    caseTopics: ['when', 'where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'sponsor' } },
     question: {
       ja: '日本で子どもが生まれたら、いつまでに申請しますか？',
@@ -181,6 +191,7 @@ export const FAMILY_ENTRIES = [
     id: 'newborn-documents',
     patterns: ['newborn documents|passport', 'newborn documents|passport visa|apply|dependent'],
     source: SOURCES.newbornDocuments,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'sponsor' } },
     question: {
       ja: '赤ちゃんの在留資格取得に必要な書類は？',

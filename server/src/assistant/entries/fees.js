@@ -1,4 +1,22 @@
+import { formatDate } from '@sorotta/domain/dates/formatDate.js';
+import { RENEWAL_AND_CHANGE_FEES, summarizeFee } from '@sorotta/domain/procedures/fees.js';
+import { getProcedure } from '@sorotta/domain/procedures/index.js';
+import { createLocalizedText, interpolateText } from '@sorotta/domain/text/localizedText.js';
+import { formatFee, formatFeeBand, joinTexts } from '../passages/textBlocks.js';
 import { SOURCES } from './sources.js';
+
+const [RENEWAL_FEE, PREVIOUS_RENEWAL_FEE] = RENEWAL_AND_CHANGE_FEES;
+const [PERMANENT_FEE, PREVIOUS_PERMANENT_FEE] = getProcedure('permanent-work').feeSchedule;
+const [VISIT_FEE] = getProcedure('family-visit').feeSchedule;
+
+function formatEffectiveDate({ effectiveFrom }) {
+  return createLocalizedText((language) => formatDate(effectiveFrom, language));
+}
+
+/** `introduction` may contain `{date}`, the effective date of `fee`. */
+function describeFee(fee, introduction) {
+  return joinTexts([interpolateText(introduction, { date: formatEffectiveDate(fee) }), formatFee(fee)]);
+}
 
 /** @type {import('../types.js').Passage[]} */
 export const FEE_ENTRIES = [
@@ -11,7 +29,7 @@ export const FEE_ENTRIES = [
       'fee revenueStamp renew|change|visa !pay !paymentMethod !how !where',
     ],
     source: SOURCES.fees,
-    caseTopic: 'fee',
+    caseTopics: ['fee'],
     question: {
       ja: '更新や変更の手数料はいくらですか？',
       en: 'How much is the fee for a renewal or change?',
@@ -19,13 +37,13 @@ export const FEE_ENTRIES = [
       zh: '更新或变更的手续费是多少？',
       ne: 'नवीकरण वा परिवर्तनको शुल्क कति हो?',
     },
-    answer: {
-      ja: '2026年10月1日以降の受付分は、許可された期間により窓口で10,000〜75,000円です。1年は33,000円（オンライン27,000円）、3年は64,000円（56,000円）、5年は75,000円（65,000円）で、1人ごとにかかります。',
-      en: 'For applications received from 1 October 2026 it is ¥10,000 to ¥75,000 per person, by the period granted: ¥33,000 for 1 year (¥27,000 online), ¥64,000 for 3 years (¥56,000 online) and ¥75,000 for 5 years (¥65,000 online).',
-      vi: 'Hồ sơ nhận từ 1/10/2026: 10.000 đến 75.000 yên mỗi người, tùy thời hạn được cấp. 1 năm là 33.000 yên (trực tuyến 27.000), 3 năm là 64.000 yên (56.000), 5 năm là 75.000 yên (65.000).',
-      zh: '2026年10月1日起受理的申请，按获批期间每人收取10,000至75,000日元：1年33,000日元（在线27,000），3年64,000日元（在线56,000），5年75,000日元（在线65,000）。',
-      ne: '1 अक्टोबर 2026 देखिका आवेदनमा पाएको अवधिअनुसार प्रतिव्यक्ति 10,000 देखि 75,000 येन लाग्छ: 1 वर्षको 33,000 (अनलाइन 27,000), 3 वर्षको 64,000 (अनलाइन 56,000) र 5 वर्षको 75,000 (अनलाइन 65,000)।',
-    },
+    answer: describeFee(RENEWAL_FEE, {
+      ja: '{date}以降に受け付けられる更新・変更の、1人あたりの額です。',
+      en: 'This is the amount per person for a renewal or change received from {date}.',
+      vi: 'Đây là mức phí mỗi người cho hồ sơ gia hạn hoặc đổi tư cách nhận từ {date}.',
+      zh: '以下是{date}起受理的更新或变更的每人金额。',
+      ne: '{date} देखि दर्ता हुने नवीकरण वा परिवर्तनमा प्रतिव्यक्ति यति लाग्छ।',
+    }),
   },
   {
     id: 'fee-online',
@@ -38,13 +56,13 @@ export const FEE_ENTRIES = [
       zh: '在线申请的手续费更便宜吗？',
       ne: 'अनलाइन गर्दा शुल्क सस्तो पर्छ?',
     },
-    answer: {
-      ja: '3か月を超える期間なら安くなります。1年は27,000円（窓口33,000円）、3年は56,000円（64,000円）、5年は65,000円（75,000円）です。別に決済手数料330円か550円がかかります。',
-      en: 'Online filing is cheaper for any period over 3 months: ¥27,000 instead of ¥33,000 for 1 year, ¥56,000 instead of ¥64,000 for 3 years, and ¥65,000 instead of ¥75,000 for 5 years. A payment charge of ¥330 or ¥550 is added.',
-      vi: 'Nộp trực tuyến rẻ hơn với thời hạn trên 3 tháng: 1 năm là 27.000 thay vì 33.000 yên, 3 năm là 56.000 thay vì 64.000 yên, 5 năm là 65.000 thay vì 75.000 yên. Cộng thêm phí thanh toán 330 hoặc 550 yên.',
-      zh: '期间超过3个月时更便宜：1年27,000日元（窗口33,000），3年56,000日元（窗口64,000），5年65,000日元（窗口75,000）。另收330或550日元支付手续费。',
-      ne: '3 महिनाभन्दा लामो अवधिमा सस्तो पर्छ: 1 वर्षको 33,000 को सट्टा 27,000, 3 वर्षको 64,000 को सट्टा 56,000 र 5 वर्षको 75,000 को सट्टा 65,000 येन। भुक्तानी शुल्क 330 वा 550 येन थपिन्छ।',
-    },
+    answer: describeFee(RENEWAL_FEE, {
+      ja: '更新・変更は、3か月を超える期間ならオンラインのほうが安くなります。',
+      en: 'A renewal or change is cheaper online for any period over 3 months.',
+      vi: 'Gia hạn hoặc đổi tư cách trực tuyến rẻ hơn với thời hạn trên 3 tháng.',
+      zh: '更新或变更的期间超过3个月时，在线申请更便宜。',
+      ne: '3 महिनाभन्दा लामो अवधिको नवीकरण वा परिवर्तन अनलाइन गर्दा सस्तो पर्छ।',
+    }),
   },
   {
     id: 'fee-payment',
@@ -59,6 +77,7 @@ export const FEE_ENTRIES = [
       'pay fee renew apply result',
       'fee paymentMethod pay',
       'fee when pay apply',
+      'pay fee renew|change engineer|cook|student|dependent|skilledWorker|japaneseSpouse how|where|when',
     ],
     source: SOURCES.payment,
     question: {
@@ -77,6 +96,25 @@ export const FEE_ENTRIES = [
     },
   },
   {
+    id: 'revenue-stamps',
+    patterns: ['revenueStamp where|obtain', 'revenueStamp where obtain|fee|renew'],
+    source: SOURCES.revenueStamps,
+    question: {
+      ja: '収入印紙はどこで買えますか？',
+      en: 'Where do I buy revenue stamps?',
+      vi: 'Mua tem doanh thu ở đâu?',
+      zh: '收入印纸在哪里买？',
+      ne: 'राजस्व टिकट कहाँ किन्ने?',
+    },
+    answer: {
+      ja: '収入印紙は郵便局で買えます。コンビニにもありますが、少額のものだけのことが多いです。',
+      en: 'Buy revenue stamps (収入印紙) at a post office. Convenience stores sell them too, but often only in small amounts.',
+      vi: 'Mua tem doanh thu (収入印紙) ở bưu điện. Cửa hàng tiện lợi cũng bán nhưng thường chỉ có mệnh giá nhỏ.',
+      zh: '收入印纸可在邮局购买。便利店也有售，但往往只有小面额。',
+      ne: 'राजस्व टिकट (収入印紙) हुलाक कार्यालयमा किन्नुहोस्। कन्बिनीमा पनि पाइन्छ, तर प्रायः सानो रकमको मात्र।',
+    },
+  },
+  {
     id: 'fee-increase',
     patterns: ['fee ruleChange', 'fee ruleChange renew|change|permanent'],
     source: SOURCES.fees,
@@ -87,13 +125,22 @@ export const FEE_ENTRIES = [
       zh: '手续费什么时候上涨的？',
       ne: 'शुल्क कहिलेदेखि बढेको हो?',
     },
-    answer: {
-      ja: '2026年10月1日の受付分から、更新・変更は10,000〜75,000円、永住は200,000円になりました。2026年9月30日までに受け付けられた申請は、許可が後でも6,000円（オンライン5,500円）、永住は10,000円です。',
-      en: 'From 1 October 2026 a renewal or change costs ¥10,000 to ¥75,000, and permanent residence ¥200,000. An application received by 30 September 2026 keeps the old fee even if granted later: ¥6,000 (¥5,500 online), or ¥10,000 for permanent residence.',
-      vi: 'Từ 1/10/2026, gia hạn hoặc đổi tư cách là 10.000 đến 75.000 yên, vĩnh trú là 200.000 yên. Hồ sơ nhận đến 30/9/2026 vẫn theo mức cũ dù được cấp sau: 6.000 yên (trực tuyến 5.500), vĩnh trú 10.000 yên.',
-      zh: '2026年10月1日起，更新或变更为10,000至75,000日元，永住为200,000日元。2026年9月30日前受理的申请即使之后获批，仍按旧标准：6,000日元（在线5,500），永住10,000日元。',
-      ne: '1 अक्टोबर 2026 देखि नवीकरण वा परिवर्तनमा 10,000 देखि 75,000 र स्थायी बसोबासमा 200,000 येन लाग्छ। 30 सेप्टेम्बर 2026 सम्म दर्ता भएका आवेदनमा पुरानै शुल्क लाग्छ: 6,000 (अनलाइन 5,500), स्थायी बसोबासमा 10,000 येन।',
-    },
+    answer: interpolateText(
+      {
+        ja: '{date}の受付分から、更新・変更は{renewalFee}、永住は{permanentFee}になりました。それより前に受け付けられた申請は、許可が後でも{previousRenewalFee}、永住は{previousPermanentFee}です。',
+        en: 'From {date} a renewal or change costs {renewalFee}, and permanent residence {permanentFee}. An application received before that day keeps the old fee even if granted later: {previousRenewalFee}, or {previousPermanentFee} for permanent residence.',
+        vi: 'Từ {date}, gia hạn hoặc đổi tư cách là {renewalFee}, vĩnh trú là {permanentFee}. Hồ sơ nhận trước ngày đó vẫn theo mức cũ dù được cấp sau: {previousRenewalFee}, vĩnh trú {previousPermanentFee}.',
+        zh: '{date}起，更新或变更为{renewalFee}，永住为{permanentFee}。此前受理的申请即使之后获批，仍按旧标准：{previousRenewalFee}，永住{previousPermanentFee}。',
+        ne: '{date} देखि नवीकरण वा परिवर्तनमा {renewalFee} र स्थायी बसोबासमा {permanentFee} लाग्छ। त्यसअघि दर्ता भएका आवेदनमा पछि स्वीकृत भए पनि पुरानै शुल्क लाग्छ: {previousRenewalFee}, स्थायी बसोबासमा {previousPermanentFee}।',
+      },
+      {
+        date: formatEffectiveDate(RENEWAL_FEE),
+        renewalFee: summarizeFee(RENEWAL_FEE),
+        permanentFee: summarizeFee(PERMANENT_FEE),
+        previousRenewalFee: formatFeeBand(PREVIOUS_RENEWAL_FEE.bands[0]),
+        previousPermanentFee: summarizeFee(PREVIOUS_PERMANENT_FEE),
+      },
+    ),
   },
   {
     id: 'fee-reduction',
@@ -118,7 +165,7 @@ export const FEE_ENTRIES = [
     id: 'fee-permanent',
     patterns: ['fee permanent', 'fee permanent refusal'],
     source: SOURCES.permanentOverview,
-    caseTopic: 'fee',
+    caseTopics: ['fee'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'permanent' } },
     question: {
       ja: '永住申請の手数料はいくらですか？',
@@ -127,19 +174,19 @@ export const FEE_ENTRIES = [
       zh: '申请永住的费用是多少？',
       ne: 'स्थायी बसोबासको शुल्क कति हो?',
     },
-    answer: {
-      ja: '2026年10月1日以降の受付分は1人200,000円で、許可されたときだけ支払います。',
-      en: '¥200,000 per person for applications received from 1 October 2026. You pay only if it is granted.',
-      vi: '200.000 yên mỗi người với hồ sơ nhận từ 1/10/2026. Bạn chỉ trả khi được cấp.',
-      zh: '2026年10月1日起受理的申请为每人200,000日元，仅在获批时缴纳。',
-      ne: '1 अक्टोबर 2026 देखिका आवेदनमा प्रतिव्यक्ति 200,000 येन। स्वीकृत भए मात्र तिर्नुपर्छ।',
-    },
+    answer: describeFee(PERMANENT_FEE, {
+      ja: '{date}以降に受け付けられる永住申請の、1人あたりの額です。',
+      en: 'This is the amount per person for a permanent residence application received from {date}.',
+      vi: 'Đây là mức phí mỗi người cho hồ sơ vĩnh trú nhận từ {date}.',
+      zh: '以下是{date}起受理的永住申请的每人金额。',
+      ne: '{date} देखि दर्ता हुने स्थायी बसोबासको आवेदनमा प्रतिव्यक्ति यति लाग्छ।',
+    }),
   },
   {
     id: 'fee-visit',
     patterns: ['fee visit', 'fee visit parent|family|relative', 'fee parent|relative visa|bring'],
     source: SOURCES.visaFees,
-    caseTopic: 'fee',
+    caseTopics: ['fee'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'visit' } },
     question: {
       ja: '親族訪問ビザの手数料はいくらですか？',
@@ -148,19 +195,19 @@ export const FEE_ENTRIES = [
       zh: '探亲签证的费用是多少？',
       ne: 'भिजिट भिसाको शुल्क कति हो?',
     },
-    answer: {
-      ja: '2026年7月1日から、一次ビザは約15,000円、数次ビザは約30,000円で、現地通貨で支払います。免除や代理機関の料金は国によって異なります。',
-      en: 'From 1 July 2026, about ¥15,000 for single entry and ¥30,000 for multiple entry, paid in local currency. Exemptions and agency charges vary by country.',
-      vi: 'Từ 1/7/2026, khoảng 15.000 yên cho visa một lần và 30.000 yên cho visa nhiều lần, trả bằng tiền địa phương. Diện miễn phí và phí đại lý tùy từng nước.',
-      zh: '2026年7月1日起，单次签证约15,000日元，多次签证约30,000日元，以当地货币支付。免费范围和代办费因国家而异。',
-      ne: '1 जुलाई 2026 देखि एकपटकको करिब 15,000 र बहुप्रवेशको करिब 30,000 येन, स्थानीय मुद्रामा तिरिन्छ। छुट र एजेन्सी शुल्क देशअनुसार फरक हुन्छ।',
-    },
+    answer: describeFee(VISIT_FEE, {
+      ja: '{date}からの親族訪問ビザの額です。数次ビザはこれより高くなります。',
+      en: 'This is the amount for a visit visa from {date}. Multiple entry costs more.',
+      vi: 'Đây là mức phí visa thăm thân từ {date}. Visa nhiều lần có phí cao hơn.',
+      zh: '以下是{date}起探亲签证的金额，多次签证费用更高。',
+      ne: '{date} देखि भिजिट भिसामा यति लाग्छ। बहुप्रवेश भिसामा बढी लाग्छ।',
+    }),
   },
   {
     id: 'fee-eligibility',
-    patterns: ['fee eligibility', 'fee bring spouse|child|family'],
+    patterns: ['fee eligibility', 'fee bring|eligibility spouse|child|family|dependent !visit !income !savings'],
     source: SOURCES.eligibility,
-    caseTopic: 'fee',
+    caseTopics: ['fee'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'sponsor' } },
     question: {
       ja: '在留資格認定証明書に手数料はかかりますか？',

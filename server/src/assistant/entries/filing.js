@@ -13,7 +13,7 @@ export const FILING_ENTRIES = [
       'bureau address',
     ],
     source: SOURCES.jurisdiction,
-    caseTopic: 'where',
+    caseTopics: ['where'],
     screenLink: { route: 'Home' },
     question: {
       ja: 'どこの入管に申請しますか？',
@@ -91,16 +91,21 @@ export const FILING_ENTRIES = [
       ne: 'अनलाइन आवेदन दिन मिल्छ?',
     },
     answer: {
-      ja: '更新、変更、認定証明書、在留資格取得は、入管の在留申請オンラインシステムで申請できます。本人、法定代理人、近い親族、弁護士・行政書士、承認された勤務先や学校の職員が、利用者登録をして使います。永住とカードの手続きは対象外です。',
-      en: "A renewal, change, certificate of eligibility or newborn's status can go through the agency's online system. You, a legal representative, close relatives, lawyers, scriveners and approved employer or school staff can use it after registering. Permanent residence and card procedures are excluded.",
-      vi: 'Gia hạn, đổi tư cách, COE và tư cách cho trẻ mới sinh nộp được qua hệ thống trực tuyến của Cục. Bạn, người đại diện, người thân gần, luật sư, gyoseishoshi và nhân viên công ty hoặc trường được duyệt có thể dùng sau khi đăng ký. Không áp dụng cho vĩnh trú và thủ tục thẻ.',
-      zh: '更新、变更、认定证明书和在留资格取得可通过入管的在线系统申请。本人、法定代理人、近亲属、律师、行政书士及获批的单位或学校职员注册后即可使用。永住和在留卡手续除外。',
-      ne: 'नवीकरण, परिवर्तन, COE र नवजातको भिसा अध्यागमनको अनलाइन प्रणालीबाट हुन्छ। आफू, कानुनी प्रतिनिधि, नजिकका नातेदार, वकिल, ग्योसेइसोसी र स्वीकृत कम्पनी वा स्कुलका कर्मचारीले दर्ता गरेर चलाउन सक्छन्। स्थायी बसोबास र कार्डका काम हुँदैनन्।',
+      ja: '更新、変更、認定証明書、在留資格取得は、入管の在留申請オンラインシステムで申請できます。本人、法定代理人、近い親族、弁護士・行政書士、承認された勤務先や学校の職員が、利用者登録をして使います。永住とカードの手続きは対象外です。本人が使うには、通常マイナンバーカードを求められます。',
+      en: "A renewal, change, certificate of eligibility or newborn's status can go through the agency's online system. You, a legal representative, close relatives, lawyers, scriveners and approved employer or school staff can use it after registering. Permanent residence and card procedures are excluded. To file yourself, a My Number card is usually asked for.",
+      vi: 'Gia hạn, đổi tư cách, COE và tư cách cho trẻ mới sinh nộp được qua hệ thống trực tuyến của Cục. Bạn, người đại diện, người thân gần, luật sư, gyoseishoshi và nhân viên công ty hoặc trường được duyệt có thể dùng sau khi đăng ký. Không áp dụng cho vĩnh trú và thủ tục thẻ. Tự nộp thì thường cần thẻ My Number.',
+      zh: '更新、变更、认定证明书和在留资格取得可通过入管的在线系统申请。本人、法定代理人、近亲属、律师、行政书士及获批的单位或学校职员注册后即可使用。永住和在留卡手续除外。本人申请通常需要个人编号卡。',
+      ne: 'नवीकरण, परिवर्तन, COE र नवजातको भिसा अध्यागमनको अनलाइन प्रणालीबाट हुन्छ। आफू, कानुनी प्रतिनिधि, नजिकका नातेदार, वकिल, ग्योसेइसोसी र स्वीकृत कम्पनी वा स्कुलका कर्मचारीले दर्ता गरेर चलाउन सक्छन्। स्थायी बसोबास र कार्डका काम हुँदैनन्। आफैँ दिँदा प्रायः माइ नम्बर कार्ड मागिन्छ।',
     },
   },
   {
     id: 'online-exclusions',
-    patterns: ['online permanent|travel|reissue', 'online permanent|travel apply|renew', 'online lost card'],
+    patterns: [
+      'online permanent|travel|reissue',
+      'online permanent|travel apply|renew',
+      'online lost card',
+      'online permanent card|renew',
+    ],
     source: SOURCES.onlineScope,
     question: {
       ja: '永住もオンラインで申請できますか？',

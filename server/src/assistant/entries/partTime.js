@@ -61,6 +61,7 @@ export const PART_TIME_ENTRIES = [
       'partTime renew',
     ],
     source: SOURCES.partTimeApplication,
+    caseTopics: ['documents', 'where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '資格外活動許可はどうやって申請しますか？',
@@ -70,11 +71,11 @@ export const PART_TIME_ENTRIES = [
       ne: 'पार्ट टाइम अनुमतिको आवेदन कसरी दिने?',
     },
     answer: {
-      ja: '住所地の入管に資格外活動許可申請書を出します。手数料は無料で、標準処理期間は2週間〜2か月です。許可されると週28時間まで働けます。このアプリでは留学や家族滞在の更新に追加できます。',
-      en: 'File the application (資格外活動許可申請) at the bureau for your home address. It is free, takes 2 weeks to 2 months and allows 28 hours a week. In this app you can add it to a student or dependent renewal.',
-      vi: 'Nộp đơn 資格外活動許可申請 tại Cục nơi bạn sống. Miễn phí, mất 2 tuần đến 2 tháng, và cho phép làm 28 giờ một tuần. Trong ứng dụng, bạn có thể thêm đơn này khi gia hạn du học hoặc visa gia đình.',
-      zh: '向住址所属入管局提交资格外活动许可申请书。免费，标准处理时间为2周至2个月，获批后每周可工作28小时。在本应用中可随留学或家族滞在的更新一并添加。',
-      ne: 'आफ्नो क्षेत्रको अध्यागमनमा 資格外活動許可申請 बुझाउनुहोस्। निःशुल्क हो, 2 हप्तादेखि 2 महिना लाग्छ र हप्ताको 28 घण्टा काम गर्न पाइन्छ। यो एपमा विद्यार्थी वा डिपेन्डेन्ट नवीकरणसँगै थप्न सकिन्छ।',
+      ja: '住所地の入管に資格外活動許可申請書を出します。手数料は無料で、標準処理期間は2週間〜2か月です。留学や家族滞在の方は、許可されると週28時間まで働けます。このアプリでは留学や家族滞在の更新に追加できます。',
+      en: 'File the application (資格外活動許可申請) at the bureau for your home address. It is free, takes 2 weeks to 2 months and allows students and dependents 28 hours a week. In this app you can add it to a student or dependent renewal.',
+      vi: 'Nộp đơn 資格外活動許可申請 tại Cục nơi bạn sống. Miễn phí, mất 2 tuần đến 2 tháng, và cho phép du học sinh và người có visa gia đình làm 28 giờ một tuần. Trong ứng dụng, bạn có thể thêm đơn này khi gia hạn du học hoặc visa gia đình.',
+      zh: '向住址所属入管局提交资格外活动许可申请书。免费，标准处理时间为2周至2个月，获批后留学生和家族滞在者每周可工作28小时。在本应用中可随留学或家族滞在的更新一并添加。',
+      ne: 'आफ्नो क्षेत्रको अध्यागमनमा 資格外活動許可申請 बुझाउनुहोस्। निःशुल्क हो, 2 हप्तादेखि 2 महिना लाग्छ र विद्यार्थी तथा डिपेन्डेन्टले हप्ताको 28 घण्टा काम गर्न पाउँछन्। यो एपमा विद्यार्थी वा डिपेन्डेन्ट नवीकरणसँगै थप्न सकिन्छ।',
     },
   },
   {
@@ -136,6 +137,29 @@ export const PART_TIME_ENTRIES = [
       vi: 'Lao động kỹ năng đặc định và thực tập sinh không được làm thêm; người lưu trú ngắn hạn không được làm việc có lương.',
       zh: '特定技能和技能实习人员不能做副业，短期滞在者不能从事有报酬的工作。',
       ne: 'तोकुतेइ गिनो र प्राविधिक प्रशिक्षार्थीले अतिरिक्त काम गर्न पाउँदैनन्, र भिजिटमा आएकाले तलबी काम गर्न पाउँदैनन्।',
+    },
+  },
+  {
+    id: 'engineer-side-job',
+    patterns: [
+      'engineer partTime !student !dependent !spouse',
+      'engineer partTime hours|maximum|permission|how|documents !student !dependent !spouse',
+    ],
+    source: SOURCES.engineerSideJob,
+    screenLink: { route: 'Messages' },
+    question: {
+      ja: '技人国ビザで副業はできますか？',
+      en: 'Can I take a side job on an engineer visa?',
+      vi: 'Visa kỹ sư có được làm thêm không?',
+      zh: '技人国签证可以做副业吗？',
+      ne: 'इन्जिनियर भिसामा पार्ट टाइम गर्न मिल्छ?',
+    },
+    answer: {
+      ja: '技術・人文知識・国際業務の範囲内の副業なら、資格外活動許可は不要です。範囲外の仕事には事前の許可が必要なので、始める前に入管へ確認してください。',
+      en: 'A side job within the scope of the engineer status needs no extra permission. Any other paid work needs permission (資格外活動許可) first, so ask the bureau before you start.',
+      vi: 'Việc làm thêm thuộc phạm vi tư cách kỹ sư thì không cần xin phép. Việc ngoài phạm vi đó phải có giấy phép (資格外活動許可) trước, nên hãy hỏi Cục trước khi làm.',
+      zh: '副业属于技术·人文知识·国际业务范围的，不需要资格外活动许可。范围以外的工作须事先获得许可，请在开始前向入管局确认。',
+      ne: 'इन्जिनियर भिसाको दायराभित्रको अतिरिक्त काममा छुट्टै अनुमति चाहिँदैन। अरू कामका लागि पहिले अनुमति (資格外活動許可) चाहिने भएकाले सुरु गर्नुअघि अध्यागमनमा सोध्नुहोस्।',
     },
   },
   {

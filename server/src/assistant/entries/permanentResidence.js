@@ -16,6 +16,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
       'permanent work|engineer when',
       'permanent work|engineer apply when',
       'permanent work|engineer duration live|stay',
+      'permanent cook when',
     ],
     source: SOURCES.permanentGuideline,
     screenLink: { route: 'ProcedurePicker', params: { group: 'permanent' } },
@@ -42,7 +43,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
       'permanent taxCertificate|tax|pension years|documents',
     ],
     source: SOURCES.permanentWorkRoute,
-    caseTopic: 'documents',
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'permanent' } },
     question: {
       ja: '永住申請に必要な書類は？',
@@ -63,7 +64,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
     id: 'permanent-processing',
     patterns: ['permanent duration', 'permanent result when|duration'],
     source: SOURCES.permanentWorkRoute,
-    caseTopic: 'duration',
+    caseTopics: ['duration'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'permanent' } },
     question: {
       ja: '永住の審査はどのくらいかかりますか？',
@@ -84,10 +85,11 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
     id: 'permanent-spouse-route',
     patterns: [
       'permanent japaneseSpouse|permanentSpouse|marriage|child',
-      'permanent japaneseSpouse|permanentSpouse|marriage|spouse|child years|when|requirements|duration',
+      'permanent japaneseSpouse|permanentSpouse|marriage|spouse|child years|when|requirements',
+      'permanent japaneseSpouse|permanentSpouse|marriage duration !result',
       'permanent marriage japanesePerson',
       'permanent marriage japanesePerson years|duration|when',
-    ],
+    ].map((pattern) => `${pattern} !bring`),
     source: SOURCES.permanentGuideline,
     screenLink: { route: 'ProcedurePicker', params: { group: 'permanent' } },
     question: {

@@ -76,11 +76,11 @@ export const PREPARATION_ENTRIES = [
       ne: 'बच्चाको पनि फोटो चाहिन्छ?',
     },
     answer: {
-      ja: '2026年6月14日から、1歳以上は写真が必要です。1歳未満の子と、3か月以下の在留期間の更新では不要です。',
-      en: 'Since 14 June 2026 a photo is needed from age 1. None is needed for a child under 1, or for a renewal of 3 months or less.',
-      vi: 'Từ 14/6/2026, trẻ từ 1 tuổi cần ảnh. Trẻ dưới 1 tuổi và trường hợp gia hạn từ 3 tháng trở xuống không cần.',
-      zh: '2026年6月14日起，1岁以上需要照片。未满1岁或更新3个月以下期间的不需要。',
-      ne: '14 जुन 2026 देखि 1 वर्ष पुगेपछि चाहिन्छ। 1 वर्षमुनिका बच्चा र 3 महिना वा कमको नवीकरणमा चाहिँदैन।',
+      ja: '2026年6月14日から、1歳以上は写真が必要です。1歳未満の子と、3か月以下の在留期間の更新では不要です。認定証明書では、通常は年齢にかかわらず求められます。',
+      en: 'Since 14 June 2026 a photo is needed from age 1. None is needed for a child under 1, or for a renewal of 3 months or less. For a certificate of eligibility, one is usually asked for at any age.',
+      vi: 'Từ 14/6/2026, trẻ từ 1 tuổi cần ảnh. Trẻ dưới 1 tuổi và trường hợp gia hạn từ 3 tháng trở xuống không cần. Khi xin COE, thường tuổi nào cũng cần ảnh.',
+      zh: '2026年6月14日起，1岁以上需要照片。未满1岁或更新3个月以下期间的不需要。申请认定证明书时，通常不论年龄都要照片。',
+      ne: '14 जुन 2026 देखि 1 वर्ष पुगेपछि चाहिन्छ। 1 वर्षमुनिका बच्चा र 3 महिना वा कमको नवीकरणमा चाहिँदैन। COE मा भने प्रायः जुनसुकै उमेरमा फोटो मागिन्छ।',
     },
   },
   {
@@ -109,7 +109,7 @@ export const PREPARATION_ENTRIES = [
       'translation documents|certificate|kinshipCertificate|visa|apply',
       'foreignLanguage documents|certificate|kinshipCertificate',
       'translation documents|certificate|kinshipCertificate japaneseAbility|foreignLanguage|dependent !myself !who',
-      'translation !myself !who',
+      'translation !myself !who !greeting',
     ],
     source: SOURCES.immigrationRules,
     question: {
@@ -143,7 +143,7 @@ export const PREPARATION_ENTRIES = [
     },
     answer: {
       ja: '申請人本人を含め、誰が翻訳してもかまいません。正確に訳し、翻訳者の署名と日付を入れてください。',
-      en: 'Anyone may translate, you included; a certified translator is not required. It must be accurate, and signed and dated by the translator.',
+      en: 'Anyone may translate, you included. It must be accurate, and signed and dated by the translator.',
       vi: 'Ai dịch cũng được, kể cả chính bạn. Bản dịch phải chính xác, có chữ ký của người dịch và ngày dịch.',
       zh: '包括申请人本人在内，谁翻译都行。译文须准确，并由翻译者签名、注明日期。',
       ne: 'आवेदकसहित जोसुकैले अनुवाद गर्न सक्छ। अनुवाद सही हुनुपर्छ र अनुवादकको हस्ताक्षर र मिति चाहिन्छ।',

@@ -6,7 +6,7 @@ export const RENEWAL_ENTRIES = [
     id: 'renewal-window',
     patterns: ['renew when|deadline', 'renew|apply earlier', 'apply when|deadline', 'deadline'],
     source: SOURCES.renewal,
-    caseTopic: 'when',
+    caseTopics: ['when'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '在留期間の更新はいつから申請できますか？',
@@ -65,9 +65,9 @@ export const RENEWAL_ENTRIES = [
   },
   {
     id: 'renewal-documents',
-    patterns: ['renew documents', 'documents', 'renew|apply passport', 'visa documents'],
+    patterns: ['renew documents', 'documents', 'renew|apply passport', 'visa documents', 'visa|card expire documents'],
     source: SOURCES.engineer,
-    caseTopic: 'documents',
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '更新にはどんな書類が必要ですか？',
@@ -95,7 +95,7 @@ export const RENEWAL_ENTRIES = [
       'renew newCard when|duration',
     ],
     source: SOURCES.renewal,
-    caseTopic: 'duration',
+    caseTopics: ['duration'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '更新の審査はどのくらいかかりますか？',
@@ -138,6 +138,30 @@ export const RENEWAL_ENTRIES = [
     },
   },
   {
+    id: 'renewal-last-days',
+    patterns: [
+      'visa|card|renew expire imminent|notFiled !pending !result !permanent !passport !travel',
+      'visa|card|renew expire imminent notFiled !permanent',
+      'online deadline apply|renew !report',
+    ],
+    source: SOURCES.gracePeriod,
+    screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
+    question: {
+      ja: 'ビザが明日切れますが、まだ申請していません。',
+      en: 'My visa expires tomorrow and I have not applied yet.',
+      vi: 'Ngày mai visa hết hạn mà tôi chưa nộp.',
+      zh: '签证明天到期，还没申请怎么办？',
+      ne: 'भिसा भोलि सकिन्छ, तर आवेदन दिएको छैन।',
+    },
+    answer: {
+      ja: '在留期間の最終日までに、できるだけ早く住所地の入管の窓口で更新を申請してください。最終日はオンラインでは申請できないとされています。書類が足りないときも窓口で相談してください。期限内に申請すれば、結果が出るまで（満了日から最長2か月）在留できます。',
+      en: 'File the renewal at the counter of the bureau for your address as soon as you can, and by the last day of your stay. Online filing is said to be closed on that day. If papers are missing, go anyway and ask. Once you have filed in time, you may stay until the decision, up to 2 months past expiry.',
+      vi: 'Hãy nộp gia hạn tại quầy của Cục nơi bạn sống càng sớm càng tốt, chậm nhất là ngày cuối của thời hạn lưu trú. Được biết ngày đó không nộp trực tuyến được. Nếu còn thiếu giấy tờ, vẫn hãy đến hỏi. Nộp đúng hạn thì được ở lại đến khi có kết quả, tối đa 2 tháng sau ngày hết hạn.',
+      zh: '请尽快到住址所属入管局的窗口申请更新，最迟不超过在留期间最后一天。据了解，当天不能在线申请。材料不齐也请先去窗口咨询。按时提交后，可在留至出结果，最长到期后2个月。',
+      ne: 'सकेसम्म छिटो, ढिलोमा बसाइको अन्तिम दिनसम्म आफ्नो क्षेत्रको अध्यागमनको काउन्टरमा नवीकरण बुझाउनुहोस्। त्यो दिन अनलाइन मिल्दैन भनिन्छ। कागजात नपुगे पनि गएर सोध्नुहोस्। समयमै बुझाएपछि निर्णय नआउन्जेल, म्याद सकिएको बढीमा 2 महिनासम्म बस्न पाइन्छ।',
+    },
+  },
+  {
     id: 'overstay',
     patterns: [
       'overstay',
@@ -145,6 +169,7 @@ export const RENEWAL_ENTRIES = [
       'forgot renew',
       'forgot renew expire|expired|deadline',
       'expired visa|card renew|how',
+      'expired visa|card notFiled',
     ],
     source: SOURCES.renewal,
     screenLink: { route: 'Messages' },
@@ -156,11 +181,34 @@ export const RENEWAL_ENTRIES = [
       ne: 'नवीकरण गर्न बिर्सेँ, भिसाको म्याद सकियो। अब के गर्ने?',
     },
     answer: {
-      ja: '更新を申請できるのは在留期間の最終日までです。申請しないまま過ぎた場合は、パスポートと在留カードを持ってすぐ入管へ行き、行政書士か弁護士にも相談してください。',
-      en: 'A renewal must be filed by the last day of your stay. If that day passed without an application, go to the immigration bureau at once with your passport and residence card, and talk to a scrivener or lawyer.',
-      vi: 'Đơn gia hạn phải nộp chậm nhất vào ngày cuối của thời hạn lưu trú. Nếu đã quá hạn mà chưa nộp, hãy mang hộ chiếu và thẻ cư trú đến Cục ngay, đồng thời hỏi gyoseishoshi hoặc luật sư.',
-      zh: '更新必须在在留期间最后一天前申请。如果未申请就已过期，请立即带护照和在留卡去入管局，并咨询行政书士或律师。',
-      ne: 'नवीकरणको आवेदन बसाइको अन्तिम दिनसम्ममा दिनुपर्छ। आवेदन नदिई म्याद नाघेको छ भने राहदानी र कार्ड लिएर तुरुन्त अध्यागमन जानुहोस् र ग्योसेइसोसी वा वकिलसँग सल्लाह लिनुहोस्।',
+      ja: '更新を申請できるのは在留期間の最終日までです。申請しないまま過ぎた場合は、パスポートと在留カードを持ってすぐ入管へ行き、行政書士か弁護士にも相談してください。期限内に申請していれば、結果が出るまで（満了日から最長2か月）在留できます。',
+      en: 'A renewal must be filed by the last day of your stay. If that day passed without an application, go to the immigration bureau at once with your passport and residence card, and talk to a scrivener or lawyer. If you did file in time, you may stay until the decision, up to 2 months past expiry.',
+      vi: 'Đơn gia hạn phải nộp chậm nhất vào ngày cuối của thời hạn lưu trú. Nếu đã quá hạn mà chưa nộp, hãy mang hộ chiếu và thẻ cư trú đến Cục ngay, đồng thời hỏi gyoseishoshi hoặc luật sư. Nếu đã nộp đúng hạn, bạn được ở lại đến khi có kết quả, tối đa 2 tháng sau ngày hết hạn.',
+      zh: '更新必须在在留期间最后一天前申请。如果未申请就已过期，请立即带护照和在留卡去入管局，并咨询行政书士或律师。如已按时申请，可在留至出结果，最长到期后2个月。',
+      ne: 'नवीकरणको आवेदन बसाइको अन्तिम दिनसम्ममा दिनुपर्छ। आवेदन नदिई म्याद नाघेको छ भने राहदानी र कार्ड लिएर तुरुन्त अध्यागमन जानुहोस् र ग्योसेइसोसी वा वकिलसँग सल्लाह लिनुहोस्। समयमै आवेदन दिएको भए निर्णय नआउन्जेल, म्याद सकिएको बढीमा 2 महिनासम्म बस्न पाइन्छ।',
+    },
+  },
+  {
+    id: 'passport-expiry',
+    patterns: [
+      'passport expire|expired|validity renew|change|apply|visa',
+      'passport expire|expired|validity renew|change visa|deadline|how',
+    ],
+    source: SOURCES.passportExpiry,
+    screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
+    question: {
+      ja: 'パスポートが切れていてもビザを更新できますか？',
+      en: 'Can I renew my visa if my passport has expired?',
+      vi: 'Hộ chiếu hết hạn có gia hạn visa được không?',
+      zh: '护照到期了还能续签吗？',
+      ne: 'राहदानीको म्याद सकिए पनि भिसा नवीकरण गर्न मिल्छ?',
+    },
+    answer: {
+      ja: '更新や変更ではパスポートを見せますが、有効なものがなくても申請できます。新しいパスポートを待つ間に在留期限を過ぎないようにし、どんな説明を添えるか入管に確認してください。',
+      en: 'You show your passport at a renewal or change, but you can apply even without a valid one. Do not let your stay end while you wait for a new passport, and ask the bureau what explanation to attach.',
+      vi: 'Khi gia hạn hoặc đổi tư cách phải xuất trình hộ chiếu, nhưng không có hộ chiếu còn hạn vẫn nộp được. Đừng để quá hạn lưu trú trong lúc chờ hộ chiếu mới, và hãy hỏi Cục cần kèm giải trình gì.',
+      zh: '更新或变更时须出示护照，但没有有效护照也可以申请。不要因等新护照而错过在留期限，并请向入管局确认需附什么说明。',
+      ne: 'नवीकरण वा परिवर्तनमा राहदानी देखाउनुपर्छ, तर मान्य राहदानी नभए पनि आवेदन दिन सकिन्छ। नयाँ राहदानी पर्खँदा बसाइको म्याद ननघाउनुहोस् र कस्तो स्पष्टीकरण राख्ने भनी अध्यागमनमा सोध्नुहोस्।',
     },
   },
   {
@@ -174,6 +222,7 @@ export const RENEWAL_ENTRIES = [
       'student renew !when !deadline !duration !fee !where !online !expire !expired !pending !partTime',
     ],
     source: SOURCES.studentRenewal,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '留学ビザの更新に必要な書類は？',
@@ -183,17 +232,18 @@ export const RENEWAL_ENTRIES = [
       ne: 'विद्यार्थी भिसा नवीकरणमा कुन कागजात चाहिन्छ?',
     },
     answer: {
-      ja: '申請書（学校が作るページを含む）、写真、パスポート、在留カード、在学証明書、成績証明書、提出書類一覧表です。前回の申請後に通った別の学校があれば、その出席・成績・卒業の証明書も出します。',
-      en: "The form with the school's sheets, a photo, passport, residence card, certificate of enrolment, transcript and the checklist of papers. Add attendance, grade and graduation certificates from each other school you attended since your last application.",
-      vi: 'Đơn (gồm phần do trường lập), ảnh, hộ chiếu, thẻ cư trú, giấy chứng nhận đang học, bảng điểm và bảng kê giấy tờ. Nếu từ lần nộp trước bạn học trường khác, thêm giấy chuyên cần, bảng điểm và giấy tốt nghiệp của trường đó.',
-      zh: '申请表（含学校填写页）、照片、护照、在留卡、在学证明、成绩证明和材料一览表。上次申请后如读过其他学校，还需该校的出勤、成绩和毕业证明。',
-      ne: 'स्कुलले भर्ने पानासहितको फारम, फोटो, राहदानी, कार्ड, अध्ययनरत प्रमाणपत्र, मार्कसिट र कागजातको सूची। अघिल्लो आवेदनपछि अर्को स्कुल पढेको भए त्यहाँको हाजिरी, अङ्क र उत्तीर्ण प्रमाणपत्र पनि चाहिन्छ।',
+      ja: '申請書（学校が作るページを含む）、写真、パスポート、在留カード、在学証明書、成績証明書、提出書類一覧表です。前回の申請後に通った各学校の出席・成績・卒業の証明書も出します。生活費の証明を求められることもあります。',
+      en: "The form with the school's sheets, a photo, passport, residence card, certificate of enrolment, transcript and the checklist of papers. Add attendance, grade and graduation certificates from each school you attended since your last application. Proof of how you pay your living costs may be asked for too.",
+      vi: 'Đơn (gồm phần do trường lập), ảnh, hộ chiếu, thẻ cư trú, giấy chứng nhận đang học, bảng điểm và bảng kê giấy tờ. Thêm giấy chuyên cần, bảng điểm và giấy tốt nghiệp của từng trường bạn học từ lần nộp trước. Cũng có thể cần chứng minh chi phí sinh hoạt.',
+      zh: '申请表（含学校填写页）、照片、护照、在留卡、在学证明、成绩证明和材料一览表。还需上次申请后就读的各学校的出勤、成绩和毕业证明。也可能需要生活费来源证明。',
+      ne: 'स्कुलले भर्ने पानासहितको फारम, फोटो, राहदानी, कार्ड, अध्ययनरत प्रमाणपत्र, मार्कसिट र कागजातको सूची। अघिल्लो आवेदनपछि पढेका हरेक स्कुलको हाजिरी, अङ्क र उत्तीर्ण प्रमाणपत्र पनि चाहिन्छ। खर्च कसरी धानेको भन्ने प्रमाण पनि मागिन सक्छ।',
     },
   },
   {
     id: 'cook-renewal',
     patterns: ['cook', 'cook documents', 'cook renew documents|how'],
     source: SOURCES.cook,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '調理師（技能）の更新に必要な書類は？',
@@ -214,6 +264,7 @@ export const RENEWAL_ENTRIES = [
     id: 'long-term-renewal',
     patterns: ['longTerm', 'longTerm documents', 'longTerm renew documents|how'],
     source: SOURCES.longTermResident,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '定住者の更新に必要な書類は？',
@@ -253,6 +304,30 @@ export const RENEWAL_ENTRIES = [
       vi: 'Nợ thuế có thể ảnh hưởng đến gia hạn. Cục thấy khoản nợ trên giấy chứng nhận nộp thuế. Với kỹ năng đặc định, Cục còn kiểm tra bảo hiểm y tế quốc dân, nenkin và yêu cầu cam kết đóng. Hãy đóng trước khi nộp hoặc hỏi tòa thị chính.',
       zh: '欠缴可能影响更新。入管局通过纳税证明查看欠缴情况；特定技能还会核查国民健康保险和年金，有欠缴须交誓约书。请在申请前缴清，或向市区役所咨询。',
       ne: 'बक्यौताले नवीकरणमा असर पार्न सक्छ। कर तिरेको प्रमाणपत्रमा बक्यौता देखिन्छ। विशेष सीप कामदारको स्वास्थ्य बीमा र पेन्सन पनि हेरिन्छ र तिर्ने कबुलियत मागिन्छ। आवेदनअघि तिर्नुहोस् वा नगर कार्यालयमा सल्लाह लिनुहोस्।',
+    },
+  },
+  {
+    id: 'unpaid-insurance',
+    patterns: [
+      'unpaid insurance renew|change|visa !tax !pension !skilledWorker !permanent',
+      'unpaid insurance renew|change visa !tax !pension !skilledWorker !permanent',
+      'insurance ruleChange !permanent',
+    ],
+    source: SOURCES.unpaidInsurance,
+    screenLink: { route: 'Messages' },
+    question: {
+      ja: '国民健康保険の滞納について新しいルールはありますか？',
+      en: 'Is there a new rule on unpaid health insurance?',
+      vi: 'Có quy định mới về nợ bảo hiểm y tế không?',
+      zh: '欠缴国民健康保险有新规吗？',
+      ne: 'स्वास्थ्य बीमा नतिरेकोबारे नयाँ नियम छ?',
+    },
+    answer: {
+      ja: '2027年6月から、国民健康保険に未納があると更新や変更を原則認めない方針が報じられています。申請前に納めるか、役所に相談してください。',
+      en: 'Under a reported plan, unpaid national health insurance will in principle bar a renewal or change from June 2027. Pay before you file, or talk to your city office.',
+      vi: 'Theo báo chí, dự kiến từ tháng 6/2027, người nợ bảo hiểm y tế quốc dân về nguyên tắc sẽ không được gia hạn hoặc đổi tư cách. Hãy đóng trước khi nộp hoặc hỏi tòa thị chính.',
+      zh: '据报道，计划从2027年6月起，欠缴国民健康保险的原则上不予更新或变更。请在申请前缴清，或向市区役所咨询。',
+      ne: 'समाचारअनुसार जुन 2027 देखि राष्ट्रिय स्वास्थ्य बीमा नतिरेकालाई सामान्यतया नवीकरण वा परिवर्तन नदिने योजना छ। आवेदनअघि तिर्नुहोस् वा नगर कार्यालयमा सल्लाह लिनुहोस्।',
     },
   },
 ];

@@ -6,6 +6,7 @@ export const SKILLED_WORK_ENTRIES = [
     id: 'skilled-worker-renewal',
     patterns: ['skilledWorker documents', 'skilledWorker renew documents|how'],
     source: SOURCES.skilledWorkerRenewal,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '特定技能の更新に必要な書類は？',
@@ -26,6 +27,7 @@ export const SKILLED_WORK_ENTRIES = [
     id: 'skilled-worker-change',
     patterns: ['skilledWorker change|intern', 'skilledWorker change|intern documents|how'],
     source: SOURCES.skilledWorkerChange,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'change' } },
     question: {
       ja: '特定技能への変更に必要な書類は？',
@@ -101,7 +103,7 @@ export const SKILLED_WORK_ENTRIES = [
       ne: 'उच्च दक्ष भिसाका लागि कति पोइन्ट चाहिन्छ?',
     },
     answer: {
-      ja: '70点以上が必要で、ポイント計算表と証明資料を出します。学歴（博士30、修士20、学士10）、職歴、年収、年齢（30歳未満15）とボーナスの合計です。専門・技術分野と経営分野は年収300万円以上も条件です。',
+      ja: '70点以上が必要で、ポイント計算表と証明資料を出します。学歴（専門・技術分野は博士30、修士20、学士10）、職歴、年収、年齢（30歳未満15）とボーナスの合計です。専門・技術分野と経営分野は年収300万円以上も条件です。',
       en: "70 points, shown on the points sheet with evidence. They come from your degree (for specialists: doctorate 30, master's 20, bachelor's 10), experience, pay, age (15 if under 30) and bonuses. Specialists and managers also need pay of at least ¥3 million a year.",
       vi: 'Cần 70 điểm, nộp bảng tính điểm kèm bằng chứng. Điểm tính theo bằng cấp (chuyên môn: tiến sĩ 30, thạc sĩ 20, cử nhân 10), kinh nghiệm, lương, tuổi (dưới 30 được 15) và điểm thưởng. Diện chuyên môn và quản lý cần lương từ 3 triệu yên một năm.',
       zh: '需要70分，并提交积分表和证明。分数来自学历（专业技术类：博士30、硕士20、学士10）、工作经验、年收入、年龄（未满30岁15分）和加分项。专业技术类和经营类还须年收入300万日元以上。',

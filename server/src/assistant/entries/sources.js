@@ -81,5 +81,12 @@ export const SOURCES = {
   inactivity: { url: 'https://lighthouse66.com/justifiable-reasons-for-not-revoking-status-of-residence-1' },
   revocation: { url: 'https://itoyuki.info/archives/240' },
   refusal: { url: 'https://fuse-law.jp/html/visa_disapproval.html' },
-  resultNotice: { url: encodeURI('http://www.yakoffice.com/申請に対する結果　入管からのハガキを受け取る/') },
+  resultNotice: {
+    url: encodeURI('https://dejimalaw.com/dejima_post/入管から在留資格を許可された時に提出するもの'),
+    checkedAt: '2022-09-15',
+  },
+  unpaidInsurance: { url: 'https://news.livedoor.com/topics/detail/29917914/', checkedAt: '2025-11-04' },
+  revenueStamps: { url: 'https://kikuchi-immigration-services.com/blog/august-7-2021', checkedAt: '2021-08-07' },
+  passportExpiry: { url: 'https://onwa-office.best/2025/07/04/visa_passport/', checkedAt: '2025-07-04' },
+  engineerSideJob: { url: 'https://office-hiura.com/archives/997' },
 };

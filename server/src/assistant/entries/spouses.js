@@ -6,6 +6,7 @@ export const SPOUSE_ENTRIES = [
     id: 'spouse-renewal',
     patterns: ['japaneseSpouse renew documents|how'],
     source: SOURCES.spouseRenewal,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '日本人の配偶者の更新に必要な書類は？',
@@ -37,6 +38,7 @@ export const SPOUSE_ENTRIES = [
       'japaneseSpouse apply|obtain how',
     ],
     source: SOURCES.spouseChange,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'change' } },
     question: {
       ja: '日本人と結婚しました。配偶者ビザには何が必要ですか？',
@@ -46,8 +48,8 @@ export const SPOUSE_ENTRIES = [
       ne: 'जापानीसँग विवाह गरेपछि स्पाउस भिसाका लागि के चाहिन्छ?',
     },
     answer: {
-      ja: '変更（海外からなら認定証明書）を申請します。戸籍謄本、本国の結婚証明書と訳文、課税・納税証明書、身元保証書、住民票、質問書、2人の写真2〜3枚やメッセージの記録が必要です。',
-      en: "Apply for a change of status, or a certificate of eligibility from abroad. You need the family register, your country's marriage certificate with a translation, tax certificates, a guarantee letter, the residence certificate, the questionnaire, and 2 or 3 photos together or chat records.",
+      ja: '変更（海外からなら認定証明書）を申請します。戸籍謄本、本国の結婚証明書と訳文、課税・納税証明書、身元保証書、住民票、質問書、2人の写真2〜3枚とメッセージの記録が必要です。',
+      en: "Apply for a change of status, or a certificate of eligibility from abroad. You need the family register, your country's marriage certificate with a translation, tax certificates, a guarantee letter, the residence certificate, the questionnaire, and 2 or 3 photos together, with chat records.",
       vi: 'Xin đổi tư cách, hoặc xin COE nếu đang ở nước ngoài. Cần hộ tịch, giấy kết hôn của nước bạn kèm bản dịch, giấy thuế, giấy bảo lãnh, phiếu cư dân, bản câu hỏi, 2–3 ảnh chụp chung và lịch sử tin nhắn.',
       zh: '申请变更（人在海外则申请认定证明书）。需要户籍誊本、本国结婚证及译文、课税和纳税证明、身元保证书、住民票、质问书，以及2至3张合影和聊天记录。',
       ne: 'भिसा परिवर्तन, वा विदेशबाट भए COE को आवेदन दिनुहोस्। कोसेकी, आफ्नो देशको विवाह दर्ता र अनुवाद, करका प्रमाणपत्र, जमानी पत्र, जुमिनह्यो, प्रश्नावली, सँगैका 2–3 फोटो र कुराकानीको रेकर्ड चाहिन्छ।',
@@ -57,6 +59,7 @@ export const SPOUSE_ENTRIES = [
     id: 'permanent-spouse',
     patterns: ['permanentSpouse', 'permanentSpouse documents', 'permanentSpouse renew documents|how'],
     source: SOURCES.permanentSpouseRenewal,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
       ja: '永住者の配偶者の更新に必要な書類は？',

@@ -31,7 +31,7 @@ export const STATUS_CHANGE_ENTRIES = [
       'change result when|duration',
     ],
     source: SOURCES.change,
-    caseTopic: 'duration',
+    caseTopics: ['duration'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'change' } },
     question: {
       ja: '在留資格変更の審査はどのくらいかかりますか？',
@@ -63,6 +63,7 @@ export const STATUS_CHANGE_ENTRIES = [
       'student change work|company visa',
     ],
     source: SOURCES.engineer,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'change' } },
     question: {
       ja: '留学から就労ビザへの変更には何が必要ですか？',
@@ -136,6 +137,7 @@ export const STATUS_CHANGE_ENTRIES = [
     id: 'job-hunting-documents',
     patterns: ['jobHunting documents', 'jobHunting documents change|graduate|visa'],
     source: SOURCES.jobHuntingDocuments,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'change' } },
     question: {
       ja: '就職活動の特定活動に必要な書類は？',

@@ -17,6 +17,7 @@ export const VISIT_ENTRIES = [
       'parent documents',
     ],
     source: SOURCES.visitDocuments,
+    caseTopics: ['documents'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'visit' } },
     question: {
       ja: '親を親族訪問で呼ぶには何が必要ですか？',
@@ -26,11 +27,11 @@ export const VISIT_ENTRIES = [
       ne: 'आमाबुबालाई भिजिटमा बोलाउन के चाहिन्छ?',
     },
     answer: {
-      ja: '日本側が招へい理由書と滞在予定表を作って送り、本人が自国で短期滞在ビザを申請します。本人はパスポート、写真付き申請書、親族関係と資金の証明、航空便の予約を用意します。費用を日本側が持つなら身元保証書、所得証明、住民票も必要です。滞在は最長90日です。',
-      en: 'You write an invitation letter and a schedule of stay and send them; the visitor applies for a short-stay visa at home with a passport, form with photo, proof of kinship and funds, and a flight reservation. If you pay, add a guarantee letter, income certificate and residence certificate. The stay is at most 90 days.',
-      vi: 'Bạn lập thư mời và lịch trình rồi gửi về; người thân xin visa ngắn hạn ở nước mình với hộ chiếu, đơn có ảnh, giấy chứng minh quan hệ, tài chính và đặt chỗ máy bay. Nếu bạn chi trả, thêm giấy bảo lãnh, chứng nhận thu nhập và phiếu cư dân. Ở tối đa 90 ngày.',
-      zh: '你写好邀请理由书和滞在预定表寄回，由本人在本国申请短期签证，并准备护照、贴照片的申请表、亲属关系和资金证明、机票预订。费用由你承担的，另加身元保证书、收入证明和住民票。最长停留90天。',
-      ne: 'तपाईंले निमन्त्रणा पत्र र बसाइ तालिका पठाउनुहुन्छ; आउने व्यक्तिले राहदानी, फोटोसहितको फारम, नाता र खर्चको प्रमाण, टिकट बुकिङसहित आफ्नै देशमा आवेदन दिन्छन्। खर्च तपाईंले बेहोर्ने भए जमानी पत्र, आय प्रमाणपत्र र जुमिनह्यो थप्नुहोस्। बसाइ बढीमा 90 दिन।',
+      ja: '日本側が招へい理由書と滞在予定表を作り、在留カードとパスポートの写しと一緒に送り、本人が自国で短期滞在ビザを申請します。本人はパスポート、写真付き申請書、親族関係と資金の証明、航空便の予約を用意します。費用を日本側が持つなら身元保証書、所得証明、住民票も必要です。滞在は最長90日です。',
+      en: 'You write an invitation letter and a schedule of stay and send them with copies of your residence card and passport; the visitor applies for a short-stay visa at home with a passport, form with photo, proof of kinship and funds, and a flight reservation. If you pay, add a guarantee letter, income certificate and residence certificate. The stay is at most 90 days.',
+      vi: 'Bạn lập thư mời và lịch trình rồi gửi về kèm bản sao thẻ cư trú và hộ chiếu của bạn; người thân xin visa ngắn hạn ở nước mình với hộ chiếu, đơn có ảnh, giấy chứng minh quan hệ, tài chính và đặt chỗ máy bay. Nếu bạn chi trả, thêm giấy bảo lãnh, chứng nhận thu nhập và phiếu cư dân. Ở tối đa 90 ngày.',
+      zh: '你写好邀请理由书和滞在预定表，连同在留卡和护照复印件寄回，由本人在本国申请短期签证，并准备护照、贴照片的申请表、亲属关系和资金证明、机票预订。费用由你承担的，另加身元保证书、收入证明和住民票。最长停留90天。',
+      ne: 'तपाईंले निमन्त्रणा पत्र, बसाइ तालिका र आफ्नो कार्ड तथा राहदानीको प्रतिलिपि पठाउनुहुन्छ; आउने व्यक्तिले राहदानी, फोटोसहितको फारम, नाता र खर्चको प्रमाण, टिकट बुकिङसहित आफ्नै देशमा आवेदन दिन्छन्। खर्च तपाईंले बेहोर्ने भए जमानी पत्र, आय प्रमाणपत्र र जुमिनह्यो थप्नुहोस्। बसाइ बढीमा 90 दिन।',
     },
   },
   {
@@ -61,7 +62,7 @@ export const VISIT_ENTRIES = [
     id: 'visit-processing',
     patterns: ['visit duration', 'visit duration parent|relative', 'visit result when'],
     source: SOURCES.visaQuestions,
-    caseTopic: 'duration',
+    caseTopics: ['duration'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'visit' } },
     question: {
       ja: '親族訪問ビザの審査はどのくらいかかりますか？',
@@ -112,7 +113,7 @@ export const VISIT_ENTRIES = [
       'embassy visit|parent',
     ],
     source: SOURCES.visaVenue,
-    caseTopic: 'where',
+    caseTopics: ['where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'visit' } },
     question: {
       ja: '親族訪問ビザはどこで申請しますか？',
@@ -122,10 +123,10 @@ export const VISIT_ENTRIES = [
       ne: 'भिजिट भिसाको आवेदन कहाँ दिने?',
     },
     answer: {
-      ja: '来日する本人が、海外の日本大使館・総領事館（またはその指定機関）で申請します。日本の入管では申請できません。日本側は書類を作って送ります。',
-      en: 'The visitor applies abroad, at a Japanese embassy or consulate or the agency it names, and not at an immigration bureau in Japan. You prepare your papers and send them.',
-      vi: 'Người sang thăm nộp ở nước mình, tại Đại sứ quán, Lãnh sự quán Nhật hoặc đại lý được chỉ định, không nộp ở Cục tại Nhật. Bạn chuẩn bị giấy tờ và gửi về.',
-      zh: '由来访者在海外的日本使领馆或其指定代办机构申请，不在日本的入管局办理。你准备好材料寄回即可。',
+      ja: '来日する本人が、海外の日本大使館・総領事館かその指定機関（ネパールではVFS Global）で申請します。日本の入管では申請できません。日本側は書類を作って送ります。',
+      en: 'The visitor applies abroad, at a Japanese embassy or consulate or the agency it names (VFS Global in Nepal), and not at an immigration bureau in Japan. You prepare your papers and send them.',
+      vi: 'Người sang thăm nộp ở nước mình, tại Đại sứ quán, Lãnh sự quán Nhật hoặc đại lý được chỉ định (ở Nepal là VFS Global), không nộp ở Cục tại Nhật. Bạn chuẩn bị giấy tờ và gửi về.',
+      zh: '由来访者在海外的日本使领馆或其指定代办机构（尼泊尔为VFS Global）申请，不在日本的入管局办理。你准备好材料寄回即可。',
       ne: 'आउने व्यक्तिले आफ्नो देशको जापानी दूतावास वा त्यसले तोकेको एजेन्सी (नेपालमा VFS Global) मा दिन्छन्, जापानको अध्यागमनमा होइन। तपाईंले कागजात तयार गरेर पठाउनुहोस्।',
     },
   },

@@ -7,16 +7,31 @@ import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { getFee } from '@sorotta/domain/procedures/fees.js';
 import { interpolateText } from '@sorotta/domain/text/localizedText.js';
 import { REPLY_TEXTS, VENUE_TEXTS } from '../replyTexts.js';
+import { listPatternConcepts, matchPatterns } from '../retrieval/patterns.js';
 import { getProcedureSource } from './procedurePassages.js';
+import { PROCEDURE_PATTERNS } from './procedurePatterns.js';
 import { formatDocumentList, formatFee, formatList, formatProcessingTime, joinTexts } from './textBlocks.js';
 
 const MAX_CASE_COUNT = 3;
 const MAX_LISTED_ERROR_COUNT = 5;
 
-/** A question that names one of these is about a case only if the case has that concept too. */
-const SUBJECT_CONCEPTS =
-  `renew change eligibility permanent visit newborn engineer cook student dependent japaneseSpouse
-  permanentSpouse longTerm skilledWorker highlySkilled jobHunting spouse child`.split(/\s+/);
+/** A question that names one of these is about a case only if its procedure's patterns have that concept too. */
+const SUBJECT_CONCEPTS = `renew change eligibility bring permanent visit newborn engineer cook student dependent
+  japaneseSpouse permanentSpouse longTerm skilledWorker highlySkilled jobHunting partTime jobChange quit move report
+  address lost reissue name intern travel reentry`.split(/\s+/);
+const RELATIONS_BY_CONCEPT = { spouse: 'spouse', child: 'child', parent: 'other', relative: 'other' };
+
+function isProcedureMatch(procedureCode, concepts) {
+  const patterns = PROCEDURE_PATTERNS[procedureCode] ?? [];
+  if (matchPatterns(patterns, concepts).length > 0) return true;
+  const procedureConcepts = listPatternConcepts(patterns);
+  return SUBJECT_CONCEPTS.every((subject) => !concepts.has(subject) || procedureConcepts.includes(subject));
+}
+
+function isApplicantMatch({ relation }, concepts) {
+  const namedRelations = [...concepts].map((concept) => RELATIONS_BY_CONCEPT[concept]).filter(Boolean);
+  return namedRelations.length === 0 || namedRelations.includes(relation);
+}
 
 function formatSlots(slots) {
   return formatDocumentList(slots.map(({ name, template }) => ({ name, isUnconfirmed: template.isUnconfirmed })));
@@ -60,7 +75,8 @@ const TOPIC_DESCRIBERS = {
   where: describeVenue,
   when: describeFilingPeriod,
   fee: ({ procedure, filingDate }) => formatFee(getFee(procedure.feeSchedule, filingDate)),
-  duration: ({ procedure }) => formatProcessingTime(procedure),
+  duration: ({ procedure }) =>
+    formatProcessingTime(procedure) ?? joinTexts([REPLY_TEXTS.noProcessingTime, procedure.filingWindow]),
   how: ({ procedure }) => formatList(procedure.filingSteps),
 };
 
@@ -68,30 +84,24 @@ const TOPIC_DESCRIBERS = {
  * Answers `caseTopic` from the newest open cases that fit the question.
  *
  * @param {object} options
- * @param {string} options.caseTopic
+ * @param {import('../types.js').CaseTopic} options.caseTopic
  * @param {Set<string>} options.concepts The question's concepts.
  * @param {import('../types.js').OpenCase[]} options.cases Oldest first.
- * @param {Map<string, string[]>} options.conceptsByProcedure
  * @param {import('../types.js').Language} options.language Dates and findings are worded in this language only.
  * @param {string} options.today
  * @returns {Pick<import('../types.js').Passage, 'answer' | 'source' | 'screenLink'> | null} Null when no case fits.
  */
-export function buildCasePassage({ caseTopic, concepts, cases, conceptsByProcedure, language, today }) {
-  const subjects = SUBJECT_CONCEPTS.filter((concept) => concepts.has(concept));
+export function buildCasePassage({ caseTopic, concepts, cases, language, today }) {
   const descriptions = cases
-    .filter(({ caseInput: { procedureCode, applicant } }) =>
-      subjects.every(
-        (subject) => subject === applicant.relation || conceptsByProcedure.get(procedureCode).includes(subject),
-      ),
-    )
+    .filter(({ caseInput }) => isProcedureMatch(caseInput.procedureCode, concepts))
+    .filter(({ caseInput }) => isApplicantMatch(caseInput.applicant, concepts))
     .slice(-MAX_CASE_COUNT)
     .reverse()
     .map(({ caseId, caseInput }) => {
       const resolvedCase = resolveCase({ ...caseInput, language, today });
       const heading = joinTexts([resolvedCase.procedure.title, getFullName(caseInput.applicant)], ' · ');
       return { caseId, procedure: resolvedCase.procedure, heading, body: TOPIC_DESCRIBERS[caseTopic](resolvedCase) };
-    })
-    .filter(({ body }) => body);
+    });
   if (descriptions.length === 0) return null;
 
   const [{ caseId, procedure }] = descriptions;

@@ -11,8 +11,8 @@ export const BUREAU_PASSAGES = [...BUREAUS, ...DISTRICT_OFFICES].map(({ code, na
   id: `bureau:${code}`,
   // A question that names a workplace may name two regions, and the general rule answers it.
   patterns: [`${code} bureau`, `${code} where|address bureau|apply|renew|change|visa`].map(
-    (pattern) => `${pattern} !work !company !contact !duration`,
+    (pattern) => `${pattern} !work !company !contact !duration !visit`,
   ),
   answer: joinTexts([REPLY_TEXTS.regionalOffice, name, address]),
-  source: { url: BUREAU_LIST_URL },
+  source: { url: BUREAU_LIST_URL, isUnconfirmed: true },
 }));

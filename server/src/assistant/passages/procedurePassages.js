@@ -1,15 +1,21 @@
-import { RENEWAL_AND_CHANGE_FEES } from '@sorotta/domain/procedures/fees.js';
-import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
 import { SOURCES } from '../entries/sources.js';
 import { REPLY_TEXTS, VENUE_TEXTS } from '../replyTexts.js';
+import { TOPIC_PATTERNS } from './caseTopics.js';
+import { PROCEDURE_PATTERNS } from './procedurePatterns.js';
 import { formatDocumentList, formatFee, formatList, formatProcessingTime, joinTexts } from './textBlocks.js';
 
 /** @typedef {import('@sorotta/domain/procedures/types.js').Procedure} Procedure */
 
 const MAX_LISTED_DOCUMENT_COUNT = 10;
-const MIN_TITLE_LANGUAGE_COUNT = 3;
-const GROUP_CONCEPTS = { renewal: 'renew', change: 'change', visit: 'visit', permanent: 'permanent' };
-const GENERIC_TITLE_CONCEPTS = ['visa', 'apply', 'obtain', 'how', 'permission'];
+
+/** Sources by group and topic, for the facts that a status's own page does not state. */
+const GROUP_SOURCES = {
+  renewal: { fee: SOURCES.fees, when: SOURCES.renewal, duration: SOURCES.renewal },
+  change: { fee: SOURCES.fees, when: SOURCES.change, duration: SOURCES.change },
+  sponsor: { duration: SOURCES.eligibility },
+  permanent: { fee: SOURCES.permanentOverview, duration: SOURCES.permanentWorkRoute },
+  visit: { fee: SOURCES.visaFees },
+};
 
 function describeDocuments({ documents }) {
   const requiredDocuments = documents.filter(({ isRequired }) => isRequired !== false);
@@ -24,64 +30,46 @@ function describeDocuments({ documents }) {
   ]);
 }
 
-const TOPICS = [
-  { caseTopic: 'documents', clause: 'documents', describe: describeDocuments },
-  { caseTopic: 'where', clause: 'where', describe: ({ venue }) => VENUE_TEXTS[venue] },
-  { caseTopic: 'when', clause: 'when|deadline', describe: ({ filingWindow }) => filingWindow },
-  {
-    caseTopic: 'fee',
-    clause: 'fee !online !pay !ruleChange',
-    describe: ({ feeSchedule }) => formatFee(feeSchedule[0]),
-  },
-  { caseTopic: 'duration', clause: 'duration !stay !live !validity', describe: formatProcessingTime },
-  {
-    caseTopic: 'how',
-    clause: 'how',
-    describe: ({ filingWindow, filingSteps }) => joinTexts([filingWindow, formatList(filingSteps)]),
-  },
-];
-
-/**
- * Returns the concepts that name `procedure`: its group's, and those that most translations of its title contain.
- *
- * @param {Procedure} procedure
- * @param {Record<string, (text: string) => import('../types.js').TextAnalysis>} analyzers By language.
- * @returns {string[]}
- */
-export function getProcedureConcepts({ title, group, isCardProcedure }, analyzers) {
-  const occurrences = LANGUAGES.flatMap((language) => [...analyzers[language](title[language]).concepts]);
-  const titleConcepts = occurrences
-    .filter((concept) => !GENERIC_TITLE_CONCEPTS.includes(concept))
-    .filter((concept) => occurrences.filter((other) => other === concept).length >= MIN_TITLE_LANGUAGE_COUNT);
-  return [...new Set([!isCardProcedure && GROUP_CONCEPTS[group], ...titleConcepts].filter(Boolean))];
-}
+const TOPIC_DESCRIBERS = {
+  documents: describeDocuments,
+  where: ({ venue }) => VENUE_TEXTS[venue],
+  when: ({ filingWindow }) => filingWindow,
+  fee: ({ feeSchedule }) => formatFee(feeSchedule[0]),
+  duration: formatProcessingTime,
+  how: ({ filingWindow, filingSteps }) => joinTexts([filingWindow, formatList(filingSteps)]),
+};
 
 /**
  * @param {Procedure} procedure
- * @param {string} caseTopic
+ * @param {import('../types.js').CaseTopic} caseTopic
  * @returns {import('../types.js').Source}
  */
-export function getProcedureSource({ feeSchedule, sourceUrl, sourceCheckedAt }, caseTopic) {
-  if (caseTopic === 'fee' && feeSchedule === RENEWAL_AND_CHANGE_FEES) return SOURCES.fees;
-  return { url: sourceUrl, checkedAt: sourceCheckedAt };
+export function getProcedureSource({ group, isCardProcedure, sourceUrl, sourceCheckedAt }, caseTopic) {
+  const groupSource = isCardProcedure ? undefined : GROUP_SOURCES[group][caseTopic];
+  return groupSource ?? { url: sourceUrl, checkedAt: sourceCheckedAt };
 }
 
 /**
  * Derives one passage per topic from a procedure definition.
  *
  * @param {Procedure} procedure
- * @param {string[]} concepts From getProcedureConcepts. Without any, no question can name the procedure.
- * @returns {import('../types.js').Passage[]}
+ * @returns {import('../types.js').Passage[]} Empty when PROCEDURE_PATTERNS does not list `procedure`.
  */
-export function buildProcedurePassages(procedure, concepts) {
-  if (concepts.length === 0) return [];
-  return TOPICS.filter(({ describe }) => describe(procedure)).map(({ caseTopic, clause, describe }) => ({
-    id: `${procedure.code}:${caseTopic}`,
-    patterns: [[...concepts, clause].join(' ')],
-    answer: joinTexts([procedure.title, describe(procedure)]),
-    source: getProcedureSource(procedure, caseTopic),
-    screenLink: { route: 'Guide', params: { procedureCode: procedure.code } },
-    procedureGroup: procedure.group,
-    caseTopic,
-  }));
+export function buildProcedurePassages(procedure) {
+  const procedurePatterns = PROCEDURE_PATTERNS[procedure.code];
+  if (!procedurePatterns) return [];
+  return Object.entries(TOPIC_DESCRIBERS)
+    .filter(([, describeTopic]) => describeTopic(procedure))
+    .map(([caseTopic, describeTopic]) => ({
+      id: `${procedure.code}:${caseTopic}`,
+      patterns: procedurePatterns.flatMap((procedurePattern) =>
+        TOPIC_PATTERNS[caseTopic].map((topicPattern) => `${procedurePattern} ${topicPattern}`),
+      ),
+      // The summary says who the procedure is for, so that a reader notices when it is not theirs.
+      answer: joinTexts([procedure.title, procedure.summary, describeTopic(procedure)]),
+      source: getProcedureSource(procedure, caseTopic),
+      screenLink: { route: 'Guide', params: { procedureCode: procedure.code } },
+      procedureGroup: procedure.group,
+      caseTopics: [caseTopic],
+    }));
 }

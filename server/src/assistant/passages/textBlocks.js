@@ -43,14 +43,27 @@ export function formatDocumentList(documents) {
 }
 
 /**
+ * @param {import('@sorotta/domain/procedures/fees.js').FeeBand} band
+ * @returns {LocalizedText} The counter amount, and the online amount if there is one.
+ */
+export function formatFeeBand({ label, counterYen, onlineYen }) {
+  const formatYen = (yen) => summarizeFee({ bands: [{ counterYen: yen }] });
+  const counterAmount = formatYen(counterYen);
+  const amounts = onlineYen
+    ? interpolateText(REPLY_TEXTS.onlineFee, { counterAmount, onlineAmount: formatYen(onlineYen) })
+    : counterAmount;
+  return joinTexts([label, amounts], ': ');
+}
+
+/**
  * @param {import('@sorotta/domain/procedures/fees.js').Fee} fee
- * @returns {LocalizedText} The range, the counter amount of each band, and the note.
+ * @returns {LocalizedText} The range, the amounts of each band, and the note.
  */
 export function formatFee(fee) {
-  const bandTexts = fee.bands.map((band) => joinTexts([band.label, summarizeFee({ bands: [band] })], ': '));
+  if (fee.bands.length === 0) return REPLY_TEXTS.noFee;
   return joinTexts([
     interpolateText(REPLY_TEXTS.fee, { amount: summarizeFee(fee) }),
-    bandTexts.length > 1 && formatList(bandTexts),
+    fee.bands.length > 1 && formatList(fee.bands.map(formatFeeBand)),
     fee.note,
   ]);
 }

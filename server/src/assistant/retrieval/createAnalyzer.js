@@ -1,6 +1,7 @@
 import { buildDictionary } from './buildDictionary.js';
 import { createSpellingCorrector } from './createSpellingCorrector.js';
 import { removeAccents, stemToken, tokenizeText, UNSPACED_CHARACTER } from './normalizeText.js';
+import { removeFormerStatus } from './removeFormerStatus.js';
 
 const MAX_VIETNAMESE_SYLLABLE_LENGTH = 6;
 const WORD_SEGMENTER = new Intl.Segmenter('zh', { granularity: 'word' });
@@ -75,7 +76,11 @@ export function createAnalyzer(language, corpusTexts) {
     const tokens = tokenizeText(text.replaceAll('*', ' '));
     const matches = findMatches(tokens);
     return {
-      concepts: new Set(matches.map(({ concept }) => concept).filter(Boolean)),
+      concepts: new Set(
+        removeFormerStatus(matches, tokens)
+          .map(({ concept }) => concept)
+          .filter(Boolean),
+      ),
       words: listRemainingWords(tokens, matches),
     };
   };

@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
 import MiniSearch from 'minisearch';
 import { CONCEPTS } from '../lexicon/concepts.js';
-import { matchPatterns, sumWeights } from './patterns.js';
+import { listPatternConcepts, matchPatterns, sumWeights } from './patterns.js';
+import { UNCOVERED_PATTERNS } from './uncoveredPatterns.js';
 
 // Every passage is about these, whether or not it names them.
 const IMPLICIT_CONCEPTS = ['visa', 'bureau'];
@@ -11,6 +12,8 @@ const MENTION_FACTOR = 0.25;
 const BM25_FACTOR = 0.3;
 // On an equal match, a written entry outranks a passage derived from a definition.
 const WRITTEN_ENTRY_BONUS = 0.35;
+// In "Where do I get the tax certificate for my engineer renewal?", the procedure is only background.
+const DETAIL_BONUS = 2;
 
 // What a question contains beyond the passage is evidence that it asks something else.
 const UNSEEN_WORD_PENALTY = 2.2;
@@ -23,6 +26,11 @@ const SUPPORT_SCALE = 0.4;
 /** Several concepts rarely coincide by chance, so their support grows with the square of their weight. */
 function computeSupport(weight) {
   return SUPPORT_SCALE * weight ** 2;
+}
+
+/** A detail that matches alone is only mentioned, as in "Does a dependent renewal need a tax certificate?". */
+function isDetailQuestion(matchedConcepts) {
+  return matchedConcepts.length > 1 && matchedConcepts.some((concept) => CONCEPTS[concept].isDetail);
 }
 
 function toConceptTerm(concept) {
@@ -49,10 +57,7 @@ export function createRetriever(passages, analyzers) {
   const listTextTerms = (text) => LANGUAGES.flatMap((language) => listSearchTerms(analyzers[language](text[language])));
   const documents = passages.map(({ patterns, question, answer }, id) => ({
     id,
-    patterns: patterns
-      .join(' ')
-      .match(/(?<![!\w])\w+/g)
-      .map(toConceptTerm),
+    patterns: listPatternConcepts(patterns).map(toConceptTerm),
     question: question ? listTextTerms(question) : [],
     answer: listTextTerms(answer),
   }));
@@ -80,7 +85,8 @@ export function createRetriever(passages, analyzers) {
     return results
       .map(({ id, score: bm25Score, queryTerms }) => {
         const passage = passages[id];
-        const patternWeight = sumWeights(matchPatterns(passage.patterns, analysis.concepts));
+        const matchedConcepts = matchPatterns(passage.patterns, analysis.concepts);
+        const patternWeight = sumWeights(matchedConcepts);
         const mentionedWeight = sumWeights(
           [...analysis.concepts].filter(
             (concept) => IMPLICIT_CONCEPTS.includes(concept) || queryTerms.includes(toConceptTerm(concept)),
@@ -90,6 +96,7 @@ export function createRetriever(passages, analyzers) {
           patternWeight +
           MENTION_FACTOR * (mentionedWeight - patternWeight) +
           BM25_FACTOR * (bm25Score / results[0].score) +
+          (isDetailQuestion(matchedConcepts) ? DETAIL_BONUS : 0) +
           (passage.question ? WRITTEN_ENTRY_BONUS : 0);
         return { passage, score, patternWeight, mentionedWeight, queryTerms };
       })
@@ -114,6 +121,7 @@ export function createRetriever(passages, analyzers) {
 
   return function findPassage(analysis) {
     if (analysis.concepts.has('outOfScope')) return null;
+    if (matchPatterns(UNCOVERED_PATTERNS, analysis.concepts).length > 0) return null;
     const exactEntry = entriesByQuestion.get(buildQuery(analysis));
     if (exactEntry) return exactEntry;
     const [bestCandidate] = rankCandidates(analysis);

@@ -19,7 +19,8 @@ export const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED_SCRIPTS}]`, 'u');
 const ENGLISH_SUFFIX_RULES = [
   [/(?<=..)ie[sd]$/, 'y'],
   [/(?<=..[^su])s$/, ''],
-  [/(?<=...)(ed|ing)$/, ''],
+  // "expired" keeps its tense: a stay that expires and one that has expired need different answers.
+  [/(?<=...)((?<!expir)ed|ing)$/, ''],
   [/(?<=..)([pt])\1$/, '$1'],
   [/(?<=....|..v)e$/, ''],
 ];

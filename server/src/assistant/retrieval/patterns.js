@@ -8,6 +8,14 @@ export function sumWeights(concepts) {
   return [...concepts].reduce((sum, concept) => sum + CONCEPTS[concept].weight, 0);
 }
 
+/**
+ * @param {string[]} patterns
+ * @returns {string[]} The concepts that `patterns` name, without the excluded ones.
+ */
+export function listPatternConcepts(patterns) {
+  return patterns.flatMap((pattern) => pattern.match(/(?<![!\w])\w+/g));
+}
+
 function matchPattern(pattern, concepts) {
   const matchedConcepts = new Set();
   for (const clause of pattern.split(' ')) {
