@@ -63,11 +63,11 @@ export const EMPLOYMENT_ENTRIES = [
       ne: 'कम्पनीबाट कुन कागजात चाहिन्छ?',
     },
     answer: {
-      ja: '申請書の所属機関作成用ページと、法定調書合計表の写しなどカテゴリーの証明です。カテゴリー3・4は代表者に関する申告書も必要で、変更や転職後の初回更新では雇用契約書、登記事項証明書、会社案内、決算文書を加えます。',
-      en: 'Its sheets of the form, and proof of its category, such as a copy of the withholding summary. Categories 3 and 4 add the declaration about the representative and, for a change or the first renewal there, your contract, the company registry certificate, a company outline and the latest accounts.',
-      vi: 'Phần đơn do công ty lập và giấy chứng minh nhóm, như bản sao 法定調書合計表. Nhóm 3 và 4 thêm bản khai về người đại diện; khi đổi tư cách hoặc gia hạn lần đầu ở đó thì thêm hợp đồng, giấy đăng ký doanh nghiệp, giới thiệu công ty và báo cáo tài chính.',
-      zh: '申请表的单位填写页，以及法定调书合计表复印件等类别证明。第3、4类还需代表人申告书；变更或换工作后首次更新时，另加劳动合同、登记事项证明书、公司简介和决算文件。',
-      ne: 'फारमका कम्पनीले भर्ने पाना र 法定調書合計表 जस्तो श्रेणीको प्रमाण। श्रेणी 3 र 4 मा प्रतिनिधिसम्बन्धी घोषणा, अनि परिवर्तन वा त्यहाँको पहिलो नवीकरणमा सम्झौता, कम्पनी दर्ता प्रमाणपत्र, कम्पनी परिचय र वित्तीय विवरण पनि चाहिन्छ।',
+      ja: '申請書の所属機関作成用ページと、法定調書合計表の写しなどカテゴリーの証明です。カテゴリー3・4は代表者に関する申告書も必要で、変更や転職後の初回更新では雇用契約書、登記事項証明書、会社案内、決算文書を加えます。その場合、カテゴリー4は源泉徴収に関する書類も出します。',
+      en: 'Its sheets of the form, and proof of its category, such as a copy of the withholding summary. Categories 3 and 4 add the declaration about the representative and, for a change or the first renewal there, your contract, the company registry certificate, a company outline and the latest accounts. In those cases category 4 also adds papers on payroll tax withholding.',
+      vi: 'Phần đơn do công ty lập và giấy chứng minh nhóm, như bản sao 法定調書合計表. Nhóm 3 và 4 thêm bản khai về người đại diện; khi đổi tư cách hoặc gia hạn lần đầu ở đó thì thêm hợp đồng, giấy đăng ký doanh nghiệp, giới thiệu công ty và báo cáo tài chính. Khi đó nhóm 4 còn cần giấy tờ về khấu trừ thuế lương.',
+      zh: '申请表的单位填写页，以及法定调书合计表复印件等类别证明。第3、4类还需代表人申告书；变更或换工作后首次更新时，另加劳动合同、登记事项证明书、公司简介和决算文件。此时第4类还需代扣工资税的相关材料。',
+      ne: 'फारमका कम्पनीले भर्ने पाना र 法定調書合計表 जस्तो श्रेणीको प्रमाण। श्रेणी 3 र 4 मा प्रतिनिधिसम्बन्धी घोषणा, अनि परिवर्तन वा त्यहाँको पहिलो नवीकरणमा सम्झौता, कम्पनी दर्ता प्रमाणपत्र, कम्पनी परिचय र वित्तीय विवरण पनि चाहिन्छ। त्यस्तो बेला श्रेणी 4 मा तलब कर कट्टीका कागजात पनि चाहिन्छ।',
     },
   },
   {

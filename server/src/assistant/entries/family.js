@@ -168,6 +168,7 @@ export const FAMILY_ENTRIES = [
       'newborn !fee',
       'newborn visa|deadline|when|how|where|apply|duration|card|dependent',
       'newborn visa deadline|when|how|where|fee',
+      'newborn apply fee',
     ],
     source: SOURCES.acquisition,
     caseTopics: ['when', 'where'],

@@ -11,6 +11,7 @@ export const FILING_ENTRIES = [
       'branch bureau|apply|renew',
       'bureau company|work live|address',
       'bureau address',
+      'where apply|renew|bureau company|work live|address',
     ],
     source: SOURCES.jurisdiction,
     caseTopics: ['where'],

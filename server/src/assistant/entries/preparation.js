@@ -166,11 +166,11 @@ export const PREPARATION_ENTRIES = [
       ne: 'कारण पत्रमा के लेख्ने?',
     },
     answer: {
-      ja: '理由書に決まった様式はありません。永住では、来日後の経緯、今の仕事、家庭の状況、永住したい理由を日本語（または訳文付き）で書きます。このアプリでは、質問に答えると日本語の理由書を無料で作れます。',
-      en: 'A reason letter has no official layout. For permanent residence, describe your life since arriving, your work, your family and why you want to stay, in Japanese or with a translation. This app turns your answers into a Japanese reason letter for free.',
-      vi: 'Thư lý do không có mẫu chính thức. Với vĩnh trú, hãy nêu quá trình từ khi sang Nhật, công việc, gia đình và lý do muốn ở lại, bằng tiếng Nhật hoặc kèm bản dịch. Ứng dụng tạo miễn phí thư tiếng Nhật từ câu trả lời của bạn.',
-      zh: '理由书没有固定格式。申请永住时，用日文（或附译文）写明来日经历、工作、家庭和想永住的理由。本应用可根据你的回答免费生成日文理由书。',
-      ne: 'कारण पत्रको तोकिएको ढाँचा छैन। स्थायी बसोबासमा जापान आएपछिको जीवन, काम, परिवार र बस्न चाहनुको कारण जापानीमा वा अनुवादसहित लेखिन्छ। यो एपले तपाईंका उत्तरबाट निःशुल्क जापानी पत्र बनाउँछ।',
+      ja: '理由書に決まった様式はありません。永住では、来日後の経緯、今の仕事、家庭の状況、永住したい理由を日本語（または訳文付き）で書きます。このアプリでは、質問に答えると日本語の理由書を無料で作れます。就労や高度人材からの永住申請では必要で、そのほかは通常、任意です。',
+      en: 'A reason letter has no official layout. For permanent residence, describe your life since arriving, your work, your family and why you want to stay, in Japanese or with a translation. This app turns your answers into a Japanese reason letter for free. Permanent residence through work or points requires one; elsewhere it is usually optional.',
+      vi: 'Thư lý do không có mẫu chính thức. Với vĩnh trú, hãy nêu quá trình từ khi sang Nhật, công việc, gia đình và lý do muốn ở lại, bằng tiếng Nhật hoặc kèm bản dịch. Ứng dụng tạo miễn phí thư tiếng Nhật từ câu trả lời của bạn. Vĩnh trú diện lao động hoặc tính điểm bắt buộc có thư này; hồ sơ khác thường không bắt buộc.',
+      zh: '理由书没有固定格式。申请永住时，用日文（或附译文）写明来日经历、工作、家庭和想永住的理由。本应用可根据你的回答免费生成日文理由书。工作类和高度人才类永住必须提交，其他申请通常可自愿提交。',
+      ne: 'कारण पत्रको तोकिएको ढाँचा छैन। स्थायी बसोबासमा जापान आएपछिको जीवन, काम, परिवार र बस्न चाहनुको कारण जापानीमा वा अनुवादसहित लेखिन्छ। यो एपले तपाईंका उत्तरबाट निःशुल्क जापानी पत्र बनाउँछ। काम वा पोइन्टका आधारमा स्थायी बसोबास माग्दा यो अनिवार्य छ; अरूमा प्रायः ऐच्छिक हुन्छ।',
     },
   },
   {

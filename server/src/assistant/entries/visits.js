@@ -15,6 +15,8 @@ export const VISIT_ENTRIES = [
       'invitation visit|parent',
       'parent visa',
       'parent documents',
+      'visit guarantor',
+      'visit guarantor who|signature',
     ],
     source: SOURCES.visitDocuments,
     caseTopics: ['documents'],

@@ -229,6 +229,6 @@ export const NEPALI_LEXICON = {
     outOfScope: `लाइसेन्स, ड्राइभिङ, नागरिकता, शरणार्थी, बिजनेस भिसा, बैंक खाता, ऋण, भाडा, मौसम, पैसा पठाउ*,
       अमेरिका, अस्ट्रेलिया, क्यानडा, कोरिया, राहदानी नवीकरण, पासपोर्ट नवीकरण, पासपोर्ट रिन्यु, हवाई टिकट,
       paisa pathau*, passport renew, nagarikta, फेसबुक, गाडी, साइकल, सिम, एटिएम, america, australia, canada, korea,
-      license, बैंक कार्ड, बैङ्क कार्ड, bank ko card`,
+      license, बैंक कार्ड, बैङ्क कार्ड, bank ko card, पासवर्ड फेर*`,
   },
 };

@@ -13,6 +13,6 @@ export const UNCOVERED_PATTERNS = [
   'fee reentry|residentRecord|taxCertificate|familyRegister|tuberculosis',
   'dependent stay duration|years !permanent !travel !divorce !quit !parent !relative',
   // Cards and contracts that other bodies issue.
-  'card lost|reissue insurance|pension|myNumber|student !visa',
+  'card lost|reissue insurance|pension|myNumber|student|points !visa',
   'renew insurance|myNumber !visa !unpaid !forgot !documents !certificate !online !residentRecord',
 ];
