@@ -1,7 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { App } from '../App.js';
 import { createServices } from '../app/services/createServices.js';
 import { createFakeBilling } from './stand-ins/createFakeBilling.js';
@@ -11,7 +10,7 @@ const isBrowser = Platform.OS === 'web';
 
 // The API runs on the machine that serves the bundle, so a phone on the same network needs no setting.
 function getApiUrl() {
-  const { hostname } = isBrowser ? window.location : new URL(`http://${Constants.expoConfig.hostUri}`);
+  const { hostname } = isBrowser ? window.location : new URL(NativeModules.SourceCode.getConstants().scriptURL);
   return (
     process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`
   );

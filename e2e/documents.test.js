@@ -83,3 +83,16 @@ test('a PNG and a WebP named .jpg are both stored as JPEG', async () => {
   const formats = await Promise.all(files.map(async ({ bytes }) => (await sharp(bytes).metadata()).format));
   assert.deepEqual(formats, ['jpeg', 'jpeg']);
 });
+
+test('the transparent pixels of a PNG are stored as white', async () => {
+  const device = await openEmptySlot('tax-certificates');
+  const redCornerSvg = '<svg width="601" height="800"><rect width="200" height="200" fill="red" /></svg>';
+
+  await pickFiles(device.page, { 'a.png': await sharp(Buffer.from(redCornerSvg)).png().toBuffer() }, 'pick-photos');
+  await device.page.getByTestId('accept-photo').click();
+
+  const [{ bytes }] = await readSlotFiles(device, 'tax-certificates');
+  const channels = [...(await sharp(bytes).raw().toBuffer())].map((value) => Math.round(value / 255));
+  assert.deepEqual(channels.slice(0, 3), [1, 0, 0]);
+  assert.deepEqual(channels.slice(-3), [1, 1, 1]);
+});

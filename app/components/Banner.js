@@ -3,7 +3,9 @@ import { Icon } from './Icon.js';
 import { XStack, YStack } from './Stacks.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
+const ANNOUNCED_ROLES = ['alert', 'status'];
 const TONE_ICONS = {
   primary: 'circle-check',
   warning: 'triangle-alert',
@@ -24,6 +26,8 @@ export function Banner({ title, message, tone = 'info', icon = TONE_ICONS[tone],
   const { isLargeText } = useLayout();
   const Container = props.onPress ? Touchable : XStack;
   const color = `$${tone}`;
+  const role = props.role ?? (tone === 'error' && !props.onPress ? 'alert' : undefined);
+  useAnnouncement(ANNOUNCED_ROLES.includes(role) && [title, message].filter(Boolean).join('\n'));
   const isActionInline = !message && !isLargeText;
   const action = actionLabel ? (
     <Text variant="label" color={color} style={{ textDecorationLine: 'underline' }}>
@@ -33,7 +37,7 @@ export function Banner({ title, message, tone = 'info', icon = TONE_ICONS[tone],
 
   return (
     <Container
-      {...(tone === 'error' && !props.onPress && { role: 'alert' })}
+      role={role}
       flexDirection="row"
       alignItems={isActionInline ? 'center' : 'flex-start'}
       gap={10}

@@ -3,6 +3,7 @@ import { Icon } from './Icon.js';
 import { Input } from './Input.js';
 import { XStack, YStack } from './Stacks.js';
 import { JapaneseName, Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 /**
  * @typedef {{ label: string, japaneseName?: string, hint?: string, error?: string, isOptional?: boolean,
@@ -14,6 +15,7 @@ import { JapaneseName, Text } from './Text.js';
  * @returns {import('react').ReactNode}
  */
 export function InlineError({ message }) {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

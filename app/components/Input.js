@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useTextStyle } from '../theme/FontProvider.js';
 import { CONTROL_HEIGHT, SPACE } from '../theme/tokens.js';
@@ -28,6 +29,7 @@ const INPUT_STYLE = {
  * @returns {import('react').ReactNode}
  */
 export function Input({ hasError = false, icon, suffix, language, minHeight, onFocus, onBlur, style, ...inputProps }) {
+  const { t } = useTranslation();
   const colors = useColors();
   const { lineHeight, ...fontStyle } = useTextStyle({ language });
   const [isFocused, setIsFocused] = useState(false);
@@ -57,6 +59,10 @@ export function Input({ hasError = false, icon, suffix, language, minHeight, onF
         aria-invalid={hasError}
         placeholderTextColor={colors.placeholderText}
         cursorColor={colors.primary}
+        // An iPhone's number pad has no return key, and React Native labels its substitute in English.
+        inputAccessoryViewButtonLabel={
+          inputProps.enterKeyHint && t(inputProps.enterKeyHint === 'done' ? 'done' : 'continue')
+        }
         style={[INPUT_STYLE, fontStyle, { color: colors.color }, multilineStyle, style]}
         onFocus={(event) => {
           setIsFocused(true);

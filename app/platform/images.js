@@ -15,28 +15,31 @@ function resizeInSteps(context, sourceSize, targetSize) {
   }
 }
 
+async function renderFile(sourceUri, format, { crop, size, maxSide = Infinity, rotationDegrees, quality }) {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // Native bitmaps are large and invisible to the garbage collector.
+  const nativeObjects = [context];
+  async function renderImage() {
+    const image = await context.renderAsync();
+    nativeObjects.push(image);
+    return image;
+  }
+
+  try {
+    if (crop) context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
+    const sourceSize = crop ?? (await renderImage());
+    resizeInSteps(context, sourceSize, size ?? fitSize(sourceSize, maxSide));
+    if (rotationDegrees) context.rotate(rotationDegrees);
+    const image = await renderImage();
+    const { uri, width, height } = await image.saveAsync({ format, compress: quality });
+    return { uri, width, height };
+  } finally {
+    nativeObjects.forEach((nativeObject) => nativeObject.release());
+  }
+}
+
 /** @type {import('./types.js').ImageAdapter} */
 export const images = {
-  async renderJpeg(sourceUri, { crop, size, maxSide = Infinity, rotationDegrees, quality }) {
-    const context = ImageManipulator.manipulate(sourceUri);
-    // Native bitmaps are large and invisible to the garbage collector.
-    const nativeObjects = [context];
-    async function renderImage() {
-      const image = await context.renderAsync();
-      nativeObjects.push(image);
-      return image;
-    }
-
-    try {
-      if (crop) context.crop({ originX: crop.x, originY: crop.y, width: crop.width, height: crop.height });
-      const sourceSize = crop ?? (await renderImage());
-      resizeInSteps(context, sourceSize, size ?? fitSize(sourceSize, maxSide));
-      if (rotationDegrees) context.rotate(rotationDegrees);
-      const image = await renderImage();
-      const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      return { uri, width, height };
-    } finally {
-      nativeObjects.forEach((nativeObject) => nativeObject.release());
-    }
-  },
+  renderJpeg: (uri, options) => renderFile(uri, SaveFormat.JPEG, options),
+  renderPng: (uri, options) => renderFile(uri, SaveFormat.PNG, { ...options, quality: 1 }),
 };

@@ -6,6 +6,8 @@
  * @property {(path: string) => Promise<Uint8Array>} read
  * @property {(path: string) => Promise<boolean>} exists
  * @property {(path: string) => Promise<string>} getUri Valid until the app exits.
+ * @property {(path: string) => Promise<Uint8Array | { uri: string }>} getRequestBody The file as the platform's HTTP
+ *   client sends it.
  * @property {(directory: string) => Promise<string[]>} list The paths of the files in `directory`.
  * @property {(path: string) => Promise<void>} remove Takes a file or a directory, present or not.
  * @property {() => Promise<void>} clearTemporaryFiles Removes the copies that sharing, printing and capture leave.
@@ -18,6 +20,7 @@
  * @property {(uri: string) => Promise<number>} getByteCount Does not read the file.
  * @property {(uri: string) => Promise<Uint8Array>} read
  * @property {(bytes: Uint8Array) => Promise<string>} writeJpeg
+ * @property {(bytes: Uint8Array) => Promise<string>} writeBmp
  * @property {(uri: string) => Promise<void>} remove
  */
 
@@ -43,6 +46,8 @@
  * @typedef {object} ImageAdapter
  * @property {(uri: string, options: RenderOptions) => Promise<ImageFile>} renderJpeg Decodes any image that the system
  *   can, applies its EXIF orientation, and writes a temporary baseline JPEG with none of the source's metadata.
+ * @property {(uri: string, options: Omit<RenderOptions, 'quality'>) => Promise<ImageFile>} renderPng Likewise, and
+ *   keeps transparency.
  */
 
 /**

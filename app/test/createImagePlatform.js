@@ -11,19 +11,20 @@ export function createImagePlatform() {
     return uri;
   }
 
-  async function renderJpeg(uri, { crop, size, maxSide, rotationDegrees, quality }) {
+  async function renderFile(uri, { crop, size, maxSide, rotationDegrees }, format, formatOptions) {
     const image = sharp(Buffer.from(bytesByUri.get(uri))).autoOrient();
     if (crop) image.extract({ left: crop.x, top: crop.y, width: crop.width, height: crop.height });
     image.resize(size ?? { width: maxSide, height: maxSide, fit: 'inside', withoutEnlargement: true });
     if (rotationDegrees) image.rotate(rotationDegrees);
-    const { data, info } = await image
-      .jpeg({ quality: Math.round(quality * 100) })
-      .toBuffer({ resolveWithObject: true });
+    const { data, info } = await image.toFormat(format, formatOptions).toBuffer({ resolveWithObject: true });
     return { uri: addFile(data), width: info.width, height: info.height };
   }
 
   return {
-    images: { renderJpeg },
+    images: {
+      renderJpeg: (uri, options) => renderFile(uri, options, 'jpeg', { quality: Math.round(options.quality * 100) }),
+      renderPng: (uri, options) => renderFile(uri, options, 'png'),
+    },
     temporaryFiles: {
       addFile,
       listUris: () => [...bytesByUri.keys()],

@@ -63,6 +63,7 @@ test('keeps two documents of the same name as separate files', async () => {
 
 test('makes no directory of a title with a slash', () => {
   assert.equal(createNumberedFileName(4, '課税/納税証明書', 'pdf'), '05 課税-納税証明書.pdf');
+  assert.equal(createNumberedFileName(0, 'An [Andy] Nguyen', 'pdf'), '01 An-Andy-Nguyen.pdf');
 });
 
 test('keeps a long Nepali file name within 255 bytes', () => {

@@ -34,17 +34,19 @@ function createKeyValueStorage(items, beforeWrite) {
 
 function createFiles(bytesByPath, beforeWrite) {
   const listPaths = (directory) => [...bytesByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
+  async function readFile(path) {
+    if (!bytesByPath.has(path)) {
+      throw new Error(`no file at path "${path}"`);
+    }
+    return bytesByPath.get(path);
+  }
   return {
     async write(path, bytes) {
       beforeWrite({ key: path, isRemoval: false });
       bytesByPath.set(path, new Uint8Array(bytes));
     },
-    async read(path) {
-      if (!bytesByPath.has(path)) {
-        throw new Error(`no file at path "${path}"`);
-      }
-      return bytesByPath.get(path);
-    },
+    read: readFile,
+    getRequestBody: readFile,
     exists: async (path) => bytesByPath.has(path),
     getUri: async (path) => `memory://${path}`,
     list: async (directory) => listPaths(directory),

@@ -51,6 +51,7 @@ export function createFiles() {
 
   return {
     read,
+    getRequestBody: read,
     async write(path, bytes) {
       await runRequest('readwrite', (store) => store.put(bytes, path));
       revokeObjectUrls(path);

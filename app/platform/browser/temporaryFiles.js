@@ -5,5 +5,6 @@ export const temporaryFiles = {
   getByteCount: async (uri) => (await fetchBlob(uri)).size,
   read: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
   writeJpeg: async (bytes) => URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })),
+  writeBmp: async (bytes) => URL.createObjectURL(new Blob([bytes], { type: 'image/bmp' })),
   remove: async (uri) => URL.revokeObjectURL(uri),
 };

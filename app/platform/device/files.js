@@ -46,6 +46,8 @@ export const files = {
   read: async (path) => new File(Paths.document, path).bytes(),
   exists: async (path) => new File(Paths.document, path).exists,
   getUri: async (path) => new File(Paths.document, path).uri,
+  // React Native streams a URI from disk. It would encode bytes as base64 in JavaScript, which takes seconds for a PDF.
+  getRequestBody: async (path) => ({ uri: new File(Paths.document, path).uri }),
   async list(directoryPath) {
     return listEntries(new Directory(Paths.document, directoryPath)).map(({ name }) => `${directoryPath}/${name}`);
   },

@@ -75,6 +75,14 @@ function validateImage(bytes, inspectImage) {
 }
 
 /**
+ * @param {Uint8Array} bytes
+ * @returns {boolean} Whether the image is a PNG or a WebP, which may have transparent pixels.
+ */
+export function supportsTransparency(bytes) {
+  return [inspectPng, inspectWebp].includes(findImageInspector(bytes));
+}
+
+/**
  * Identifies a file by its content, and refuses an image that is truncated or too large before anything decodes it.
  *
  * @param {Uint8Array} bytes

@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES } from '@sorotta/domain/limits.js';
-import { identifyFile } from './identifyFile.js';
+import { identifyFile, supportsTransparency } from './identifyFile.js';
 import { ImportError } from './ImportError.js';
 import { createDraft } from './photoDrafts.js';
 
@@ -31,7 +31,8 @@ export async function importFile(platform, { uri, fileName }, { subject, accepts
   try {
     const bytes = await readWithinLimit(platform, uri);
     if (identifyFile(bytes) === 'image') {
-      return { draft: await createDraft(platform, { uri, fileName, subject }) };
+      const mayBeTransparent = supportsTransparency(bytes);
+      return { draft: await createDraft(platform, { uri, fileName, subject, mayBeTransparent }) };
     }
     if (!acceptsPdf) throw new ImportError('photo_required', 'acceptsPdf is false');
     const { inspectPdf } = await import('@sorotta/filing-set/pdf/inspectPdf.js');

@@ -6,6 +6,7 @@ import {
 } from '../photo-quality/checkPhotoQuality.js';
 import { createPrintSheet, FACE_PHOTO_SIZE } from './facePhoto.js';
 import { ImportError } from './ImportError.js';
+import { flattenImage } from './png/flattenImage.js';
 import { scaleRectangle } from './rectangles.js';
 import { redactJpeg } from './redactJpeg.js';
 
@@ -51,6 +52,15 @@ async function renderWithinBudget(platform, uri, { options, qualities, maxByteCo
   return image;
 }
 
+async function renderDraftImage(platform, uri, mayBeTransparent) {
+  const flattenedUri = mayBeTransparent ? await flattenImage(platform, uri, DOCUMENT_ENCODING.options.maxSide) : null;
+  try {
+    return await platform.images.renderJpeg(flattenedUri ?? uri, DRAFT_OPTIONS);
+  } finally {
+    if (flattenedUri) await platform.temporaryFiles.remove(flattenedUri);
+  }
+}
+
 async function checkImage(platform, uri, { subject, possibleIssueCodes }) {
   if (subject === 'snapshot') return { corners: [], issues: [] };
   const { bytes } = await renderBytes(platform, uri, { maxSide: ANALYSIS_SIZE, quality: ANALYSIS_JPEG_QUALITY });
@@ -62,12 +72,12 @@ async function checkImage(platform, uri, { subject, possibleIssueCodes }) {
  * Converts an image to an upright JPEG without metadata, and checks its quality.
  *
  * @param {Platform} platform
- * @param {{ uri: string, fileName: string, subject: PhotoSubject, possibleIssueCodes?: string[] }} source For a stored
- *   photo, `possibleIssueCodes` are the issues that it was stored with.
+ * @param {{ uri: string, fileName: string, subject: PhotoSubject, mayBeTransparent?: boolean,
+ *   possibleIssueCodes?: string[] }} source For a stored photo, `possibleIssueCodes` are the issues that it was stored with.
  * @returns {Promise<PhotoDraft>}
  */
-export async function createDraft(platform, { uri, fileName, subject, possibleIssueCodes }) {
-  const image = await platform.images.renderJpeg(uri, DRAFT_OPTIONS).catch(() => {
+export async function createDraft(platform, { uri, fileName, subject, mayBeTransparent, possibleIssueCodes }) {
+  const image = await renderDraftImage(platform, uri, mayBeTransparent).catch(() => {
     throw new ImportError('unreadable_file', 'the system decoder rejected the image');
   });
   return {

@@ -1,5 +1,6 @@
 import { MAX_SYNC_BATCH_SIZE, MAX_SYNC_BODY_BYTES } from '@sorotta/domain/limits.js';
 import { ApiError } from '../api/ApiError.js';
+import { uploadStoredFile } from '../api/uploadStoredFile.js';
 
 // A UTF-16 code unit takes at most 3 bytes. The server may reset an oversized request, which looks like a network fault.
 const MAX_BATCH_JSON_LENGTH = MAX_SYNC_BODY_BYTES / 4;
@@ -33,8 +34,7 @@ export function createOutboxSender({ platform: { files }, api, accountStore }, s
   async function uploadFile({ filePath, mutation: { mutationId, document } }) {
     // Without the local file the mutation is still sent, and the server reports whether it has the bytes.
     if (await files.exists(filePath)) {
-      const headers = { 'Content-Type': document.mime };
-      await api.put(`/files/${document.fileId}`, await files.read(filePath), { headers, signal });
+      await uploadStoredFile({ api, files }, { ...document, filePath, signal });
     }
     uploadedMutationIds.add(mutationId);
   }

@@ -2,7 +2,8 @@ import { strToU8 } from 'fflate';
 
 // File systems allow 255 bytes, and a Devanagari or Japanese character takes three.
 const MAX_STEM_BYTES = 200;
-const RESERVED_CHARACTERS = /\s*[\\/:*?"<>|\p{Control}]+\s*/gu;
+// expo-file-system leaves square brackets unescaped in a URI, which Android then cannot parse.
+const RESERVED_CHARACTERS = /\s*[\\/:*?"<>|[\]\p{Control}]+\s*/gu;
 
 /**
  * Turns a title into a file name that Windows, macOS, iOS and Android all accept.
