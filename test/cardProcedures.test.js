@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
-import { findRenewalProcedure } from '@sorotta/domain/procedures/index.js';
+import { findRenewalProcedure, PROCEDURES } from '@sorotta/domain/procedures/index.js';
 import { changeCase, listFindings, loadScenario, removeDocument, toCaseRecord } from './support/scenarios.js';
 
 const { caseInput: jobChange } = await loadScenario('card-job-change');
@@ -75,4 +75,13 @@ test('a reissue with no police report number needs proof of the loss', () => {
 
 test('a permanent resident’s reminder opens the card validity renewal', () => {
   assert.equal(findRenewalProcedure('permanentResident').code, 'card-validity-renewal');
+});
+
+test('no card procedure offers a résumé', () => {
+  const templates = PROCEDURES.filter(({ isCardProcedure }) => isCardProcedure).flatMap(({ documents }) => documents);
+
+  assert.deepEqual(
+    templates.filter(({ letterType }) => letterType === 'resume'),
+    [],
+  );
 });

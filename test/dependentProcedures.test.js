@@ -92,7 +92,10 @@ describe('facts that are asked once', () => {
   });
 
   test('the sponsor’s employer reaches the table of relatives', () => {
-    assert.equal(resolveCase(coeInput).values['relatives.ram.employerName'], coeInput.answers['sponsor.employerName']);
+    assert.equal(
+      resolveCase(coeInput).values['relatives.ram.affiliationName'],
+      coeInput.answers['sponsor.employerName'],
+    );
   });
 });
 

@@ -143,3 +143,11 @@ test('an answer sheet lists the printed answers of its sections in the given ord
   const lines = listLines(pages[0].answers.flatMap((answer) => answer.operations));
   assert.deepEqual(lines.slice(0, 5), ['技術・人文知識・国際業務', '3年', '2027年3月14日', 'AB12345678CD', 'NGUYEN']);
 });
+
+test('does not name the CSV of a notice for online application', async () => {
+  const notice = await loadScenario('card-job-change');
+
+  const zipBytes = await buildOfficeCopy(resolveCase(notice.caseInput), await createExportResources(notice.fileBytes));
+
+  assert.ok((await readZip(zipBytes)).has('基本情報 NGUYEN VAN AN.csv'));
+});

@@ -138,3 +138,21 @@ await registerRuleExamples('renewal-specified-skilled', [
     nearMiss: setTaxYears('2025', '2025', '2024'),
   },
 ]);
+
+await registerRuleExamples('renewal-engineer-dispatched', [
+  {
+    name: 'a job from before the change with no end date',
+    expected: 'warning previous_job_not_ended workHistory.002.endMonth',
+    trigger: setAnswers({ 'workHistory.002.endMonth': '' }),
+    nearMiss: setAnswers({ organizationChangeDate: '2026-04-30', 'workHistory.003.companyName': 'Hikari Staff' }),
+  },
+]);
+
+await registerRuleExamples('change-engineer', [
+  {
+    name: 'a change from Temporary Visitor',
+    expected: 'warning change_from_temporary_visitor status',
+    trigger: { applicant: { status: 'temporaryVisitor' } },
+    nearMiss: { applicant: { status: 'designatedActivities' } },
+  },
+]);

@@ -1,13 +1,33 @@
+import { cleanLine } from '../text/cleanText.js';
+import { isSameSpelling } from '../text/romanize.js';
+
 export const SPONSOR_PREFIX = 'sponsor.';
 
-const JOB_FACT_KEY =
-  /^(employer|employment|host|dispatch|contractType|workTerm|salary|hasJobTitle|jobTitle|jobType|otherJobTypes|duties)/;
+/**
+ * By the key of a name: the keys of the facts that hold only for the company, school or person of that name.
+ * Without this, a new employer's name would pre-fill beside the previous employer's capital and salary.
+ */
+const DEPENDENT_KEY_PATTERNS = new Map([
+  [
+    'employerName',
+    /^(employer|employmentStart|host|dispatch|contractType|workTerm|salary|annualIncome|isBusinessOwner|hasJobTitle|jobTitle|jobType|otherJobTypes|duties|affiliationName)/,
+  ],
+  ['hostName', /^(host|dispatch)/],
+  ['schoolName', /^(school(Type|PostalCode|Address|Phone)|affiliationName)/],
+  ['lastSchoolName', /^(education|graduationDate|universityMajor|vocationalMajor|majorOther)/],
+  ['guarantorName', /^guarantor/],
+  ['representativeName', /^representative/],
+  ['custodianName', /^custodian/],
+]);
 
-/** Without this, a new employer's name would pre-fill beside the previous employer's capital and salary. */
-function deleteJobFacts(facts = {}) {
+function deleteDependentFacts(facts, nameKey) {
   for (const factKey of Object.keys(facts)) {
-    if (JOB_FACT_KEY.test(factKey)) delete facts[factKey];
+    if (DEPENDENT_KEY_PATTERNS.get(nameKey).test(factKey)) delete facts[factKey];
   }
+}
+
+function isSameName(rawName, knownRawName = '') {
+  return isSameSpelling(cleanLine(String(rawName)), cleanLine(String(knownRawName)));
 }
 
 /** Returns whom an answer describes, and its key relative to that person. */
@@ -22,6 +42,30 @@ function locateFact(caseRecord, fieldKey, memberIds) {
 }
 
 /**
+ * Deletes the facts that `caseRecord` outdates by reporting a job change, or by naming another company, school or person.
+ *
+ * @param {Map<string, Record<string, string>>} factsByMemberId
+ * @param {Pick<import('./types.js').CaseRecord, 'memberId' | 'sponsorMemberId' | 'answers'>} caseRecord
+ * @returns {void}
+ */
+export function deleteOutdatedFacts(factsByMemberId, caseRecord) {
+  const memberIds = [...factsByMemberId.keys()];
+  const applicantFacts = factsByMemberId.get(caseRecord.memberId);
+  if (applicantFacts && caseRecord.answers.jobChangeType) {
+    deleteDependentFacts(applicantFacts, 'employerName');
+    delete applicantFacts.employmentType;
+  }
+  for (const [fieldKey, value] of Object.entries(caseRecord.answers)) {
+    if (!value || !fieldKey.endsWith('Name')) continue;
+    const { memberId, factKey } = locateFact(caseRecord, fieldKey, memberIds);
+    const facts = factsByMemberId.get(memberId);
+    if (facts && DEPENDENT_KEY_PATTERNS.has(factKey) && !isSameName(value, facts[factKey])) {
+      deleteDependentFacts(facts, factKey);
+    }
+  }
+}
+
+/**
  * Collects what `cases` say about each member, in whichever role. A later case overrides an earlier one.
  * An applicant's `employerName` in one case is therefore `sponsor.employerName` in the case that they sponsor.
  *
@@ -32,8 +76,7 @@ function locateFact(caseRecord, fieldKey, memberIds) {
 export function collectKnownFacts(cases, memberIds) {
   const factsByMemberId = new Map(memberIds.map((memberId) => [memberId, {}]));
   for (const caseRecord of cases) {
-    const reportsNewJob = ['started', 'both'].includes(caseRecord.answers.jobChangeType);
-    if (reportsNewJob) deleteJobFacts(factsByMemberId.get(caseRecord.memberId));
+    deleteOutdatedFacts(factsByMemberId, caseRecord);
     for (const [fieldKey, value] of Object.entries(caseRecord.answers)) {
       const { memberId, factKey } = locateFact(caseRecord, fieldKey, memberIds);
       const facts = factsByMemberId.get(memberId);

@@ -2,7 +2,7 @@ import { normalizeValue } from '../fields/normalizeValue.js';
 import { normalizeMember } from '../members/normalizeMember.js';
 import { getProcedure } from '../procedures/index.js';
 import { evaluateProperty } from './conditions.js';
-import { collectKnownFacts, SPONSOR_PREFIX } from './knownFacts.js';
+import { collectKnownFacts, deleteOutdatedFacts, SPONSOR_PREFIX } from './knownFacts.js';
 import { resolveDocumentSlots } from './resolveDocumentSlots.js';
 import { flattenItems, resolveFields } from './resolveFields.js';
 
@@ -19,6 +19,12 @@ function createContext(input, procedure) {
   );
   const members = [...storedMembers.values()].map((member) => normalizeMember(member, today));
   const [applicant, ...family] = members;
+  const knownFacts = collectKnownFacts(otherCases, [...storedMembers.keys()]);
+  deleteOutdatedFacts(knownFacts, {
+    memberId: applicant.id,
+    sponsorMemberId: input.sponsor?.id,
+    answers: input.answers,
+  });
   const values = {};
   return {
     input,
@@ -31,7 +37,7 @@ function createContext(input, procedure) {
     family,
     documents,
     storedMembers,
-    knownFacts: collectKnownFacts(otherCases, [...storedMembers.keys()]),
+    knownFacts,
     values,
     scopeValues: values,
     person: applicant,

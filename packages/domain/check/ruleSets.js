@@ -37,7 +37,13 @@ import {
   STAY_EXPIRY_RULE,
 } from './rules/timingRules.js';
 import { TRANSLATION_RULES } from './rules/translationRules.js';
-import { CONTRACT_RULE, DUTIES_RULE, INCOME_AGAINST_TAX_RULE, PAY_PERIOD_RULE } from './rules/workRules.js';
+import {
+  CONTRACT_RULE,
+  DUTIES_RULE,
+  INCOME_AGAINST_TAX_RULE,
+  PAY_PERIOD_RULE,
+  WORK_HISTORY_RULE,
+} from './rules/workRules.js';
 
 // Within one severity, findings appear in the order of their rules.
 
@@ -88,4 +94,4 @@ export const RESIDENCE_APPLICATION_RULES = [
 ];
 
 /** The further rules for a work status. */
-export const WORK_RULES = [DUTIES_RULE, CONTRACT_RULE];
+export const WORK_RULES = [DUTIES_RULE, CONTRACT_RULE, WORK_HISTORY_RULE];

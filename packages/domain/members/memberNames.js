@@ -1,4 +1,4 @@
-import { romanizeName } from '../text/romanize.js';
+import { isSameSpelling, romanizeName } from '../text/romanize.js';
 
 /** @typedef {{ familyName?: string, givenName?: string, nameKanji?: string }} NameParts */
 
@@ -20,4 +20,17 @@ export function getFullName({ familyName, givenName }) {
  */
 export function getPrintedName(member) {
   return [romanizeName(getFullName(member)), member.nameKanji].filter(Boolean).join(' ');
+}
+
+/**
+ * Returns whether `name` is the member's Roman name, kanji name or both, ignoring case, accents and spaces.
+ *
+ * @param {NameParts} member
+ * @param {string} name
+ * @returns {boolean}
+ */
+export function hasName(member, name) {
+  return [getPrintedName(member), getFullName(member), member.nameKanji].some(
+    (spelling) => spelling && isSameSpelling(spelling, name),
+  );
 }

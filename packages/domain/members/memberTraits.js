@@ -33,3 +33,11 @@ export function isForeignResident(member) {
 export function hasLimitedStay(member) {
   return isForeignResident(member) && !UNLIMITED_STAY_STATUSES.includes(member?.status);
 }
+
+/**
+ * @param {PartialMember} member
+ * @returns {boolean} True for a short stay, which comes with no residence card.
+ */
+export function isTemporaryVisitor(member) {
+  return member?.status === 'temporaryVisitor';
+}

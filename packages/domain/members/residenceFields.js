@@ -1,6 +1,8 @@
-import { PERIOD_OPTIONS } from '../fields/options/periods.js';
+import { PERIOD_OPTIONS, SHORT_STAY_OPTIONS } from '../fields/options/periods.js';
 import { STATUS_OPTIONS } from '../fields/options/statuses.js';
-import { hasLimitedStay, isForeignResident, isJapanese, livesInJapan } from './memberTraits.js';
+import { hasLimitedStay, isForeignResident, isJapanese, isTemporaryVisitor, livesInJapan } from './memberTraits.js';
+
+const hasCard = ({ person }) => isForeignResident(person) && !isTemporaryVisitor(person);
 
 /** @type {import('../fields/types.js').Field[]} */
 export const RESIDENCE_FIELDS = [
@@ -33,7 +35,7 @@ export const RESIDENCE_FIELDS = [
   {
     key: 'periodOfStay',
     type: 'choice',
-    options: PERIOD_OPTIONS,
+    options: [...PERIOD_OPTIONS, ...SHORT_STAY_OPTIONS],
     label: { ja: '在留期間', en: 'Period of stay', vi: 'Thời hạn lưu trú', zh: '在留期间', ne: 'बसाइ अवधि' },
     hint: {
       ja: '前回許可された期間です。2026年6月14日以降のカードには印字されていません。',
@@ -75,7 +77,7 @@ export const RESIDENCE_FIELDS = [
       zh: '在卡片右上角。',
       ne: 'कार्डको माथि दायाँतिर हुन्छ।',
     },
-    isVisible: ({ person }) => isForeignResident(person),
+    isVisible: hasCard,
   },
   {
     key: 'cardExpiry',
@@ -87,7 +89,7 @@ export const RESIDENCE_FIELDS = [
       zh: '在留卡有效期',
       ne: 'कार्डको म्याद सकिने मिति',
     },
-    isVisible: ({ person }) => isForeignResident(person),
+    isVisible: hasCard,
   },
   {
     key: 'postalCode',

@@ -1,4 +1,5 @@
 import { evaluateProperty } from '../cases/conditions.js';
+import { TEMPORARY_VISITOR_RULE } from '../check/rules/standingRules.js';
 import { OTHER_DOCUMENTS } from '../documents/templates/otherDocuments.js';
 import { REASON_LETTER, REASON_LETTER_RULE, REASON_LETTER_SECTION } from '../letters/reasonLetter.js';
 import { createResumeSection, GENERATED_RESUME, hasGeneratedResume } from '../letters/resume.js';
@@ -19,20 +20,40 @@ function hideAttachedResume(template) {
   };
 }
 
-/**
- * Adds what every procedure offers: a reason letter, a résumé and a slot for other documents.
- * A visit gets no letters, since its invitation letter is its reason letter.
- *
- * @param {import('./types.js').Procedure} procedure
- * @returns {import('./types.js').Procedure}
- */
-export function addCommonParts(procedure) {
+function addReasonLetter(procedure) {
   const { group, sections, documents, rules } = procedure;
-  if (group === 'visit') return { ...procedure, documents: [...documents, OTHER_DOCUMENTS] };
+  // A visit's invitation letter is its reason letter.
+  if (group === 'visit') return procedure;
   return {
     ...procedure,
-    sections: [...sections, REASON_LETTER_SECTION, createResumeSection(sections)],
-    documents: [...documents.map(hideAttachedResume), REASON_LETTER, GENERATED_RESUME, OTHER_DOCUMENTS],
+    sections: [...sections, REASON_LETTER_SECTION],
+    documents: [...documents, REASON_LETTER],
     rules: [...rules, REASON_LETTER_RULE],
+  };
+}
+
+function addResume(procedure) {
+  const { group, isCardProcedure, sections, documents } = procedure;
+  if (group === 'visit' || isCardProcedure) return procedure;
+  return {
+    ...procedure,
+    sections: [...sections, createResumeSection(sections)],
+    documents: [...documents.map(hideAttachedResume), GENERATED_RESUME],
+  };
+}
+
+/**
+ * Adds what does not vary within a group: the reason letter, the résumé, a slot for other documents and the group's rules.
+ *
+ * @param {import('./types.js').Procedure} definition
+ * @returns {import('./types.js').Procedure}
+ */
+export function addCommonParts(definition) {
+  const procedure = addResume(addReasonLetter(definition));
+  const groupRules = procedure.group === 'change' ? [TEMPORARY_VISITOR_RULE] : [];
+  return {
+    ...procedure,
+    documents: [...procedure.documents, OTHER_DOCUMENTS],
+    rules: [...groupRules, ...procedure.rules],
   };
 }

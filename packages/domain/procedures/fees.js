@@ -4,11 +4,19 @@ import { interpolateText } from '../text/localizedText.js';
 /**
  * @typedef {import('../text/localizedText.js').LocalizedText} LocalizedText
  * @typedef {{ label?: LocalizedText, counterYen: number, onlineYen?: number }} FeeBand
- * @typedef {{ effectiveFrom?: string, bands: FeeBand[], note?: LocalizedText }} Fee No bands means no fee.
+ * @typedef {{ effectiveFrom?: string, bands: FeeBand[], note?: LocalizedText, isUnconfirmed?: boolean }} Fee
+ *   No bands means no fee.
  * @typedef {Fee[]} FeeSchedule Newest first. The day on which the application is received selects the fee.
  */
 
 const NO_FEE_TEXT = { ja: '無料', en: 'No fee', vi: 'Miễn phí', zh: '免费', ne: 'शुल्क लाग्दैन' };
+const USUALLY_NO_FEE_TEXT = {
+  ja: '通常は無料',
+  en: 'Usually no fee',
+  vi: 'Thường miễn phí',
+  zh: '通常免费',
+  ne: 'प्रायः शुल्क लाग्दैन',
+};
 const FIXED_FEE_TEXT = {
   ja: '{minimum}円',
   en: '¥{minimum}',
@@ -26,6 +34,13 @@ const FEE_RANGE_TEXT = {
 
 /** @type {FeeSchedule} */
 export const NO_FEE = [{ bands: [] }];
+
+/**
+ * For a notice that no official source confirms to be free.
+ *
+ * @type {FeeSchedule}
+ */
+export const USUALLY_NO_FEE = [{ bands: [], isUnconfirmed: true }];
 
 /**
  * Source: https://www.moj.go.jp/isa/01_00644.html, checked 2026-10-11.
@@ -126,8 +141,8 @@ export function getFee(feeSchedule, filingDate) {
  * @param {Fee} fee
  * @returns {LocalizedText} The amount or range of amounts payable at the counter.
  */
-export function summarizeFee({ bands }) {
-  if (bands.length === 0) return NO_FEE_TEXT;
+export function summarizeFee({ bands, isUnconfirmed }) {
+  if (bands.length === 0) return isUnconfirmed ? USUALLY_NO_FEE_TEXT : NO_FEE_TEXT;
   const amounts = bands.map((band) => band.counterYen);
   const minimum = formatAmount(Math.min(...amounts));
   const maximum = formatAmount(Math.max(...amounts));

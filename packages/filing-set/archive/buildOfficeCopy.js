@@ -58,10 +58,11 @@ async function buildFiles(resolvedCase, options) {
     const name = createNumberedFileName(manifest.indexOf(entry), entry.name.ja, 'jpg');
     photoFiles.push({ name, bytes: await exportFacePhoto(entry, writer, options) });
   }
+  const csvTitle = resolvedCase.procedure.onlineApplication ? 'オンライン申請 転記用' : '基本情報';
   return [
     { name: createFileName(`申請書類一式 ${applicantName}`, 'pdf'), bytes: await writer.save() },
     {
-      name: createFileName(`オンライン申請 転記用 ${applicantName}`, 'csv'),
+      name: createFileName(`${csvTitle} ${applicantName}`, 'csv'),
       bytes: buildOnlineApplicationCsv(resolvedCase, options.municipalities),
     },
     ...photoFiles,

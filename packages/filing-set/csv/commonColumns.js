@@ -101,7 +101,7 @@ export function createRelativesColumns(cohabitationHeader) {
     { header: `${title}　生年月日`, getValue: readDate('birthDate') },
     { header: `${title}　国籍・地域`, getValue: readChoice('nationality', NATIONALITY_LABELS) },
     { header: `${title}　${cohabitationHeader}`, getValue: readYesNo('livesWithApplicant') },
-    { header: `${title}　勤務先名称・通学先名称`, getValue: readFullWidthText('employerName') },
+    { header: `${title}　勤務先名称・通学先名称`, getValue: readFullWidthText('affiliationName') },
     { header: `${title}　在留カード番号　特別永住者証明書番号`, getValue: readValue('cardNumber') },
   ];
   return [
@@ -117,7 +117,10 @@ const RESIDENT_COLUMNS = [
   { header: '現に有する在留資格', getValue: readChoice('status', STATUS_LABELS) },
   { header: '在留期間', getValue: readFullWidthText('periodOfStay') },
   { header: '在留期間の満了日', getValue: readDate('stayExpiry') },
-  { header: '在留カードの有無', getValue: (answers) => answers.getValue('cardNumber') && formatYesNo(true) },
+  {
+    header: '在留カードの有無',
+    getValue: (answers) => answers.getValue('status') && formatYesNo(answers.resolvedCase.fields.has('cardNumber')),
+  },
   { header: '在留カード番号', getValue: readValue('cardNumber') },
 ];
 

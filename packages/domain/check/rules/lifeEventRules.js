@@ -1,6 +1,7 @@
-import { addMonths, getAge } from '../../dates/calendarDates.js';
+import { addMonths } from '../../dates/calendarDates.js';
 import { getRows } from '../../fields/rows.js';
 import { listFamilyInJapan } from '../../fields/sections/relativesSection.js';
+import { isTooYoungToFile } from '../../fields/sections/representativeSection.js';
 import { findSpouse } from '../../members/kinship.js';
 import { hasAnswer, listAnswers } from '../ruleFactories.js';
 import { APPLICATION_FORM_SOURCE, ENFORCEMENT_REGULATION_URL } from '../sources.js';
@@ -9,7 +10,6 @@ import { APPLICATION_FORM_SOURCE, ENFORCEMENT_REGULATION_URL } from '../sources.
 
 const CAREER_DATE_KEYS = ['graduationDate', 'startMonth', 'employmentStartDate'];
 const MIN_PLAUSIBLE_CAREER_AGE = 12;
-const MIN_AGE_TO_FILE_ALONE = 16;
 
 function listDateRanges({ fields, values }) {
   return [...fields.values()]
@@ -175,9 +175,6 @@ export const MARITAL_STATUS_RULE = {
     },
   },
 };
-
-const isTooYoungToFile = ({ applicant, filingDate }) =>
-  Boolean(applicant.birthDate) && getAge(applicant.birthDate, filingDate) < MIN_AGE_TO_FILE_ALONE;
 
 function checkLegalRepresentative(resolvedCase) {
   if (resolvedCase.values.hasLegalRepresentative !== 'no' || !isTooYoungToFile(resolvedCase)) return [];

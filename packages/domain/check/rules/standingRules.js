@@ -1,3 +1,5 @@
+import { isTemporaryVisitor } from '../../members/memberTraits.js';
+import { createCaseRule } from '../createCaseRule.js';
 import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule } from '../ruleFactories.js';
 import { APPLICATION_FORM_SOURCE, COMMON_REFUSALS_URL, IMMIGRATION_ACT_URL } from '../sources.js';
 
@@ -195,5 +197,39 @@ export const ADDRESS_ON_CARD_RULE = createAnswerRule({
       zh: '请先带在留卡到市区町村役所申报。',
       ne: 'पहिले कार्ड लिएर नगरपालिकामा जानकारी दिनुहोस्।',
     },
+  },
+});
+
+export const TEMPORARY_VISITOR_RULE = createCaseRule({
+  code: 'change_from_temporary_visitor',
+  // Article 20, paragraph 3.
+  source: IMMIGRATION_ACT_URL,
+  fieldKey: 'status',
+  isTriggered: ({ applicant }) => isTemporaryVisitor(applicant),
+  severity: 'warning',
+  title: {
+    ja: '短期滞在からの変更ではない',
+    en: 'You are not changing from a short stay',
+    vi: 'Bạn không đổi từ tư cách lưu trú ngắn hạn',
+    zh: '不是从短期停留变更',
+    ne: 'छोटो बसाइबाट परिवर्तन गर्न लागेको होइन',
+  },
+  message: {
+    title: {
+      ja: '短期滞在からの変更は例外です',
+      en: 'A change from a short stay is an exception',
+      vi: 'Đổi từ lưu trú ngắn hạn là ngoại lệ',
+      zh: '从短期停留变更属于例外',
+      ne: 'छोटो बसाइबाट परिवर्तन अपवादमा मात्र हुन्छ',
+    },
+    reason: {
+      ja: 'やむを得ない特別の事情がなければ許可されません。',
+      en: 'The law allows it only in special, unavoidable circumstances.',
+      vi: 'Luật chỉ cho phép khi có hoàn cảnh đặc biệt, bất khả kháng.',
+      zh: '法律规定，只有存在不得已的特殊情况才予许可。',
+      ne: 'कानुनले टार्न नसकिने विशेष परिस्थितिमा मात्र अनुमति दिन्छ।',
+    },
+    remedy: CONSULT_PROFESSIONAL_REMEDY,
+    suggestsProfessional: true,
   },
 });

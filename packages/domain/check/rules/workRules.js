@@ -1,5 +1,6 @@
 import { formatAmount } from '../../fields/formatValue.js';
-import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule, listAnswers } from '../ruleFactories.js';
+import { getRows } from '../../fields/rows.js';
+import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule, hasAnswer, listAnswers } from '../ruleFactories.js';
 import { APPLICATION_FORM_SOURCE, COMMON_REFUSALS_URL } from '../sources.js';
 
 /** @typedef {import('../types.js').Rule} Rule */
@@ -226,3 +227,56 @@ export const CONTRACT_RULE = createAnswerRule({
     },
   },
 });
+
+/** A row that is pre-filled from before a job change still has no end date. */
+function checkWorkHistory(resolvedCase) {
+  const { organizationChangeDate, employerName } = resolvedCase.values;
+  const changeMonth = organizationChangeDate?.slice(0, 7);
+  return getRows(resolvedCase, 'workHistory')
+    .filter(({ values }) => !values.endMonth && values.startMonth < changeMonth && values.companyName !== employerName)
+    .map(({ keyPrefix }) => ({
+      severity: 'warning',
+      code: 'previous_job_not_ended',
+      fieldKey: `${keyPrefix}endMonth`,
+    }));
+}
+
+/** @type {Rule} */
+export const WORK_HISTORY_RULE = {
+  code: 'work_history',
+  source: APPLICATION_FORM_SOURCE,
+  check: checkWorkHistory,
+  hasInput: hasAnswer('organizationChangeDate'),
+  title: {
+    ja: '職歴に転職が反映されている',
+    en: 'Your work history shows the job change',
+    vi: 'Quá trình làm việc đã ghi việc chuyển việc',
+    zh: '工作经历已反映转职',
+    ne: 'कामको इतिहासमा काम बदलेको देखिन्छ',
+  },
+  messages: {
+    previous_job_not_ended: {
+      title: {
+        ja: '前の勤務先の退社年月がありません',
+        en: 'An earlier job has no end date',
+        vi: 'Công việc trước chưa có tháng nghỉ việc',
+        zh: '之前的工作没有离职年月',
+        ne: 'पहिलेको काम छोडेको मिति छैन',
+      },
+      reason: {
+        ja: '空欄のままだと、今も在職中という意味になります。',
+        en: 'Left blank, it says that you still work there.',
+        vi: 'Để trống nghĩa là bạn vẫn đang làm ở đó.',
+        zh: '留空表示您仍在该处工作。',
+        ne: 'खाली छोडे अझै त्यहीँ काम गर्दै हुनुहुन्छ भन्ने बुझिन्छ।',
+      },
+      remedy: {
+        ja: '退社年月を入力し、今の勤務先を追加してください。',
+        en: 'Enter the month you left, and add your present job.',
+        vi: 'Hãy nhập tháng nghỉ việc và thêm công việc hiện tại.',
+        zh: '请填写离职年月，并添加现在的工作。',
+        ne: 'छोडेको महिना लेख्नुहोस् र अहिलेको काम थप्नुहोस्।',
+      },
+    },
+  },
+};

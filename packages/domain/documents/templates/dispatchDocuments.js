@@ -16,7 +16,7 @@ export const AGENCY_ATTACHMENT = {
 
 const HOST_ATTACHMENT = { ...AGENCY_ATTACHMENT, preparedBy: 'dispatchHost' };
 
-const AGENCY_HINT = {
+export const AGENCY_HINT = {
   ja: '派遣会社からもらいます。',
   en: 'Ask your dispatch agency.',
   vi: 'Xin từ công ty phái cử.',

@@ -1,5 +1,6 @@
 import { getAge } from '../../dates/calendarDates.js';
 import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
+import { isTemporaryVisitor } from '../../members/memberTraits.js';
 
 /** @typedef {import('../types.js').DocumentTemplate} DocumentTemplate */
 
@@ -92,6 +93,7 @@ export const RESIDENCE_CARD = {
   sampleImage: 'residence-card',
   captureShape: 'card',
   readType: 'residenceCard',
+  isRequired: ({ procedure, applicant }) => procedure.group !== 'change' || !isTemporaryVisitor(applicant),
   isOriginalShown: true,
   mayShowMyNumber: true,
   name: { ja: '在留カード', en: 'Residence card', vi: 'Thẻ cư trú', zh: '在留卡', ne: 'रेसिडेन्स कार्ड' },

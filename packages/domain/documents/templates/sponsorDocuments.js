@@ -19,6 +19,7 @@ const FOR_WORKING_SPONSOR = {
 /** @type {DocumentTemplate} */
 export const SPONSOR_RESIDENCE_CARD = {
   ...RESIDENCE_CARD,
+  isRequired: true,
   code: 'sponsor-residence-card',
   owner: 'sponsor',
   preparedBy: 'sponsor',

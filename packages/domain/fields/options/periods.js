@@ -1,4 +1,4 @@
-import { createLocalizedText } from '../../text/localizedText.js';
+import { createLocalizedText, interpolateText } from '../../text/localizedText.js';
 
 const MAX_PERIOD_MONTHS = 60;
 
@@ -38,3 +38,17 @@ const COMMON_MONTH_COUNTS = [12, 36, 60, 6, 3];
 const ALL_MONTH_COUNTS = Array.from({ length: MAX_PERIOD_MONTHS }, (_, index) => index + 1);
 
 export const PERIOD_OPTIONS = createPeriodOptions([...new Set([...COMMON_MONTH_COUNTS, ...ALL_MONTH_COUNTS])]);
+
+const DAY_COUNT_TEXT = {
+  ja: '{dayCount}日',
+  en: '{dayCount} days',
+  vi: '{dayCount} ngày',
+  zh: '{dayCount}天',
+  ne: '{dayCount} दिन',
+};
+
+/** The periods of a Temporary Visitor. Their values are not month counts. */
+export const SHORT_STAY_OPTIONS = [15, 30, 90].map((dayCount) => ({
+  value: `days${dayCount}`,
+  label: interpolateText(DAY_COUNT_TEXT, { dayCount }),
+}));

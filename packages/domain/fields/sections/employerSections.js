@@ -202,7 +202,16 @@ export const DISPATCH_SECTION = {
     ne: 'तपाईं दिनहुँ काम गर्ने कम्पनी',
   },
   fields: [
-    HOST_FIELDS.name,
+    {
+      ...HOST_FIELDS.name,
+      hint: {
+        ja: '実際に働く会社です。派遣の契約書に書かれています。',
+        en: 'The company where you actually work, as named in the dispatch contract.',
+        vi: 'Công ty nơi bạn thực sự làm việc, ghi trong hợp đồng phái cử.',
+        zh: '您实际工作的公司，见派遣合同。',
+        ne: 'तपाईंले वास्तवमा काम गर्ने कम्पनी। डिस्प्याच सम्झौतामा लेखिएको हुन्छ।',
+      },
+    },
     HOST_FIELDS.branch,
     HOST_FIELDS.postalCode,
     HOST_FIELDS.address,

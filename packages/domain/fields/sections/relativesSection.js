@@ -19,6 +19,13 @@ function suggestKinship({ applicant, person, sponsor, values }) {
   return KINSHIP_OPTIONS.some(({ value }) => value === statedKinship) ? statedKinship : inferKinship(applicant, person);
 }
 
+function suggestAffiliation({ person, sponsor, values, knownFacts }) {
+  const { employerName, schoolName } = knownFacts.get(person.id);
+  if (person.status === 'student') return schoolName;
+  const hasOwnWorkSection = person.id === sponsor?.id && 'sponsor.isWorking' in values;
+  return hasOwnWorkSection ? values['sponsor.employerName'] : employerName;
+}
+
 function suggestCohabitation({ values, person }) {
   if (!values.address || !person.address) return undefined;
   return isSameAddress(values.address, person.address) ? 'yes' : 'no';
@@ -113,9 +120,8 @@ export const RELATIVES_SECTION = {
           getSuggestedValue: suggestCohabitation,
         },
         {
-          key: 'employerName',
-          getSuggestedValue: ({ person, sponsor, values }) =>
-            person.id === sponsor?.id ? values['sponsor.employerName'] : undefined,
+          key: 'affiliationName',
+          getSuggestedValue: suggestAffiliation,
           type: 'text',
           isRequired: false,
           label: {
@@ -126,11 +132,8 @@ export const RELATIVES_SECTION = {
             ne: 'रोजगारदाता वा विद्यालय',
           },
         },
-        // A newborn or a short-term visitor has no card yet.
-        {
-          ...MEMBER_FIELDS.cardNumber,
-          isRequired: ({ person }) => Boolean(person.status) && person.status !== 'temporaryVisitor',
-        },
+        // A newborn has no card yet.
+        { ...MEMBER_FIELDS.cardNumber, isRequired: ({ person }) => Boolean(person.status) },
       ],
     },
   ],

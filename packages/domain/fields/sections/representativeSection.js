@@ -1,21 +1,38 @@
 import { hasValue } from '../../cases/conditions.js';
 import { getAge } from '../../dates/calendarDates.js';
 import { findParents, inferKinship } from '../../members/kinship.js';
-import { getPrintedName } from '../../members/memberNames.js';
+import { getPrintedName, hasName } from '../../members/memberNames.js';
 import { livesInJapan } from '../../members/memberTraits.js';
 import { KINSHIP_OPTIONS } from '../options/kinships.js';
 
 const AGE_OF_MAJORITY = 18;
+const MIN_AGE_TO_FILE_ALONE = 16;
 
 /** @type {import('../../cases/types.js').Condition} */
 export function isMinor({ person, filingDate }) {
   return person.birthDate !== undefined && getAge(person.birthDate, filingDate) < AGE_OF_MAJORITY;
 }
 
+/** @type {import('../../cases/types.js').Condition} */
+export function isTooYoungToFile({ applicant, filingDate }) {
+  return Boolean(applicant.birthDate) && getAge(applicant.birthDate, filingDate) < MIN_AGE_TO_FILE_ALONE;
+}
+
+const listParentsInJapan = ({ applicant, family }) => findParents(applicant, family).filter(livesInJapan);
+
+function suggestRepresentation(context) {
+  const hasParentInJapan = isMinor(context) && listParentsInJapan(context).length > 0;
+  return isTooYoungToFile(context) || hasParentInJapan ? 'yes' : undefined;
+}
+
+/** Once the representative has a name, only the parent of that name supplies suggestions. */
 function suggestFromParent(getValue) {
-  return ({ applicant, family }) => {
-    const parent = findParents(applicant, family).find(livesInJapan);
-    return parent && getValue(parent, applicant);
+  return (context) => {
+    const { representativeName } = context.values;
+    const parent = listParentsInJapan(context).find(
+      (member) => !representativeName || hasName(member, representativeName),
+    );
+    return parent && getValue(parent, context.applicant);
   };
 }
 
@@ -52,7 +69,7 @@ export const REPRESENTATIVE_SECTION = {
         zh: '由父母或监护人代为申请',
         ne: 'आमाबुबा वा संरक्षकले आवेदन दिने',
       },
-      getSuggestedValue: (context) => (isMinor(context) ? 'yes' : undefined),
+      getSuggestedValue: suggestRepresentation,
     },
     {
       key: 'representativeName',

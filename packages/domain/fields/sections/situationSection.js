@@ -1,4 +1,5 @@
 import { hasValue } from '../../cases/conditions.js';
+import { isTemporaryVisitor } from '../../members/memberTraits.js';
 
 /** @typedef {import('../types.js').Field} Field */
 
@@ -9,6 +10,7 @@ export const CHECK_QUESTION = { type: 'yesNo', isPrinted: false, isCaseSpecific:
 export const ADDRESS_ON_CARD_FIELD = {
   ...CHECK_QUESTION,
   key: 'isAddressOnCard',
+  isVisible: ({ applicant }) => !isTemporaryVisitor(applicant),
   label: {
     ja: '今の住所は在留カードに書かれていますか',
     en: 'Is your present address on your residence card?',

@@ -3,6 +3,7 @@ import { BASIC_RULES } from '../../check/ruleSets.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
 import { overrideFields } from '../../fields/sections/overrideFields.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
+import { USUALLY_NO_FEE } from '../fees.js';
 import { createEventDeadline, NOTICE_DAY_COUNT } from '../filingTerms.js';
 import { CHANGED_VALUES_RULE } from './rules.js';
 import {
@@ -117,6 +118,7 @@ export const CARD_ADDRESS_NOTICE = {
   sourceUrl: SOURCE_URL,
   sourceCheckedAt: '2026-05',
   venue: 'municipality',
+  feeSchedule: USUALLY_NO_FEE,
   getFilingPeriod: createEventDeadline('moveDate', NOTICE_DAY_COUNT),
   filingWindow: {
     ja: '住み始めた日から14日以内。',

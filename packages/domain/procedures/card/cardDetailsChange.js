@@ -4,6 +4,7 @@ import { PASSPORT } from '../../documents/templates/identityDocuments.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
+import { USUALLY_NO_FEE } from '../fees.js';
 import { COUNTER_STEP, createEventDeadline, NOTICE_DAY_COUNT } from '../filingTerms.js';
 import { CHANGED_VALUES_RULE } from './rules.js';
 import {
@@ -220,7 +221,8 @@ export const CARD_DETAILS_CHANGE = {
     ne: 'नाम, जन्ममिति, लिङ्ग वा राष्ट्रियता परिवर्तन भएमा',
   },
   sourceUrl: SOURCE_URL,
-  sourceCheckedAt: '2026-02-02',
+  sourceCheckedAt: '2026-05-12',
+  feeSchedule: USUALLY_NO_FEE,
   getFilingPeriod: createEventDeadline('detailsChangeDate', NOTICE_DAY_COUNT),
   filingWindow: {
     ja: '変更から14日以内。',

@@ -2,6 +2,7 @@ import { BASIC_RULES } from '../../check/ruleSets.js';
 import { createApplicationForm } from '../../documents/templates/applicationForm.js';
 import { RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
+import { USUALLY_NO_FEE } from '../fees.js';
 import { createEventDeadline, NOTICE_DAY_COUNT, PRINT_STEP } from '../filingTerms.js';
 import { JOB_CHANGE_SECTION, NEW_JOB_SECTION, PREVIOUS_JOB_SECTION } from './jobChangeSections.js';
 import { CHANGED_VALUES_RULE, NEW_EMPLOYER_PERMISSION_RULE } from './rules.js';
@@ -90,6 +91,7 @@ export const CARD_JOB_CHANGE = {
     'nursingCare',
     'entertainer',
   ],
+  feeSchedule: USUALLY_NO_FEE,
   getFilingPeriod: getJobChangePeriod,
   filingWindow: {
     ja: '退職、新しい契約のそれぞれから14日以内。',

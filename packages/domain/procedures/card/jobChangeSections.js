@@ -8,20 +8,24 @@ import { listNewJobTypeOptions, suggestNewDuties } from './newJobTypeOptions.js'
 const ORGANIZATION_PROPERTIES = ['name', 'postalCode', 'address', 'phone', 'isUnincorporated', 'corporateNumber'];
 const PREVIOUS_EMPLOYER_FIELDS = createOrganizationFields('previousEmployer');
 
-/** Returns what other cases say about the applicant, up to the first one that names the new employer. */
-function collectPreviousJobFacts({ input: { answers, otherCases = [] }, applicant: { id } }) {
-  const collectFacts = (cases) => collectKnownFacts(cases, [id]).get(id);
+const collectMemberFacts = (cases, { id }) => collectKnownFacts(cases, [id]).get(id);
+
+/** Lists the other cases up to the first one that names the new employer. */
+function listPreviousJobCases({ input: { answers, otherCases = [] }, applicant }) {
   const newJobIndex = otherCases.findIndex(
-    (otherCase) => answers.employerName && collectFacts([otherCase]).employerName === answers.employerName,
+    (otherCase) =>
+      answers.employerName && collectMemberFacts([otherCase], applicant).employerName === answers.employerName,
   );
-  return collectFacts(newJobIndex === -1 ? otherCases : otherCases.slice(0, newJobIndex));
+  return newJobIndex === -1 ? otherCases : otherCases.slice(0, newJobIndex);
 }
 
-/** An earlier notice of leaving has already named the previous employer. */
+/** An earlier notice of leaving may have named the previous employer. It also deletes that job's facts, so they are read without it. */
 function suggestPreviousEmployer(property, context) {
-  const facts = collectPreviousJobFacts(context);
+  const cases = listPreviousJobCases(context);
+  const facts = collectMemberFacts(cases, context.applicant);
   const reportedValue = facts.jobChangeType === 'left' ? facts[PREVIOUS_EMPLOYER_FIELDS[property].key] : undefined;
-  return reportedValue ?? facts[EMPLOYER_FIELDS[property].key];
+  const employmentCases = cases.filter(({ answers }) => answers.jobChangeType !== 'left');
+  return reportedValue ?? collectMemberFacts(employmentCases, context.applicant)[EMPLOYER_FIELDS[property].key];
 }
 
 /** @type {Section} */

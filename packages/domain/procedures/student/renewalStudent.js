@@ -6,6 +6,7 @@ import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/
 import { ADDED_PART_TIME_APPLICATION } from '../../documents/templates/partTimeApplication.js';
 import { CONTACT_SECTION, createIdentitySection, RESIDENCE_SECTION } from '../../fields/sections/applicantSections.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
+import { overrideFields } from '../../fields/sections/overrideFields.js';
 import { PART_TIME_PERMISSION_SECTION, PART_TIME_WORK_SECTION } from '../../fields/sections/partTimeSections.js';
 import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
@@ -58,6 +59,16 @@ const REASON_OPTIONS = [
   },
 ];
 
+/** The question about a change of school is resolved after the reason, so this reads its stored answer. */
+function suggestReason({ input }) {
+  return input.answers.hasChangedOrganization === 'yes' ? undefined : 'continueStudies';
+}
+
+const REQUEST_SECTION = overrideFields(
+  createRequestSection({ group: 'renewal', periodMonthCounts: PERIOD_MONTH_COUNTS, reasonOptions: REASON_OPTIONS }),
+  { reason: { getSuggestedValue: suggestReason } },
+);
+
 /** @type {import('../types.js').Procedure} */
 export const RENEWAL_STUDENT = {
   ...RENEWAL_TERMS,
@@ -105,7 +116,7 @@ export const RENEWAL_STUDENT = {
     createIdentitySection(),
     CONTACT_SECTION,
     RESIDENCE_SECTION,
-    createRequestSection({ group: 'renewal', periodMonthCounts: PERIOD_MONTH_COUNTS, reasonOptions: REASON_OPTIONS }),
+    REQUEST_SECTION,
     RELATIVES_SECTION,
     SCHOOL_SECTION,
     PREVIOUS_SCHOOL_SECTION,

@@ -1,4 +1,4 @@
-import { AGENCY_ATTACHMENT } from '../../documents/templates/dispatchDocuments.js';
+import { AGENCY_ATTACHMENT, AGENCY_HINT } from '../../documents/templates/dispatchDocuments.js';
 import {
   CATEGORY_PROOF,
   FOR_CATEGORY_3_OR_4,
@@ -34,13 +34,7 @@ const HOST_WORK_PROOF = {
     zh: '说明在派遣单位工作内容的材料',
     ne: 'खटाइएको कम्पनीमा गर्ने कामका कागजात',
   },
-  hint: {
-    ja: '派遣会社からもらいます。',
-    en: 'Ask your dispatch agency.',
-    vi: 'Xin từ công ty phái cử.',
-    zh: '向派遣公司索取。',
-    ne: 'आफ्नो हाकेन कम्पनीसँग माग्नुहोस्।',
-  },
+  hint: AGENCY_HINT,
 };
 
 /** @type {import('../types.js').Procedure} */
@@ -90,7 +84,7 @@ export const RENEWAL_SKILLED_LABOR = {
     RETURNED_EMPLOYER_SHEETS,
     CATEGORY_PROOF,
     HOST_WORK_PROOF,
-    REPRESENTATIVE_DECLARATION,
+    { ...REPRESENTATIVE_DECLARATION, isUnconfirmed: true },
     RENEWAL_CONTRACT,
     ...NEW_EMPLOYER_DOCUMENTS,
   ],

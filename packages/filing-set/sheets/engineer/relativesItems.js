@@ -28,7 +28,7 @@ export const RELATIVES_TABLE = {
         { value: 'no', x: 117, y: 216.3, width: 4.6, height: 4.2 },
       ],
     },
-    { fieldKey: 'employerName', left: 123.8, right: 156.7, size: 8 },
+    { fieldKey: 'affiliationName', left: 123.8, right: 156.7, size: 8 },
     { fieldKey: 'cardNumber', left: 156.7, right: 194.4, size: 9 },
   ],
   captions: [

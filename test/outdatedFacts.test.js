@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
+import { changeCase, loadScenario, toCaseRecord } from './support/scenarios.js';
+
+const { caseInput: engineer } = await loadScenario('renewal-engineer');
+const { caseInput: spouse } = await loadScenario('renewal-dependent');
+const { caseInput: child } = await loadScenario('renewal-dependent-child');
+const { caseInput: student } = await loadScenario('renewal-student');
+
+/** Resolves `caseInput` with only `answers` stored, after the cases in `earlierInputs`. */
+function resolveValues(caseInput, answers, earlierInputs = []) {
+  const otherCases = earlierInputs.map((input) => toCaseRecord(input, 'decided'));
+  return resolveCase({ ...caseInput, answers, otherCases }).values;
+}
+
+test('another employer’s name withdraws the previous employer’s details', () => {
+  const values = resolveValues(engineer, { employerName: '株式会社あおぞら' }, [engineer]);
+
+  assert.deepEqual(
+    ['employerAddress', 'employerCorporateNumber', 'employerCapital', 'salary'].filter((key) => key in values),
+    [],
+  );
+  assert.equal(values.lastSchoolName, engineer.answers.lastSchoolName);
+});
+
+test('the same employer’s name in other spacing keeps its details', () => {
+  const values = resolveValues(engineer, { employerName: '株式会社　みなと技研' }, [engineer]);
+
+  assert.equal(values.employerAddress, engineer.answers.employerAddress);
+});
+
+test('a later case’s new employer does not inherit an earlier case’s details', () => {
+  const values = resolveValues(spouse, {}, [engineer, { ...engineer, answers: { employerName: '株式会社あおぞら' } }]);
+
+  assert.deepEqual(
+    [values['sponsor.employerName'], values['sponsor.employerAddress']],
+    ['株式会社あおぞら', undefined],
+  );
+});
+
+test('a sponsor who reported leaving a job is not pre-filled as working there', () => {
+  const values = resolveValues(spouse, {}, [engineer, { ...engineer, answers: { jobChangeType: 'left' } }]);
+
+  assert.deepEqual([values['sponsor.isWorking'], values['relatives.an.affiliationName']], [undefined, undefined]);
+});
+
+test('a school in the relatives table does not become that relative’s employer', () => {
+  const earlierInput = changeCase(engineer, { answers: { 'relatives.mai.affiliationName': 'さくら日本語学校' } });
+
+  const values = resolveValues({ ...spouse, procedureCode: 'change-engineer' }, {}, [earlierInput]);
+
+  assert.equal(values.employerName, undefined);
+});
+
+test('a student’s school pre-fills their row in a relative’s table', () => {
+  const values = resolveValues({ ...engineer, relatives: [student.applicant] }, {}, [student]);
+
+  assert.equal(values[`relatives.${student.applicant.id}.affiliationName`], student.answers.schoolName);
+});
+
+test('naming the other parent as representative suggests that parent’s details', () => {
+  const values = resolveValues(child, { representativeName: 'Trần Thị Mai' });
+
+  assert.deepEqual([values.representativeKinship, values.representativePhone], ['mother', '08023456789']);
+});
+
+test('a representative from outside the family gets no parent’s details', () => {
+  assert.equal(resolveValues(child, { representativeName: '田中 誠' }).representativeKinship, undefined);
+});
+
+test('a student who changes school is not suggested to stay at the present one', () => {
+  assert.equal(resolveValues(student, { hasChangedOrganization: 'yes' }).reason, undefined);
+});
