@@ -7,7 +7,8 @@ const CONNECTION_TIMEOUT_MILLISECONDS = 10_000;
  * Runs SQL. Column names are returned in camelCase.
  *
  * @typedef {object} Queryable
- * @property {(sql: string, values?: unknown[]) => Promise<any[]>} query
+ * @property {(sql: string, values?: unknown[], options?: { shouldPrepare?: boolean }) => Promise<any[]>} query
+ *   Turn off `shouldPrepare` when the best plan depends on `values`, since a prepared statement may keep one plan.
  * @property {(sql: string, values?: unknown[]) => Promise<any>} queryOne Returns the first row, or undefined.
  */
 
@@ -28,9 +29,9 @@ function toCamelCase(columnName) {
 }
 
 function createQueryable(client) {
-  async function query(sql, values) {
+  async function query(sql, values, { shouldPrepare = values !== undefined } = {}) {
     // A named statement is planned once per connection. Planning costs more than running most of these queries.
-    const name = values && hash('sha256', sql, 'base64url');
+    const name = shouldPrepare ? hash('sha256', sql, 'base64url') : undefined;
     const { fields, rows } = await client.query({ name, text: sql, values, rowMode: 'array' });
     const keys = fields.map((field) => toCamelCase(field.name));
     return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])));

@@ -60,6 +60,7 @@ export function listSharedCases(queryable, viewer, { search, state, limit, offse
       WHERE ($2::text IS NULL OR state = $2) AND search_text LIKE ALL ($3)
       ORDER BY threads.updated_at DESC, shared_at DESC LIMIT $4 OFFSET $5`),
     [value, state, buildSearchPatterns(search), limit, offset],
+    { shouldPrepare: false },
   );
 }
 

@@ -49,6 +49,7 @@ export function listThreads(queryable, viewer, { limit, offset } = {}) {
     `${SELECT_THREADS}
      WHERE threads.id IN (SELECT id FROM threads WHERE ${condition} ${THREAD_ORDER} LIMIT $2 OFFSET $3) ${THREAD_ORDER}`,
     [value, limit, offset],
+    { shouldPrepare: viewer.role === 'account' },
   );
 }
 
