@@ -72,7 +72,11 @@ export function GroupProcedures({ groupCode, title }) {
     setProcedure(null);
     // A procedure with a screener gets its case from the screener, which the guide's Start button opens.
     const getCaseId = procedure.screener ? actions.findOpenCaseId : actions.startCase;
-    navigation.navigate('Guide', { procedureCode, caseId: memberId && getCaseId({ procedureCode, memberId }) });
+    navigation.navigate('Guide', {
+      procedureCode,
+      memberId,
+      caseId: memberId && getCaseId({ procedureCode, memberId }),
+    });
   }
 
   return (
