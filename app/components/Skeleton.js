@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { RADIUS } from '../theme/tokens.js';
 import { useColors } from '../theme/useColors.js';
@@ -32,16 +33,18 @@ export function Skeleton({ width = '100%', height = 14, borderRadius = RADIUS.sm
 export function SkeletonList({ rowCount = 3 }) {
   const { t } = useTranslation();
   return (
-    <ListCard role="progressbar" aria-label={t('loading')}>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <XStack key={index} alignItems="center" gap="$md" paddingVertical="$md">
-          <Skeleton width={40} height={40} borderRadius={RADIUS.input} />
-          <YStack flex={1} gap="$sm">
-            <Skeleton width="65%" />
-            <Skeleton width="40%" height={12} />
-          </YStack>
-        </XStack>
-      ))}
-    </ListCard>
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      <ListCard>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <XStack key={index} alignItems="center" gap="$md" paddingVertical="$md">
+            <Skeleton width={40} height={40} borderRadius={RADIUS.input} />
+            <YStack flex={1} gap="$sm">
+              <Skeleton width="65%" />
+              <Skeleton width="40%" height={12} />
+            </YStack>
+          </XStack>
+        ))}
+      </ListCard>
+    </View>
   );
 }
