@@ -40,6 +40,8 @@ export default {
     ],
   },
   plugins: [
+    // Without the scene life cycle, an app built with Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { microphonePermission: false }],
     'expo-local-authentication',
