@@ -36,5 +36,5 @@ test('says so when the open case is deleted', async () => {
 
   act(() => services.actions.deleteCase(BLANK_CASE.id));
 
-  expect(screen.getByText('This case is gone')).toBeOnTheScreen();
+  expect(screen.getByText('This case no longer exists')).toBeOnTheScreen();
 });

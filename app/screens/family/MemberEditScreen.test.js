@@ -22,7 +22,7 @@ test('marks the blank required fields and saves nothing', async () => {
 
   await pressButton('Save');
 
-  expect(screen.getAllByText('This is needed to save.')).toHaveLength(3);
+  expect(screen.getAllByText('Please fill this in.')).toHaveLength(3);
   expect(listMembers()).toEqual([]);
 });
 

@@ -10,7 +10,7 @@ function renderResults(answers) {
 test('shows when the years in Japan will be reached', async () => {
   await renderResults({ entryDate: '2020-03-25' });
 
-  expect(screen.getByTestId('condition-residence_years')).toHaveTextContent(/You reach this on .*2030.*Not met/);
+  expect(screen.getByTestId('condition-residence_years')).toHaveTextContent(/You meet this on .*2030.*Not met/);
 });
 
 test('starts the case when every question was skipped', async () => {
