@@ -11,16 +11,20 @@ import { createDamagedCaseArbitrary } from './support/randomCases.js';
 import { loadScenario, SCENARIO_NAMES, setFieldValue } from './support/scenarios.js';
 
 const postalTable = await loadPostalTable();
+const describedFindings = new Set();
 
 function assertFindingsAreReadable(caseInput) {
   const resolvedCase = resolveCase(caseInput);
   const checkResult = checkCase(resolvedCase, postalTable);
   assert.equal(getCaseProgress(resolvedCase, checkResult).percent === 100, checkResult.errors.length === 0);
   for (const finding of [...checkResult.errors, ...checkResult.warnings, ...checkResult.notices]) {
+    const serializedFinding = JSON.stringify([caseInput.procedureCode, finding]);
+    if (describedFindings.has(serializedFinding)) continue;
     for (const language of LANGUAGES) {
       const { title, reason, remedy } = describeFinding(finding, resolvedCase, language);
       assert.doesNotMatch(`${title} ${reason} ${remedy}`, /undefined|NaN|\[object/, finding.code);
     }
+    describedFindings.add(serializedFinding);
   }
 }
 

@@ -14,7 +14,11 @@ import fc from 'fast-check';
 
 import { createExportResources } from '../../scripts/support/createExportResources.js';
 import { fontSet, getTextBox, isInsideBox, listFilesOfType, listLines, readZip } from '../support/exports.js';
-import { createDamagedCaseArbitrary, createVariedCaseArbitrary } from '../support/randomCases.js';
+import {
+  createDamagedCaseArbitrary,
+  createPassingCaseArbitrary,
+  createVariedCaseArbitrary,
+} from '../support/randomCases.js';
 import { loadScenario, SCENARIO_NAMES } from '../support/scenarios.js';
 
 const SEED = 20270108;
@@ -41,7 +45,15 @@ test('every official blank is the background of a sheet', () => {
   );
 });
 
-for (const scenarioName of SCENARIO_NAMES) {
+async function assertOfficeCopyIsBuilt(resolvedCase, resources) {
+  const files = await readZip(await buildOfficeCopy(resolvedCase, resources));
+
+  assert.deepEqual([listFilesOfType(files, 'pdf').length, listFilesOfType(files, 'csv').length], [1, 1]);
+}
+
+for (const [scenarioIndex, scenarioName] of SCENARIO_NAMES.entries()) {
+  // Scenarios share their first sections, so one seed would repeat the same edits in each.
+  const seed = SEED + scenarioIndex;
   const { caseInput, fileBytes } = await loadScenario(scenarioName);
   const resolvedCase = resolveCase(caseInput);
   const resources = { ...(await createExportResources(fileBytes)), fontSet };
@@ -54,13 +66,17 @@ for (const scenarioName of SCENARIO_NAMES) {
     await assert.doesNotReject(Promise.all(listFilesOfType(files, 'pdf').map(inspectPdf)));
   });
 
-  test(`${scenarioName}: the office copy is one PDF and one CSV, also after answers change`, async () => {
-    const property = fc.asyncProperty(changedCaseArbitrary, async (input) => {
-      const files = await readZip(await buildOfficeCopy(resolveCase(input), resources));
+  test(`${scenarioName}: a case that passes the check exports one PDF and one CSV`, async () => {
+    const property = fc.asyncProperty(createPassingCaseArbitrary(caseInput), (input) =>
+      assertOfficeCopyIsBuilt(resolveCase(input), resources),
+    );
+    await fc.assert(property, { seed, numRuns: 4, examples: [[caseInput]] });
+  });
 
-      assert.deepEqual([listFilesOfType(files, 'pdf').length, listFilesOfType(files, 'csv').length], [1, 1]);
-    });
-    await fc.assert(property, { seed: SEED, numRuns: 4, examples: [[caseInput]] });
+  test(`${scenarioName}: a damaged case still exports`, async () => {
+    const [input] = fc.sample(createDamagedCaseArbitrary(caseInput), { seed, numRuns: 1 });
+
+    await assertOfficeCopyIsBuilt(resolveCase(input), resources);
   });
 
   test(`${scenarioName}: every answer that is meant for print is printed`, async () => {
@@ -86,6 +102,6 @@ for (const scenarioName of SCENARIO_NAMES) {
         [],
       );
     });
-    await fc.assert(property, { seed: SEED, numRuns: 25, examples: [[caseInput]] });
+    await fc.assert(property, { seed, numRuns: 25, examples: [[caseInput]] });
   });
 }

@@ -10,6 +10,12 @@ const DOC_CODE = 'kinship-certificate';
 const ENTRY_ID = `translation:${DOC_CODE}`;
 const KEY_PREFIX = `documents.${DOC_CODE}.`;
 
+const ISSUE_ANSWERS = {
+  certificateIssuer: '人民委員会',
+  certificateIssueDate: '2026-11-02',
+  certificateStatement: '上記のとおり証明する。',
+};
+
 const { caseInput } = await loadScenario('family-visit');
 
 function answerQuestions(answers) {
@@ -35,6 +41,20 @@ test('a parent’s proof of kinship is pre-filled as the child’s birth certifi
   );
 });
 
+test('a translation without its office or date is incomplete', () => {
+  assert.deepEqual(listFindings(translate({ certificateRegistrationPlace: '', certificateRegistrationDate: '' })), [
+    `error field_required ${KEY_PREFIX}certificateRegistrationPlace`,
+    `error field_required ${KEY_PREFIX}certificateRegistrationDate`,
+  ]);
+});
+
+test('a marriage certificate’s date is pre-filled from the form', async () => {
+  const { values } = resolveCase((await loadScenario('renewal-dependent')).caseInput);
+
+  assert.ok(values.marriageForeignDate);
+  assert.equal(values['documents.marriage-certificate.certificateRegistrationDate'], values.marriageForeignDate);
+});
+
 test('a blank row is not printed', async () => {
   assert.doesNotMatch(await readTranslation(), /民族/);
 });
@@ -56,8 +76,8 @@ test('a document reused in another case brings its translation along', () => {
 
 for (const [certificateType, layouts] of Object.entries(CERTIFICATE_LAYOUTS)) {
   for (const certificateCountry of Object.keys(layouts)) {
-    test(`the ${certificateCountry} ${certificateType} layout is complete once pre-filled, and ends with the translator’s statement`, async () => {
-      const answers = { certificateType, certificateCountry };
+    test(`the ${certificateCountry} ${certificateType} layout needs only its office and date, and ends with the translator’s statement`, async () => {
+      const answers = { certificateType, certificateCountry, ...ISSUE_ANSWERS };
 
       assert.deepEqual(listFindings(translate(answers)), []);
       assert.match(await readTranslation(answers), /正確に日本語へ翻訳したものです/);

@@ -1,4 +1,5 @@
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
+import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import fc from 'fast-check';
 import { setFieldValue } from './scenarios.js';
 
@@ -22,6 +23,8 @@ const SAMPLE_VALUES = {
   passportNumber: ['X1234567'],
 };
 
+const MAX_COMPLETION_ROUNDS = 6;
+
 const MALFORMED_VALUES = [
   '',
   ' ',
@@ -43,21 +46,30 @@ export function listSampleValues({ field, options }) {
   return options?.map((option) => option.value) ?? SAMPLE_VALUES[field.type];
 }
 
-function createEditedCaseArbitrary(caseInput, listValues, maxEditCount) {
-  const applyEdit = (input, [fieldIndex, valueIndex]) => {
-    const fields = [...resolveCase(input).fields.values()];
-    const field = fields[fieldIndex % fields.length];
-    const values = listValues(field);
-    return setFieldValue(input, field, values[valueIndex % values.length]);
-  };
-  return fc
-    .array(fc.tuple(fc.nat(), fc.nat()), { minLength: 1, maxLength: maxEditCount })
-    .map((edits) => edits.reduce(applyEdit, caseInput));
+function listFields(caseInput) {
+  return [...resolveCase(caseInput).fields.values()];
+}
+
+/** Applies edits in two rounds, so that the second can reach the fields that the first reveals. */
+function createEditedCaseArbitrary(caseInput, listValues, maxEditsPerRound) {
+  const initialFields = listFields(caseInput);
+  function applyEdits(input, fields, edits) {
+    return edits.reduce((editedInput, [fieldIndex, valueIndex]) => {
+      const field = fields[fieldIndex % fields.length];
+      const values = listValues(field);
+      return setFieldValue(editedInput, field, values[valueIndex % values.length]);
+    }, input);
+  }
+  const editsArbitrary = fc.array(fc.tuple(fc.nat(), fc.nat()), { minLength: 1, maxLength: maxEditsPerRound });
+  return fc.tuple(editsArbitrary, editsArbitrary).map(([firstEdits, secondEdits]) => {
+    const editedInput = applyEdits(caseInput, initialFields, firstEdits);
+    return applyEdits(editedInput, listFields(editedInput), secondEdits);
+  });
 }
 
 /** Generates copies of `caseInput` with a few answers replaced by other well-formed ones. */
 export function createVariedCaseArbitrary(caseInput) {
-  return createEditedCaseArbitrary(caseInput, listSampleValues, 4);
+  return createEditedCaseArbitrary(caseInput, listSampleValues, 3);
 }
 
 /** Generates copies of `caseInput` with answers changed, cleared or malformed. */
@@ -65,6 +77,32 @@ export function createDamagedCaseArbitrary(caseInput) {
   return createEditedCaseArbitrary(
     caseInput,
     (field) => [...listSampleValues(field).slice(0, 8), ...MALFORMED_VALUES],
-    12,
+    6,
   );
+}
+
+/** Supplies the answer or document that `error` reports as missing. Any other error stays. */
+function supplyMissingItem(caseInput, { code, fieldKey, docCode }, { fields }) {
+  if (code === 'field_required') {
+    const field = fields.get(fieldKey);
+    return setFieldValue(caseInput, field, listSampleValues(field)[0]);
+  }
+  if (code !== 'document_missing') return caseInput;
+  return { ...caseInput, documents: [...caseInput.documents, { ...caseInput.documents.at(-1), id: docCode, docCode }] };
+}
+
+/** Returns `caseInput` completed until the check finds no error, or null if errors remain. */
+function completeCase(caseInput, roundCount = MAX_COMPLETION_ROUNDS) {
+  const resolvedCase = resolveCase(caseInput);
+  const { errors } = checkCase(resolvedCase);
+  if (errors.length === 0) return caseInput;
+  const nextInput = errors.reduce((input, error) => supplyMissingItem(input, error, resolvedCase), caseInput);
+  return nextInput === caseInput || roundCount === 0 ? null : completeCase(nextInput, roundCount - 1);
+}
+
+/** Generates varied copies of `caseInput` that pass the check, with the questions and documents they reveal supplied. */
+export function createPassingCaseArbitrary(caseInput) {
+  return createEditedCaseArbitrary(caseInput, listSampleValues, 8)
+    .map((input) => completeCase(input))
+    .filter(Boolean);
 }

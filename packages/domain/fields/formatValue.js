@@ -1,12 +1,22 @@
 import { formatDate } from '../dates/formatDate.js';
+import { createLocalizedText } from '../text/localizedText.js';
 import { romanizeName } from '../text/romanize.js';
 
 /**
  * @param {string | number} amount A whole number.
- * @returns {string} Such as 250,000.
+ * @param {import('../text/localizedText.js').Language} [language]
+ * @returns {string} Such as 250,000, or 250.000 in Vietnamese, where a comma marks decimals.
  */
-export function formatAmount(amount) {
-  return String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
+export function formatAmount(amount, language = 'ja') {
+  return String(amount).replace(/\B(?=(\d{3})+$)/g, language === 'vi' ? '.' : ',');
+}
+
+/**
+ * @param {string | number} amount A whole number.
+ * @returns {import('../text/localizedText.js').LocalizedText}
+ */
+export function localizeAmount(amount) {
+  return createLocalizedText((language) => formatAmount(amount, language));
 }
 
 /**
@@ -18,13 +28,15 @@ export function formatPostalCode(postalCode) {
 }
 
 /**
- * Hyphenates mobile, IP, Tokyo and Osaka numbers. Other area codes vary in length, so those numbers stay unbroken.
+ * Hyphenates mobile, IP and big-city numbers. Other area codes vary in length, so those numbers stay unbroken.
  *
  * @param {string} phone Digits.
  * @returns {string}
  */
 export function formatPhone(phone) {
-  return phone.replace(/^(0[5-9]0|0[36])(\d{4})(\d{4})$/, '$1-$2-$3');
+  return phone
+    .replace(/^(0[5-9]0|0[36])(\d{4})(\d{4})$/, '$1-$2-$3')
+    .replace(/^(011|04[45]|052|07[58]|09[23])([1-9]\d{2})(\d{4})$/, '$1-$2-$3');
 }
 
 const FORMATTERS = {

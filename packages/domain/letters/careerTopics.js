@@ -181,6 +181,13 @@ export const CAREER_TOPICS = [
         ne: 'अनुमति पाएपछि म {futureEmployerName} मा काम गर्नेछु।',
       },
       {
+        ja: '派遣先は{hostName}です。',
+        en: 'The company I am dispatched to is {hostName}.',
+        vi: 'Nơi tôi được phái cử đến là {hostName}.',
+        zh: '派遣接收单位是{hostName}。',
+        ne: 'म खटिने कम्पनी {hostName} हो।',
+      },
+      {
         ja: '担当する業務は{listedJobType}です。',
         en: 'My work is: {listedJobType}.',
         vi: 'Công việc tôi phụ trách là {listedJobType}.',

@@ -1,4 +1,4 @@
-import { formatAmount } from '../fields/formatValue.js';
+import { localizeAmount } from '../fields/formatValue.js';
 import { interpolateText } from '../text/localizedText.js';
 
 /**
@@ -144,7 +144,7 @@ export function getFee(feeSchedule, filingDate) {
 export function summarizeFee({ bands, isUnconfirmed }) {
   if (bands.length === 0) return isUnconfirmed ? USUALLY_NO_FEE_TEXT : NO_FEE_TEXT;
   const amounts = bands.map((band) => band.counterYen);
-  const minimum = formatAmount(Math.min(...amounts));
-  const maximum = formatAmount(Math.max(...amounts));
+  const minimum = localizeAmount(Math.min(...amounts));
+  const maximum = localizeAmount(Math.max(...amounts));
   return interpolateText(minimum === maximum ? FIXED_FEE_TEXT : FEE_RANGE_TEXT, { minimum, maximum });
 }

@@ -13,3 +13,7 @@ test('a renewal received from October 2026 has the banded fee', () => {
 test('a schedule without bands reads as free', () => {
   assert.equal(summarizeFee(getFee(NO_FEE, '2027-01-08')).en, 'No fee');
 });
+
+test('groups a Vietnamese amount with full stops', () => {
+  assert.equal(summarizeFee(getFee(RENEWAL_AND_CHANGE_FEES, '2026-10-01')).vi, '10.000 đến 75.000 yên');
+});

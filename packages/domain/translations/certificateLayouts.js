@@ -267,7 +267,8 @@ const KINSHIP_LAYOUTS = {
 
 /**
  * Layouts by certificate type, then by the issuing country's code. `standard` serves any other country.
- * Editions differ, so only the names are required, a blank row is not printed, and the user can add rows.
+ * Editions differ, so only the names, the office and one date are required. A blank row is not printed, and the user can
+ * add rows.
  *
  * @type {Record<string, Record<string, CertificateLayout>>}
  */

@@ -48,11 +48,30 @@ const MEMBER_ITEM_GETTERS = {
   kinship: (member, context) => inferKinship(findRoleMember('subject', context), member),
 };
 
+const REGISTRATION_KEY_SUFFIXES = {
+  issuer: 'ForeignOffice',
+  registrationPlace: 'ForeignOffice',
+  registrationDate: 'ForeignDate',
+};
+
 const isTranslatedInApp = hasScopeValue('translationMethod', 'inApp');
 
 function findLayout({ scopeValues: { certificateType, certificateCountry } }) {
   const layouts = CERTIFICATE_LAYOUTS[certificateType];
   return certificateType === 'other' ? layouts.standard : layouts?.[certificateCountry];
+}
+
+/** Every certificate says who issued it and when. A free-form one says nothing without its statement. */
+function isEssentialItem(layout, itemKey) {
+  if (itemKey === 'statement') return layout === CERTIFICATE_LAYOUTS.other.standard;
+  const dateKey = layout.parts.some(({ items }) => 'issueDate' in items) ? 'issueDate' : 'registrationDate';
+  return [dateKey, 'issuer', 'registrationPlace'].includes(itemKey);
+}
+
+/** The form's answers about a marriage or birth registered abroad describe the applicant's own certificate. */
+function suggestFromRegistration(itemKey, { template, values, scopeValues: { certificateType } }) {
+  const keySuffix = REGISTRATION_KEY_SUFFIXES[itemKey];
+  return keySuffix && template.owner === 'applicant' ? values[certificateType + keySuffix] : undefined;
 }
 
 function createRowField(layout, role, itemKey, caption) {
@@ -61,11 +80,16 @@ function createRowField(layout, role, itemKey, caption) {
     type: 'text',
     ...item,
     certificateRow: { role, itemKey },
-    isRequired: itemKey === 'name' && role !== 'father',
+    isRequired: role ? itemKey === 'name' && role !== 'father' : isEssentialItem(layout, itemKey),
     hint: caption ? interpolateText(SOURCE_CAPTION_HINT, { caption }) : undefined,
   };
   const key = `${role ?? 'certificate'}${itemKey[0].toUpperCase()}${itemKey.slice(1)}`;
-  if (!role) return { ...field, key, getSuggestedValue: () => layout[itemKey] };
+  if (!role)
+    return {
+      ...field,
+      key,
+      getSuggestedValue: (context) => layout[itemKey] ?? suggestFromRegistration(itemKey, context),
+    };
   return {
     ...field,
     key,

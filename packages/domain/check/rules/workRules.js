@@ -1,4 +1,4 @@
-import { formatAmount } from '../../fields/formatValue.js';
+import { localizeAmount } from '../../fields/formatValue.js';
 import { getRows } from '../../fields/rows.js';
 import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule, hasAnswer, listAnswers } from '../ruleFactories.js';
 import { APPLICATION_FORM_SOURCE, COMMON_REFUSALS_URL } from '../sources.js';
@@ -36,7 +36,7 @@ function checkPayPeriod(resolvedCase) {
       severity: 'warning',
       code: period === 'annual' ? 'annual_pay_looks_monthly' : 'monthly_pay_looks_annual',
       fieldKey,
-      parameters: { amount: formatAmount(amount) },
+      parameters: { amount: localizeAmount(amount) },
     }));
 }
 
@@ -113,7 +113,7 @@ function checkIncomeAgainstTax(resolvedCase) {
       severity: 'warning',
       code: 'income_differs_from_tax',
       fieldKey,
-      parameters: { formIncome: formatAmount(formIncome), taxIncome: formatAmount(taxIncome) },
+      parameters: { formIncome: localizeAmount(formIncome), taxIncome: localizeAmount(taxIncome) },
     }));
 }
 

@@ -1,4 +1,4 @@
-import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
+import { FILE_QUESTION } from '../../fields/sections/situationSection.js';
 import { PASSPORT } from './identityDocuments.js';
 
 /** @typedef {import('../types.js').DocumentTemplate} DocumentTemplate */
@@ -84,7 +84,7 @@ export const TB_CERTIFICATE = {
   },
   questions: [
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'xrayDate',
       type: 'date',
       dateRule: 'notFuture',

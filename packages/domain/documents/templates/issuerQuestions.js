@@ -1,5 +1,5 @@
 import { hasScopeValue } from '../../cases/conditions.js';
-import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
+import { CHECK_QUESTION, FILE_QUESTION } from '../../fields/sections/situationSection.js';
 
 const ISSUED_IN_JAPAN_BY_REGISTRATION = { japan: 'yes', abroad: 'no' };
 
@@ -13,7 +13,7 @@ const ISSUED_IN_JAPAN_BY_REGISTRATION = { japan: 'yes', abroad: 'no' };
 export function createIssuerQuestions(event) {
   return [
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'isIssuedInJapan',
       label: {
         ja: '日本の市区町村が発行したものですか',

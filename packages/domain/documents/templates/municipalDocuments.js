@@ -1,6 +1,6 @@
-import { splitDate } from '../../dates/calendarDates.js';
-import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
-import { getTaxYearName } from '../taxYears.js';
+import { addMonths } from '../../dates/calendarDates.js';
+import { FILE_QUESTION } from '../../fields/sections/situationSection.js';
+import { getTaxYearName, listTaxYears } from '../taxYears.js';
 
 /** @typedef {import('../types.js').DocumentTemplate} DocumentTemplate */
 
@@ -8,15 +8,17 @@ import { getTaxYearName } from '../taxYears.js';
 export const CERTIFICATE_MAX_AGE_MONTHS = 3;
 
 const TAX_YEAR_OPTION_COUNT = 4;
+// A new tax year is offered from May, in case a municipality issues its certificates before July.
+const EARLY_ISSUE_MONTH_COUNT = 2;
 
 function listTaxYearOptions({ today }) {
-  const years = Array.from({ length: TAX_YEAR_OPTION_COUNT }, (_, index) => splitDate(today).year - index);
+  const years = listTaxYears(addMonths(today, EARLY_ISSUE_MONTH_COUNT), TAX_YEAR_OPTION_COUNT);
   return years.map((year) => ({ value: String(year), label: getTaxYearName(year) }));
 }
 
 /** @type {import('../../fields/types.js').Field} */
 export const INCOME_AND_PAYMENT_QUESTION = {
-  ...CHECK_QUESTION,
+  ...FILE_QUESTION,
   key: 'showsIncomeAndPayment',
   label: {
     ja: '総所得と納税状況の両方が書かれていますか',
@@ -36,7 +38,7 @@ export const INCOME_AND_PAYMENT_QUESTION = {
 
 /** @type {import('../../fields/types.js').Field} */
 export const BLACKED_OUT_QUESTION = {
-  ...CHECK_QUESTION,
+  ...FILE_QUESTION,
   key: 'areNumbersBlackedOut',
   label: {
     ja: '基礎年金番号や保険の番号を黒塗りしましたか',
@@ -74,7 +76,7 @@ export const TAX_CERTIFICATES = {
   questions: [
     INCOME_AND_PAYMENT_QUESTION,
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'taxYear',
       type: 'choice',
       getOptions: listTaxYearOptions,
@@ -87,7 +89,7 @@ export const TAX_CERTIFICATES = {
       },
     },
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'statedIncome',
       type: 'yen',
       isRequired: false,
@@ -134,7 +136,7 @@ export const RESIDENT_RECORD = {
   },
   questions: [
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'showsMyNumber',
       label: {
         ja: 'マイナンバー（個人番号）が印字されていますか',
@@ -145,7 +147,7 @@ export const RESIDENT_RECORD = {
       },
     },
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'listsWholeHousehold',
       label: {
         ja: '世帯全員が載っていますか',

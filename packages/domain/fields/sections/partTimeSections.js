@@ -1,4 +1,5 @@
 import { hasScopeValue, hasValue } from '../../cases/conditions.js';
+import { getAge } from '../../dates/calendarDates.js';
 import { PART_TIME_INDUSTRY_OPTIONS, PART_TIME_WORK_OPTIONS, PAY_PERIOD_OPTIONS } from '../options/partTimeWork.js';
 import { PERIOD_OPTIONS } from '../options/periods.js';
 import { getRows } from '../rows.js';
@@ -6,6 +7,12 @@ import { createOrganizationFields } from './organizationFields.js';
 import { CHECK_QUESTION } from './situationSection.js';
 
 /** @typedef {import('../types.js').Section} Section */
+
+const MIN_PLAUSIBLE_WORKING_AGE = 13;
+
+function suggestNoJobForChild({ applicant: { birthDate }, filingDate }) {
+  return birthDate && getAge(birthDate, filingDate) < MIN_PLAUSIBLE_WORKING_AGE ? 'no' : undefined;
+}
 
 const HOURS_PER_WEEK = 168;
 const WORKPLACE_FIELDS = createOrganizationFields('workplace');
@@ -98,6 +105,7 @@ export const PART_TIME_WORK_SECTION = {
       key: 'hasPartTimeJob',
       type: 'yesNo',
       isCaseSpecific: true,
+      getSuggestedValue: suggestNoJobForChild,
       label: {
         ja: '資格外活動の有無',
         en: 'Do you work part-time now?',

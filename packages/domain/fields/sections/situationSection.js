@@ -3,8 +3,11 @@ import { isTemporaryVisitor } from '../../members/memberTraits.js';
 
 /** @typedef {import('../types.js').Field} Field */
 
+/** The properties of a question about what an attached file shows. Its answer follows the file into other cases. */
+export const FILE_QUESTION = { type: 'yesNo', isPrinted: false };
+
 /** The properties of a question that only the check reads. It is asked afresh in every case. */
-export const CHECK_QUESTION = { type: 'yesNo', isPrinted: false, isCaseSpecific: true };
+export const CHECK_QUESTION = { ...FILE_QUESTION, isCaseSpecific: true };
 
 /** @type {Field} */
 export const ADDRESS_ON_CARD_FIELD = {

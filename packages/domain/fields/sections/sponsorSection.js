@@ -1,6 +1,7 @@
 import { getFullName } from '../../members/memberNames.js';
 import { createLocalizedText } from '../../text/localizedText.js';
 import { listFamilyInJapan } from './relativesSection.js';
+import { isMinor } from './representativeSection.js';
 
 /**
  * @param {import('../../cases/types.js').Member[]} members
@@ -41,7 +42,8 @@ export function createSponsorChoiceSection(title) {
           zh: '如不在名单中，请先在“家人”中添加。',
           ne: 'सूचीमा नभए पहिले परिवारमा थप्नुहोस्।',
         },
-        getOptions: (context) => createMemberOptions(listFamilyInJapan(context)),
+        getOptions: (context) =>
+          createMemberOptions(listFamilyInJapan(context).filter((person) => !isMinor({ ...context, person }))),
       },
     ],
   };

@@ -62,7 +62,7 @@ export const CARD_VALIDITY_RENEWAL = {
     en: 'Card validity renewal',
     vi: 'Gia hạn hiệu lực thẻ cư trú',
     zh: '在留卡有效期更新',
-    ne: 'कार्डको म्याद नवीकरण',
+    ne: 'कार्डको वैधता नवीकरण',
   },
   officialName: '在留カードの有効期間の更新申請',
   summary: {

@@ -1,7 +1,7 @@
 import { hasValue, matchAll } from '../../cases/conditions.js';
 import { getTaxYearName, listTaxYears } from '../../documents/taxYears.js';
 import { BLACKED_OUT_QUESTION, CERTIFICATE_MAX_AGE_MONTHS } from '../../documents/templates/municipalDocuments.js';
-import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
+import { FILE_QUESTION } from '../../fields/sections/situationSection.js';
 import { createLocalizedText } from '../../text/localizedText.js';
 
 const YEAR_OPTION_COUNT = 4;
@@ -39,7 +39,7 @@ const HEALTH_INSURANCE_CERTIFICATE = {
 };
 
 const CERTIFICATE_YEAR_QUESTION = {
-  ...CHECK_QUESTION,
+  ...FILE_QUESTION,
   key: 'certificateYear',
   type: 'choice',
   label: {
@@ -75,7 +75,7 @@ export const TAX_PAYMENT_CERTIFICATE = {
   questions: [
     CERTIFICATE_YEAR_QUESTION,
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'hasAmountNotYetDue',
       label: {
         ja: '納期未到来の額が残っていますか',
@@ -130,7 +130,7 @@ export const WITHHOLDING_SLIP = {
   },
   questions: [
     {
-      ...CHECK_QUESTION,
+      ...FILE_QUESTION,
       key: 'incomeYear',
       type: 'choice',
       label: {
