@@ -144,7 +144,8 @@ export function getFee(feeSchedule, filingDate) {
 export function summarizeFee({ bands, isUnconfirmed }) {
   if (bands.length === 0) return isUnconfirmed ? USUALLY_NO_FEE_TEXT : NO_FEE_TEXT;
   const amounts = bands.map((band) => band.counterYen);
-  const minimum = localizeAmount(Math.min(...amounts));
-  const maximum = localizeAmount(Math.max(...amounts));
-  return interpolateText(minimum === maximum ? FIXED_FEE_TEXT : FEE_RANGE_TEXT, { minimum, maximum });
+  const minimum = Math.min(...amounts);
+  const maximum = Math.max(...amounts);
+  const text = minimum === maximum ? FIXED_FEE_TEXT : FEE_RANGE_TEXT;
+  return interpolateText(text, { minimum: localizeAmount(minimum), maximum: localizeAmount(maximum) });
 }
