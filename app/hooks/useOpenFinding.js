@@ -12,10 +12,10 @@ const ROUTE_NAMES_BY_SCREEN = {
 
 /**
  * @param {import('@sorotta/domain/cases/types.js').ResolvedCase} resolvedCase
- * @param {{ fieldKey?: string, docCode?: string }} finding
+ * @param {{ fieldKey?: string, docCode?: string, parameters?: { date?: string } }} finding
  * @returns {{ name: string, params: object }} The route that edits the finding's field or document, without `caseId`.
  */
-export function getFindingRoute({ fields, groups, sections }, { fieldKey, docCode }) {
+export function getFindingRoute({ fields, groups, sections }, { fieldKey, docCode, parameters }) {
   const location = fields.get(fieldKey) ?? groups.get(fieldKey) ?? { docCode };
   if (location.docCode) {
     const name = ROUTE_NAMES_BY_SCREEN[(location.field ?? location.group)?.screen] ?? 'DocumentDetail';
@@ -24,7 +24,8 @@ export function getFindingRoute({ fields, groups, sections }, { fieldKey, docCod
   const section = sections.find((resolvedSection) => resolvedSection.section.key === location.sectionKey)?.section;
   // An answer that no section lists, such as `itinerary.<day>`, starts with the name of its screen.
   const screen = section ? section.screen : fieldKey.split('.')[0];
-  return { name: ROUTE_NAMES_BY_SCREEN[screen] ?? 'Form', params: { fieldKey } };
+  const params = screen === 'itinerary' ? { date: parameters?.date } : { fieldKey };
+  return { name: ROUTE_NAMES_BY_SCREEN[screen] ?? 'Form', params };
 }
 
 /**

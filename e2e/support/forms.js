@@ -27,7 +27,10 @@ async function selectOptions(page, container, labels, isMultiple) {
     if (await optionList.getByRole('textbox').isVisible()) {
       await optionList.getByRole('textbox').fill(label);
     }
-    await optionList.getByText(label, { exact: true }).last().click();
+    await optionList
+      .getByText(label[0].toUpperCase() + label.slice(1), { exact: true })
+      .last()
+      .click();
   }
   if (hasPicker && isMultiple) {
     await optionList.getByRole('button').last().click();

@@ -15,6 +15,7 @@ import { useScrollIntoView } from '../useScrollIntoView.js';
 import { GroupRow } from './GroupRow.js';
 import { MemberRows } from './MemberRows.js';
 import { outlineItems } from './outlineItems.js';
+import { useFinding } from './useCaseField.js';
 
 /** Selects the group's structure without its values, so that typing in a cell does not re-render the group. */
 function selectGroupOutline(resolvedCase, groupKey) {
@@ -129,6 +130,7 @@ function RepeatingRows({ form, groupKey, group, rows: storedRows, blankColumns, 
 export function CaseFieldGroup({ form, groupKey }) {
   const localize = useLocalizedText();
   const outline = useResolvedCase(form.caseId, (resolvedCase) => selectGroupOutline(resolvedCase, groupKey));
+  const finding = useFinding(form.caseId, groupKey);
   const viewRef = useScrollIntoView(groupKey === form.focusedFieldKey);
   if (!outline) {
     return null;
@@ -141,6 +143,7 @@ export function CaseFieldGroup({ form, groupKey }) {
         label={localize(label)}
         japaneseName={label.ja}
         hint={localize(hint)}
+        error={form.focusedFieldKey && finding?.severity === 'error' ? finding.remedy : undefined}
         isOptional={type === 'rows' && !outline.isRequired}
       />
       {type === 'members' ? (

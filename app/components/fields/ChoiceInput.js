@@ -15,6 +15,11 @@ function estimateCharacterWidth(text) {
   return text.replace(/[\u3000-\u9fff]/g, '00').length;
 }
 
+/** Some labels start in lower case, because letters and findings quote them inside a sentence. */
+function capitalizeLabel(label) {
+  return label.charAt(0).toUpperCase() + label.slice(1);
+}
+
 function canUseSegments(options) {
   return options.every(
     ({ label, hint }) => !hint && estimateCharacterWidth(label) * options.length <= SEGMENT_ROW_CHARACTER_COUNT,
@@ -84,8 +89,8 @@ export function ChoiceInput({
   const selectedValues = value.split(',').filter((item) => domainOptions.some((option) => option.value === item));
   const options = domainOptions.map((option) => ({
     value: option.value,
-    label: localize(option.label),
-    japaneseName: option.label.ja === localize(option.label) ? undefined : option.label.ja,
+    label: capitalizeLabel(localize(option.label)),
+    japaneseName: localize(option.label).includes(option.label.ja) ? undefined : option.label.ja,
     hint: localize(option.hint),
     searchText: option.label.en,
   }));

@@ -39,6 +39,8 @@ const SOURCE_ICONS = { photoRead: 'scan-line', otherCase: 'history', suggested: 
 
 function TypedInput({ field, label, onNext, ...inputProps }) {
   const { t } = useTranslation('fields');
+  const localize = useLocalizedText();
+  const example = typeof field.example === 'string' ? field.example : localize(field.example);
   const sharedProps = {
     autoCorrect: false,
     autoComplete: 'off',
@@ -53,7 +55,7 @@ function TypedInput({ field, label, onNext, ...inputProps }) {
   return (
     <Input
       aria-label={label}
-      placeholder={field.example && t('example', { example: field.example })}
+      placeholder={field.example && t('example', { example })}
       suffix={field.type === 'yen' ? t('yen') : undefined}
       {...sharedProps}
       {...INPUT_PROPS_BY_TYPE[field.type]}
@@ -110,7 +112,7 @@ export function FieldInput({
   const viewRef = useScrollIntoView(scrollRequest || autoFocus);
   const label = localize(field.label);
   const japaneseName = label === field.label.ja ? undefined : field.label.ja;
-  const hint = localize(field.hint);
+  const hint = field.addressKey && !field.hint ? t('postalCodeHint') : localize(field.hint);
   const controlProps = { label, value, hasError: Boolean(error) };
 
   return (

@@ -23,7 +23,12 @@ export function toControlName(fieldKey) {
   return fieldKey.replace(/\W/g, '_');
 }
 
-function useFinding(caseId, fieldKey) {
+/**
+ * @param {string} caseId
+ * @param {string} fieldKey
+ * @returns {(ReturnType<typeof describeFinding> & { severity: string }) | undefined} The most serious finding.
+ */
+export function useFinding(caseId, fieldKey) {
   const { caseViews } = useServices();
   return useCheckResult(caseId, ({ errors, warnings }) => {
     const finding = [...errors, ...warnings].find((candidate) => candidate.fieldKey === fieldKey);

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADIUS, SPACE } from '../../theme/tokens.js';
 import { useColors } from '../../theme/useColors.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { IconButton } from '../Button.js';
 import { XStack, YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
@@ -24,6 +25,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  centeredContainer: { justifyContent: 'center' },
+  centeredPanel: { marginBottom: TOP_MARGIN, paddingBottom: 0, borderRadius: RADIUS.sheet },
   content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
 });
 
@@ -31,6 +34,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }), [offset]);
   const resetOffset = () => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
@@ -47,8 +51,15 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
-      <Animated.View onLayout={resetOffset} style={[styles.panel, panelStyle, offsetStyle]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, isWide && styles.centeredContainer]}
+    >
+      <Animated.View
+        onLayout={resetOffset}
+        style={[styles.panel, panelStyle, isWide && styles.centeredPanel, offsetStyle]}
+      >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <YStack

@@ -41,6 +41,20 @@ function getAddTitleKey(shape, files) {
   return shape === 'card' && countPages(files) === 1 ? 'addBack' : 'addPages';
 }
 
+/** Leads on to an unfinished translation, whose questions are on another screen, and otherwise goes back. */
+function FinishButton({ caseId, slot: { docCode, fields }, errors }) {
+  const { t } = useTranslation('letters');
+  const navigation = useNavigation();
+  const isTranslationIncomplete = fields.some(
+    ({ field, fieldKey }) => field.screen === 'translation' && errors.some((error) => error.fieldKey === fieldKey),
+  );
+  return isTranslationIncomplete ? (
+    <Button label={t('common:continue')} onPress={() => navigation.navigate('Translation', { caseId, docCode })} />
+  ) : (
+    <Button label={t('common:done')} onPress={() => navigation.goBack()} />
+  );
+}
+
 function DocumentDetail({ caseId, slot, fieldKey }) {
   const { t } = useTranslation('documents');
   const navigation = useNavigation();
@@ -79,7 +93,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
       title={localize(slot.name)}
       headerAccessory={<SyncIndicator />}
       scrollRef={scrollRef}
-      footer={isAwaitingFile ? addButtons : <Button label={t('common:done')} onPress={() => navigation.goBack()} />}
+      footer={isAwaitingFile ? addButtons : <FinishButton caseId={caseId} slot={slot} errors={checkResult.errors} />}
     >
       <ImportStatus fileImport={fileImport} />
       {!isEditable && <Banner tone="neutral" icon="lock" title={t('readOnly')} />}

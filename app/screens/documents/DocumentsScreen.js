@@ -1,6 +1,8 @@
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmployerPacketCard } from '../../components/cases/EmployerPacketCard.js';
 import {
   Banner,
   Button,
@@ -114,23 +116,25 @@ export function DocumentsScreen({ navigation, route }) {
         const ownerNames = listOwners(group, slots, resolvedCase).map(getFullName).join(' · ');
         return (
           slots.length > 0 && (
-            <Section
-              key={group}
-              title={t(`groups.${group}`, { context: resolvedCase.procedure.group })}
-              description={ownerNames || undefined}
-            >
-              <ListCard>
-                {slots.map((slot) => (
-                  <SlotRow
-                    key={slot.docCode}
-                    slot={slot}
-                    checkResult={checkResult}
-                    onOpen={openSlot}
-                    onPreview={previewSlot}
-                  />
-                ))}
-              </ListCard>
-            </Section>
+            <Fragment key={group}>
+              {group === 'thirdParty' && isEditable && <EmployerPacketCard caseId={caseId} />}
+              <Section
+                title={t(`groups.${group}`, { context: resolvedCase.procedure.group })}
+                description={ownerNames || undefined}
+              >
+                <ListCard>
+                  {slots.map((slot) => (
+                    <SlotRow
+                      key={slot.docCode}
+                      slot={slot}
+                      checkResult={checkResult}
+                      onOpen={openSlot}
+                      onPreview={previewSlot}
+                    />
+                  ))}
+                </ListCard>
+              </Section>
+            </Fragment>
           )
         );
       })}

@@ -58,11 +58,11 @@ export function MemberEditScreen({ navigation, route }) {
   const members = useMembers();
   const member = useMember(memberId);
   const [canBeSelf] = useState(member?.relation === 'self' || !members.some(({ relation }) => relation === 'self'));
-  const [relation, setRelation] = useState('');
+  const [relationship, setRelationship] = useState({});
   const [scrollRequest, setScrollRequest] = useState(null);
   const isNewSelf = !memberId && canBeSelf && !initialValues;
   const selfValues = isNewSelf ? { relation: 'self', email: account?.email } : {};
-  const suggestedValues = suggestMemberValues(relation, members);
+  const suggestedValues = suggestMemberValues(relationship, members);
   const storedValues = toFormValues(
     member ?? { ...selfValues, ...suggestedValues, ...initialValues, ...readFields },
     today,
@@ -78,9 +78,9 @@ export function MemberEditScreen({ navigation, route }) {
   useEffect(
     () =>
       form.subscribe({
-        name: 'relation',
+        name: ['relation', 'kinship'],
         formState: { values: true },
-        callback: ({ values }) => setRelation(values.relation),
+        callback: ({ values: { relation, kinship } }) => setRelationship({ relation, kinship }),
       }),
     [form],
   );

@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PreviewFooter } from '../../components/cases/PreviewFooter.js';
 import { CaseSection } from '../../components/fields/CaseSection.js';
-import { Button, Disclaimer, ProgressBar, Screen, XStack } from '../../components/index.js';
+import { Disclaimer, ProgressBar, Screen, Text } from '../../components/index.js';
+import { getShortName } from '../../components/members/memberText.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useServices } from '../../hooks/useServices.js';
+import { isGeneratedSlot } from '../../services/documents/slotStates.js';
 import { useLayout } from '../../theme/useLayout.js';
 import { SectionList } from './SectionList.js';
 
@@ -26,22 +28,13 @@ function findIncompleteKey({ sections }, sectionKeys) {
   return sectionKeys.find((key) => !sections[key].isComplete);
 }
 
-function PreviewButton({ caseId }) {
-  const { t } = useTranslation('review');
-  const navigation = useNavigation();
-  const entryId = useResolvedCase(
-    caseId,
-    ({ documentSlots }) =>
-      documentSlots.find(({ template }) => ['form', 'answerSheet'].includes(template.kind))?.docCode,
+/** The questions address the applicant, who may not be the person holding the phone. A visit's questions name each person. */
+function ApplicantNote({ caseId }) {
+  const { t } = useTranslation('form');
+  const name = useResolvedCase(caseId, ({ applicant, procedure }) =>
+    applicant.relation === 'self' || procedure.group === 'visit' ? '' : getShortName(applicant),
   );
-  return (
-    <Button
-      label={t('preview.title')}
-      icon="eye"
-      variant="outline"
-      onPress={() => navigation.navigate('Preview', { caseId, entryId })}
-    />
-  );
+  return name ? <Text variant="secondary">{t('applicantNote', { name })}</Text> : null;
 }
 
 function FormProgress({ caseId, sectionKeys }) {
@@ -53,7 +46,7 @@ function FormProgress({ caseId, sectionKeys }) {
   return <ProgressBar ratio={ratio} label={t('progress')} />;
 }
 
-function CaseForm({ caseId, fieldKey, procedure, sectionKeys, onFinish }) {
+function CaseForm({ caseId, fieldKey, procedure, sectionKeys, previewEntryId }) {
   const { t } = useTranslation('form');
   const { caseViews } = useServices();
   const { isWide } = useLayout();
@@ -73,21 +66,23 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, onFinish }) {
       title={t('title')}
       isWide={isWide}
       headerAccessory={<SyncIndicator />}
-      headerContent={<FormProgress caseId={caseId} sectionKeys={sectionKeys} />}
+      headerContent={
+        <>
+          <FormProgress caseId={caseId} sectionKeys={sectionKeys} />
+          <ApplicantNote caseId={caseId} />
+        </>
+      }
       sidebar={
         isWide && (
           <SectionList caseId={caseId} sectionKeys={sectionKeys} selectedKey={expandedKey} onSelect={expandSection} />
         )
       }
       footer={
-        <XStack flexWrap="wrap" gap="$sm">
-          {!fieldKey && <PreviewButton caseId={caseId} />}
-          <Button
-            label={t(nextKey ? 'nextSection' : 'common:done')}
-            flexGrow={1}
-            onPress={nextKey ? () => expandSection(nextKey) : onFinish}
-          />
-        </XStack>
+        <PreviewFooter
+          caseId={caseId}
+          entryId={fieldKey ? undefined : previewEntryId}
+          action={nextKey && { label: t('nextSection'), onPress: () => expandSection(nextKey) }}
+        />
       }
     >
       {(isWide ? [expandedKey] : sectionKeys).map((sectionKey) => {
@@ -115,22 +110,15 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, onFinish }) {
  * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string, fieldKey?: string }>} props
  * @returns {import('react').ReactNode}
  */
-export function FormScreen({ navigation, route }) {
+export function FormScreen({ route }) {
   const { caseId, fieldKey } = route.params;
   const outline = useResolvedCase(caseId, (resolvedCase) => ({
     procedure: resolvedCase.procedure,
     sectionKeys: listSectionKeys(resolvedCase, fieldKey),
+    previewEntryId: resolvedCase.documentSlots.find(isGeneratedSlot)?.docCode,
   }));
   if (!outline) {
     return <MissingCaseScreen />;
   }
-  return (
-    <CaseForm
-      key={`${caseId}/${fieldKey}`}
-      caseId={caseId}
-      fieldKey={fieldKey}
-      {...outline}
-      onFinish={() => navigation.goBack()}
-    />
-  );
+  return <CaseForm key={`${caseId}/${fieldKey}`} caseId={caseId} fieldKey={fieldKey} {...outline} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, YStack } from '../../components/index.js';
 import { getShortName } from '../../components/members/memberText.js';
 import { useExpiringMembers } from '../../hooks/useExpiringMembers.js';
+import { ExpandableList } from './ExpandableList.js';
 
 const URGENT_DAY_COUNT = 7;
 
@@ -38,9 +39,11 @@ export function ExpiryBanners() {
   }
   return (
     <YStack gap="$sm">
-      {expiringMembers.map((expiry) => (
-        <ExpiryBanner key={expiry.member.id} {...expiry} />
-      ))}
+      <ExpandableList>
+        {expiringMembers.map((expiry) => (
+          <ExpiryBanner key={expiry.member.id} {...expiry} />
+        ))}
+      </ExpandableList>
     </YStack>
   );
 }

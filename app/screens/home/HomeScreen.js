@@ -3,7 +3,7 @@ import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { PROCEDURE_GROUPS } from '@sorotta/domain/procedures/groups.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, OfflineNotice, Screen, Section, Text, TwoColumns, XStack, YStack } from '../../components/index.js';
+import { OfflineNotice, Screen, Section, Text, TwoColumns, XStack, YStack } from '../../components/index.js';
 import { getShortName } from '../../components/members/memberText.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useCases } from '../../hooks/useCases.js';
@@ -15,12 +15,10 @@ import { useLanguage } from '../../i18n/useLanguage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { useLayout } from '../../theme/useLayout.js';
 import { CaseCard } from './CaseCard.js';
+import { ExpandableList } from './ExpandableList.js';
 import { ExpiryBanners } from './ExpiryBanners.js';
 import { GroupTiles } from './GroupTiles.js';
 import { GroupProcedures } from './ProcedureList.js';
-
-const COLLAPSED_CASE_COUNT = 3;
-const CASE_PAGE_SIZE = 10;
 
 /** The header shows the newest case that needs the user, or else the newest that awaits others. */
 function partitionCaseIds(cases) {
@@ -58,25 +56,16 @@ function HomeHeader({ caseId }) {
 }
 
 function CaseList({ title, caseIds }) {
-  const { t } = useTranslation('home');
-  const [shownCount, setShownCount] = useState(COLLAPSED_CASE_COUNT);
   if (caseIds.length === 0) {
     return null;
   }
   return (
     <Section title={title}>
-      {caseIds.slice(0, shownCount).map((caseId) => (
-        <CaseCard key={caseId} caseId={caseId} />
-      ))}
-      {shownCount < caseIds.length && (
-        <Button
-          label={t('showMoreCases', { caseCount: caseIds.length - shownCount })}
-          icon="chevron-down"
-          variant="text"
-          isCompact
-          onPress={() => setShownCount(shownCount + CASE_PAGE_SIZE)}
-        />
-      )}
+      <ExpandableList>
+        {caseIds.map((caseId) => (
+          <CaseCard key={caseId} caseId={caseId} />
+        ))}
+      </ExpandableList>
     </Section>
   );
 }

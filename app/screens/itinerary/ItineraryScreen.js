@@ -11,11 +11,11 @@ import { useVisitPlan } from './useVisitPlan.js';
 /**
  * The day plan of a family visit: a short form that creates it, then its timeline.
  *
- * @param {{ route: { params: { caseId: string } } }} props
+ * @param {{ route: { params: { caseId: string, date?: string } } }} props `date` opens that day's sheet.
  * @returns {import('react').ReactElement}
  */
 export function ItineraryScreen({ route }) {
-  const { caseId } = route.params;
+  const { caseId, date } = route.params;
   const { t } = useTranslation('itinerary');
   const isEditable = useCase(caseId, isCaseEditable);
   const postalTable = usePostalTable();
@@ -31,6 +31,6 @@ export function ItineraryScreen({ route }) {
       </Screen>
     );
   }
-  const View = visit.plan ? PlanView : PlanSetup;
-  return <View caseId={caseId} visit={visit} isEditable={isEditable} />;
+  const viewProps = { caseId, visit, isEditable };
+  return visit.plan ? <PlanView {...viewProps} initialDate={date} /> : <PlanSetup {...viewProps} />;
 }

@@ -16,13 +16,13 @@ const HOST = {
 const PLAN_ANSWERS = serializePlan(createPlan({ arrivalDate: '2027-04-03', dayCount: 8 }, SHINJUKU));
 const REST_DATE = '2027-04-04';
 
-async function renderItinerary({ answers = PLAN_ANSWERS, host = HOST, state = 'draft' } = {}) {
+async function renderItinerary({ answers = PLAN_ANSWERS, host = HOST, state = 'draft', date } = {}) {
   const { services } = await renderScreen('Itinerary', {
-    params: { caseId: 'visit' },
+    params: { caseId: 'visit', date },
     members: [host],
     cases: [{ id: 'visit', procedureCode: 'family-visit', memberId: host.id, state, answers }],
   });
-  await screen.findByTestId('itinerary-screen');
+  await screen.findByTestId('itinerary-screen', { includeHiddenElements: true });
   const getAnswers = () => services.caseViews.getResolvedCase('visit').input.answers;
   return { services, getAnswers, getPlan: () => readPlan(getAnswers()) };
 }
@@ -37,6 +37,12 @@ async function saveCustomDay(date, details) {
   await typeText('Details', details);
   await pressControl('button', 'Save');
 }
+
+test('opens the sheet of the day that a finding names', async () => {
+  await renderItinerary({ date: REST_DATE });
+
+  expect(await screen.findByText('Day 2 of 8')).toBeOnTheScreen();
+});
 
 test('creates a plan from the dates on the visa form', async () => {
   await renderItinerary({ answers: { plannedEntryDate: '2027-04-03', stayDayCount: '5' } });

@@ -15,10 +15,11 @@ import { usePlanHistory } from './usePlanHistory.js';
 /**
  * A plan's plot and timeline, with the sheets that edit it.
  *
- * @param {{ caseId: string, visit: import('./useVisitPlan.js').VisitPlan, isEditable: boolean }} props
+ * @param {{ caseId: string, visit: import('./useVisitPlan.js').VisitPlan, isEditable: boolean,
+ *   initialDate?: string }} props
  * @returns {import('react').ReactElement}
  */
-export function PlanView({ caseId, visit, isEditable }) {
+export function PlanView({ caseId, visit, isEditable, initialDate }) {
   const { plan, origin } = visit;
   const { t } = useTranslation('itinerary');
   const navigation = useNavigation();
@@ -26,7 +27,9 @@ export function PlanView({ caseId, visit, isEditable }) {
   const confirm = useConfirm();
   const showToast = useToast();
   const { savePlan, savePlanAndForm, undoChange, canUndo } = usePlanHistory(caseId);
-  const [selectedIndexes, setSelectedIndexes] = useState([]);
+  const [selectedIndexes, setSelectedIndexes] = useState(() =>
+    visit.days.filter(({ date }) => isEditable && date === initialDate).map(({ index }) => index),
+  );
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   // Another device can shorten the stay while a day is open.
   const openIndexes = selectedIndexes.filter((index) => index < plan.dayCount);

@@ -8,7 +8,7 @@ import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
-import { ExplanationList, TranslationList } from './SlotLists.js';
+import { AutomaticLetterList, ExplanationList, TranslationList } from './SlotLists.js';
 
 function selectLetterState(resolvedCase) {
   return {
@@ -67,6 +67,7 @@ export function LettersScreen({ navigation, route }) {
           onPress={() => navigation.navigate('Preview', { caseId, entryId: GENERATED_RESUME.code })}
         />
       )}
+      <AutomaticLetterList caseId={caseId} />
       <TranslationList caseId={caseId} />
       <ExplanationList caseId={caseId} />
       <EmployerPacketCard caseId={caseId} />

@@ -6,8 +6,9 @@ import {
   REASON_LETTER,
 } from '@sorotta/domain/letters/reasonLetter.js';
 import { useTranslation } from 'react-i18next';
+import { PreviewFooter } from '../../components/cases/PreviewFooter.js';
 import { CaseFields } from '../../components/fields/CaseFields.js';
-import { Banner, Button, Card, Disclaimer, ListCard, Screen, Section, TwoColumns } from '../../components/index.js';
+import { Banner, Card, Disclaimer, ListCard, Screen, Section, TwoColumns } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
@@ -42,7 +43,7 @@ function LetterText({ caseId, focusedFieldKey }) {
  * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string, fieldKey?: string }>} props
  * @returns {import('react').ReactNode}
  */
-export function ReasonLetterScreen({ navigation, route }) {
+export function ReasonLetterScreen({ route }) {
   const { caseId, fieldKey } = route.params;
   const { t } = useTranslation('letters');
   const localize = useLocalizedText();
@@ -50,14 +51,13 @@ export function ReasonLetterScreen({ navigation, route }) {
   const isInSet = useResolvedCase(caseId, REASON_LETTER.isVisible);
   if (!procedure) return <MissingCaseScreen />;
 
-  const openPreview = () => navigation.navigate('Preview', { caseId, entryId: REASON_LETTER.code });
   return (
     <Screen
       testID="reason-letter-screen"
       isWide
       title={localize(REASON_LETTER.name)}
       headerAccessory={<SyncIndicator />}
-      footer={isInSet && <Button icon="eye" label={t('preview')} onPress={openPreview} />}
+      footer={<PreviewFooter caseId={caseId} entryId={isInSet ? REASON_LETTER.code : undefined} />}
     >
       <TwoColumns
         left={

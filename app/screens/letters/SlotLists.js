@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Section } from '../../components/index.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { isGeneratedSlot } from '../../services/documents/slotStates.js';
 
 const TRANSLATION_TONES = {
   noFile: 'neutral',
@@ -28,6 +29,43 @@ function selectTranslatableSlots({ documentSlots }) {
 
 function selectWaivedSlots({ documentSlots }) {
   return documentSlots.filter(({ isWaived }) => isWaived).map(({ docCode, name }) => ({ docCode, name }));
+}
+
+/** The first document is the application itself, and a `letterType` has a card of its own. */
+function selectAutomaticSlots({ documentSlots, procedure }) {
+  return documentSlots
+    .filter((slot) => isGeneratedSlot(slot) && slot.template !== procedure.documents[0] && !slot.template.letterType)
+    .map(({ docCode, name }) => ({ docCode, name }));
+}
+
+/**
+ * The supporting documents that need no answers beyond the form's, such as an invitation or a guarantee letter.
+ *
+ * @param {{ caseId: string }} props
+ * @returns {import('react').ReactNode}
+ */
+export function AutomaticLetterList({ caseId }) {
+  const { t } = useTranslation('letters');
+  const localize = useLocalizedText();
+  const navigation = useNavigation();
+  const slots = useResolvedCase(caseId, selectAutomaticSlots);
+  if (!slots?.length) return null;
+  return (
+    <Section title={t('automatic')}>
+      <ListCard>
+        {slots.map(({ docCode, name }) => (
+          <ListRow
+            key={docCode}
+            icon="file-text"
+            tone="info"
+            title={localize(name)}
+            japaneseName={name.ja}
+            onPress={() => navigation.navigate('Preview', { caseId, entryId: docCode })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { PreviewFooter } from '../../components/cases/PreviewFooter.js';
 import { CaseFields } from '../../components/fields/CaseFields.js';
-import { Banner, Button, Card, Disclaimer, Screen, Section } from '../../components/index.js';
+import { Banner, Card, Disclaimer, Screen, Section } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
@@ -18,20 +19,19 @@ function selectTranslation({ procedure, documentSlots }, docCode) {
  * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string, docCode: string, fieldKey?: string }>} props
  * @returns {import('react').ReactNode}
  */
-export function TranslationScreen({ navigation, route }) {
+export function TranslationScreen({ route }) {
   const { caseId, docCode, fieldKey } = route.params;
   const { t } = useTranslation('letters');
   const localize = useLocalizedText();
   const translation = useResolvedCase(caseId, (resolvedCase) => selectTranslation(resolvedCase, docCode));
   if (!translation) return <MissingCaseScreen />;
 
-  const openPreview = () => navigation.navigate('Preview', { caseId, entryId: `translation:${docCode}` });
   return (
     <Screen
       testID="translation-screen"
       title={t('translation.screenTitle')}
       headerAccessory={<SyncIndicator />}
-      footer={<Button icon="eye" label={t('preview')} onPress={openPreview} />}
+      footer={<PreviewFooter caseId={caseId} entryId={`translation:${docCode}`} />}
     >
       <Banner icon="languages" message={t('translation.intro')} />
       <Section title={localize(translation.name)}>

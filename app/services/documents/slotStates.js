@@ -34,3 +34,11 @@ export function listOpenSlots(slots, checkResult) {
     (slot) => slot.template.kind === 'attachment' && OPEN_STATES.includes(getSlotState(slot, checkResult)),
   );
 }
+
+/**
+ * @param {import('@sorotta/domain/documents/types.js').DocumentSlot} slot
+ * @returns {boolean} Whether the app writes the document.
+ */
+export function isGeneratedSlot({ template }) {
+  return template.kind !== 'attachment' && template.kind !== 'physical';
+}

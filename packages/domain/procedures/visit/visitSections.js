@@ -131,6 +131,7 @@ export const TRAVEL_SECTION = {
       },
       isVisible: ({ values }) => 'filingCountry' in values,
       getOptions: ({ values }) => listMissionOptions(values.filingCountry),
+      getSuggestedValue: ({ values }) => (values.filingCountry === 'NPL' ? 'embassy' : undefined),
     },
     {
       key: 'consulateCity',
@@ -151,7 +152,13 @@ export const TRAVEL_SECTION = {
       key: 'airline',
       type: 'text',
       isCaseSpecific: true,
-      example: 'Vietnam Airlines',
+      example: {
+        ja: 'Japan Airlines',
+        en: 'Japan Airlines',
+        vi: 'Vietnam Airlines',
+        zh: 'Air China',
+        ne: 'Nepal Airlines',
+      },
       label: {
         ja: '利用予定の航空会社',
         en: 'Airline they plan to take',

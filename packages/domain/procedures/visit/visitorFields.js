@@ -54,7 +54,13 @@ const IDENTITY_FIELDS = [
   MEMBER_FIELDS.birthDate,
   {
     ...BIRTHPLACE_FIELD,
-    example: 'Vinh, Nghe An, Vietnam',
+    example: {
+      ja: 'Lipa, Batangas, Philippines',
+      en: 'Lipa, Batangas, Philippines',
+      vi: 'Vinh, Nghe An, Vietnam',
+      zh: 'Dalian, Liaoning, China',
+      ne: 'Pokhara, Gandaki, Nepal',
+    },
     hint: {
       ja: '市、州・省、国の順にローマ字で入力します。',
       en: 'City, province and country, in Roman letters.',
@@ -119,7 +125,7 @@ const PASSPORT_FIELDS = [
   {
     key: 'passportIssuePlace',
     type: 'text',
-    example: 'Hanoi',
+    example: { ja: 'Manila', en: 'Manila', vi: 'Hanoi', zh: 'Liaoning', ne: 'Kathmandu' },
     label: {
       ja: '旅券の発行地',
       en: 'Where the passport was issued',
@@ -131,7 +137,13 @@ const PASSPORT_FIELDS = [
   {
     key: 'passportAuthority',
     type: 'text',
-    example: 'Immigration Department',
+    example: {
+      ja: 'DFA Manila',
+      en: 'DFA Manila',
+      vi: 'Immigration Department',
+      zh: 'National Immigration Administration',
+      ne: 'Department of Passports',
+    },
     label: {
       ja: '旅券の発行機関',
       en: 'Authority that issued it',
@@ -164,7 +176,13 @@ const CONTACT_FIELDS = [
   {
     key: 'overseasPhone',
     type: 'internationalPhone',
-    example: '+84 912 345 678',
+    example: {
+      ja: '+63 917 123 4567',
+      en: '+63 917 123 4567',
+      vi: '+84 912 345 678',
+      zh: '+86 138 1234 5678',
+      ne: '+977 984 123 4567',
+    },
     label: { ja: '携帯電話番号', en: 'Mobile number', vi: 'Số di động', zh: '手机号码', ne: 'मोबाइल नम्बर' },
   },
   MEMBER_FIELDS.email,

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, Icon, ListRow, Text, Touchable, YStack } from '../../components/index.js';
+
+const SEVERITY_STYLES = {
+  error: { icon: 'circle-alert', tone: 'error' },
+  warning: { icon: 'triangle-alert', tone: 'warning' },
+  notice: { icon: 'info', tone: 'info' },
+};
+
+function getTestId({ fieldKey, docCode }) {
+  return `finding-${fieldKey ?? docCode}`;
+}
+
+/** A document's name may already hold its person, who is also its location. */
+function Location({ finding: { location }, label }) {
+  return label.includes(location) ? null : <Text variant="caption">{location}</Text>;
+}
+
+function FindingRow({ finding, onOpen }) {
+  const { t } = useTranslation('review');
+  const { severity, title, reason, remedy } = finding;
+  return (
+    <ListRow
+      testID={getTestId(finding)}
+      {...SEVERITY_STYLES[severity]}
+      alignItems="flex-start"
+      title={title}
+      actionLabel={t(`findings.action.${severity}`)}
+      onPress={() => onOpen(finding)}
+    >
+      <Location finding={finding} label={title} />
+      <YStack gap={2} paddingTop="$xs">
+        <Text variant="secondary">{reason}</Text>
+        <Text variant="secondary" color="$color">
+          {remedy}
+        </Text>
+      </YStack>
+    </ListRow>
+  );
+}
+
+function FindingLink({ finding, label, findingCount, onOpen }) {
+  return (
+    <Touchable
+      testID={getTestId(finding)}
+      flexDirection="row"
+      alignItems="center"
+      gap="$sm"
+      paddingHorizontal="$md"
+      paddingVertical="$sm"
+      borderRadius="$input"
+      backgroundColor="$background"
+      onPress={() => onOpen(finding)}
+    >
+      <YStack flex={1}>
+        <Text variant="label">{label}</Text>
+        <Location finding={finding} label={label} />
+      </YStack>
+      {findingCount && <Chip tone="error" alignSelf="center" label={String(findingCount)} />}
+      <Icon name="chevron-right" size={18} color="$secondaryText" />
+    </Touchable>
+  );
+}
+
+/** Blank answers are counted per section, and each link opens the section's first one. */
+function listSectionLinks(findings) {
+  return [...new Set(findings.map(({ location }) => location))].map((label) => {
+    const sectionFindings = findings.filter(({ location }) => location === label);
+    return { label, finding: sectionFindings[0], findingCount: sectionFindings.length };
+  });
+}
+
+function describeGroup(findings, t) {
+  const [{ code, reason, remedy }] = findings;
+  const getHeading = (key) => ({
+    title: t(`findings.${key}.title`, { count: findings.length }),
+    subtitle: t(`findings.${key}.reason`),
+  });
+  if (code === 'field_required') {
+    return { ...getHeading('blankAnswers'), links: listSectionLinks(findings) };
+  }
+  if (code === 'document_missing') {
+    return { ...getHeading('missingDocuments'), links: findings.map((finding) => ({ finding, label: finding.name })) };
+  }
+  return { title: remedy, subtitle: reason, links: findings.map((finding) => ({ finding, label: finding.title })) };
+}
+
+/**
+ * One finding in full, or several under their shared explanation.
+ *
+ * @param {{ findings: import('./groupFindings.js').DescribedFinding[],
+ *   onOpen: (finding: import('./groupFindings.js').DescribedFinding) => void }} props
+ * @returns {import('react').ReactNode}
+ */
+export function FindingGroup({ findings, onOpen }) {
+  const { t } = useTranslation('review');
+  if (findings.length === 1) {
+    return <FindingRow finding={findings[0]} onOpen={onOpen} />;
+  }
+  const { links, ...heading } = describeGroup(findings, t);
+  return (
+    <YStack gap="$xs" paddingBottom="$md">
+      <ListRow {...SEVERITY_STYLES[findings[0].severity]} {...heading} alignItems="flex-start" paddingBottom="$sm" />
+      {links.map((link, index) => (
+        <FindingLink key={index} {...link} onOpen={onOpen} />
+      ))}
+    </YStack>
+  );
+}
