@@ -28,7 +28,7 @@
  * @property {FieldType} type
  * @property {LocalizedText} label `label.ja` is the official Japanese name.
  * @property {LocalizedText} [hint] Where to find the answer.
- * @property {string} [example] Placeholder text.
+ * @property {string | LocalizedText} [example] Placeholder text.
  * @property {Option[]} [options]
  * @property {(context: CaseContext) => Option[]} [getOptions] Replaces `options` when they depend on the case.
  * @property {boolean | Condition} [isRequired] Defaults to true.

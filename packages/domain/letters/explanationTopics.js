@@ -95,7 +95,7 @@ export const EXPLANATION_TOPICS = [
       en: 'My tax, pension and insurance are paid',
       vi: 'Tôi đã nộp đủ thuế, lương hưu, bảo hiểm',
       zh: '我已缴清税款、年金和保险',
-      ne: 'मैले कर, पेन्सन र बिमा तिरेको छु',
+      ne: 'मैले कर, पेन्सन र बीमा तिरेको छु',
     },
     sentences: [
       {
@@ -103,7 +103,7 @@ export const EXPLANATION_TOPICS = [
         en: 'I owe no tax, pension or health insurance.',
         vi: 'Tôi không nợ thuế, lương hưu hay bảo hiểm y tế.',
         zh: '我没有欠缴税款、年金及健康保险费。',
-        ne: 'मेरो कर, पेन्सन वा स्वास्थ्य बिमा तिर्न बाँकी छैन।',
+        ne: 'मेरो कर, पेन्सन वा स्वास्थ्य बीमा तिर्न बाँकी छैन।',
       },
     ],
   },
@@ -174,7 +174,7 @@ export const EXPLANATION_TOPICS = [
         en: 'Some tax or insurance is unpaid, and {arrearsPlan}.',
         vi: 'Tôi còn nợ thuế hoặc bảo hiểm, và {arrearsPlan}.',
         zh: '我有欠缴的税款或保险费，对此{arrearsPlan}。',
-        ne: 'केही कर वा बिमा तिर्न बाँकी छ र {arrearsPlan}।',
+        ne: 'केही कर वा बीमा तिर्न बाँकी छ र {arrearsPlan}।',
       },
       {
         ja: '{arrearsSettlementMonth}までに完納する予定です。',

@@ -1,8 +1,8 @@
 import { hasValue } from '../cases/conditions.js';
 import { WORK_HISTORY_GROUP } from '../fields/sections/careerSection.js';
 import { MEMBER_FIELDS } from '../members/memberFields.js';
+import { COMMON_LABELS } from '../text/commonLabels.js';
 
-const RESUME_NAME = { ja: '履歴書', en: 'Résumé', vi: 'Sơ yếu lý lịch', zh: '简历', ne: 'बायोडाटा' };
 const RESUME_SUMMARY = {
   ja: '回答から日本式の履歴書を作ります',
   en: 'A Japanese-style résumé made from your answers',
@@ -95,7 +95,7 @@ export function createResumeSection(formSections) {
     key: 'resume',
     icon: 'book-user',
     screen: 'letters',
-    title: RESUME_NAME,
+    title: COMMON_LABELS.resume,
     summary: RESUME_SUMMARY,
     fields: [
       {
@@ -124,7 +124,7 @@ export const GENERATED_RESUME = {
   owner: 'applicant',
   preparedBy: 'app',
   sampleImage: 'letter',
-  name: RESUME_NAME,
+  name: COMMON_LABELS.resume,
   hint: RESUME_SUMMARY,
   isVisible: hasGeneratedResume,
   isRequired: false,

@@ -1,6 +1,8 @@
+import { OTHER_OPTION } from '../fields/options/education.js';
 import { KINSHIP_OPTIONS } from '../fields/options/kinships.js';
 import { NATIONALITY_OPTIONS } from '../fields/options/nationalities.js';
 import { OCCUPATION_OPTIONS } from '../fields/options/occupations.js';
+import { COMMON_LABELS } from '../text/commonLabels.js';
 import { RESIDENCE_FIELDS } from './residenceFields.js';
 
 const IMMEDIATE_KINSHIPS = ['husband', 'wife', 'child'];
@@ -14,9 +16,9 @@ const IDENTITY_FIELDS = [
     label: { ja: 'あなたとの関係', en: 'Who is this?', vi: 'Đây là ai?', zh: '与您的关系', ne: 'यो को हो?' },
     options: [
       { value: 'self', label: { ja: '本人', en: 'Self', vi: 'Bản thân', zh: '本人', ne: 'आफू' } },
-      { value: 'spouse', label: { ja: '配偶者', en: 'Spouse', vi: 'Vợ/chồng', zh: '配偶', ne: 'पति/पत्नी' } },
-      { value: 'child', label: { ja: '子', en: 'Child', vi: 'Con', zh: '子女', ne: 'सन्तान' } },
-      { value: 'other', label: { ja: 'その他', en: 'Other', vi: 'Khác', zh: '其他', ne: 'अन्य' } },
+      { value: 'spouse', label: COMMON_LABELS.spouse },
+      { value: 'child', label: COMMON_LABELS.child },
+      OTHER_OPTION,
     ],
   },
   {

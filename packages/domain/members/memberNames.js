@@ -23,14 +23,19 @@ export function getPrintedName(member) {
 }
 
 /**
- * Returns whether `name` is the member's Roman name, kanji name or both, ignoring case, accents and spaces.
+ * Returns whether `name` is the member's Roman name in either order, kanji name or both, ignoring case, accents and spaces.
  *
- * @param {NameParts} member
+ * @param {NameParts | undefined} member
  * @param {string} name
  * @returns {boolean}
  */
 export function hasName(member, name) {
-  return [getPrintedName(member), getFullName(member), member.nameKanji].some(
-    (spelling) => spelling && isSameSpelling(spelling, name),
-  );
+  if (!member) return false;
+  const spellings = [
+    getFullName(member),
+    getPrintedName(member),
+    member.nameKanji,
+    `${member.givenName} ${member.familyName}`,
+  ];
+  return spellings.some((spelling) => spelling && isSameSpelling(spelling, name));
 }

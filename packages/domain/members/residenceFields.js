@@ -1,5 +1,6 @@
 import { PERIOD_OPTIONS, SHORT_STAY_OPTIONS } from '../fields/options/periods.js';
 import { STATUS_OPTIONS } from '../fields/options/statuses.js';
+import { COMMON_LABELS } from '../text/commonLabels.js';
 import { hasLimitedStay, isForeignResident, isJapanese, isTemporaryVisitor, livesInJapan } from './memberTraits.js';
 
 const hasCard = ({ person }) => isForeignResident(person) && !isTemporaryVisitor(person);
@@ -57,6 +58,13 @@ export const RESIDENCE_FIELDS = [
       ne: 'बसाइको अन्तिम दिन',
     },
     isVisible: ({ person }) => hasLimitedStay(person),
+    hint: {
+      ja: '通常は在留カードの有効期限と同じです。',
+      en: 'Usually the same as the card’s expiry date.',
+      vi: 'Thường trùng với ngày hết hạn của thẻ.',
+      zh: '通常与在留卡的有效期限相同。',
+      ne: 'प्रायः कार्डको म्याद सकिने मिति नै हुन्छ।',
+    },
     getSuggestedValue: ({ person }) => person.cardExpiry,
   },
   {
@@ -131,7 +139,7 @@ export const RESIDENCE_FIELDS = [
     key: 'phone',
     type: 'phone',
     example: '090-1234-5678',
-    label: { ja: '電話番号', en: 'Phone number', vi: 'Số điện thoại', zh: '电话号码', ne: 'फोन नम्बर' },
+    label: COMMON_LABELS.phone,
     isVisible: ({ person }) => livesInJapan(person),
   },
   {

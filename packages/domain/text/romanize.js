@@ -18,6 +18,16 @@ export function romanizeName(name) {
 }
 
 /**
+ * Removes case, accents, spacing and punctuation, so that spellings can be compared.
+ *
+ * @param {string} text
+ * @returns {string}
+ */
+export function foldSpelling(text) {
+  return romanizeName(text).replace(/[\s'.,・-]/g, '');
+}
+
+/**
  * Compares two texts, ignoring case, accents, spacing and punctuation.
  *
  * @param {string} firstText
@@ -25,6 +35,5 @@ export function romanizeName(name) {
  * @returns {boolean}
  */
 export function isSameSpelling(firstText, secondText) {
-  const removeSeparators = (text) => romanizeName(text).replace(/[\s'.,・-]/g, '');
-  return removeSeparators(firstText) === removeSeparators(secondText);
+  return foldSpelling(firstText) === foldSpelling(secondText);
 }

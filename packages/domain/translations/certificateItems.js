@@ -1,14 +1,15 @@
 import { NATIONALITY_OPTIONS } from '../fields/options/nationalities.js';
 import { KINSHIP_OPTIONS } from '../fields/options/kinships.js';
 import { MEMBER_FIELDS } from '../members/memberFields.js';
+import { COMMON_LABELS } from '../text/commonLabels.js';
 
 /** The people whom a certificate names. */
 export const CERTIFICATE_ROLES = {
-  husband: { ja: '夫', en: 'Husband', vi: 'Chồng', zh: '丈夫', ne: 'पति' },
-  wife: { ja: '妻', en: 'Wife', vi: 'Vợ', zh: '妻子', ne: 'पत्नी' },
-  child: { ja: '子', en: 'Child', vi: 'Con', zh: '子女', ne: 'सन्तान' },
-  father: { ja: '父', en: 'Father', vi: 'Bố', zh: '父亲', ne: 'बुबा' },
-  mother: { ja: '母', en: 'Mother', vi: 'Mẹ', zh: '母亲', ne: 'आमा' },
+  husband: COMMON_LABELS.husband,
+  wife: COMMON_LABELS.wife,
+  child: COMMON_LABELS.child,
+  father: COMMON_LABELS.father,
+  mother: COMMON_LABELS.mother,
   subject: { ja: '本人', en: 'Certificate holder', vi: 'Người được xác nhận', zh: '申请人', ne: 'प्रमाणपत्रवाला' },
   relative: { ja: '関係者', en: 'Relative', vi: 'Người thân', zh: '关系人', ne: 'नातेदार' },
 };
@@ -48,7 +49,7 @@ export const CERTIFICATE_ITEMS = {
   marriageDate: {
     type: 'date',
     dateRule: 'notFuture',
-    label: { ja: '婚姻年月日', en: 'Date of marriage', vi: 'Ngày kết hôn', zh: '结婚日期', ne: 'विवाह मिति' },
+    label: COMMON_LABELS.marriageDate,
   },
   marriagePlace: {
     label: { ja: '婚姻の場所', en: 'Place of marriage', vi: 'Nơi kết hôn', zh: '结婚地点', ne: 'विवाह भएको ठाउँ' },

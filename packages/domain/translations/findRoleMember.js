@@ -1,4 +1,13 @@
 import { findParents, findSpouse } from '../members/kinship.js';
+import { listApplicants } from '../procedures/visit/participants.js';
+
+/** A visit case may belong to the host, whose applicant documents are then about the first visitor. */
+function findSubject(context) {
+  const owner = context.person ?? context.applicant;
+  if (owner.id !== context.applicant.id) return owner;
+  const applicants = listApplicants(context);
+  return applicants.find(({ id }) => id === owner.id) ?? applicants[0] ?? owner;
+}
 
 /**
  * Finds the family member who probably has `role` on a certificate that belongs to `person`.
@@ -7,8 +16,9 @@ import { findParents, findSpouse } from '../members/kinship.js';
  * @param {Pick<import('../cases/types.js').CaseContext, 'applicant' | 'sponsor' | 'family' | 'person'>} context
  * @returns {import('../cases/types.js').Member | undefined}
  */
-export function findRoleMember(role, { applicant, sponsor, family, person }) {
-  const subject = person ?? applicant;
+export function findRoleMember(role, context) {
+  const { applicant, sponsor, family } = context;
+  const subject = findSubject(context);
   const listOthers = (member) => [applicant, ...family].filter(({ id }) => id !== member.id);
   const relative = [sponsor, applicant].find((member) => member && member.id !== subject.id);
   // A parent proves kinship with the child's birth certificate.

@@ -92,7 +92,7 @@ export const SPONSOR_REPRESENTATIVE_COLUMNS = scopeToSponsor([
   { header: '代理人　(3)携帯電話番号', getValue: readPhone('mobile', 'phone') },
 ]);
 
-export const SUPPORTER_KINSHIP_COLUMNS = [
+const SUPPORTER_KINSHIP_COLUMNS = [
   {
     header: '扶養者　(8)申請人との関係(続柄)',
     getValue: (answers) =>
@@ -104,17 +104,29 @@ export const SUPPORTER_KINSHIP_COLUMNS = [
   },
 ];
 
+/**
+ * Lists the supporter's columns up to the employer's name, which worksheets R and T share.
+ *
+ * @param {string} cardNumberHeader
+ * @returns {import('./columns.js').Column[]}
+ */
+export function listSupporterOpeningColumns(cardNumberHeader) {
+  return [
+    { header: '扶養者　(1)氏名', getValue: readText('familyName', 'givenName') },
+    { header: '扶養者　(2)生年月日', getValue: readDate('birthDate') },
+    { header: '扶養者　(3)国籍・地域', getValue: readChoice('nationality', NATIONALITY_LABELS) },
+    { header: cardNumberHeader, getValue: readValue('cardNumber') },
+    { header: '扶養者　(5)在留資格', getValue: readChoice('status', STATUS_LABELS) },
+    { header: '扶養者　(6)在留期間', getValue: readFullWidthText('periodOfStay') },
+    { header: '扶養者　(7)在留期間の満了日', getValue: readDate('stayExpiry') },
+    ...SUPPORTER_KINSHIP_COLUMNS,
+    { header: '扶養者　(9)勤務先名称', getValue: readFullWidthText('employerName') },
+  ];
+}
+
 const SUPPORTER_COLUMNS = scopeToSponsor([
   { header: '扶養者との同時申請の有無' },
-  { header: '扶養者　(1)氏名', getValue: readText('familyName', 'givenName') },
-  { header: '扶養者　(2)生年月日', getValue: readDate('birthDate') },
-  { header: '扶養者　(3)国籍・地域', getValue: readChoice('nationality', NATIONALITY_LABELS) },
-  { header: '扶養者　(4)在留カード番号', getValue: readValue('cardNumber') },
-  { header: '扶養者　(5)在留資格', getValue: readChoice('status', STATUS_LABELS) },
-  { header: '扶養者　(6)在留期間', getValue: readFullWidthText('periodOfStay') },
-  { header: '扶養者　(7)在留期間の満了日', getValue: readDate('stayExpiry') },
-  ...SUPPORTER_KINSHIP_COLUMNS,
-  { header: '扶養者　(9)勤務先名称', getValue: readFullWidthText('employerName') },
+  ...listSupporterOpeningColumns('扶養者　(4)在留カード番号'),
   {
     header: '扶養者　(10)法人番号の有無',
     getValue: readChoice('employerIsUnincorporated', { yes: formatYesNo(false), no: formatYesNo(true) }),

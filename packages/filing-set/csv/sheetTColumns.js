@@ -2,19 +2,9 @@ import { SPONSOR_PREFIX } from '@sorotta/domain/cases/knownFacts.js';
 import { isSupported } from '@sorotta/domain/procedures/spouse/householdSections.js';
 import { getQualifyingEvent } from '@sorotta/domain/procedures/spouse/personalStatuses.js';
 import { selectChoiceOrOther } from '../sheets/family/familySources.js';
-import {
-  createAddressColumns,
-  readChoice,
-  readDate,
-  readFullWidthText,
-  readPhone,
-  readText,
-  readValue,
-  scopeColumns,
-} from './columns.js';
-import { NATIONALITY_LABELS, STATUS_LABELS } from './personLabels.js';
+import { createAddressColumns, readChoice, readPhone, readText, readValue, scopeColumns } from './columns.js';
 import { AGENT_COLUMNS, REPRESENTATIVE_COLUMNS } from './sheetNColumns.js';
-import { REGISTRATION_COLUMNS, SPONSOR_REPRESENTATIVE_COLUMNS, SUPPORTER_KINSHIP_COLUMNS } from './sheetRColumns.js';
+import { listSupporterOpeningColumns, REGISTRATION_COLUMNS, SPONSOR_REPRESENTATIVE_COLUMNS } from './sheetRColumns.js';
 import { LIVING_COST_COLUMNS } from './sheetTFundingColumns.js';
 
 const GUARANTOR_TITLE = '在日身元保証人又は連絡先\u3000';
@@ -77,15 +67,7 @@ const APPLICANT_COLUMNS = [
 
 const SUPPORTER_COLUMNS = scopeColumns(
   [
-    { header: '扶養者　(1)氏名', getValue: readText('familyName', 'givenName') },
-    { header: '扶養者　(2)生年月日', getValue: readDate('birthDate') },
-    { header: '扶養者　(3)国籍・地域', getValue: readChoice('nationality', NATIONALITY_LABELS) },
-    { header: '扶養者　(4)在留カード番号/特別永住者証明書番号', getValue: readValue('cardNumber') },
-    { header: '扶養者　(5)在留資格', getValue: readChoice('status', STATUS_LABELS) },
-    { header: '扶養者　(6)在留期間', getValue: readFullWidthText('periodOfStay') },
-    { header: '扶養者　(7)在留期間の満了日', getValue: readDate('stayExpiry') },
-    ...SUPPORTER_KINSHIP_COLUMNS,
-    { header: '扶養者　(9)勤務先名称', getValue: readFullWidthText('employerName') },
+    ...listSupporterOpeningColumns('扶養者　(4)在留カード番号/特別永住者証明書番号'),
     { header: '扶養者　(9)支店・事業所名', getValue: readText('employerBranch') },
     { header: '扶養者　(10)勤務先　郵便番号', getValue: readValue('employerPostalCode') },
     ...createAddressColumns('扶養者　(10)勤務先　所在地', 'employerAddress'),

@@ -1,3 +1,5 @@
+import { COMMON_LABELS } from '../../domain/text/commonLabels.js';
+
 /** @type {Record<string, import('@sorotta/domain/text/localizedText.js').LocalizedText>} */
 export const CHECKLIST_TEXTS = {
   title: {
@@ -8,7 +10,7 @@ export const CHECKLIST_TEXTS = {
     ne: 'बुझाउने जाँचसूची',
   },
   procedure: { ja: '手続き', en: 'Procedure', vi: 'Thủ tục', zh: '手续', ne: 'प्रक्रिया' },
-  applicant: { ja: '申請人', en: 'Applicant', vi: 'Người nộp đơn', zh: '申请人', ne: 'आवेदक' },
+  applicant: COMMON_LABELS.applicant,
   venue: { ja: '提出先', en: 'Where to file', vi: 'Nơi nộp', zh: '提交地点', ne: 'बुझाउने ठाउँ' },
   deadline: { ja: '期限', en: 'Deadline', vi: 'Hạn nộp', zh: '截止日期', ne: 'अन्तिम मिति' },
   fee: { ja: '手数料', en: 'Fee', vi: 'Lệ phí', zh: '手续费', ne: 'शुल्क' },

@@ -4,6 +4,7 @@ import { describeFinding } from '@sorotta/domain/check/describeFinding.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { getPrintedName } from '@sorotta/domain/members/memberNames.js';
 import { getFee, summarizeFee } from '@sorotta/domain/procedures/fees.js';
+import { listApplicants } from '@sorotta/domain/procedures/visit/participants.js';
 import { createLocalizedText, interpolateText } from '@sorotta/domain/text/localizedText.js';
 
 import { layoutFlow } from '../layout/flow/layoutFlow.js';
@@ -52,13 +53,13 @@ function buildVenueCell(resolvedCase) {
 }
 
 function buildSummaryTable(resolvedCase) {
-  const { procedure, applicant, filingDate, language } = resolvedCase;
+  const { procedure, filingDate, language } = resolvedCase;
   const { deadline } = procedure.getFilingPeriod(resolvedCase);
   const fee = getFee(procedure.feeSchedule, filingDate);
   const feeNote = fee.note ? buildCell(fee.note, language).map((text) => ({ ...text, size: 8 })) : [];
   const rows = [
     [TEXTS.procedure, buildCell(procedure.title, language)],
-    [TEXTS.applicant, getPrintedName(applicant)],
+    [TEXTS.applicant, listApplicants(resolvedCase).map(getPrintedName).join('、')],
     [TEXTS.venue, buildVenueCell(resolvedCase)],
     [TEXTS.deadline, buildCell(deadline ? localizeDate(deadline) : procedure.filingWindow, language)],
     [TEXTS.fee, [...buildCell(summarizeFee(fee), language), ...feeNote]],

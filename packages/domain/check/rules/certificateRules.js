@@ -254,7 +254,7 @@ export const BLACKED_OUT_NUMBERS_RULE = createAnswerRule({
     en: 'Pension and insurance numbers are blacked out',
     vi: 'Đã bôi đen số lương hưu và bảo hiểm',
     zh: '年金和保险号码已涂黑',
-    ne: 'पेन्सन र बिमा नम्बर कालो पारिएको छ',
+    ne: 'पेन्सन र बीमा नम्बर कालो पारिएको छ',
   },
   message: {
     title: {

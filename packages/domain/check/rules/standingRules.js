@@ -95,7 +95,7 @@ export const ARREARS_RULE = createAnswerRule({
     en: 'Tax, pension and insurance are paid',
     vi: 'Đã nộp đủ thuế, lương hưu, bảo hiểm',
     zh: '税款、年金、保险无欠缴',
-    ne: 'कर, पेन्सन र बिमा तिरिएको छ',
+    ne: 'कर, पेन्सन र बीमा तिरिएको छ',
   },
   message: {
     title: {
@@ -110,7 +110,7 @@ export const ARREARS_RULE = createAnswerRule({
       en: 'Unpaid tax, pension or insurance can count against an application.',
       vi: 'Nợ thuế, lương hưu hoặc bảo hiểm có thể gây bất lợi khi xét duyệt.',
       zh: '欠缴税款、年金或保险可能对审查不利。',
-      ne: 'नतिरेको कर, पेन्सन वा बिमाले आवेदनमा असर पार्न सक्छ।',
+      ne: 'नतिरेको कर, पेन्सन वा बीमाले आवेदनमा असर पार्न सक्छ।',
     },
     remedy: {
       ja: 'できれば提出前に納め、行政書士か弁護士に相談してください。',

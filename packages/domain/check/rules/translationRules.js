@@ -1,5 +1,4 @@
-import { getFullName, getPrintedName } from '../../members/memberNames.js';
-import { isSameSpelling } from '../../text/romanize.js';
+import { getPrintedName, hasName } from '../../members/memberNames.js';
 import { findRoleMember } from '../../translations/findRoleMember.js';
 import { createAnswerRule } from '../ruleFactories.js';
 import { ENFORCEMENT_REGULATION_URL } from '../sources.js';
@@ -84,21 +83,14 @@ const TRANSLATOR_DETAILS_RULE = createAnswerRule({
 
 const isNameRow = ({ field, value }) => field.certificateRow?.itemKey === 'name' && Boolean(value);
 
-function isNameOf(member, name) {
-  const spellings = member
-    ? [getFullName(member), getPrintedName(member), member.nameKanji, `${member.givenName} ${member.familyName}`]
-    : [];
-  return spellings.some((spelling) => spelling && isSameSpelling(spelling, name));
-}
-
 function checkTranslatedNames(resolvedCase) {
   return resolvedCase.documentSlots.flatMap(({ fields, memberId }) => {
     const context = { ...resolvedCase, person: resolvedCase.family.find(({ id }) => id === memberId) };
     return fields.filter(isNameRow).flatMap(({ fieldKey, field, value }) => {
       const { role } = field.certificateRow;
       const member = findRoleMember(role, context);
-      if (!member || isNameOf(member, value)) return [];
-      const isSwapped = isNameOf(findRoleMember(OPPOSITE_ROLES[role], context), value);
+      if (!member || hasName(member, value)) return [];
+      const isSwapped = hasName(findRoleMember(OPPOSITE_ROLES[role], context), value);
       return [
         {
           severity: 'warning',

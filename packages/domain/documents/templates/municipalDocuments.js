@@ -45,7 +45,7 @@ export const BLACKED_OUT_QUESTION = {
     en: 'Are the pension and insurance numbers blacked out?',
     vi: 'Bạn đã bôi đen số lương hưu và số bảo hiểm chưa?',
     zh: '年金号码和保险号码是否已涂黑？',
-    ne: 'पेन्सन र बिमा नम्बर कालो पारिएको हो?',
+    ne: 'पेन्सन र बीमा नम्बर कालो पारिएको हो?',
   },
 };
 

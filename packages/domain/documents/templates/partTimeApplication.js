@@ -2,6 +2,7 @@ import { getPrintedValue } from '../../fields/formatValue.js';
 import { LANDLINE_PHONE_FIELD, MARITAL_STATUS_FIELD } from '../../fields/sections/applicantSections.js';
 import { isPartTimePermissionRequested } from '../../fields/sections/partTimeSections.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 
 /**
  * Items 1 to 10 of the form, in its order.
@@ -36,7 +37,7 @@ function summarizeApplicant(resolvedCase) {
     text: getPrintedValue(resolvedCase, key),
   }));
   return {
-    title: { ja: '申請人', en: 'Applicant', vi: 'Người nộp đơn', zh: '申请人', ne: 'आवेदक' },
+    title: COMMON_LABELS.applicant,
     rows: rows.filter(({ text }) => text),
   };
 }

@@ -1,7 +1,9 @@
+import { COMMON_LABELS } from '../../text/commonLabels.js';
+
 /** @typedef {import('../types.js').Option} Option */
 
 /** @type {Option} */
-export const OTHER_OPTION = { value: 'other', label: { ja: 'その他', en: 'Other', vi: 'Khác', zh: '其他', ne: 'अन्य' } };
+export const OTHER_OPTION = { value: 'other', label: COMMON_LABELS.other };
 
 const CARE_MAJOR_OPTION = {
   value: 'nursingCare',
@@ -38,7 +40,7 @@ export const EDUCATION_LEVEL_OPTIONS = [
   },
   {
     value: 'highSchool',
-    label: { ja: '高等学校', en: 'High school', vi: 'Trung học phổ thông', zh: '高中', ne: 'उच्च माध्यमिक' },
+    label: COMMON_LABELS.highSchool,
   },
   {
     value: 'juniorHighSchool',

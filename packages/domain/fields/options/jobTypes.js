@@ -1,3 +1,5 @@
+import { COMMON_LABELS } from '../../text/commonLabels.js';
+
 /**
  * The job types that sheet N allows for the engineer status. A value is its number in the form's 職種一覧.
  *
@@ -113,7 +115,7 @@ export const ENGINEER_JOB_TYPE_OPTIONS = [
       en: 'Finance and insurance',
       vi: 'Tài chính, bảo hiểm',
       zh: '金融、保险',
-      ne: 'वित्त र बिमा',
+      ne: 'वित्त र बीमा',
     },
   },
   {
@@ -210,5 +212,5 @@ export const ENGINEER_JOB_TYPE_OPTIONS = [
     value: '54',
     label: { ja: '製品製造', en: 'Product manufacturing', vi: 'Chế tạo sản phẩm', zh: '产品制造', ne: 'वस्तु उत्पादन' },
   },
-  { value: '999', label: { ja: 'その他', en: 'Other', vi: 'Khác', zh: '其他', ne: 'अन्य' } },
+  { value: '999', label: COMMON_LABELS.other },
 ];

@@ -1,10 +1,12 @@
+import { COMMON_LABELS } from '../../text/commonLabels.js';
+
 /** @type {import('../types.js').Option[]} */
 export const KINSHIP_OPTIONS = [
-  { value: 'husband', label: { ja: '夫', en: 'Husband', vi: 'Chồng', zh: '丈夫', ne: 'पति' } },
-  { value: 'wife', label: { ja: '妻', en: 'Wife', vi: 'Vợ', zh: '妻子', ne: 'पत्नी' } },
-  { value: 'child', label: { ja: '子', en: 'Child', vi: 'Con', zh: '子女', ne: 'सन्तान' } },
-  { value: 'father', label: { ja: '父', en: 'Father', vi: 'Bố', zh: '父亲', ne: 'बुबा' } },
-  { value: 'mother', label: { ja: '母', en: 'Mother', vi: 'Mẹ', zh: '母亲', ne: 'आमा' } },
+  { value: 'husband', label: COMMON_LABELS.husband },
+  { value: 'wife', label: COMMON_LABELS.wife },
+  { value: 'child', label: COMMON_LABELS.child },
+  { value: 'father', label: COMMON_LABELS.father },
+  { value: 'mother', label: COMMON_LABELS.mother },
   { value: 'olderBrother', label: { ja: '兄', en: 'Older brother', vi: 'Anh trai', zh: '哥哥', ne: 'दाइ' } },
   { value: 'olderSister', label: { ja: '姉', en: 'Older sister', vi: 'Chị gái', zh: '姐姐', ne: 'दिदी' } },
   { value: 'youngerBrother', label: { ja: '弟', en: 'Younger brother', vi: 'Em trai', zh: '弟弟', ne: 'भाइ' } },
@@ -50,7 +52,7 @@ export const KINSHIP_OPTIONS = [
   },
   {
     value: 'otherRelative',
-    label: { ja: '親族', en: 'Other relative', vi: 'Họ hàng khác', zh: '其他亲属', ne: 'अन्य नातेदार' },
+    label: COMMON_LABELS.otherRelative,
   },
   {
     value: 'cohabitant',

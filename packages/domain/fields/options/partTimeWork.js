@@ -1,3 +1,4 @@
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { OTHER_OPTION } from './education.js';
 
 /** @typedef {import('../types.js').Option} Option */
@@ -89,6 +90,6 @@ export const PART_TIME_INDUSTRY_OPTIONS = [
 
 /** @type {Option[]} */
 export const PAY_PERIOD_OPTIONS = [
-  { value: 'monthly', label: { ja: '月額', en: 'Month', vi: 'Tháng', zh: '月', ne: 'महिना' } },
+  { value: 'monthly', label: COMMON_LABELS.perMonth },
   { value: 'daily', label: { ja: '日額', en: 'Day', vi: 'Ngày', zh: '日', ne: 'दिन' } },
 ];

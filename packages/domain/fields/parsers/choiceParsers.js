@@ -1,5 +1,5 @@
 import { cleanLine } from '../../text/cleanText.js';
-import { isSameSpelling } from '../../text/romanize.js';
+import { foldSpelling } from '../../text/romanize.js';
 import { YES_NO_OPTIONS } from '../options/yesNo.js';
 
 /** @typedef {import('../normalizeValue.js').Parser} Parser */
@@ -14,13 +14,23 @@ export function getFieldOptions(field, context) {
   return field.getOptions ? field.getOptions(context) : field.options;
 }
 
+// An invalid answer is compared with every name in its list on each resolve, so the names are folded only once.
+const foldedNamesByOption = new WeakMap();
+
+function listFoldedNames(option) {
+  if (!foldedNamesByOption.has(option)) {
+    const { value, label, printedText = value } = option;
+    foldedNamesByOption.set(option, [value, printedText, ...Object.values(label)].map(cleanLine).map(foldSpelling));
+  }
+  return foldedNamesByOption.get(option);
+}
+
 /** Finds an option by its value or, for text from a case file or a photo, by one of its names. */
 function findOption(options, text) {
-  const listNames = ({ value, label, printedText = value }) => [value, printedText, ...Object.values(label)];
-  return (
-    options.find((option) => option.value === text) ??
-    options.find((option) => listNames(option).some((name) => isSameSpelling(cleanLine(name), text)))
-  );
+  const exactOption = options.find((option) => option.value === text);
+  if (exactOption) return exactOption;
+  const foldedText = foldSpelling(text);
+  return options.find((option) => listFoldedNames(option).includes(foldedText));
 }
 
 /** @type {Parser} */

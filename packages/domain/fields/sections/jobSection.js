@@ -1,4 +1,5 @@
 import { hasValue } from '../../cases/conditions.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { getSelectedOptions } from '../formatValue.js';
 import { OTHER_OPTION } from '../options/education.js';
 import { PERIOD_OPTIONS } from '../options/periods.js';
@@ -46,7 +47,7 @@ const CONTRACT_FIELDS = [
     options: [
       {
         value: 'indefinite',
-        label: { ja: '定めなし', en: 'No end date', vi: 'Không thời hạn', zh: '无固定期限', ne: 'अवधि नतोकिएको' },
+        label: COMMON_LABELS.indefiniteTerm,
       },
       {
         value: 'fixed',
@@ -140,7 +141,7 @@ const PAY_FIELDS = [
     type: 'choice',
     label: { ja: '給与の単位', en: 'Pay is stated per', vi: 'Lương tính theo', zh: '工资单位', ne: 'तलबको आधार' },
     options: [
-      { value: 'monthly', label: { ja: '月額', en: 'Month', vi: 'Tháng', zh: '月薪', ne: 'महिना' } },
+      { value: 'monthly', label: COMMON_LABELS.perMonth },
       { value: 'annual', label: { ja: '年額', en: 'Year', vi: 'Năm', zh: '年薪', ne: 'वर्ष' } },
     ],
   },

@@ -117,7 +117,7 @@ export function createOrganizationFields(prefix) {
         en: 'Employment insurance office number',
         vi: 'Mã cơ sở bảo hiểm việc làm',
         zh: '雇用保险适用事业所编号',
-        ne: 'रोजगार बिमा कार्यालय नम्बर',
+        ne: 'रोजगार बीमा कार्यालय नम्बर',
       },
       hint: {
         ja: '11桁です。人事担当者に確認してください。該当しない事業所は空欄にします。',

@@ -1,5 +1,6 @@
 import { hasScopeValue, hasValue } from '../../cases/conditions.js';
 import { getAge } from '../../dates/calendarDates.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { PART_TIME_INDUSTRY_OPTIONS, PART_TIME_WORK_OPTIONS, PAY_PERIOD_OPTIONS } from '../options/partTimeWork.js';
 import { PERIOD_OPTIONS } from '../options/periods.js';
 import { getRows } from '../rows.js';
@@ -268,7 +269,7 @@ export const PART_TIME_PERMISSION_SECTION = {
         options: [
           {
             value: 'indefinite',
-            label: { ja: '定めなし', en: 'No end date', vi: 'Không thời hạn', zh: '无固定期限', ne: 'अवधि तोकिएको छैन' },
+            label: COMMON_LABELS.indefiniteTerm,
           },
           ...PERIOD_OPTIONS,
         ],

@@ -1,5 +1,6 @@
 import { hasValue, matchAll } from '../../cases/conditions.js';
 import { findSpouse } from '../../members/kinship.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { normalizeValue } from '../normalizeValue.js';
 
 /**
@@ -89,7 +90,7 @@ export const MARRIAGE_DATE_FIELD = {
   key: 'marriageDate',
   type: 'date',
   dateRule: 'notFuture',
-  label: { ja: '婚姻年月日', en: 'Date of marriage', vi: 'Ngày kết hôn', zh: '结婚日期', ne: 'विवाह मिति' },
+  label: COMMON_LABELS.marriageDate,
   getSuggestedValue: (context) => findMarriageDate(context, context.person),
 };
 

@@ -3,6 +3,7 @@ import { getAge } from '../../dates/calendarDates.js';
 import { findParents, inferKinship } from '../../members/kinship.js';
 import { getPrintedName, hasName } from '../../members/memberNames.js';
 import { livesInJapan } from '../../members/memberTraits.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { KINSHIP_OPTIONS } from '../options/kinships.js';
 
 const AGE_OF_MAJORITY = 18;
@@ -88,13 +89,7 @@ export const REPRESENTATIVE_SECTION = {
       key: 'representativeKinship',
       type: 'choice',
       isVisible: hasRepresentative,
-      label: {
-        ja: '本人との関係',
-        en: 'Relationship to the applicant',
-        vi: 'Quan hệ với người nộp đơn',
-        zh: '与本人的关系',
-        ne: 'आवेदकसँगको नाता',
-      },
+      label: COMMON_LABELS.relationshipToApplicant,
       options: [
         ...KINSHIP_OPTIONS.filter(({ value }) => value === 'father' || value === 'mother'),
         {

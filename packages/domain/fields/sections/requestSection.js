@@ -1,10 +1,11 @@
 import { hasValue } from '../../cases/conditions.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { createPeriodOptions } from '../options/periods.js';
 import { CRIMINAL_RECORD_FIELDS } from './applicantSections.js';
 
 const REASON_LABELS = {
   renewal: { ja: '更新の理由', en: 'Reason for renewal', vi: 'Lý do gia hạn', zh: '更新理由', ne: 'नवीकरणको कारण' },
-  change: { ja: '変更の理由', en: 'Reason for the change', vi: 'Lý do thay đổi', zh: '变更理由', ne: 'परिवर्तनको कारण' },
+  change: COMMON_LABELS.changeReason,
 };
 
 const OWN_WORDS_OPTION = {

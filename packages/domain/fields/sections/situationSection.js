@@ -39,7 +39,7 @@ export const ARREARS_FIELD = {
     en: 'Is any tax, pension or health insurance unpaid?',
     vi: 'Bạn có đang nợ thuế, lương hưu hoặc bảo hiểm y tế không?',
     zh: '是否有未缴的税款、年金或健康保险费？',
-    ne: 'कर, पेन्सन वा स्वास्थ्य बिमा तिर्न बाँकी हो?',
+    ne: 'कर, पेन्सन वा स्वास्थ्य बीमा तिर्न बाँकी हो?',
   },
 };
 

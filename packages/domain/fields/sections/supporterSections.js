@@ -48,9 +48,16 @@ export function isRelatedBy(event) {
 
 export const isSponsorWorking = hasValue('sponsor.isWorking', 'yes');
 
-function suggestWorking({ person, knownFacts }) {
-  if (NON_WORKING_STATUSES.includes(person.status)) return 'no';
+/**
+ * @param {import('../../cases/types.js').CaseContext} context
+ * @returns {'yes' | undefined} 'yes' when another case names the person's employer.
+ */
+export function suggestEmployed({ person, knownFacts }) {
   return knownFacts.get(person.id).employerName ? 'yes' : undefined;
+}
+
+function suggestWorking(context) {
+  return NON_WORKING_STATUSES.includes(context.person.status) ? 'no' : suggestEmployed(context);
 }
 
 /** Suggests the pay that the person copied from their own tax certificate, while that year is still the newest. */

@@ -1,9 +1,11 @@
 import { hasValue, includesValue } from '../../cases/conditions.js';
 import { BASIC_RULES } from '../../check/ruleSets.js';
 import { PASSPORT } from '../../documents/templates/identityDocuments.js';
+import { OTHER_OPTION } from '../../fields/options/education.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { USUALLY_NO_FEE } from '../fees.js';
 import { COUNTER_STEP, createEventDeadline, NOTICE_DAY_COUNT } from '../filingTerms.js';
 import { CHANGED_VALUES_RULE } from './rules.js';
@@ -56,7 +58,7 @@ const CHANGE_SECTION = {
         ne: 'कुन विवरण परिवर्तन भयो?',
       },
       options: [
-        { value: 'name', label: { ja: '氏名', en: 'Name', vi: 'Họ tên', zh: '姓名', ne: 'नाम' } },
+        { value: 'name', label: COMMON_LABELS.name },
         ...['birthDate', 'sex', 'nationality'].map((key) => ({ value: key, label: MEMBER_FIELDS[key].label })),
       ],
     },
@@ -126,16 +128,10 @@ const CHANGE_SECTION = {
     {
       key: 'detailsChangeCause',
       type: 'choice',
-      label: {
-        ja: '変更の理由',
-        en: 'Reason for the change',
-        vi: 'Lý do thay đổi',
-        zh: '变更原因',
-        ne: 'परिवर्तनको कारण',
-      },
+      label: COMMON_LABELS.changeReason,
       options: [
         { value: 'marriage', label: { ja: '婚姻', en: 'Marriage', vi: 'Kết hôn', zh: '结婚', ne: 'विवाह' } },
-        { value: 'divorce', label: { ja: '離婚', en: 'Divorce', vi: 'Ly hôn', zh: '离婚', ne: 'सम्बन्धविच्छेद' } },
+        { value: 'divorce', label: COMMON_LABELS.divorce },
         {
           value: 'correction',
           label: {
@@ -156,7 +152,7 @@ const CHANGE_SECTION = {
             ne: 'जापानीबाहेकको नयाँ नागरिकता',
           },
         },
-        { value: 'other', label: { ja: 'その他', en: 'Other', vi: 'Khác', zh: '其他', ne: 'अन्य' } },
+        OTHER_OPTION,
       ],
     },
     {

@@ -1,4 +1,5 @@
 import { hasValue } from '../../cases/conditions.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 
 const SUBMITTER_FIELDS = [
   {
@@ -29,11 +30,11 @@ const SUBMITTER_FIELDS = [
       },
       {
         value: 'spouse',
-        label: { ja: '配偶者', en: 'Spouse', vi: 'Vợ hoặc chồng', zh: '配偶', ne: 'श्रीमान् वा श्रीमती' },
+        label: COMMON_LABELS.spouse,
       },
       {
         value: 'relative',
-        label: { ja: '親族', en: 'Other relative', vi: 'Người thân khác', zh: '其他亲属', ne: 'अन्य नातेदार' },
+        label: COMMON_LABELS.otherRelative,
       },
       { value: 'acquaintance', label: { ja: '知人', en: 'Friend', vi: 'Người quen', zh: '朋友', ne: 'साथी' } },
       {

@@ -4,16 +4,9 @@ import { createIssuerQuestions } from '../../documents/templates/issuerQuestions
 import { ADDED_PART_TIME_APPLICATION } from '../../documents/templates/partTimeApplication.js';
 import { SUPPORTER_DOCUMENTS } from '../../documents/templates/sponsorDocuments.js';
 import { isRelatedBy } from '../../fields/sections/supporterSections.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 
 /** @typedef {import('../../documents/types.js').DocumentTemplate} DocumentTemplate */
-
-const FAMILY_REGISTER_NAME = {
-  ja: '戸籍謄本',
-  en: 'Japanese family register',
-  vi: 'Bản sao hộ tịch Nhật',
-  zh: '日本户籍誊本',
-  ne: 'जापानी परिवार दर्ता (कोसेकी)',
-};
 
 const KINSHIP_PROOF = {
   kind: 'attachment',
@@ -50,7 +43,7 @@ export const KINSHIP_DOCUMENTS = [
       en: 'For a spouse',
       vi: 'Đối với vợ/chồng',
       zh: '配偶申请时',
-      ne: 'श्रीमान्/श्रीमतीका लागि',
+      ne: 'जीवनसाथीका लागि',
     },
     alternatives: [
       {
@@ -67,7 +60,7 @@ export const KINSHIP_DOCUMENTS = [
         zh: '日本的结婚登记受理证明',
         ne: 'जापानी नगर कार्यालयको विवाह दर्ता स्वीकृति पत्र',
       },
-      FAMILY_REGISTER_NAME,
+      COMMON_LABELS.familyRegister,
     ],
   },
   {
@@ -93,7 +86,7 @@ export const KINSHIP_DOCUMENTS = [
         zh: '出生证明复印件',
         ne: 'जन्म दर्ता प्रमाणपत्रको प्रतिलिपि',
       },
-      FAMILY_REGISTER_NAME,
+      COMMON_LABELS.familyRegister,
       {
         ja: '出生届受理証明書など、これらに準ずる文書',
         en: 'An equivalent, such as a Japanese city office’s certificate of the birth report',

@@ -42,5 +42,5 @@ export const ELIGIBLE_RELATIVES_NOTE = {
   en: 'Only a supported spouse or child qualifies, never a parent.',
   vi: 'Chỉ vợ/chồng và con được chu cấp mới thuộc diện này, không gồm cha mẹ.',
   zh: '仅限受扶养的配偶和子女，父母不在此列。',
-  ne: 'आश्रित श्रीमान्/श्रीमती र छोराछोरी मात्र योग्य हुन्छन्, आमाबुबा हुँदैनन्।',
+  ne: 'आश्रित जीवनसाथी र छोराछोरी मात्र योग्य हुन्छन्, आमाबुबा हुँदैनन्।',
 };

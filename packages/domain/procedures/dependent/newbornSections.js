@@ -13,6 +13,7 @@ import {
 import { findParents, findSpouse } from '../../members/kinship.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { isForeignResident, livesInJapan } from '../../members/memberTraits.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { DEPENDENT_PERIOD_MONTH_COUNTS, SPONSORING_STATUSES } from './dependentTerms.js';
 
 /** @typedef {import('../../fields/types.js').Section} Section */
@@ -115,13 +116,7 @@ export const PARENTS_SECTION = {
   key: 'parents',
   icon: 'heart',
   title: { ja: '両親について', en: 'The parents', vi: 'Thông tin cha mẹ', zh: '父母信息', ne: 'आमाबुबा' },
-  summary: {
-    ja: '質問書に記載します',
-    en: 'For the questionnaire',
-    vi: 'Để điền bản câu hỏi',
-    zh: '用于填写质问书',
-    ne: 'प्रश्नावलीका लागि',
-  },
+  summary: COMMON_LABELS.forQuestionnaire,
   fields: [
     {
       key: 'parents',

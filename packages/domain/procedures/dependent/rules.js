@@ -62,7 +62,7 @@ const KINSHIP_RULE = createCaseRule({
     en: 'The applicant is the sponsor’s spouse or child',
     vi: 'Người nộp đơn là vợ/chồng hoặc con của người bảo lãnh',
     zh: '申请人是扶养人的配偶或子女',
-    ne: 'आवेदक प्रायोजकको श्रीमान्/श्रीमती वा सन्तान हो',
+    ne: 'आवेदक प्रायोजकको जीवनसाथी वा सन्तान हो',
   },
   message: {
     title: {
@@ -70,7 +70,7 @@ const KINSHIP_RULE = createCaseRule({
       en: 'Not the sponsor’s spouse or child',
       vi: 'Không phải vợ/chồng hoặc con của người bảo lãnh',
       zh: '不是扶养人的配偶或子女',
-      ne: 'प्रायोजकको श्रीमान्/श्रीमती वा सन्तान होइन',
+      ne: 'प्रायोजकको जीवनसाथी वा सन्तान होइन',
     },
     reason: ELIGIBLE_RELATIVES_NOTE,
     remedy: {

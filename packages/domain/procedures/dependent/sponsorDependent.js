@@ -46,7 +46,7 @@ export const SPONSOR_DEPENDENT = {
     en: 'Bring a spouse or child',
     vi: 'Bảo lãnh vợ/chồng, con sang Nhật',
     zh: '接配偶或子女来日',
-    ne: 'श्रीमान्/श्रीमती वा छोराछोरी बोलाउने',
+    ne: 'जीवनसाथी वा छोराछोरी बोलाउने',
   },
   officialName: '在留資格認定証明書（家族滞在）',
   summary: {

@@ -12,13 +12,13 @@ import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
 import { SPONSOR_KINSHIP_FIELD, SUPPORTER_CHOICE_SECTION } from '../../fields/sections/supporterSections.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { GUARANTOR_SECTION } from '../spouse/guarantorSection.js';
 import {
   APPLICANT_WORK_SECTION,
   createSponsorSections,
   IS_SUPPORTED_FIELD,
   isSupported,
-  SPOUSE_TITLE,
 } from '../spouse/householdSections.js';
 import { createOccupationDocuments } from '../spouse/incomeDocuments.js';
 import {
@@ -57,7 +57,7 @@ const SPOUSE_FIELDS = [
   MEMBER_FIELDS.status,
   ...HOME_ADDRESS_FIELDS,
 ].map((field) => ({ ...field, isPrinted: false }));
-const SPOUSE_SECTIONS = createSponsorSections({ title: SPOUSE_TITLE, fields: SPOUSE_FIELDS });
+const SPOUSE_SECTIONS = createSponsorSections({ title: COMMON_LABELS.spouse, fields: SPOUSE_FIELDS });
 const SUPPORTER_SECTIONS = createSponsorSections({
   title: SUPPORTER_CHOICE_SECTION.title,
   isVisible: isSupported,

@@ -6,6 +6,7 @@ import {
   INCOME_AND_PAYMENT_QUESTION,
   TAX_CERTIFICATES,
 } from '../../documents/templates/municipalDocuments.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { interpolateText } from '../../text/localizedText.js';
 import { APPLICANT_ATTACHMENT, assignOwner } from '../spouse/incomeDocuments.js';
 
@@ -86,13 +87,7 @@ const HEALTH_COVER_PROOF = {
   ...REDACTED_ATTACHMENT,
   code: 'health-cover-proof',
   sampleImage: 'health-insurance',
-  name: {
-    ja: '医療保険の資格情報又は資格確認書の写し',
-    en: 'Proof of health cover',
-    vi: 'Giấy tờ chứng minh bảo hiểm y tế',
-    zh: '医疗保险资格证明',
-    ne: 'स्वास्थ्य बीमाको प्रमाण',
-  },
+  name: COMMON_LABELS.healthCoverProof,
   hint: {
     ja: '世帯全員分の、マイナポータルの資格情報か資格確認書です。保険者番号と記号・番号は黒塗りします。',
     en: 'For the whole household: the Mynaportal screen or the eligibility certificate. Black out the insurer and member numbers.',

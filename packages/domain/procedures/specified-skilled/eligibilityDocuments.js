@@ -43,7 +43,7 @@ export const HEALTH_CHECK = {
     en: 'A clinic fills in model form 1-3. You fill in the declaration.',
     vi: 'Cơ sở y tế điền mẫu 1-3. Bạn tự điền bản khai.',
     zh: '由医疗机构填写参考样式第1-3号，申报书由本人填写。',
-    ne: 'नमुना फाराम 1-3 अस्पतालले भर्छ। घोषणा तपाईं आफैं भर्नुहोस्।',
+    ne: 'नमुना फारम 1-3 अस्पतालले भर्छ। घोषणा तपाईं आफैं भर्नुहोस्।',
   },
 };
 

@@ -2,6 +2,7 @@ import { hasValue, matchAll } from '../../cases/conditions.js';
 import { getTaxYearName, listTaxYears } from '../../documents/taxYears.js';
 import { BLACKED_OUT_QUESTION, CERTIFICATE_MAX_AGE_MONTHS } from '../../documents/templates/municipalDocuments.js';
 import { FILE_QUESTION } from '../../fields/sections/situationSection.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { createLocalizedText } from '../../text/localizedText.js';
 
 const YEAR_OPTION_COUNT = 4;
@@ -167,13 +168,7 @@ export const OBLIGATION_DOCUMENTS = [
   {
     ...HEALTH_INSURANCE_CERTIFICATE,
     code: 'health-cover-proof',
-    name: {
-      ja: '医療保険の資格情報又は資格確認書の写し',
-      en: 'Proof of health cover',
-      vi: 'Giấy xác nhận tham gia bảo hiểm y tế',
-      zh: '医疗保险资格证明',
-      ne: 'स्वास्थ्य बीमाको प्रमाण',
-    },
+    name: COMMON_LABELS.healthCoverProof,
     hint: {
       ja: 'マイナポータルの資格情報か資格確認書です。保険者番号と記号・番号は黒塗りします。',
       en: 'Your details from Mynaportal, or your 資格確認書. Black out the insurer and member numbers.',
@@ -291,7 +286,7 @@ export const OBLIGATION_DOCUMENTS = [
       en: 'Fill in the agency’s model form 1-26.',
       vi: 'Điền mẫu tham khảo số 1-26 của Cục.',
       zh: '填写入管厅参考样式第1-26号。',
-      ne: 'अध्यागमनको नमुना फाराम 1-26 भर्नुहोस्।',
+      ne: 'अध्यागमनको नमुना फारम 1-26 भर्नुहोस्।',
     },
     isVisible: hasValue('hasArrears', 'yes'),
     conditionText: {

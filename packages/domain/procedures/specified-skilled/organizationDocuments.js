@@ -10,14 +10,14 @@ const MODEL_FORM_HINT = {
   en: 'Your employer prepares it on model form {formNumber}.',
   vi: 'Công ty lập theo mẫu tham khảo số {formNumber}.',
   zh: '由工作单位按参考样式第{formNumber}号制作。',
-  ne: 'रोजगारदाताले नमुना फाराम {formNumber} मा तयार गर्छ।',
+  ne: 'रोजगारदाताले नमुना फारम {formNumber} मा तयार गर्छ।',
 };
 const SIGNED_FORM_HINT = {
   ja: '参考様式第{formNumber}号です。理解できる言語で書かれ、本人が署名したものを提出します。',
   en: 'Model form {formNumber}, in a language that you understand and signed by you.',
   vi: 'Mẫu số {formNumber}, bằng ngôn ngữ bạn hiểu và có chữ ký của bạn.',
   zh: '参考样式第{formNumber}号，须使用本人能理解的语言并由本人签名。',
-  ne: 'नमुना फाराम {formNumber}, तपाईंले बुझ्ने भाषामा र तपाईंको हस्ताक्षरसहित।',
+  ne: 'नमुना फारम {formNumber}, तपाईंले बुझ्ने भाषामा र तपाईंको हस्ताक्षरसहित।',
 };
 
 const UNLESS_EXEMPT = {
@@ -222,9 +222,9 @@ export const CHANGE_ORGANIZATION_DOCUMENTS = [
     hint: {
       ja: '概要書（第1-11-1号）、登記事項証明書、役員の住民票、労働保険・社会保険・税の納付の証明です。勤務先が用意します。',
       en: 'Its outline (form 1-11-1), registry certificate, officers’ resident records, and proof of paying labour insurance, social insurance and tax.',
-      vi: 'Bản khái quát (mẫu 1-11-1), giấy đăng ký, phiếu cư trú của lãnh đạo, chứng từ đóng bảo hiểm lao động, xã hội và thuế.',
+      vi: 'Bản khái quát (mẫu 1-11-1), giấy đăng ký, phiếu cư dân của lãnh đạo, chứng từ đóng bảo hiểm lao động, xã hội và thuế.',
       zh: '概要书（第1-11-1号）、登记事项证明、董事住民票，以及劳动保险、社会保险和纳税证明。',
-      ne: 'कम्पनीको परिचय (फाराम 1-11-1), दर्ता प्रमाणपत्र, सञ्चालकका निवासी अभिलेख, र श्रम बीमा, सामाजिक बीमा तथा कर तिरेको प्रमाण।',
+      ne: 'कम्पनीको परिचय (फारम 1-11-1), दर्ता प्रमाणपत्र, सञ्चालकका निवासी अभिलेख, र श्रम बीमा, सामाजिक बीमा तथा कर तिरेको प्रमाण।',
     },
   },
   {

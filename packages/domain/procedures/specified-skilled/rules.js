@@ -132,7 +132,7 @@ const DECLARATIONS_RULE = {
         en: 'The form will say no. An item that does not concern you is “Does not apply”.',
         vi: 'Đơn sẽ khoanh Không. Mục không liên quan đến bạn thì là “Không áp dụng”.',
         zh: '申请书上会圈“無”。与自己无关的项目应为“不适用”。',
-        ne: 'फाराममा होइन छापिन्छ। आफूसँग नसम्बन्धित बुँदा “लागू हुँदैन” हो।',
+        ne: 'फारममा होइन छापिन्छ। आफूसँग नसम्बन्धित बुँदा “लागू हुँदैन” हो।',
       },
       remedy: CONSULT_PROFESSIONAL_REMEDY,
       suggestsProfessional: true,

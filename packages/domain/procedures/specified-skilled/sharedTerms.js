@@ -5,7 +5,7 @@ const SORT_STEP = {
   en: 'Put your employer’s sheets behind your form and the agency’s list on top. Sort the papers by its numbers.',
   vi: 'Đặt các trang của công ty sau đơn, bảng kê của Cục lên trên cùng, rồi xếp giấy tờ theo số trong bảng.',
   zh: '把工作单位的表格附在申请书后，提交材料一览表放在最上面，并按其编号排序。',
-  ne: 'रोजगारदाताका पाना फारामपछि र अध्यागमनको सूची सबैभन्दा माथि राखी त्यसैको नम्बरअनुसार मिलाउनुहोस्।',
+  ne: 'रोजगारदाताका पाना फारमपछि र अध्यागमनको सूची सबैभन्दा माथि राखी त्यसैको नम्बरअनुसार मिलाउनुहोस्।',
 };
 
 const NOTES = [
@@ -28,7 +28,7 @@ const NOTES = [
     en: 'Sheets 2 and 3 are typeset from form V of February to March 2026, which may not be the newest edition.',
     vi: 'Trang 2 và 3 được dựng theo mẫu V tháng 2–3/2026, có thể không phải bản mới nhất.',
     zh: '申请书第2、3页依据2026年2至3月的V表排版，可能不是最新版本。',
-    ne: 'पाना 2 र 3 फेब्रुअरी–मार्च 2026 को फाराम V अनुसार बनाइएका हुन्, जुन पछिल्लो संस्करण नहुन सक्छ।',
+    ne: 'पाना 2 र 3 फेब्रुअरी–मार्च 2026 को फारम V अनुसार बनाइएका हुन्, जुन पछिल्लो संस्करण नहुन सक्छ।',
   },
 ];
 

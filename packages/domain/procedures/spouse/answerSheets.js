@@ -2,6 +2,7 @@ import { COE_SIGNATURE } from '../../documents/templates/coeDocuments.js';
 import { getPrintedValue } from '../../fields/formatValue.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { getPrintedName } from '../../members/memberNames.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { COURTSHIP_SECTION } from './questionnaire/courtshipSection.js';
 import { DEPORTATION_SECTION } from './questionnaire/deportationSection.js';
 import { COUPLE_FAMILY_SECTIONS } from './questionnaire/familySections.js';
@@ -16,12 +17,10 @@ import { NAME_LABEL } from './relativeGroups.js';
 
 export const SPOUSE_PAGE_URL = 'https://www.moj.go.jp/isa/applications/status/spouseorchildofjapanese01.html';
 
-const APPLICANT_TITLE = { ja: '申請人', en: 'Applicant', vi: 'Người nộp đơn', zh: '申请人', ne: 'आवेदक' };
-
 function summarizeApplicant(resolvedCase) {
   const createRow = (key) => ({ label: MEMBER_FIELDS[key].label, text: getPrintedValue(resolvedCase, key) });
   return {
-    title: APPLICANT_TITLE,
+    title: COMMON_LABELS.applicant,
     rows: [
       createRow('nationality'),
       { label: NAME_LABEL, text: getPrintedName(resolvedCase.applicant) },

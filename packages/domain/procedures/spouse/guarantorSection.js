@@ -8,9 +8,9 @@ import { EMPLOYER_FIELDS } from '../../fields/sections/organizationFields.js';
 import { SPONSOR_KINSHIP_FIELD } from '../../fields/sections/supporterSections.js';
 import { inferKinship } from '../../members/kinship.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
-import { getPrintedName } from '../../members/memberNames.js';
+import { getPrintedName, hasName } from '../../members/memberNames.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { getSpouseStatus } from './personalStatuses.js';
-import { ADDRESS_LABEL } from './relativeGroups.js';
 
 const GUARANTOR_KINSHIP_OPTIONS = [
   ...SPONSOR_KINSHIP_FIELD.options,
@@ -22,7 +22,7 @@ const GUARANTOR_KINSHIP_OPTIONS = [
   { value: 'employer', label: { ja: '雇用主', en: 'Employer', vi: 'Chủ lao động', zh: '雇主', ne: 'रोजगारदाता' } },
   { value: 'supervisor', label: { ja: '上司', en: 'Manager at work', vi: 'Cấp trên', zh: '上司', ne: 'हाकिम' } },
   { value: 'colleague', label: { ja: '同僚', en: 'Colleague', vi: 'Đồng nghiệp', zh: '同事', ne: 'सहकर्मी' } },
-  { value: 'friend', label: { ja: '友人', en: 'Friend', vi: 'Bạn', zh: '朋友', ne: 'साथी' } },
+  { value: 'friend', label: COMMON_LABELS.friend },
   {
     value: 'custodian',
     label: {
@@ -42,10 +42,14 @@ const isForeignGuarantor = ({ values }) =>
   Boolean(values.guarantorNationality) && values.guarantorNationality !== 'JPN';
 const hasWorkplace = ({ values }) => !NON_WORKING_OCCUPATIONS.includes(values.guarantorOccupation);
 
-/** A sponsor on a work or study status is rarely the guarantor, so nothing is suggested from them. */
+/** A sponsor on a work or study status is rarely the guarantor, and no sponsor is once another person is named. */
 function suggestFromSponsor(getValue) {
-  return (context) =>
-    getSpouseStatus(context.sponsor) || context.sponsor?.status === 'longTermResident' ? getValue(context) : undefined;
+  return (context) => {
+    const { sponsor, values } = context;
+    const isSettled = getSpouseStatus(sponsor) || sponsor?.status === 'longTermResident';
+    const isGuarantor = isSettled && (!values.guarantorName || hasName(sponsor, values.guarantorName));
+    return isGuarantor ? getValue(context) : undefined;
+  };
 }
 
 function suggestSponsorFact(key) {
@@ -111,7 +115,7 @@ export const GUARANTOR_SECTION = {
     {
       key: 'guarantorAddress',
       type: 'address',
-      label: ADDRESS_LABEL,
+      label: COMMON_LABELS.address,
       getSuggestedValue: suggestSponsorFact('address'),
     },
     {

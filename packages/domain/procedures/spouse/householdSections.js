@@ -4,12 +4,11 @@ import { omitFields } from '../../fields/sections/omitFields.js';
 import { overrideFields } from '../../fields/sections/overrideFields.js';
 import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
 import { createSponsorChoiceSection } from '../../fields/sections/sponsorSection.js';
-import { SUPPORTER_SECTION, SUPPORTER_WORK_SECTION } from '../../fields/sections/supporterSections.js';
+import { suggestEmployed, SUPPORTER_SECTION, SUPPORTER_WORK_SECTION } from '../../fields/sections/supporterSections.js';
 import { interpolateText } from '../../text/localizedText.js';
 
 /** @typedef {import('../../fields/types.js').Section} Section */
 
-export const SPOUSE_TITLE = { ja: '配偶者', en: 'Spouse', vi: 'Vợ/chồng', zh: '配偶', ne: 'जीवनसाथी' };
 export const SPOUSE_OR_SUPPORTER_TITLE = {
   ja: '配偶者・扶養者',
   en: 'Spouse or supporter',
@@ -58,6 +57,7 @@ export const IS_SUPPORTED_FIELD = {
 function listWorkFields(isMainEarner) {
   return overrideFields(omitFields(SUPPORTER_WORK_SECTION, ['employerIsUnincorporated', 'employerCorporateNumber']), {
     isWorking: {
+      getSuggestedValue: suggestEmployed,
       label: {
         ja: '日本で就労または事業の経営をしていますか',
         en: 'Has a job or a business in Japan?',
@@ -70,7 +70,7 @@ function listWorkFields(isMainEarner) {
         en: 'Part-time work counts, and so does a job that is already arranged.',
         vi: 'Tính cả việc bán thời gian và việc đã được nhận.',
         zh: '包括兼职和已确定的工作。',
-        ne: 'पार्टटाइम र पक्का भइसकेको जागिर पनि गनिन्छ।',
+        ne: 'पार्ट-टाइम र पक्का भइसकेको जागिर पनि गनिन्छ।',
       },
     },
     annualIncome: { isVisible: (context) => context.scopeValues.isWorking === 'yes' || isMainEarner(context) },

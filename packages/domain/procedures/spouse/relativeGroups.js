@@ -2,12 +2,12 @@ import { KINSHIP_OPTIONS } from '../../fields/options/kinships.js';
 import { inferKinship } from '../../members/kinship.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { livesInJapan } from '../../members/memberTraits.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { interpolateText } from '../../text/localizedText.js';
 
 /** @typedef {import('../../fields/types.js').FieldGroup} FieldGroup */
 
 export const NAME_LABEL = { ja: '氏名', en: 'Full name', vi: 'Họ tên', zh: '姓名', ne: 'पूरा नाम' };
-export const ADDRESS_LABEL = { ja: '住所', en: 'Address', vi: 'Địa chỉ', zh: '地址', ne: 'ठेगाना' };
 const KINSHIP_LABEL = { ja: '続柄', en: 'Relationship', vi: 'Quan hệ', zh: '亲属关系', ne: 'नाता' };
 export const PARENT_AND_SIBLING_KINSHIPS = [
   'father',
@@ -135,10 +135,10 @@ export function createRelativeGroups({ role, kinships, memberColumns, rowColumns
           type: 'integer',
           maxValue: 120,
           isCaseSpecific: true,
-          label: { ja: '年齢', en: 'Age', vi: 'Tuổi', zh: '年龄', ne: 'उमेर' },
+          label: COMMON_LABELS.age,
         },
         ...rowColumns,
-        { key: 'relativeAddress', type: 'text', label: ADDRESS_LABEL, hint: CITY_HINT },
+        { key: 'relativeAddress', type: 'text', label: COMMON_LABELS.address, hint: CITY_HINT },
         { key: 'relativePhone', type: 'internationalPhone', isRequired: false, label: MEMBER_FIELDS.phone.label },
       ],
     },

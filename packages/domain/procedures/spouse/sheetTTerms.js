@@ -1,6 +1,7 @@
 import { SUPPORTER_SECTION } from '../../fields/sections/supporterSections.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { SPOUSE_PAGE_URL } from './answerSheets.js';
-import { createSponsorSections, SPOUSE_TITLE } from './householdSections.js';
+import { createSponsorSections } from './householdSections.js';
 import { getSpouseStatus, SPOUSE_STATUSES } from './personalStatuses.js';
 
 export const SHEET_T_PERIOD_MONTH_COUNTS = [6, 12, 36, 60];
@@ -33,4 +34,7 @@ export const SPOUSE_REQUEST = {
 };
 
 /** The questionnaire asks about the spouse's job whoever pays the living costs. */
-export const NEW_SPOUSE_SECTIONS = createSponsorSections({ title: SPOUSE_TITLE, fields: SUPPORTER_SECTION.fields });
+export const NEW_SPOUSE_SECTIONS = createSponsorSections({
+  title: COMMON_LABELS.spouse,
+  fields: SUPPORTER_SECTION.fields,
+});

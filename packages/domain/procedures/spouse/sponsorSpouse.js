@@ -63,7 +63,7 @@ export const SPONSOR_SPOUSE = {
     en: 'For a husband or wife who is still abroad',
     vi: 'Dành cho vợ/chồng còn ở nước ngoài',
     zh: '丈夫或妻子仍在海外时',
-    ne: 'विदेशमै रहेका श्रीमान् वा श्रीमतीका लागि',
+    ne: 'विदेशमै रहेका जीवनसाथीका लागि',
   },
   onlineApplication: { workbook: 'coe', sheetLetter: 'T' },
   filingSteps: [COPY_ANSWERS_STEP, ...COE_TERMS.filingSteps],

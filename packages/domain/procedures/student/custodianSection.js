@@ -1,4 +1,5 @@
 import { hasValue } from '../../cases/conditions.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { SUPPORTER_KINSHIP_OPTIONS } from './fundingOptions.js';
 
 /** @type {import('../../fields/types.js').Section} */
@@ -36,13 +37,7 @@ export const CUSTODIAN_SECTION = {
       key: 'custodianKinship',
       type: 'choice',
       options: SUPPORTER_KINSHIP_OPTIONS,
-      label: {
-        ja: '本人との関係',
-        en: 'Relationship to the applicant',
-        vi: 'Quan hệ với người nộp đơn',
-        zh: '与本人的关系',
-        ne: 'आवेदकसँगको नाता',
-      },
+      label: COMMON_LABELS.relationshipToApplicant,
     },
     {
       key: 'custodianAddress',

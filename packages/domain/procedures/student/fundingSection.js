@@ -1,4 +1,5 @@
 import { hasScopeValue, includesValue } from '../../cases/conditions.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { interpolateText } from '../../text/localizedText.js';
 import {
   FUNDING_SOURCE_OPTIONS,
@@ -43,7 +44,7 @@ const SUPPORTERS_GROUP = {
   isVisible: includesValue('fundingSources', 'overseasSupporter', 'localSupporter'),
   label: { ja: '経費支弁者', en: 'People who pay', vi: 'Người chu cấp', zh: '经费支付人', ne: 'खर्च बेहोर्ने व्यक्ति' },
   columns: [
-    { key: 'payerName', type: 'text', label: { ja: '氏名', en: 'Name', vi: 'Họ tên', zh: '姓名', ne: 'नाम' } },
+    { key: 'payerName', type: 'text', label: COMMON_LABELS.name },
     {
       key: 'payerKinship',
       type: 'choice',
@@ -68,11 +69,11 @@ const SUPPORTERS_GROUP = {
         ne: 'कस्तो नाता?',
       },
     },
-    { key: 'payerAddress', type: 'text', label: { ja: '住所', en: 'Address', vi: 'Địa chỉ', zh: '住址', ne: 'ठेगाना' } },
+    { key: 'payerAddress', type: 'text', label: COMMON_LABELS.address },
     {
       key: 'payerPhone',
       type: 'internationalPhone',
-      label: { ja: '電話番号', en: 'Phone number', vi: 'Số điện thoại', zh: '电话号码', ne: 'फोन नम्बर' },
+      label: COMMON_LABELS.phone,
     },
     {
       key: 'payerOccupation',

@@ -2,6 +2,7 @@ import { hasValue } from '../../cases/conditions.js';
 import { EDUCATION_LEVEL_OPTIONS, OTHER_OPTION } from '../../fields/options/education.js';
 import { createOrganizationFields } from '../../fields/sections/organizationFields.js';
 import { createOrganizationChangeFields } from '../../fields/sections/situationSection.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 
 /** @typedef {import('../../fields/types.js').Section} Section */
 
@@ -84,13 +85,7 @@ export const SCHOOL_SECTION = {
         },
         {
           value: 'highSchool',
-          label: {
-            ja: '高等学校',
-            en: 'High school',
-            vi: 'Trung học phổ thông',
-            zh: '高中',
-            ne: 'उच्च माध्यमिक विद्यालय',
-          },
+          label: COMMON_LABELS.highSchool,
         },
         {
           value: 'compulsory',

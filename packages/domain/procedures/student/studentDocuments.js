@@ -1,5 +1,6 @@
 import { hasValue } from '../../cases/conditions.js';
 import { CERTIFICATE_MAX_AGE_MONTHS } from '../../documents/templates/municipalDocuments.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { hasScholarship } from './fundingSection.js';
 import { hasChangedSchool } from './schoolSections.js';
 
@@ -76,7 +77,7 @@ export const STUDENT_DOCUMENTS = [
   {
     ...SCHOOL_CERTIFICATE,
     code: 'transcript',
-    name: { ja: '成績証明書', en: 'Transcript', vi: 'Bảng điểm', zh: '成绩证明', ne: 'लब्धाङ्क पत्र' },
+    name: COMMON_LABELS.transcript,
   },
   {
     ...SCHOOL_CERTIFICATE,

@@ -33,7 +33,7 @@ export const FILING_STEPS = [
     en: 'Each visitor signs their own visa application and adds their passport and the proof of kinship.',
     vi: 'Mỗi người sang thăm tự ký đơn của mình, kèm hộ chiếu và giấy tờ chứng minh quan hệ.',
     zh: '每位来访者在自己的申请表上签名，并附上护照和亲属关系证明。',
-    ne: 'हरेक पाहुनाले आफ्नो भिसा फाराममा सही गरी राहदानी र नाता प्रमाण थप्ने।',
+    ne: 'हरेक पाहुनाले आफ्नो भिसा फारममा सही गरी राहदानी र नाता प्रमाण थप्ने।',
   },
   {
     ja: '居住地を管轄する日本の大使館・総領事館、またはその指定する機関に、来日する人が提出します。旅券以外の書類は返却されません。',

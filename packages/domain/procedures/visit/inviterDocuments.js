@@ -3,6 +3,7 @@ import { createApplicationForm } from '../../documents/templates/applicationForm
 import { PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
 import { CERTIFICATE_MAX_AGE_MONTHS, RESIDENT_RECORD } from '../../documents/templates/municipalDocuments.js';
 import { isJapanese } from '../../members/memberTraits.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { DOCUMENTED_PURPOSES } from './invitationSection.js';
 import { getInviter, getInviterValue, listVisitors } from './participants.js';
 import { IN_CHINA } from './visitorDocuments.js';
@@ -193,7 +194,7 @@ export const INVITER_DOCUMENTS = [
     hint: {
       ja: '世帯全員分で続柄があり、マイナンバーと住民票コードだけを省いたものです。',
       en: 'For the whole household, with relationships. Leave off only My Number and the resident record code.',
-      vi: 'Của cả hộ, có ghi quan hệ. Chỉ bỏ My Number và mã phiếu cư trú.',
+      vi: 'Của cả hộ, có ghi quan hệ. Chỉ bỏ My Number và mã phiếu cư dân.',
       zh: '须为全户并载有亲属关系，仅省略个人编号和住民票代码。',
       ne: 'नातासहित पूरै परिवारको। माइ नम्बर र बासिन्दा कोड मात्र हटाउनुहोस्।',
     },
@@ -232,13 +233,7 @@ export const INVITER_DOCUMENTS = [
       zh: '邀请人或其配偶为日本人时',
       ne: 'बोलाउने व्यक्ति वा उहाँको पति/पत्नी जापानी भए',
     },
-    name: {
-      ja: '戸籍謄本',
-      en: 'Japanese family register',
-      vi: 'Bản sao hộ tịch Nhật Bản',
-      zh: '户籍誊本',
-      ne: 'जापानी पारिवारिक दर्ता (कोसेकी)',
-    },
+    name: COMMON_LABELS.familyRegister,
     hint: {
       ja: '本籍地の市区町村が発行する全部事項証明書です。',
       en: 'The full copy, from the municipality of the registered domicile.',

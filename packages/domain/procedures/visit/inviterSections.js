@@ -17,7 +17,7 @@ const JAPANESE_SPOUSE_FIELD = {
     en: 'Married to a Japanese national?',
     vi: 'Có vợ/chồng là người Nhật không?',
     zh: '配偶是日本人吗？',
-    ne: 'पति वा पत्नी जापानी नागरिक हो?',
+    ne: 'जीवनसाथी जापानी नागरिक हो?',
   },
   isVisible: ({ person }) => !isJapanese(person),
   getSuggestedValue: ({ person, family }) => (isJapanese(findSpouse(person, family)) ? 'yes' : 'no'),

@@ -69,3 +69,13 @@ export function listVisitors(context) {
 export function getVisitorPrefix(visitor) {
   return `${VISITORS_KEY}.${visitor.id}.`;
 }
+
+/**
+ * Lists who applies: a visit's visitors, whoever the case belongs to, and otherwise the case's own member.
+ *
+ * @param {import('../../cases/types.js').CaseContext} context
+ * @returns {import('../../cases/types.js').Member[]}
+ */
+export function listApplicants(context) {
+  return context.procedure.group === 'visit' ? listVisitors(context) : [context.applicant];
+}

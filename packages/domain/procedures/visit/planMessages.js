@@ -192,7 +192,7 @@ export const PLAN_MISMATCH_MESSAGE = {
     en: 'The visa form and the schedule of stay are read side by side.',
     vi: 'Đơn xin thị thực và lịch trình được xem cùng nhau.',
     zh: '签证申请表和滞在预定表会一并审阅。',
-    ne: 'भिसा फाराम र कार्यतालिका सँगै हेरिन्छ।',
+    ne: 'भिसा फारम र कार्यतालिका सँगै हेरिन्छ।',
   },
   remedy: {
     ja: '滞在予定では「{planValue}」です。どちらかを直してください。',

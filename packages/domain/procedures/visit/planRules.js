@@ -110,6 +110,6 @@ export const PLAN_AGREEMENT_RULE = {
     en: 'Dates and airport agree with the visa form',
     vi: 'Ngày và sân bay khớp với đơn xin thị thực',
     zh: '日期和机场与签证申请表一致',
-    ne: 'मिति र विमानस्थल भिसा फारामसँग मिल्छन्',
+    ne: 'मिति र विमानस्थल भिसा फारमसँग मिल्छन्',
   },
 };

@@ -188,7 +188,7 @@ const DECLARATION_RULE = createAnswerRule({
       en: 'The visa form asks about it, and the answer must be true and complete.',
       vi: 'Đơn xin thị thực hỏi về việc này và phải khai đúng, đủ.',
       zh: '签证申请表会询问此事，必须如实完整填写。',
-      ne: 'भिसा फाराममा यो सोधिन्छ र उत्तर सही र पूरा हुनुपर्छ।',
+      ne: 'भिसा फारममा यो सोधिन्छ र उत्तर सही र पूरा हुनुपर्छ।',
     },
     remedy: CONSULT_PROFESSIONAL_REMEDY,
     suggestsProfessional: true,

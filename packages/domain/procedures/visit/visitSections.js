@@ -194,7 +194,7 @@ export const TRAVEL_SECTION = {
             ja: '身元保証人として、滞在費、帰国旅費、法令の遵守を保証します。',
             en: 'As guarantor, they vouch for living costs, the return fare and obedience to the law.',
             vi: 'Là người bảo lãnh chi phí lưu trú, vé về nước và việc tuân thủ pháp luật.',
-            zh: '作为担保人，保证停留费用、回国旅费及遵守法律。',
+            zh: '作为保证人，保证停留费用、回国旅费及遵守法律。',
             ne: 'जमानी भएर बसाइ खर्च, फिर्ती भाडा र कानुन पालनाको जिम्मा लिनुहुन्छ।',
           },
         },

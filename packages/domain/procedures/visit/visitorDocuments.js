@@ -57,7 +57,7 @@ export const VISITOR_DOCUMENTS = [
         en: 'Visa application',
         vi: 'Đơn xin cấp thị thực',
         zh: '签证申请表',
-        ne: 'भिसा आवेदन फाराम',
+        ne: 'भिसा आवेदन फारम',
       },
       sheetIds: ['visa-application-1', 'visa-application-2'],
       signatures: [
@@ -84,7 +84,7 @@ export const VISITOR_DOCUMENTS = [
       en: 'A recent photo, facing front. It is printed on the visa form at 35 × 45 mm.',
       vi: 'Ảnh mới chụp, nhìn thẳng. Ảnh được in lên đơn với cỡ 35 × 45 mm.',
       zh: '近期正面照，将以35×45毫米打印在申请表上。',
-      ne: 'हालै खिचेको, सीधा हेरेको फोटो। यो फाराममा 35 × 45 मिमिमा छापिन्छ।',
+      ne: 'हालै खिचेको, सीधा हेरेको फोटो। यो फारममा 35 × 45 मिमिमा छापिन्छ।',
     },
   }),
   repeatPerVisitor({

@@ -16,6 +16,7 @@ import {
 } from '../../documents/templates/employerDocuments.js';
 import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
 import { isDispatchedWorker } from '../../fields/sections/employerSections.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { needsSecondChecklist, usesStudentShortcut } from './changeQuestions.js';
 import { CHANGE_FORM_N } from './formN.js';
 
@@ -64,7 +65,7 @@ const RESUME = {
   owner: 'applicant',
   preparedBy: 'applicant',
   sampleImage: 'letter',
-  name: { ja: '履歴書', en: 'Résumé', vi: 'Sơ yếu lý lịch', zh: '履历书', ne: 'बायोडाटा' },
+  name: COMMON_LABELS.resume,
   hint: {
     ja: '関連する仕事について、勤務先・内容・期間を書きます。',
     en: 'States where, on what and for how long you did related work.',
@@ -186,7 +187,7 @@ export function listWorkChangeDocuments(categoryProofs) {
         en: 'If dispatched, or if the employer is in category 3 or 4',
         vi: 'Nếu làm phái cử, hoặc công ty thuộc nhóm 3, 4',
         zh: '派遣工作，或工作单位属于第3、4类时',
-        ne: 'हाकेन भएमा, वा रोजगारदाता श्रेणी 3 वा 4 मा भएमा',
+        ne: 'डिस्प्याच भएमा, वा रोजगारदाता श्रेणी 3 वा 4 मा भएमा',
       },
     },
     { ...COMPANY_REGISTRY, ...ON_SECOND_CHECKLIST },

@@ -91,7 +91,7 @@ export const CHANGE_HIGHLY_SKILLED = {
       en: 'Professors, transferees, managers and legal or medical professionals use other forms, which are not made here.',
       vi: 'Giáo sư, người chuyển công tác nội bộ, nhà quản lý, ngành luật hoặc y dùng mẫu khác, không tạo được ở đây.',
       zh: '大学教师、企业内调动、经营者及法律、医疗人员使用其他申请书，此处无法生成。',
-      ne: 'प्राध्यापक, सरुवा कर्मचारी, व्यवस्थापक र कानुन वा चिकित्साका पेसाकर्मीको फाराम फरक हुन्छ, जुन यहाँ बन्दैन।',
+      ne: 'प्राध्यापक, सरुवा कर्मचारी, व्यवस्थापक र कानुन वा चिकित्साका पेसाकर्मीको फारम फरक हुन्छ, जुन यहाँ बन्दैन।',
     },
     {
       ja: 'ほかの書類は、技術・人文知識・国際業務への変更の一覧によります。公式ページでも確認してください。',

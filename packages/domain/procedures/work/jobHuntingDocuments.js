@@ -1,6 +1,7 @@
 import { hasValue } from '../../cases/conditions.js';
 import { CHANGE_FORM_NAME, createApplicationForm } from '../../documents/templates/applicationForm.js';
 import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
+import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { VOCATIONAL_TITLE_PROOF } from './changeDocuments.js';
 
 // This list comes from universities and scriveners, not from a list of the agency.
@@ -25,7 +26,7 @@ export const JOB_HUNTING_DOCUMENTS = [
       en: 'The first sheet of the form. Sorotta fills it in from your answers.',
       vi: 'Trang đầu của đơn. Sorotta điền theo câu trả lời của bạn.',
       zh: '申请书第1页，由Sorotta根据回答填写。',
-      ne: 'फारामको पहिलो पाना। Sorotta ले तपाईंका उत्तरबाट भर्छ।',
+      ne: 'फारमको पहिलो पाना। Sorotta ले तपाईंका उत्तरबाट भर्छ।',
     },
   },
   {
@@ -46,7 +47,7 @@ export const JOB_HUNTING_DOCUMENTS = [
       en: 'Copy these onto the official sheets U.',
       vi: 'Chép nội dung này sang mẫu U chính thức.',
       zh: '请抄写到官方的U表上。',
-      ne: 'यी उत्तर आधिकारिक फाराम U मा सार्नुहोस्।',
+      ne: 'यी उत्तर आधिकारिक फारम U मा सार्नुहोस्।',
     },
     sectionKeys: ['purpose', 'representative'],
     officialFormUrl: 'https://www.moj.go.jp/isa/applications/status/designatedactivities14.html',
@@ -56,7 +57,7 @@ export const JOB_HUNTING_DOCUMENTS = [
         en: 'After copying, sign and date applicant’s sheet 4 of the official form by hand.',
         vi: 'Sau khi chép, ký và ghi ngày bằng tay ở trang 4 của mẫu chính thức.',
         zh: '抄写后，在官方表格“申请人等作成用4”上亲笔签名并写日期。',
-        ne: 'सारेपछि आधिकारिक फारामको पाना 4 मा हातले हस्ताक्षर र मिति लेख्नुहोस्।',
+        ne: 'सारेपछि आधिकारिक फारमको पाना 4 मा हातले हस्ताक्षर र मिति लेख्नुहोस्।',
       },
     ],
   },
@@ -179,6 +180,6 @@ export const JOB_HUNTING_DOCUMENTS = [
     ...VOCATIONAL_ATTACHMENT,
     code: 'vocational-transcript',
     sampleImage: 'school-certificate',
-    name: { ja: '成績証明書', en: 'Transcript', vi: 'Bảng điểm', zh: '成绩证明', ne: 'लब्धाङ्क पत्र' },
+    name: COMMON_LABELS.transcript,
   },
 ];

@@ -113,7 +113,7 @@ export const PURPOSE_SECTION = {
     en: 'What you copy onto sheet U',
     vi: 'Nội dung chép sang mẫu U',
     zh: '需抄写到U表的内容',
-    ne: 'फाराम U मा सार्ने कुरा',
+    ne: 'फारम U मा सार्ने कुरा',
   },
   fields: [
     {

@@ -11,14 +11,11 @@ import {
 import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
 import { TAX_CERTIFICATES } from '../../documents/templates/municipalDocuments.js';
 import { ENGINEER_JOB_TYPE_OPTIONS } from '../../fields/options/jobTypes.js';
-import { CONTACT_SECTION, createIdentitySection, RESIDENCE_SECTION } from '../../fields/sections/applicantSections.js';
 import { CAREER_SECTION } from '../../fields/sections/careerSection.js';
-import { COMPANY_SECTION, DISPATCH_SECTION, EMPLOYER_SECTION } from '../../fields/sections/employerSections.js';
+import { DISPATCH_SECTION } from '../../fields/sections/employerSections.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
 import { createJobSection } from '../../fields/sections/jobSection.js';
-import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
-import { createRequestSection } from '../../fields/sections/requestSection.js';
 import { createSituationSection } from '../../fields/sections/situationSection.js';
 import { RENEWAL_TERMS } from '../filingTerms.js';
 import { RENEWAL_FORM_N } from './formN.js';
@@ -27,8 +24,8 @@ import { AFTER_JOB_CHANGE, NEW_EMPLOYER_DOCUMENTS, RENEWAL_CONTRACT } from './re
 import {
   DUTIES_RELATED_FIELD,
   LANGUAGE_WORK_FIELD,
+  WORK_RENEWAL_OPENING_SECTIONS,
   WORK_RENEWAL_QUESTIONS,
-  WORK_RENEWAL_REASONS,
 } from './workQuestions.js';
 
 /** @type {import('../types.js').Procedure} */
@@ -55,13 +52,7 @@ export const RENEWAL_ENGINEER = {
   applicantStatuses: ['engineer'],
   onlineApplication: { workbook: 'extension', sheetLetter: 'N' },
   sections: [
-    createIdentitySection(),
-    CONTACT_SECTION,
-    RESIDENCE_SECTION,
-    createRequestSection({ group: 'renewal', periodMonthCounts: [60, 36, 12, 3], reasonOptions: WORK_RENEWAL_REASONS }),
-    RELATIVES_SECTION,
-    EMPLOYER_SECTION,
-    COMPANY_SECTION,
+    ...WORK_RENEWAL_OPENING_SECTIONS,
     createJobSection({ mainOptions: ENGINEER_JOB_TYPE_OPTIONS, otherOptions: ENGINEER_JOB_TYPE_OPTIONS }),
     DISPATCH_SECTION,
     CAREER_SECTION,

@@ -7,21 +7,18 @@ import {
 } from '../../documents/templates/employerDocuments.js';
 import { FACE_PHOTO, PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
 import { TAX_CERTIFICATES } from '../../documents/templates/municipalDocuments.js';
-import { CONTACT_SECTION, createIdentitySection, RESIDENCE_SECTION } from '../../fields/sections/applicantSections.js';
 import { CAREER_SECTION, EDUCATION_FIELDS, WORK_HISTORY_GROUP } from '../../fields/sections/careerSection.js';
-import { COMPANY_SECTION, DISPATCH_SECTION, EMPLOYER_SECTION } from '../../fields/sections/employerSections.js';
+import { DISPATCH_SECTION } from '../../fields/sections/employerSections.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
 import { createJobSection } from '../../fields/sections/jobSection.js';
-import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
-import { createRequestSection } from '../../fields/sections/requestSection.js';
 import { createSituationSection } from '../../fields/sections/situationSection.js';
 import { RENEWAL_TERMS } from '../filingTerms.js';
 import { RENEWAL_FORM_N } from './formN.js';
 import { FORM_N_RULES } from './formNRules.js';
 import { SKILLED_LABOR_JOB_TYPE_OPTIONS } from './jobTypeOptions.js';
 import { NEW_EMPLOYER_DOCUMENTS, RENEWAL_CONTRACT } from './renewalDocuments.js';
-import { WORK_RENEWAL_QUESTIONS, WORK_RENEWAL_REASONS } from './workQuestions.js';
+import { WORK_RENEWAL_OPENING_SECTIONS, WORK_RENEWAL_QUESTIONS } from './workQuestions.js';
 
 const HOST_WORK_PROOF = {
   ...AGENCY_ATTACHMENT,
@@ -61,13 +58,7 @@ export const RENEWAL_SKILLED_LABOR = {
   applicantStatuses: ['skilledLabor'],
   onlineApplication: { workbook: 'extension', sheetLetter: 'N' },
   sections: [
-    createIdentitySection(),
-    CONTACT_SECTION,
-    RESIDENCE_SECTION,
-    createRequestSection({ group: 'renewal', periodMonthCounts: [60, 36, 12, 3], reasonOptions: WORK_RENEWAL_REASONS }),
-    RELATIVES_SECTION,
-    EMPLOYER_SECTION,
-    COMPANY_SECTION,
+    ...WORK_RENEWAL_OPENING_SECTIONS,
     createJobSection({ mainOptions: SKILLED_LABOR_JOB_TYPE_OPTIONS }),
     DISPATCH_SECTION,
     { ...CAREER_SECTION, fields: [...EDUCATION_FIELDS, WORK_HISTORY_GROUP] },

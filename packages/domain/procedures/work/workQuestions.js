@@ -1,3 +1,7 @@
+import { CONTACT_SECTION, createIdentitySection, RESIDENCE_SECTION } from '../../fields/sections/applicantSections.js';
+import { COMPANY_SECTION, EMPLOYER_SECTION } from '../../fields/sections/employerSections.js';
+import { RELATIVES_SECTION } from '../../fields/sections/relativesSection.js';
+import { createRequestSection } from '../../fields/sections/requestSection.js';
 import {
   ADDRESS_ON_CARD_FIELD,
   ARREARS_FIELD,
@@ -77,3 +81,18 @@ export const LANGUAGE_WORK_FIELD = {
     ne: 'तपाईं दोभाषे जस्तो मुख्यतः भाषा प्रयोग गर्ने काम नयाँ सुरु गर्दै हो?',
   },
 };
+
+/**
+ * The sections of a renewal on form N that come before the job.
+ *
+ * @type {import('../../fields/types.js').Section[]}
+ */
+export const WORK_RENEWAL_OPENING_SECTIONS = [
+  createIdentitySection(),
+  CONTACT_SECTION,
+  RESIDENCE_SECTION,
+  createRequestSection({ group: 'renewal', periodMonthCounts: [60, 36, 12, 3], reasonOptions: WORK_RENEWAL_REASONS }),
+  RELATIVES_SECTION,
+  EMPLOYER_SECTION,
+  COMPANY_SECTION,
+];

@@ -1,12 +1,12 @@
 import { hasValue } from '../../../cases/conditions.js';
 import { showFieldsWhen } from '../../../fields/sections/showFieldsWhen.js';
 import { MEMBER_FIELDS } from '../../../members/memberFields.js';
-import { ADDRESS_LABEL } from '../relativeGroups.js';
+import { COMMON_LABELS } from '../../../text/commonLabels.js';
 
 const INTRODUCED_OCCASIONS = ['friend', 'relative', 'agency'];
 
 const ACQUAINTANCE_OPTIONS = [
-  { value: 'friend', label: { ja: '友人', en: 'Friend', vi: 'Bạn', zh: '朋友', ne: 'साथी' } },
+  { value: 'friend', label: COMMON_LABELS.friend },
   {
     value: 'colleague',
     label: {
@@ -84,7 +84,7 @@ export const INTRODUCER_SECTION = {
       { ...MEMBER_FIELDS.nationality, key: 'introducerNationality', isRequired: false },
       { ...MEMBER_FIELDS.sex, key: 'introducerSex', isRequired: false },
       { ...MEMBER_FIELDS.birthDate, key: 'introducerBirthDate', isRequired: false },
-      { key: 'introducerAddress', type: 'text', label: ADDRESS_LABEL },
+      { key: 'introducerAddress', type: 'text', label: COMMON_LABELS.address },
       { key: 'introducerPhone', type: 'internationalPhone', label: MEMBER_FIELDS.phone.label },
       { ...MEMBER_FIELDS.cardNumber, key: 'introducerCardNumber', isRequired: false },
       {

@@ -3,7 +3,7 @@ import { OTHER_OPTION } from '../../../fields/options/education.js';
 import { showFieldsWhen } from '../../../fields/sections/showFieldsWhen.js';
 import { MEMBER_FIELDS } from '../../../members/memberFields.js';
 import { isJapanese } from '../../../members/memberTraits.js';
-import { ADDRESS_LABEL } from '../relativeGroups.js';
+import { COMMON_LABELS } from '../../../text/commonLabels.js';
 
 const LANGUAGE_OPTIONS = [
   { value: 'ja', label: { ja: '日本語', en: 'Japanese', vi: 'Tiếng Nhật', zh: '日语', ne: 'जापानी' } },
@@ -297,7 +297,7 @@ export const LANGUAGES_SECTION = {
         },
       },
       { ...MEMBER_FIELDS.nationality, key: 'interpreterNationality' },
-      { key: 'interpreterAddress', type: 'text', label: ADDRESS_LABEL },
+      { key: 'interpreterAddress', type: 'text', label: COMMON_LABELS.address },
     ]),
   ],
 };

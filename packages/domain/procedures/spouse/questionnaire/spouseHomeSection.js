@@ -1,6 +1,7 @@
 import { hasScopeValue } from '../../../cases/conditions.js';
 import { showFieldsWhen } from '../../../fields/sections/showFieldsWhen.js';
 import { MEMBER_FIELDS } from '../../../members/memberFields.js';
+import { COMMON_LABELS } from '../../../text/commonLabels.js';
 
 /**
  * The part of the questionnaire's item 1 that the application does not ask.
@@ -18,13 +19,7 @@ export const SPOUSE_HOME_SECTION = {
     zh: '配偶的住房与职务',
     ne: 'जीवनसाथी: घर र पेसा',
   },
-  summary: {
-    ja: '質問書に記載します',
-    en: 'For the questionnaire',
-    vi: 'Dùng cho bản câu hỏi',
-    zh: '用于质问书',
-    ne: 'प्रश्नावलीका लागि',
-  },
+  summary: COMMON_LABELS.forQuestionnaire,
   fields: [
     MEMBER_FIELDS.nameKatakana,
     {

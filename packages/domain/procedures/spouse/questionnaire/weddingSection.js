@@ -1,7 +1,8 @@
 import { hasValue } from '../../../cases/conditions.js';
 import { showFieldsWhen } from '../../../fields/sections/showFieldsWhen.js';
 import { MEMBER_FIELDS } from '../../../members/memberFields.js';
-import { ADDRESS_LABEL, NAME_LABEL } from '../relativeGroups.js';
+import { COMMON_LABELS } from '../../../text/commonLabels.js';
+import { NAME_LABEL } from '../relativeGroups.js';
 import { END_DATE_COLUMN, FAMILY_CHOICE, START_DATE_COLUMN } from './sharedFields.js';
 import { SPOUSE_HOME_SECTION } from './spouseHomeSection.js';
 
@@ -22,7 +23,7 @@ function createEarlierMarriageFields({ questionKey, groupKey, questionLabel, gro
           type: 'choice',
           label: { ja: '解消の理由', en: 'How it ended', vi: 'Lý do chấm dứt', zh: '结束原因', ne: 'कसरी अन्त्य भयो' },
           options: [
-            { value: 'divorce', label: { ja: '離婚', en: 'Divorce', vi: 'Ly hôn', zh: '离婚', ne: 'सम्बन्धविच्छेद' } },
+            { value: 'divorce', label: COMMON_LABELS.divorce },
             { value: 'death', label: { ja: '死別', en: 'Death', vi: 'Qua đời', zh: '丧偶', ne: 'मृत्यु' } },
           ],
         },
@@ -69,7 +70,7 @@ export const WEDDING_SECTION = {
       columns: [
         { key: 'witnessName', type: 'text', label: NAME_LABEL },
         { ...MEMBER_FIELDS.sex, key: 'witnessSex' },
-        { key: 'witnessAddress', type: 'text', label: ADDRESS_LABEL },
+        { key: 'witnessAddress', type: 'text', label: COMMON_LABELS.address },
         { key: 'witnessPhone', type: 'internationalPhone', isRequired: false, label: MEMBER_FIELDS.phone.label },
       ],
     },

@@ -1,5 +1,6 @@
 import { formatDate } from '../../../dates/formatDate.js';
 import { getPrintedName } from '../../../members/memberNames.js';
+import { COMMON_LABELS } from '../../../text/commonLabels.js';
 import { interpolateText } from '../../../text/localizedText.js';
 import { assessPoints } from './assessPoints.js';
 import { POINTS_ITEM_LABELS } from './pointsOptions.js';
@@ -28,7 +29,7 @@ const ITEM_EVIDENCE_NAME = {
 
 const SUMMARY_LABELS = {
   title: { ja: 'ポイントの内訳', en: 'Breakdown of points', vi: 'Chi tiết điểm', zh: '积分明细', ne: 'अङ्कको विवरण' },
-  applicant: { ja: '申請人', en: 'Applicant', vi: 'Người nộp đơn', zh: '申请人', ne: 'आवेदक' },
+  applicant: COMMON_LABELS.applicant,
   date: { ja: '基準日', en: 'As of', vi: 'Tính tại ngày', zh: '基准日', ne: 'आधार मिति' },
   total: { ja: '合計', en: 'Total', vi: 'Tổng cộng', zh: '合计', ne: 'जम्मा' },
 };

@@ -1,3 +1,5 @@
+import { COMMON_LABELS } from '../../../text/commonLabels.js';
+
 /** @typedef {import('../../../fields/types.js').Option} Option */
 
 /** The name of each item that calculatePoints can score, by code. */
@@ -12,7 +14,7 @@ export const POINTS_ITEM_LABELS = {
   },
   experience: { ja: '職歴', en: 'Work experience', vi: 'Kinh nghiệm làm việc', zh: '工作经历', ne: 'कार्य अनुभव' },
   income: { ja: '年収', en: 'Yearly pay', vi: 'Thu nhập năm', zh: '年收入', ne: 'वार्षिक तलब' },
-  age: { ja: '年齢', en: 'Age', vi: 'Tuổi', zh: '年龄', ne: 'उमेर' },
+  age: COMMON_LABELS.age,
   research: {
     ja: '研究実績',
     en: 'Research record',
@@ -246,7 +248,7 @@ export const POSITION_OPTIONS = [
     value: 'director',
     label: { ja: '取締役等', en: 'Other director', vi: 'Thành viên ban giám đốc', zh: '董事', ne: 'अन्य सञ्चालक' },
   },
-  { value: 'none', label: { ja: '該当なし', en: 'Neither', vi: 'Không có', zh: '均不符合', ne: 'दुवै होइन' } },
+  { value: 'none', label: COMMON_LABELS.neither },
 ];
 
 /** @type {Option[]} */
@@ -271,5 +273,5 @@ export const JAPANESE_LEVEL_OPTIONS = [
       ne: 'JLPT N2 वा BJT 400',
     },
   },
-  { value: 'none', label: { ja: '該当なし', en: 'Neither', vi: 'Không có', zh: '均不符合', ne: 'दुवै होइन' } },
+  { value: 'none', label: COMMON_LABELS.neither },
 ];

@@ -6,6 +6,7 @@ import { changeCase, loadScenario, toCaseRecord } from './support/scenarios.js';
 const { caseInput: engineer } = await loadScenario('renewal-engineer');
 const { caseInput: spouse } = await loadScenario('renewal-dependent');
 const { caseInput: child } = await loadScenario('renewal-dependent-child');
+const { caseInput: newlywed } = await loadScenario('change-spouse');
 const { caseInput: student } = await loadScenario('renewal-student');
 
 /** Resolves `caseInput` with only `answers` stored, after the cases in `earlierInputs`. */
@@ -71,4 +72,26 @@ test('a representative from outside the family gets no parent’s details', () =
 
 test('a student who changes school is not suggested to stay at the present one', () => {
   assert.equal(resolveValues(student, { hasChangedOrganization: 'yes' }).reason, undefined);
+});
+
+test('a guarantor other than the spouse gets none of the spouse’s details', () => {
+  const values = resolveValues(newlywed, { guarantorName: '田中 誠' });
+
+  assert.deepEqual(
+    Object.keys(values).filter((key) => key.startsWith('guarantor')),
+    ['guarantorName'],
+  );
+});
+
+test('a student is not suggested to have no job where part-time work counts', () => {
+  assert.equal(resolveValues(changeCase(newlywed, { applicant: { status: 'student' } }), {}).isWorking, undefined);
+});
+
+test('a tax certificate brings its answers into the case that reuses it', () => {
+  const certificate = engineer.documents.find(({ docCode }) => docCode === 'tax-certificates');
+  const documents = [{ ...certificate, docCode: 'sponsor-tax-certificates' }];
+
+  const values = resolveValues({ ...spouse, documents }, {}, [engineer]);
+
+  assert.equal(values['documents.sponsor-tax-certificates.taxYear'], '2026');
 });
