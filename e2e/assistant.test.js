@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { getProcedure } from '@sorotta/domain/procedures/index.js';
 import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
+import { waitUntil } from '../server/test/waitUntil.js';
 import { drawPhoto } from '../test/support/drawPhoto.js';
 import { answerFileChooser, pressButton } from './support/capture.js';
 import { CASE_WITHOUT_PASSPORT, COMPLETE_CASE, openThread, sendText } from './support/offices.js';
@@ -82,4 +83,19 @@ test('sends a photo and files it under a case', async () => {
   await page.getByTestId('message-photo').waitFor();
   await phone.navigate('Send', { caseId: phone.account.caseId });
   assert.equal(await page.getByTestId('send-set').innerText(), phone.t('send:consent.required'));
+});
+
+test('shows the start of an answer that is taller than the screen', async () => {
+  const phone = await openAssistant(COMPLETE_CASE);
+  await phone.page.setViewportSize({ width: 360, height: 480 });
+
+  await askQuestions(phone, 1);
+  await phone.page.getByTestId('suggested-question').first().waitFor();
+
+  const isStartVisible = await waitUntil(async () => {
+    const listBox = await phone.page.getByTestId('message-list').boundingBox();
+    const answerBox = await phone.page.getByTestId('message-answer').boundingBox();
+    return answerBox.height > listBox.height && answerBox.y >= listBox.y;
+  });
+  assert.ok(isStartVisible);
 });
