@@ -42,6 +42,14 @@ function describeHousehold(resolvedCase) {
   );
 }
 
+function describeSponsorKinship(resolvedCase) {
+  const inferredKinship = inferKinship(resolvedCase.applicant, resolvedCase.sponsor) ?? 'otherRelative';
+  return (
+    getAnswerText(resolvedCase, 'sponsor.kinshipToApplicant') ??
+    KINSHIP_OPTIONS.find(({ value }) => value === inferredKinship).label
+  );
+}
+
 function selectAnswer(fieldKey, condition = () => true) {
   return (resolvedCase) => (condition(resolvedCase) ? getAnswerText(resolvedCase, fieldKey) : undefined);
 }
@@ -60,8 +68,7 @@ const DERIVED_FACTS = {
   monthlySalary: selectAnswer('salary', ({ values }) => values.salaryPeriod === 'monthly'),
   annualSalary: selectAnswer('salary', ({ values }) => values.salaryPeriod === 'annual'),
   sponsorName: ({ sponsor }) => getPrintedName(sponsor),
-  sponsorKinship: ({ applicant, sponsor }) =>
-    KINSHIP_OPTIONS.find(({ value }) => value === (inferKinship(applicant, sponsor) ?? 'otherRelative')).label,
+  sponsorKinship: describeSponsorKinship,
   sponsorEmployerName: selectAnswer('sponsor.employerName'),
   sponsorAnnualIncome: selectAnswer('sponsor.annualIncome'),
   household: describeHousehold,

@@ -32,7 +32,7 @@ const IDENTITY_FIELDS = [
   {
     key: 'familyName',
     type: 'romanName',
-    example: 'NGUYEN',
+    example: { ja: 'NGUYEN', en: 'NGUYEN', vi: 'NGUYEN', zh: 'WANG', ne: 'THAPA' },
     label: { ja: '姓', en: 'Family name', vi: 'Họ', zh: '姓（拼音）', ne: 'थर' },
     hint: {
       ja: '旅券のとおりローマ字で入力します。名前が1語だけの方は、ここに入力します。',
@@ -45,7 +45,7 @@ const IDENTITY_FIELDS = [
   {
     key: 'givenName',
     type: 'romanName',
-    example: 'VAN AN',
+    example: { ja: 'VAN AN', en: 'VAN AN', vi: 'VAN AN', zh: 'WEI', ne: 'RAM BAHADUR' },
     isRequired: false,
     label: { ja: '名', en: 'Given and middle names', vi: 'Tên đệm và tên', zh: '名（拼音）', ne: 'नाम र बीचको नाम' },
   },

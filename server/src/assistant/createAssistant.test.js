@@ -166,6 +166,14 @@ for (const { code, title, feeSchedule } of PROCEDURES) {
   });
 }
 
+test('does not read the Nepali title of a card renewal as a renewal of stay', async () => {
+  const { title } = PROCEDURES.find(({ code }) => code === 'card-validity-renewal');
+
+  const reply = await askQuestion(`${title.ne}: शुल्क कति लाग्छ?`);
+
+  assert.match(reply.answer, /is free|no fee/i);
+});
+
 test('returns the model’s wording with the retrieved source', async (testContext) => {
   const { modelUrl } = await startModelServer(testContext, { body: buildCompletion('It is 4 cm by 3 cm.') });
 

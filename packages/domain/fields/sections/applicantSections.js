@@ -31,7 +31,13 @@ export const MARITAL_STATUS_FIELD = {
 export const BIRTHPLACE_FIELD = {
   key: 'birthplace',
   type: 'text',
-  example: 'Vietnam, Hanoi',
+  example: {
+    ja: 'Vietnam, Hanoi',
+    en: 'Vietnam, Hanoi',
+    vi: 'Vietnam, Hanoi',
+    zh: 'China, Dalian',
+    ne: 'Nepal, Pokhara',
+  },
   label: { ja: '出生地', en: 'Place of birth', vi: 'Nơi sinh', zh: '出生地', ne: 'जन्मस्थान' },
   hint: {
     ja: '国名と都市名を入力します。',

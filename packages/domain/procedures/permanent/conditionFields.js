@@ -76,7 +76,7 @@ export const QUALIFYING_STATUS_DATE_FIELD = {
     en: 'Such as Engineer, or Spouse of a Japanese national. Time as a student, intern or Specified Skilled Worker (i) does not count. From 1 April 2027, nor does Employment for Skill Development, Intra-company Transferee or some Designated Activities.',
     vi: 'Ví dụ Kỹ sư, Vợ/chồng người Nhật. Không tính thời gian du học, thực tập, kỹ năng đặc định số 1. Từ 1/4/2027 cũng không tính lao động đào tạo, chuyển công tác nội bộ và một số hoạt động đặc định.',
     zh: '如技人国、日本人配偶等。留学、技能实习、特定技能1号的期间不计入。2027年4月1日起，育成就劳、企业内转勤和部分特定活动也不计入。',
-    ne: 'जस्तै इन्जिनियर वा जापानीको जीवनसाथी। विद्यार्थी, प्रशिक्षार्थी र निर्दिष्ट सीप १ को समय गनिँदैन। २०२७ अप्रिल १ देखि सीप विकास रोजगारी, कम्पनीभित्रको सरुवा र केही तोकिएका गतिविधि पनि गनिँदैनन्।',
+    ne: 'जस्तै इन्जिनियर वा जापानीको जीवनसाथी। विद्यार्थी, प्रशिक्षार्थी र निर्दिष्ट सीप 1 को समय गनिँदैन। 2027 अप्रिल 1 देखि सीप विकास रोजगारी, कम्पनीभित्रको सरुवा र केही तोकिएका गतिविधि पनि गनिँदैनन्।',
   },
 };
 
@@ -100,7 +100,7 @@ export const POINTS_ROUTE_FIELD = {
         en: '70 points for 3 years',
         vi: '70 điểm trong 3 năm',
         zh: '70分满3年',
-        ne: '३ वर्षसम्म ७० अङ्क',
+        ne: '3 वर्षसम्म 70 अङ्क',
       },
     },
     {
@@ -110,7 +110,7 @@ export const POINTS_ROUTE_FIELD = {
         en: '80 points for 1 year',
         vi: '80 điểm trong 1 năm',
         zh: '80分满1年',
-        ne: '१ वर्षसम्म ८० अङ्क',
+        ne: '1 वर्षसम्म 80 अङ्क',
       },
     },
   ],
@@ -178,7 +178,7 @@ export const RECORD_FIELDS = [
       en: 'In the last 10 years: one trip of 6 months, or 2.5 years in all.',
       vi: 'Trong 10 năm qua: một chuyến 6 tháng, hoặc tổng cộng 2,5 năm.',
       zh: '过去10年内单次6个月以上，或累计2年半以上。',
-      ne: 'पछिल्लो १० वर्षमा: एकै पटक ६ महिना, वा जम्मा साढे २ वर्ष।',
+      ne: 'पछिल्लो 10 वर्षमा: एकै पटक 6 महिना, वा जम्मा साढे 2 वर्ष।',
     },
   },
   {
@@ -251,7 +251,7 @@ export const PERMANENT_SITUATION_SECTION = createSituationSection([
       en: 'Have you been away 90 days at once, or 150 days in one year?',
       vi: 'Bạn đã từng rời Nhật 90 ngày liền, hoặc 150 ngày trong một năm chưa?',
       zh: '是否曾单次出境90天以上，或一年内150天以上？',
-      ne: 'एकै पटक ९० दिन वा एक वर्षमा १५० दिन बाहिर बस्नुभएको छ?',
+      ne: 'एकै पटक 90 दिन वा एक वर्षमा 150 दिन बाहिर बस्नुभएको छ?',
     },
   },
   {

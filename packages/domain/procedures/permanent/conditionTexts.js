@@ -74,7 +74,7 @@ export const REQUIREMENTS = {
     en: '3 years with 70 points, or 1 year with 80.',
     vi: '3 năm với 70 điểm, hoặc 1 năm với 80 điểm.',
     zh: '70分需3年，80分需1年。',
-    ne: '७० अङ्कमा ३ वर्ष, वा ८० अङ्कमा १ वर्ष।',
+    ne: '70 अङ्कमा 3 वर्ष, वा 80 अङ्कमा 1 वर्ष।',
   },
   marriage: {
     ja: '実体のある婚姻生活が{period}以上。',
@@ -88,14 +88,14 @@ export const REQUIREMENTS = {
     en: 'Needed both now and 1 or 3 years ago. Sorotta adds them up once you start.',
     vi: 'Cần đủ điểm hiện tại và 1 hoặc 3 năm trước. Sorotta sẽ tính khi bạn bắt đầu.',
     zh: '现在和1年前或3年前都须达标。开始后 Sorotta 会为您计算。',
-    ne: 'अहिले र १ वा ३ वर्षअघि दुवै बेला चाहिन्छ। सुरु गरेपछि Sorotta ले हिसाब गर्छ।',
+    ne: 'अहिले र 1 वा 3 वर्षअघि दुवै बेला चाहिन्छ। सुरु गरेपछि Sorotta ले हिसाब गर्छ।',
   },
   threeYearPeriod: {
     ja: '3年または5年。',
     en: '3 or 5 years.',
     vi: '3 hoặc 5 năm.',
     zh: '3年或5年。',
-    ne: '३ वा ५ वर्ष।',
+    ne: '3 वा 5 वर्ष।',
   },
   longestPeriod: {
     ja: 'その在留資格で最長の期間。',
@@ -109,7 +109,7 @@ export const REQUIREMENTS = {
     en: 'The longest period. 3 years counts only if held on 31 March 2027, for a first application decided before it ends.',
     vi: 'Thời hạn dài nhất. 3 năm chỉ được tính nếu đang có vào 31/3/2027, cho lần nộp đầu có kết quả trước khi hết hạn.',
     zh: '最长期间。3年仅限2027年3月31日持有、且在期满前出结果的首次申请。',
-    ne: 'सबैभन्दा लामो अवधि। ३ वर्ष २०२७ मार्च ३१ मा भएको र त्यो नसकिँदै निर्णय हुने पहिलो आवेदनमा मात्र गनिन्छ।',
+    ne: 'सबैभन्दा लामो अवधि। 3 वर्ष 2027 मार्च 31 मा भएको र त्यो नसकिँदै निर्णय हुने पहिलो आवेदनमा मात्र गनिन्छ।',
   },
   payments: {
     ja: 'すべて期限内に納付。',
@@ -137,7 +137,7 @@ export const REQUIREMENTS = {
     en: 'No trip of 6 months, nor 2.5 years in all over 10 years, without good reason.',
     vi: 'Không có chuyến đi 6 tháng, hoặc tổng 2,5 năm trong 10 năm, mà thiếu lý do chính đáng.',
     zh: '无正当理由时，不得有单次6个月或10年内累计2年半的出境。',
-    ne: 'उचित कारणबिना एकै पटक ६ महिना वा १० वर्षमा जम्मा साढे २ वर्ष बाहिर नबसेको।',
+    ne: 'उचित कारणबिना एकै पटक 6 महिना वा 10 वर्षमा जम्मा साढे 2 वर्ष बाहिर नबसेको।',
   },
   japanese: {
     ja: 'B1相当。免除される場合があります。',

@@ -35,7 +35,7 @@ const NATIONAL_TAX_CERTIFICATE = {
     en: 'National tax certificate (No. 3)',
     vi: 'Giấy chứng nhận nộp thuế quốc gia (mẫu 3)',
     zh: '纳税证明书（其3）',
-    ne: 'राष्ट्रिय करको प्रमाणपत्र (नं. ३)',
+    ne: 'राष्ट्रिय करको प्रमाणपत्र (नं. 3)',
   },
   hint: {
     ja: '住所地の税務署で、源泉所得税・申告所得税・消費税・相続税・贈与税の5税目すべてについて取ります。',

@@ -20,7 +20,7 @@ export const PERMANENT_FORM = createApplicationForm({
       en: 'The applicant, or a legal representative, signs and dates part 2 by hand.',
       vi: 'Người nộp đơn (hoặc người đại diện) ký và ghi ngày bằng tay ở phần 2.',
       zh: '申请人（或法定代理人）在第2页亲笔签名并写日期。',
-      ne: 'आवेदक वा कानुनी प्रतिनिधिले भाग २ मा हातले सही गरी मिति लेख्नुहुन्छ।',
+      ne: 'आवेदक वा कानुनी प्रतिनिधिले भाग 2 मा हातले सही गरी मिति लेख्नुहुन्छ।',
     },
   ],
 });

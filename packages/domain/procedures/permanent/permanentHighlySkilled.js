@@ -36,7 +36,7 @@ export const PERMANENT_HIGHLY_SKILLED = createPermanentProcedure({
     en: 'For the highly skilled: 70 points for 3 years, or 80 for 1',
     vi: '70 điểm trong 3 năm, hoặc 80 điểm trong 1 năm',
     zh: '70分满3年，或80分满1年',
-    ne: 'उच्च दक्षका लागि: ३ वर्ष ७० अङ्क, वा १ वर्ष ८० अङ्क',
+    ne: 'उच्च दक्षका लागि: 3 वर्ष 70 अङ्क, वा 1 वर्ष 80 अङ्क',
   },
   sourceUrl: 'https://www.moj.go.jp/isa/applications/procedures/16-4.html',
   sourceCheckedAt: '2026-10-05',

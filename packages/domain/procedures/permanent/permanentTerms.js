@@ -36,7 +36,7 @@ export const PERMANENT_TERMS = {
     en: '4 to 6 months as standard',
     vi: 'Tiêu chuẩn 4–6 tháng',
     zh: '标准为4至6个月',
-    ne: 'सामान्यतया ४ देखि ६ महिना',
+    ne: 'सामान्यतया 4 देखि 6 महिना',
   },
   filingSteps: [
     PRINT_STEP,
@@ -57,7 +57,7 @@ export const PERMANENT_TERMS = {
       en: 'The revised guideline applies in full to applications received from 1 April 2027.',
       vi: 'Hướng dẫn sửa đổi áp dụng đầy đủ cho hồ sơ tiếp nhận từ 1/4/2027.',
       zh: '2027年4月1日起受理的申请全面适用修订后的指南。',
-      ne: '२०२७ अप्रिल १ देखि दर्ता हुने आवेदनमा संशोधित निर्देशिका पूर्ण रूपमा लागू हुन्छ।',
+      ne: '2027 अप्रिल 1 देखि दर्ता हुने आवेदनमा संशोधित निर्देशिका पूर्ण रूपमा लागू हुन्छ।',
     },
   ],
 };

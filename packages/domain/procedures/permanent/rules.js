@@ -84,7 +84,7 @@ const TRANSITIONAL_PERIOD_RULE = createCaseRule({
     en: 'You do not rely on the transitional rule for 3-year stays',
     vi: 'Bạn không dựa vào quy định chuyển tiếp cho thời hạn 3 năm',
     zh: '未依赖3年期间的过渡措施',
-    ne: 'तपाईं ३ वर्षे अवधिको सङ्क्रमणकालीन नियममा भर पर्नुभएको छैन',
+    ne: 'तपाईं 3 वर्षे अवधिको सङ्क्रमणकालीन नियममा भर पर्नुभएको छैन',
   },
   message: {
     title: {
@@ -92,7 +92,7 @@ const TRANSITIONAL_PERIOD_RULE = createCaseRule({
       en: 'A 3-year period of stay may not be enough',
       vi: 'Thời hạn 3 năm có thể không đủ',
       zh: '3年的在留期间可能不够',
-      ne: '३ वर्षको बसाइ अवधि नपुग्न सक्छ',
+      ne: '3 वर्षको बसाइ अवधि नपुग्न सक्छ',
     },
     reason: REQUIREMENTS.transitionalPeriod,
     remedy: CONSULT_PROFESSIONAL_REMEDY,
@@ -163,7 +163,7 @@ const LONG_ABSENCE_RULE = createDisclosureRule({
       en: 'It may be seen as a break in your residence. From 1 April 2027 it counts against you unless there was a good reason.',
       vi: 'Có thể bị coi là gián đoạn cư trú. Từ 1/4/2027, điều này bất lợi nếu không có lý do chính đáng.',
       zh: '可能被视为在留中断。2027年4月1日起，无正当理由即属不利因素。',
-      ne: 'बसाइ टुटेको मानिन सक्छ। २०२७ अप्रिल १ देखि उचित कारण नभए प्रतिकूल हुन्छ।',
+      ne: 'बसाइ टुटेको मानिन सक्छ। 2027 अप्रिल 1 देखि उचित कारण नभए प्रतिकूल हुन्छ।',
     },
   },
 });

@@ -121,7 +121,7 @@ export const COE_SHEET_T_ANSWERS = {
     en: 'Application, parts 2 and 3 (T)',
     vi: 'Đơn, phần 2 và 3 (T)',
     zh: '申请表第2、3页（T）',
-    ne: 'आवेदन, भाग २ र ३ (T)',
+    ne: 'आवेदन, भाग 2 र 3 (T)',
   },
   officialFormUrl: 'https://www.moj.go.jp/isa/content/930004054.pdf',
   sectionKeys: ['basis', 'applicantWork', 'funding', 'supporter', 'supporterWork', 'guarantor', 'supporterContact'],

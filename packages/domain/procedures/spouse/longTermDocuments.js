@@ -129,7 +129,7 @@ export const LONG_TERM_DOCUMENTS = [
       en: 'If a Nikkei’s spouse asks for 5 years',
       vi: 'Nếu vợ/chồng của người gốc Nhật xin 5 năm',
       zh: '日裔的配偶申请5年时',
-      ne: 'निक्केइको जीवनसाथीले ५ वर्ष मागेमा',
+      ne: 'निक्केइको जीवनसाथीले 5 वर्ष मागेमा',
     },
   },
 ];

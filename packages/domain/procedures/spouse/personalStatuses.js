@@ -122,7 +122,7 @@ const RELATIONSHIPS = {
       en: 'Adopted child under 6 of {relative}',
       vi: 'Con nuôi dưới 6 tuổi của {relative}',
       zh: '{relative}的未满6岁养子女',
-      ne: '{relative}को ६ वर्षमुनिको धर्मसन्तान',
+      ne: '{relative}को 6 वर्षमुनिको धर्मसन्तान',
     },
   },
 };
