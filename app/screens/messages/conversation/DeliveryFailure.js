@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Text, XStack, YStack } from '../../../components/index.js';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { useServices } from '../../../hooks/useServices.js';
 
 const LOCK_CODES = ['consent_required', 'awaiting_quote', 'plan_required', 'quota_exceeded'];
@@ -14,6 +15,8 @@ export function DeliveryFailure({ message: { id, threadId, text, errorCode } }) 
   const { t } = useTranslation('messages');
   const { chat } = useServices();
   const reason = LOCK_CODES.includes(errorCode) && t(`locks.${errorCode}.title`);
+  const failureText = [t('notSent'), reason].filter(Boolean).join(' · ');
+  useAnnouncement(failureText);
 
   function restoreDraft() {
     chat.store.setDraft(threadId, [chat.store.getState().drafts[threadId], text].filter(Boolean).join('\n'));
@@ -23,7 +26,7 @@ export function DeliveryFailure({ message: { id, threadId, text, errorCode } }) 
   return (
     <YStack alignSelf="stretch" alignItems="flex-end">
       <Text role="alert" variant="caption" color="$error">
-        {[t('notSent'), reason].filter(Boolean).join(' · ')}
+        {failureText}
       </Text>
       <XStack flexWrap="wrap">
         <Button isCompact variant="text" label={t(text ? 'common:edit' : 'common:delete')} onPress={restoreDraft} />

@@ -54,6 +54,7 @@ export function MessageList({ threadId, side, messages, canLoadOlder, renderActi
     };
   }
 
+  // The library's own input gets no keyboard events on edge-to-edge Android, and its gallery uses a removed style.
   return (
     <Chat
       user={{ id: side }}
