@@ -4,6 +4,7 @@ import { NativeModules, Platform } from 'react-native';
 import { App } from '../App.js';
 import { createServices } from '../app/services/createServices.js';
 import { createFakeBilling } from './stand-ins/createFakeBilling.js';
+import { emulateFontScale } from './stand-ins/emulateFontScale.js';
 
 const DEFAULT_API_PORT = '3000';
 const isBrowser = Platform.OS === 'web';
@@ -20,6 +21,10 @@ function getApiUrl() {
 const platform = isBrowser
   ? require('./stand-ins/createPreviewPlatform.js').createPreviewPlatform()
   : require('../app/platform/device/createDevicePlatform.js').createDevicePlatform();
+
+if (isBrowser) {
+  emulateFontScale();
+}
 
 // Browser tests share one build among servers on free ports, and name theirs in SOROTTA_API_URL.
 const apiUrl = globalThis.SOROTTA_API_URL ?? getApiUrl();

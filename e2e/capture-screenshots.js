@@ -1,21 +1,24 @@
-// Captures the scenes of e2e/screenshots/<area>.js. Each filter takes a comma-separated list and defaults to all.
-// Usage: npm run screenshots -- [--area home] [--scene empty] [--language en,ne] [--size 360,390,tablet]
-//   [--theme light,dark] [--full-height] [--large-text] [--axe] [--output-directory screenshots]
+// Captures the scenes of e2e/screenshots/<area>.js, and exits with 1 on clipped text, a raw key, a console error or,
+// with --axe, a WCAG violation. Each filter takes a comma-separated list and defaults to all. --sample replaces the
+// full matrix with three variants per scene, in a language that rotates from scene to scene.
+// Usage: npm run screenshots -- [--area home] [--scene empty] [--language en,ne] [--size 360,390,768,tablet]
+//   [--theme light,dark] [--large-text] [--sample] [--full-height] [--axe] [--output-directory screenshots]
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
-import { VIEWPORTS } from './support/openDevice.js';
+import { createSceneRunner } from './support/createSceneRunner.js';
 import {
-  findAccessibilityViolations,
-  measureOverflowHeight,
-  scaleText,
-  waitForLayout,
-} from './support/pageInspection.js';
+  convertToConsoleVariants,
+  listAllVariants,
+  listSampleVariants,
+  SIZES,
+  THEMES,
+} from './support/screenshotVariants.js';
 import { startHarness } from './support/startHarness.js';
 import { withWebBuild } from './support/webBuild.js';
 
-const LARGE_TEXT_SCALE = 2;
+const MAX_WORKER_COUNT = 2;
 const AREAS = (await readdir(path.join(import.meta.dirname, 'screenshots'))).map((name) => path.parse(name).name);
 
 const { values: options } = parseArgs({
@@ -25,8 +28,9 @@ const { values: options } = parseArgs({
     language: { type: 'string' },
     size: { type: 'string' },
     theme: { type: 'string' },
+    'large-text': { type: 'boolean', default: false },
+    sample: { type: 'boolean' },
     'full-height': { type: 'boolean' },
-    'large-text': { type: 'boolean' },
     axe: { type: 'boolean' },
     'output-directory': { type: 'string', default: 'screenshots' },
   },
@@ -40,69 +44,46 @@ function parseFilter(optionName, allowedValues) {
   return values;
 }
 
-const areas = parseFilter('area', AREAS);
-const languages = parseFilter('language', LANGUAGES);
-const sizes = parseFilter('size', ['360', '390', 'tablet']);
-const consoleSizes = ['desktop', ...sizes.filter((size) => size === 'tablet')];
-const themes = parseFilter('theme', ['light', 'dark']);
-
-function reportProblems(label, problems) {
-  for (const problem of problems) {
-    console.error(`${label}: ${problem}`);
+const areas = await Promise.all(
+  parseFilter('area', AREAS).map(async (name) => ({ name, ...(await import(`./screenshots/${name}.js`)) })),
+);
+const allScenes = areas.flatMap(({ scenes }) => scenes);
+const sceneNames = parseFilter('scene', [...new Set(allScenes.map(({ name }) => name))]);
+const filters = {
+  languages: parseFilter('language', LANGUAGES),
+  sizes: parseFilter('size', SIZES),
+  themes: parseFilter('theme', THEMES),
+  isLargeText: options['large-text'],
+};
+const runnerOptions = {
+  outputDirectory: options['output-directory'],
+  isFullHeight: options['full-height'],
+  shouldRunAxe: options.axe,
+  onNotice: console.log,
+  onProblem(message) {
+    console.error(message);
     process.exitCode = 1;
-  }
+  },
+};
+
+function listVariants(scene) {
+  const variants = options.sample ? listSampleVariants(filters, allScenes.indexOf(scene)) : listAllVariants(filters);
+  return scene.prepareConsole ? convertToConsoleVariants(variants) : variants;
 }
 
-async function captureVariant(page, { size, theme, outputPath }) {
-  const { width, height } = VIEWPORTS[size];
-  await page.emulateMedia({ colorScheme: theme });
-  await page.setViewportSize({ width, height });
-  await waitForLayout(page);
-  if (options['full-height']) {
-    await page.setViewportSize({ width, height: height + (await measureOverflowHeight(page)) });
-    await waitForLayout(page);
-  }
-  await page.screenshot({ path: outputPath });
-  if (options.axe) {
-    reportProblems(outputPath, await findAccessibilityViolations(page));
-  }
-}
-
-/** Prepares the scene once, then changes only the size and the theme. `prepareConsole` returns a console to capture. */
-async function captureScene(harness, area, scene, language) {
-  const pathPrefix = path.join(options['output-directory'], `${area}-${scene.name}-${language}`);
-  const account = scene.account === null ? undefined : await harness.createAccount({ language, ...scene.account });
-  const device = await harness.openDevice({ account, language, size: sizes[0], ...scene.device });
+/** Takes whole areas from `areaQueue`, because the scenes of one area may share state, such as the fake camera. */
+async function runWorker(buildDirectory, areaQueue) {
+  const browserArguments = areas.flatMap((area) => area.browserArguments ?? []);
+  const harness = await startHarness({ buildDirectory, browserArguments });
+  const captureScene = createSceneRunner(harness, runnerOptions);
   try {
-    await device.synchronize();
-    await scene.prepare?.(device, harness);
-    const { page } = (await scene.prepareConsole?.(device, harness)) ?? device;
-    if (options['large-text']) {
-      await waitForLayout(page);
-      await scaleText(page, LARGE_TEXT_SCALE);
-    }
-    for (const size of scene.prepareConsole ? consoleSizes : sizes) {
-      for (const theme of themes) {
-        const outputPath = `${pathPrefix}-${size}-${theme}${options['large-text'] ? '-large-text' : ''}.png`;
-        await captureVariant(page, { size, theme, outputPath });
-      }
-    }
-    console.log(pathPrefix);
-  } catch (error) {
-    await device.page.screenshot({ path: `${pathPrefix}-failed.png` });
-    reportProblems(pathPrefix, [error.message]);
-  }
-  reportProblems(pathPrefix, await harness.closeDevices());
-}
-
-async function captureArea(buildDirectory, area) {
-  const { scenes, harnessOptions } = await import(`./screenshots/${area}.js`);
-  const selectedScenes = scenes.filter(({ name }) => options.scene?.split(',').includes(name) ?? true);
-  const harness = await startHarness({ buildDirectory, ...harnessOptions });
-  try {
-    for (const scene of selectedScenes) {
-      for (const language of languages) {
-        await captureScene(harness, area, scene, language);
+    for (const area of areaQueue) {
+      for (const scene of area.scenes.filter(({ name }) => sceneNames.includes(name))) {
+        const variants = listVariants(scene);
+        for (const language of new Set(variants.map((variant) => variant.language))) {
+          const languageVariants = variants.filter((variant) => variant.language === language);
+          await captureScene(area.name, scene, languageVariants);
+        }
       }
     }
   } finally {
@@ -110,8 +91,8 @@ async function captureArea(buildDirectory, area) {
   }
 }
 
-await withWebBuild(async (buildDirectory) => {
-  for (const area of areas) {
-    await captureArea(buildDirectory, area);
-  }
+await withWebBuild((buildDirectory) => {
+  const areaQueue = areas.values();
+  const workerCount = Math.min(MAX_WORKER_COUNT, areas.length);
+  return Promise.all(Array.from({ length: workerCount }, () => runWorker(buildDirectory, areaQueue)));
 });

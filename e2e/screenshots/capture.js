@@ -19,7 +19,7 @@ const CARD_FIELDS = {
 
 const camera = createFakeCamera();
 
-export const harnessOptions = { browserArguments: camera.browserArguments };
+export const { browserArguments } = camera;
 
 function defineCameraScene(name, docCode, drawFrame, interact) {
   return {

@@ -101,5 +101,7 @@ const preparations = {
 export const scenes = Object.entries(preparations).map(([name, prepare]) => ({
   name,
   account: COMPLETE_CASE,
+  // Playwright cannot remove a WebSocket route.
+  isIsolated: name === 'reconnecting',
   prepare,
 }));

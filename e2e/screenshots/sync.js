@@ -45,6 +45,7 @@ export const scenes = [
   },
   {
     name: 'storage-full',
+    isIsolated: true,
     account,
     async prepare(device) {
       await device.synchronize();

@@ -1,15 +1,19 @@
+import { setTimeout } from 'node:timers/promises';
 import { formatText } from '@sorotta/domain/text/localizedText.js';
 import { createTranslator } from './createTranslator.js';
 
 export const VIEWPORTS = {
   360: { width: 360, height: 740 },
   390: { width: 390, height: 844 },
+  768: { width: 768, height: 1024 },
   tablet: { width: 1024, height: 768 },
   desktop: { width: 1440, height: 900 },
 };
 
 const MAX_ERROR_LINE_COUNT = 5;
 const ACTION_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 4000;
+const REQUEST_POLL_INTERVAL_MS = 20;
 
 // Chromium logs every refused or interrupted API call, including those that the app handles.
 function isApiFailureLog(message, apiUrl) {
@@ -31,6 +35,31 @@ function collectErrors(page, apiUrl) {
   return errors;
 }
 
+/** Returns a function that waits until `page` has no request in flight, or until REQUEST_TIMEOUT_MS has passed. */
+function trackRequests(page) {
+  const requests = new Set();
+  page.on('request', (request) => requests.add(request));
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+
+  return async function waitForRequests() {
+    const deadline = Date.now() + REQUEST_TIMEOUT_MS;
+    while (requests.size > 0 && Date.now() < deadline) {
+      await setTimeout(REQUEST_POLL_INTERVAL_MS);
+    }
+    requests.clear();
+  };
+}
+
+function createUserProperties(account, language) {
+  return {
+    account,
+    language,
+    t: createTranslator(language),
+    localize: (text, parameters) => formatText(text, language, parameters),
+  };
+}
+
 /** Opens the app in a new browser context, signed in if `account` is given. */
 export async function openDevice(
   { browser, server, webServer },
@@ -50,6 +79,7 @@ export async function openDevice(
   await context.addInitScript((apiUrl) => Object.assign(globalThis, { SOROTTA_API_URL: apiUrl }), server.url);
   const page = await context.newPage();
   const errors = collectErrors(page, server.url);
+  const waitForRequests = trackRequests(page);
   await page.goto(webServer.url);
 
   /** Sends the device's outbox and pulls the server's changes. */
@@ -75,14 +105,41 @@ export async function openDevice(
 
   return {
     page,
-    account,
     errors,
-    language,
-    t: createTranslator(language),
-    localize: (text, parameters) => formatText(text, language, parameters),
+    ...createUserProperties(account, language),
+    waitForRequests,
     navigate,
     synchronize,
     setOffline,
     close: () => context.close(),
   };
+}
+
+/**
+ * Returns `device` as `openDevice` would have opened it with these options. The page keeps its evaluated bundle and its
+ * decoded fonts, which are most of the cost of a new browser context.
+ */
+export async function resetDevice({ server }, device, { account, language = 'en', permissions }) {
+  const { page } = device;
+  const context = page.context();
+  await page.evaluate(() => globalThis.sorotta.services.auth.getToken() && globalThis.sorotta.services.auth.signOut());
+  await Promise.all([page.unrouteAll({ behavior: 'ignoreErrors' }), context.unrouteAll({ behavior: 'ignoreErrors' })]);
+  await context.setOffline(false);
+  await context.clock.setSystemTime(server.clock.now());
+  await context.clearPermissions();
+  if (permissions) {
+    await context.grantPermissions(permissions);
+  }
+  await page.evaluate(
+    async (user) => {
+      const { auth, preferences } = globalThis.sorotta.services;
+      localStorage.clear();
+      await preferences.update({ ...preferences.store.getInitialState(), language: user.language });
+      localStorage.setItem('sessionToken', user.token);
+      await auth.restoreSession();
+      await globalThis.sorotta.services.account.refresh();
+    },
+    { token: account.token, language },
+  );
+  return { ...device, ...createUserProperties(account, language) };
 }

@@ -3,7 +3,7 @@ import { seedRecords } from '../../server/dev/seedRecords.js';
 import { startTestServer } from '../../server/test/startTestServer.js';
 import { TEST_INSTANT } from './fixtures.js';
 import { launchChromium } from './launchChromium.js';
-import { openDevice } from './openDevice.js';
+import { openDevice, resetDevice } from './openDevice.js';
 import { createWebBuild, serveWebBuild } from './webBuild.js';
 
 /** Creates an account that holds a scenario's people and case, further `members`, or nothing. */
@@ -27,7 +27,7 @@ export async function startHarness({ buildDirectory, serverOptions, browserArgum
   const browser = await launchChromium(browserArguments);
   const server = await startTestServer({ isDev: true, ...serverOptions });
   const webServer = await serveWebBuild(buildDirectory);
-  const devices = [];
+  let devices = [];
   let consoleServer;
   server.clock.set(TEST_INSTANT);
 
@@ -39,6 +39,7 @@ export async function startHarness({ buildDirectory, serverOptions, browserArgum
       devices.push(device);
       return device;
     },
+    resetDevice: (device, options) => resetDevice({ server }, device, options),
     /** Opens the staff console, which is built on first use. `account` is a staff session. */
     async openConsole(options) {
       consoleServer ??= await startConsoleServer();
@@ -46,10 +47,12 @@ export async function startHarness({ buildDirectory, serverOptions, browserArgum
       devices.push(device);
       return device;
     },
-    /** Returns the errors that the devices logged. */
-    async closeDevices() {
-      const errors = devices.flatMap((device) => device.errors);
-      await Promise.all(devices.splice(0).map((device) => device.close()));
+    /** Closes every device except `keptDevice`, and returns the errors that all of them logged. */
+    async closeDevices(keptDevice) {
+      const errors = devices.flatMap((device) => device.errors.splice(0));
+      const closingDevices = devices.filter(({ page }) => page !== keptDevice?.page);
+      devices = keptDevice ? [keptDevice] : [];
+      await Promise.all(closingDevices.map((device) => device.close()));
       return errors;
     },
     async stop() {
