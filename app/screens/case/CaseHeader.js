@@ -1,4 +1,5 @@
 import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
+import { getFinalState } from '@sorotta/domain/cases/finalState.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,9 @@ function countRemaining(tallies) {
 }
 
 function selectHeadline({ sections, documents, nextFinding }) {
+  const { itinerary, ...answerSections } = sections;
   const remainingWork = [
-    { key: 'answers', count: countRemaining(Object.values(sections)) },
+    { key: 'answers', count: countRemaining(Object.values(answerSections)) },
     { key: 'documents', count: countRemaining([documents]) },
   ];
   return remainingWork.find(({ count }) => count > 0) ?? { key: nextFinding ? 'almost' : 'complete' };
@@ -28,8 +30,9 @@ function selectHeadline({ sections, documents, nextFinding }) {
 export function CaseHeader({ caseId }) {
   const { t } = useTranslation('case');
   const language = useLanguage();
-  const { state, outcome, isFiledAlone } = useCase(caseId, (record) => ({
+  const { state, finalState, outcome, isFiledAlone } = useCase(caseId, (record) => ({
     state: record.state,
+    finalState: getFinalState(record.procedureCode),
     outcome: record.outcome,
     isFiledAlone: isCaseFiledAlone(record),
   }));
@@ -53,7 +56,7 @@ export function CaseHeader({ caseId }) {
           <Text variant="secondary">{[applicantName, deadlineText].filter(Boolean).join(' · ')}</Text>
         </YStack>
       </XStack>
-      {state !== 'cancelled' && <CaseStateSteps state={state} isFiledAlone={isFiledAlone} />}
+      {state !== 'cancelled' && <CaseStateSteps state={state} finalState={finalState} isFiledAlone={isFiledAlone} />}
     </>
   );
 }

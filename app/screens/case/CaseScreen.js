@@ -1,4 +1,5 @@
-import { isClosed, isInPreparation } from '@sorotta/domain/cases/caseStates.js';
+import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
+import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { useTranslation } from 'react-i18next';
 import { FilingVenue } from '../../components/cases/FilingVenue.js';
 import { Button, Disclaimer, ListCard, ListRow, OfflineNotice, Screen, useConfirm } from '../../components/index.js';
@@ -83,7 +84,9 @@ export function CaseScreen({ navigation, route }) {
       </ListCard>
       <Disclaimer procedure={procedure} />
       {isInPreparation(state) && <Button label={t('cancel.action')} variant="destructiveText" onPress={cancelCase} />}
-      {isClosed(state) && <Button label={t('delete.action')} variant="destructiveText" onPress={deleteCase} />}
+      {isCaseFinished({ procedureCode: procedure.code, state }) && (
+        <Button label={t('delete.action')} variant="destructiveText" onPress={deleteCase} />
+      )}
     </Screen>
   );
 }

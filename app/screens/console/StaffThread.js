@@ -14,7 +14,7 @@ const MAX_QUOTE_JPY = 10_000_000;
 const AMOUNT_LABEL = { ja: '金額', en: 'Amount', vi: 'Số tiền', zh: '金额', ne: 'रकम' };
 
 function QuoteButton({ thread }) {
-  const { t } = useTranslation('console');
+  const { t, i18n } = useTranslation('console');
   const [isOpen, setIsOpen] = useState(false);
   const isAwaited = thread.lockReason === 'awaiting_quote' && !thread.openQuoteId;
   const amountField = {
@@ -22,7 +22,7 @@ function QuoteButton({ thread }) {
     type: 'yen',
     label: AMOUNT_LABEL,
     findError: (amount) =>
-      Number(amount) > MAX_QUOTE_JPY && t('quote.tooHigh', { amount: formatAmount(MAX_QUOTE_JPY) }),
+      Number(amount) > MAX_QUOTE_JPY && t('quote.tooHigh', { amount: formatAmount(MAX_QUOTE_JPY, i18n.language) }),
   };
   return (
     <>

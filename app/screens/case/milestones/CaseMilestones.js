@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { canApplicantChangeState, isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,8 @@ export function CaseMilestones({ caseId }) {
   const { t } = useTranslation('send');
   const navigation = useNavigation();
   const { changeCaseState } = useActions();
-  const progress = useCase(caseId, ({ state, outcome, milestones, officeId }) => ({
+  const progress = useCase(caseId, ({ procedureCode, state, outcome, milestones, officeId }) => ({
+    procedureCode,
     state,
     outcome,
     milestones,
@@ -62,7 +64,7 @@ export function CaseMilestones({ caseId }) {
       <ListCard testID="case-milestones">
         <YStack gap="$lg" paddingVertical="$md">
           <MilestoneList caseProgress={progress} />
-          {canApplicantChangeState(progress, 'decided') && (
+          {!isCaseFinished(progress) && canApplicantChangeState(progress, 'decided') && (
             <Button testID="mark-decided" label={t('mark.decided.title')} onPress={openDecision} />
           )}
         </YStack>

@@ -1,4 +1,5 @@
 import { CASE_STATE_ORDER } from '@sorotta/domain/cases/caseStates.js';
+import { getFinalState } from '@sorotta/domain/cases/finalState.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { useTranslation } from 'react-i18next';
 import { Icon, Text, XStack, YStack } from '../../../components/index.js';
@@ -46,22 +47,24 @@ function Milestone({ textKey, occurredOn, isLast }) {
 /**
  * The dated milestones of a sent or filed case, and those that are still ahead.
  *
- * @param {{ caseProgress: Pick<CaseProgress, 'state' | 'outcome' | 'milestones'> }} props
+ * @param {{ caseProgress: Pick<CaseProgress, 'procedureCode' | 'state' | 'outcome' | 'milestones'> }} props
  * @returns {import('react').ReactNode}
  */
-export function MilestoneList({ caseProgress: { state, outcome, milestones } }) {
+export function MilestoneList({ caseProgress: { procedureCode, state, outcome, milestones } }) {
   const isReached = (step) => CASE_STATE_ORDER.indexOf(step) <= CASE_STATE_ORDER.indexOf(state);
   const findDate = (step) =>
     isReached(step) ? milestones.findLast((milestone) => milestone.state === step)?.occurredOn : undefined;
   const officeSteps = ['sent', 'received'].filter((step) => findDate(step) || !FILING_STATES.includes(state));
+  const finalState = getFinalState(procedureCode);
+  const filingSteps = FILING_STATES.slice(0, FILING_STATES.indexOf(finalState) + 1);
   return (
     <YStack>
-      {[...officeSteps, ...FILING_STATES].map((step) => (
+      {[...officeSteps, ...filingSteps].map((step) => (
         <Milestone
           key={step}
           textKey={(step === 'decided' && outcome) || step}
           occurredOn={findDate(step)}
-          isLast={step === 'decided'}
+          isLast={step === finalState}
         />
       ))}
     </YStack>

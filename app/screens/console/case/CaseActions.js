@@ -1,4 +1,5 @@
 import { canTransition, CASE_STATE_ORDER } from '@sorotta/domain/cases/caseStates.js';
+import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ const UNLISTED_OPTION = {
   label: { ja: 'そのほかの書類', en: 'Another paper', vi: 'Giấy tờ khác', zh: '其他材料', ne: 'अरू कागजात' },
 };
 
-function NextMilestoneButton({ sharedCase: { caseId, state, milestones } }) {
+function NextMilestoneButton({ sharedCase: { caseId, procedureCode, state, milestones } }) {
   const { t } = useTranslation('console');
   const { api, queryClient } = useServices();
   const [sheetState, setSheetState] = useState(null);
@@ -34,7 +35,7 @@ function NextMilestoneButton({ sharedCase: { caseId, state, milestones } }) {
   });
   return (
     <>
-      {nextState && (
+      {nextState && !isCaseFinished({ procedureCode, state }) && (
         <Button
           testID={`mark-${nextState}`}
           isCompact

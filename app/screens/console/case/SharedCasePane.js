@@ -1,3 +1,4 @@
+import { getFinalState } from '@sorotta/domain/cases/finalState.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
@@ -51,7 +52,11 @@ function SharedCaseView({ sharedCase }) {
         {state === 'cancelled' ? (
           <Text variant="strong">{t('case:states.cancelled')}</Text>
         ) : (
-          <CaseStateSteps state={state} isFiledAlone={isCaseFiledAlone(sharedCase)} />
+          <CaseStateSteps
+            state={state}
+            finalState={getFinalState(procedure.code)}
+            isFiledAlone={isCaseFiledAlone(sharedCase)}
+          />
         )}
       </GradientHeader>
       <YStack {...COLUMN_PROPS} gap="$lg" paddingVertical="$lg">

@@ -1,3 +1,4 @@
+import { getFinalState } from '@sorotta/domain/cases/finalState.js';
 import { getProcedure } from '@sorotta/domain/procedures/index.js';
 import { CaseStateSteps, isCaseFiledAlone } from '../../../components/cases/CaseStateSteps.js';
 import { Icon, Text, Touchable, XStack, YStack } from '../../../components/index.js';
@@ -29,7 +30,11 @@ export function ThreadCaseProgress({ caseProgress, applicantName, ...pressProps 
         </Text>
         {pressProps.onPress && <Icon name="chevron-right" size={18} color="$secondaryText" />}
       </XStack>
-      <CaseStateSteps state={caseProgress.state} isFiledAlone={isCaseFiledAlone(caseProgress)} />
+      <CaseStateSteps
+        state={caseProgress.state}
+        finalState={getFinalState(caseProgress.procedureCode)}
+        isFiledAlone={isCaseFiledAlone(caseProgress)}
+      />
     </Container>
   );
 }

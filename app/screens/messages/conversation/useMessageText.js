@@ -21,10 +21,10 @@ function getDocumentName({ procedureCode, docCode }, language) {
 }
 
 const EVENT_DESCRIBERS = {
-  quote: ({ quoteJpy }, t) => ({
+  quote: ({ quoteJpy }, t, language) => ({
     icon: 'japanese-yen',
     tone: 'accent',
-    title: t('events.quote', { amount: formatAmount(quoteJpy) }),
+    title: t('events.quote', { amount: formatAmount(quoteJpy, language) }),
   }),
   quoteAccepted: (message, t) => ({ icon: 'handshake', tone: 'primary', title: t('events.quoteAccepted') }),
   caseShared: ({ details }, t, language) => ({

@@ -38,7 +38,7 @@ export function OfficeCard({ office: { name, licenseType, priceFromJpy, language
       </ListRow>
       <Divider />
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" gap="$sm">
-        <Text variant="heading">{t('offices.priceFrom', { amount: formatAmount(priceFromJpy) })}</Text>
+        <Text variant="heading">{t('offices.priceFrom', { amount: formatAmount(priceFromJpy, currentLanguage) })}</Text>
         {languages.includes(currentLanguage) && (
           <Chip tone="primary" icon="languages" label={t('offices.ownLanguage')} />
         )}

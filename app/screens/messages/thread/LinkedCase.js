@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isClosed } from '@sorotta/domain/cases/caseStates.js';
+import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/index.js';
@@ -32,7 +32,7 @@ function CaseProgressLink({ caseId }) {
 // The assistant knows every open case, so its thread shows the latest one until another is registered.
 function findShownCase(cases, { kind, caseProgress }) {
   const registeredCase = cases.find(({ id, state }) => id === caseProgress?.caseId && state !== 'cancelled');
-  return registeredCase ?? cases.findLast(({ state }) => kind === 'ai' && !isClosed(state));
+  return registeredCase ?? cases.findLast((caseRecord) => kind === 'ai' && !isCaseFinished(caseRecord));
 }
 
 /**

@@ -11,7 +11,7 @@ import { useServices } from '../../../hooks/useServices.js';
  *   and then accepts the thread's open quote.
  */
 export function useQuoteAcceptance({ id: threadId, openQuoteId, office }) {
-  const { t } = useTranslation('messages');
+  const { t, i18n } = useTranslation('messages');
   const { chat, platform } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -27,7 +27,7 @@ export function useQuoteAcceptance({ id: threadId, openQuoteId, office }) {
   // The id is that of the quote in the dialog, so the server refuses it if a newer one arrives meanwhile.
   async function confirmQuote() {
     const request = {
-      title: t('quote.confirmTitle', { amount: formatAmount(quote.quoteJpy) }),
+      title: t('quote.confirmTitle', { amount: formatAmount(quote.quoteJpy, i18n.language) }),
       message: t('quote.confirmMessage', { office: office.name }),
       confirmLabel: t('quote.confirm'),
     };
