@@ -4,10 +4,11 @@ import { getFee, summarizeFee } from '@sorotta/domain/procedures/fees.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Chip, ListCard, ListRow, Section, Text, XStack, YStack } from '../../components/index.js';
+import { useLanguage } from '../../i18n/useLanguage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 
-function formatYen(amount) {
-  return amount === undefined ? '–' : `¥${formatAmount(amount)}`;
+function formatYen(amount, language) {
+  return amount === undefined ? '–' : `¥${formatAmount(amount, language)}`;
 }
 
 function FeeRow({ label, counterText, onlineText, variant }) {
@@ -29,6 +30,7 @@ function FeeRow({ label, counterText, onlineText, variant }) {
 function FeeSheet({ fee, ...sheetProps }) {
   const { t } = useTranslation('guide', { keyPrefix: 'terms' });
   const localize = useLocalizedText();
+  const language = useLanguage();
   return (
     <BottomSheet title={t('fee')} {...sheetProps}>
       {fee.note && <Text>{localize(fee.note)}</Text>}
@@ -40,8 +42,8 @@ function FeeSheet({ fee, ...sheetProps }) {
               key={index}
               variant="label"
               label={localize(label)}
-              counterText={formatYen(counterYen)}
-              onlineText={formatYen(onlineYen)}
+              counterText={formatYen(counterYen, language)}
+              onlineText={formatYen(onlineYen, language)}
             />
           ))}
         </YStack>

@@ -25,7 +25,7 @@ const Thumbnail = memo(function Thumbnail({ item: { page, pdfDocument }, tones }
       backgroundColor="$card"
     >
       {page ? (
-        <PageDrawing page={page} tones={tones} {...containSize(page, THUMBNAIL_SIZE)} />
+        <PageDrawing page={page} tones={tones} isThumbnail {...containSize(page, THUMBNAIL_SIZE)} />
       ) : (
         <>
           <IconTile icon="file-text" tone="info" />

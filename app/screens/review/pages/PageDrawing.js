@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import { DrawOperations, getRectProps } from './DrawOperations.js';
 import { PAPER_COLORS } from './paperColors.js';
+import { SimplifiedOperations } from './SimplifiedOperations.js';
 
 const TINT_OPACITIES = { error: 0.3, warning: 0.25, info: 0.08 };
 
@@ -12,9 +13,11 @@ const TINT_OPACITIES = { error: 0.3, warning: 0.25, info: 0.08 };
  * @param {number} props.width
  * @param {number} props.height
  * @param {number[]} [props.viewBox] The part of the page to show, in mm.
+ * @param {boolean} [props.isThumbnail]
  * @returns {import('react').ReactNode}
  */
-export function PageDrawing({ page, tones, width, height, viewBox = [0, 0, page.width, page.height] }) {
+export function PageDrawing({ page, tones, width, height, viewBox = [0, 0, page.width, page.height], isThumbnail }) {
+  const Background = isThumbnail ? SimplifiedOperations : DrawOperations;
   return (
     <Svg
       aria-hidden
@@ -25,7 +28,7 @@ export function PageDrawing({ page, tones, width, height, viewBox = [0, 0, page.
       style={{ pointerEvents: 'none' }}
     >
       <Rect width={page.width} height={page.height} fill={PAPER_COLORS.card} />
-      <DrawOperations operations={page.background} />
+      <Background operations={page.background} />
       {page.answers.map(({ fieldKey, docCode, box, operations }, index) => {
         const tone = tones.get(fieldKey ?? docCode);
         return (
