@@ -14,7 +14,7 @@ function selectValue(source, selector, previousSelection) {
  * Subscribes to `selector(getSource())`, and re-renders only when that value changes. Plain objects and arrays are
  * compared deeply. Without a selector, or while the source is undefined, it returns the source.
  *
- * An unfocused screen keeps its last source until it is focused again, so a keystroke costs nothing in the screens
+ * An unfocused screen keeps its last value until it is focused again, so a keystroke costs nothing in the screens
  * under the current one.
  *
  * @template Source, Selection
@@ -36,7 +36,10 @@ export function useSelection(subscribe, getSource, selector) {
 
   return useSyncExternalStore(subscribeWithFocus, () => {
     const cache = cacheRef.current;
-    const source = cache && navigation?.isFocused() === false ? cache.source : getSource();
+    if (cache && navigation?.isFocused() === false) {
+      return cache.selection;
+    }
+    const source = getSource();
     if (!cache || cache.source !== source || cache.selector !== selector) {
       cacheRef.current = { source, selector, selection: selectValue(source, selector, cache?.selection) };
     }

@@ -1,3 +1,4 @@
+import { getFinalState } from '@sorotta/domain/cases/finalState.js';
 import { useTranslation } from 'react-i18next';
 import { useCase } from '../../hooks/useCases.js';
 import { useCaseProgress } from '../../hooks/useResolvedCase.js';
@@ -14,7 +15,9 @@ const STATE_ICONS = { sent: 'send', received: 'inbox', filed: 'hourglass', decid
  */
 export function CaseProgressIndicator({ caseId, size }) {
   const { t } = useTranslation('case');
-  const icon = useCase(caseId, ({ state }) => STATE_ICONS[state]);
+  const icon = useCase(caseId, ({ state, procedureCode }) =>
+    state === getFinalState(procedureCode) ? STATE_ICONS.decided : STATE_ICONS[state],
+  );
   const percent = useCaseProgress(caseId, (progress) => progress.percent);
   return icon ? (
     <IconTile icon={icon} tone="neutral" size={size * 0.8} />

@@ -22,12 +22,14 @@ export function isCaseFiledAlone(caseProgress) {
 /**
  * The states of a case as a segmented bar. A case filed without an office has no office steps.
  *
- * @param {{ state: import('@sorotta/domain/cases/types.js').CaseState, isFiledAlone?: boolean }} props
+ * @param {{ state: import('@sorotta/domain/cases/types.js').CaseState, finalState?: 'filed' | 'decided',
+ *   isFiledAlone?: boolean }} props
  * @returns {import('react').ReactNode}
  */
-export function CaseStateSteps({ state, isFiledAlone = false }) {
+export function CaseStateSteps({ state, finalState = 'decided', isFiledAlone = false }) {
   const { t } = useTranslation('case');
-  const steps = CASE_STATE_ORDER.filter((step) => !isFiledAlone || !OFFICE_STATES.includes(step));
+  const procedureStates = CASE_STATE_ORDER.slice(0, CASE_STATE_ORDER.indexOf(finalState) + 1);
+  const steps = procedureStates.filter((step) => !isFiledAlone || !OFFICE_STATES.includes(step));
   const currentIndex = steps.indexOf(state);
 
   return (

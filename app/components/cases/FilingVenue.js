@@ -14,6 +14,7 @@ import { Section } from '../Section.js';
 import { YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
 
+const POSTAL_CODE_FIELD = { ...MEMBER_FIELDS.postalCode, addressKey: undefined };
 const VENUE_JAPANESE_NAMES = { municipality: '市区町村の窓口', missionAbroad: '日本大使館・総領事館' };
 
 function OfficeRow({ office: { name, address }, isDetailed }) {
@@ -76,7 +77,7 @@ export function FilingVenue({ context, isDetailed = false }) {
         {isDetailed && isBureauVenue && (!bureau || postalCode !== null) && (
           <YStack paddingVertical="$md">
             <FieldInput
-              field={MEMBER_FIELDS.postalCode}
+              field={POSTAL_CODE_FIELD}
               value={postalCode ?? ''}
               error={isTouched && postalCode && !bureau ? t('unknownPostalCode') : undefined}
               onChange={changePostalCode}

@@ -43,14 +43,15 @@ function useDiscardGuard(navigation, isDirty) {
 
 /**
  * @param {import('../../navigation/routes.js').ScreenProps<{ memberId?: string,
- *   initialValues?: Record<string, string>, readFields?: Record<string, string> } | undefined>} props
+ *   initialValues?: Record<string, string>, readFields?: Record<string, string>,
+ *   hasPendingScan?: boolean } | undefined>} props
  *   `initialValues` pre-fill a new member. So do `readFields`, which are flagged as read from a photo.
  * @returns {import('react').ReactNode}
  */
 export function MemberEditScreen({ navigation, route }) {
   const { memberId, initialValues, readFields = {} } = route.params ?? {};
   const { t } = useTranslation('family');
-  const { actions, platform } = useServices();
+  const { actions, platform, scannedCards } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
   const today = useToday();
@@ -100,7 +101,11 @@ export function MemberEditScreen({ navigation, route }) {
     const changedEntries = Object.entries(values).filter(
       ([property]) => !member || form.getFieldState(property).isDirty,
     );
-    actions.saveMember({ id: member?.id, ...Object.fromEntries(changedEntries) }, { fieldSources: readSources });
+    const savedId = actions.saveMember(
+      { id: member?.id, ...Object.fromEntries(changedEntries) },
+      { fieldSources: readSources },
+    );
+    if (route.params?.hasPendingScan) scannedCards.savePendingScan(savedId);
     platform.haptics.playSuccess();
     leaveScreen();
   }

@@ -1,8 +1,8 @@
-import { OTHER_DOCUMENTS } from '@sorotta/domain/documents/templates/otherDocuments.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
+  Button,
   Chip,
   Icon,
   JapaneseName,
@@ -14,13 +14,16 @@ import {
   YStack,
 } from '../../components/index.js';
 import { SampleImage } from '../../components/samples/SampleImage.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { partitionTemplates } from './partitionTemplates.js';
 
 function DocumentChips({ template }) {
   const { t } = useTranslation('guide');
   const { kind, isRequired, isUnconfirmed, maxAgeMonths, captureShape, isOriginalShown } = template;
   const chips = [
     kind !== 'attachment' && kind !== 'physical' && { label: t('documents.generated'), tone: 'primary' },
+    kind === 'answerSheet' && { label: t('officialForm.title'), tone: 'warning' },
     isRequired === false && !isUnconfirmed && { label: t('common:optional') },
     isUnconfirmed && { label: t('documents.unconfirmed') },
     maxAgeMonths && {
@@ -44,6 +47,7 @@ function DocumentChips({ template }) {
 function DocumentSheet({ template, onClose }) {
   const { t } = useTranslation('guide');
   const localize = useLocalizedText();
+  const { links } = useServices().platform;
   const name = localize(template.name);
   return (
     <BottomSheet isOpen title={name} onClose={onClose}>
@@ -58,6 +62,15 @@ function DocumentSheet({ template, onClose }) {
         {template.conditionText && <Text variant="secondary">{localize(template.conditionText)}</Text>}
         <DocumentChips template={template} />
       </YStack>
+      {template.officialFormUrl && (
+        <Button
+          role="link"
+          label={t('officialForm.open')}
+          icon="external-link"
+          variant="outline"
+          onPress={() => links.openUrl(template.officialFormUrl)}
+        />
+      )}
       {template.alternatives && (
         <YStack>
           <Text variant="label">{t('documents.alternatives')}</Text>
@@ -76,19 +89,6 @@ function DocumentSheet({ template, onClose }) {
   );
 }
 
-/** Until the case has an answer, the documents that most applicants need are listed with those that apply. */
-function partitionTemplates({ procedure, documentSlots, input }) {
-  const isApplicable = (template) => !template.isVisible || documentSlots.some((slot) => slot.template === template);
-  const isUnanswered = Object.keys(input.answers).length === 0;
-  const templates = procedure.documents.filter((template) => template !== OTHER_DOCUMENTS);
-  const listedTemplates = templates.filter((template) => isApplicable(template) || (isUnanswered && template.isCommon));
-  return {
-    isApplicable,
-    listedTemplates,
-    conditionalTemplates: templates.filter((template) => !listedTemplates.includes(template) && !template.letterType),
-  };
-}
-
 /**
  * "What to prepare": the documents that apply so far, then, collapsed, those that other answers would add.
  *
@@ -100,7 +100,7 @@ export function GuideDocuments({ resolvedCase }) {
   const localize = useLocalizedText();
   const [selectedTemplate, setSelectedTemplate] = useState(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { isApplicable, listedTemplates, conditionalTemplates } = partitionTemplates(resolvedCase);
+  const { listedTemplates, assumedTemplates, conditionalTemplates } = partitionTemplates(resolvedCase);
 
   const renderRow = (template) => (
     <ListRow
@@ -113,7 +113,9 @@ export function GuideDocuments({ resolvedCase }) {
       }
       title={localize(template.name)}
       japaneseName={template.name.ja}
-      subtitle={isApplicable(template) ? undefined : localize(template.conditionText)}
+      subtitle={
+        [...assumedTemplates, ...conditionalTemplates].includes(template) ? localize(template.conditionText) : undefined
+      }
       onPress={() => setSelectedTemplate(template)}
     >
       <DocumentChips template={template} />

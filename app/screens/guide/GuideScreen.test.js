@@ -18,6 +18,16 @@ test('lists the commonly needed conditional documents, but not the slot for othe
   expect(screen.queryByTestId('guide-document-other-documents')).toBeNull();
 });
 
+test('links an answer sheet to its official form', async () => {
+  const { services } = await renderScreen('Guide', { params: { procedureCode: 'card-reissue' } });
+  const openUrl = jest.spyOn(services.platform.links, 'openUrl');
+
+  fireEvent.press(screen.getByTestId('guide-document-application-form'));
+  fireEvent.press(screen.getByRole('link', { name: 'Get the official form' }));
+
+  expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('nyuukokukanri10_00010'));
+});
+
 test('asks for an unknown postal code, names the district office, and saves the code', async () => {
   const members = [{ ...TEST_MEMBERS[0], postalCode: '' }];
   const { services } = await renderScreen('Guide', { params: { procedureCode, memberId: 'an' }, members });

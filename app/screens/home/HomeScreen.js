@@ -1,4 +1,5 @@
-import { isClosed, isInPreparation } from '@sorotta/domain/cases/caseStates.js';
+import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
+import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { PROCEDURE_GROUPS } from '@sorotta/domain/procedures/groups.js';
 import { useState } from 'react';
@@ -22,13 +23,13 @@ import { GroupProcedures } from './ProcedureList.js';
 
 /** The header shows the newest case that needs the user, or else the newest that awaits others. */
 function partitionCaseIds(cases) {
-  const activeCases = cases.filter(({ state }) => !isClosed(state));
+  const activeCases = cases.filter((caseRecord) => !isCaseFinished(caseRecord));
   const currentCase = activeCases.findLast(({ state }) => isInPreparation(state)) ?? activeCases.at(-1);
   const listIdsNewestFirst = (records) => records.map(({ id }) => id).reverse();
   return {
     currentId: currentCase?.id,
     otherIds: listIdsNewestFirst(activeCases.filter((caseRecord) => caseRecord !== currentCase)),
-    pastIds: listIdsNewestFirst(cases.filter(({ state }) => isClosed(state))),
+    pastIds: listIdsNewestFirst(cases.filter(isCaseFinished)),
   };
 }
 

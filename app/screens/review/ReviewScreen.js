@@ -22,6 +22,7 @@ import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { BackgroundNote } from './BackgroundNote.js';
 import { CopyChoice } from './CopyChoice.js';
 import { Findings } from './Findings.js';
+import { OfficialFormLinks } from './OfficialFormLinks.js';
 import { PageStrip } from './PageStrip.js';
 import { ReadyCard } from './ReadyCard.js';
 import { SingleDocuments } from './SingleDocuments.js';
@@ -115,6 +116,7 @@ function CaseReview({ caseId, resolvedCase, onOpenPreview }) {
       <BackgroundNote resolvedCase={resolvedCase} />
       {errorCount === 0 && <ReadyCard caseId={caseId} isFiledAbroad={procedure.venue === 'missionAbroad'} />}
       <Findings caseId={caseId} resolvedCase={resolvedCase} checkResult={preview.checkResult} />
+      <OfficialFormLinks documentSlots={resolvedCase.documentSlots} />
       {sections
         .filter(({ section }) => section.screen === 'review')
         .map(({ section }) => (

@@ -32,7 +32,6 @@
  * @property {SampleImage} sampleImage
  * @property {Condition} [isVisible] Whether the document applies to the case.
  * @property {LocalizedText} [conditionText] When it applies, for the guide.
- * @property {boolean} [isCommon] Its condition holds for most applicants, so the guide lists it before any answer.
  * @property {boolean | Condition} [isRequired] Defaults to true.
  * @property {boolean} [isUnconfirmed] No official list confirms it, so it is worded "usually asked for".
  * @property {(context: CaseContext) => DocumentInstance[]} [getInstances] One slot per year or per person.

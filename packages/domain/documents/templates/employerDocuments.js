@@ -65,7 +65,6 @@ export const RETURNED_EMPLOYER_SHEETS = {
 export const CATEGORY_PROOF = {
   ...EMPLOYER_ATTACHMENT,
   code: 'category-proof',
-  isCommon: true,
   sampleImage: 'withholding-summary',
   name: {
     ja: '所属機関のカテゴリーを証明する文書',
@@ -119,7 +118,6 @@ export const REPRESENTATIVE_DECLARATION = {
   ...EMPLOYER_ATTACHMENT,
   ...FOR_CATEGORY_3_OR_4,
   code: 'representative-declaration',
-  isCommon: true,
   sampleImage: 'signed-declaration',
   name: {
     ja: '所属機関の代表者に関する申告書',

@@ -52,7 +52,6 @@ export const BLACKED_OUT_QUESTION = {
 /** @type {DocumentTemplate} */
 export const TAX_CERTIFICATES = {
   code: 'tax-certificates',
-  isCommon: true,
   kind: 'attachment',
   owner: 'applicant',
   preparedBy: 'municipality',

@@ -43,7 +43,6 @@ export const SPONSOR_RESIDENCE_CARD = {
 /** @type {DocumentTemplate} */
 export const SPONSOR_EMPLOYMENT_CERTIFICATE = {
   code: 'sponsor-employment-certificate',
-  isCommon: true,
   kind: 'attachment',
   owner: 'sponsor',
   preparedBy: 'employer',
@@ -70,7 +69,6 @@ export const SPONSOR_EMPLOYMENT_CERTIFICATE = {
 export const SPONSOR_TAX_CERTIFICATES = {
   ...TAX_CERTIFICATES,
   code: 'sponsor-tax-certificates',
-  isCommon: true,
   owner: 'sponsor',
   name: {
     ja: '扶養者の住民税の課税証明書及び納税証明書',

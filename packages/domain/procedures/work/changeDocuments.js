@@ -60,7 +60,6 @@ export const VOCATIONAL_TITLE_PROOF = {
 const RESUME = {
   ...ON_SECOND_CHECKLIST,
   code: 'resume',
-  isCommon: true,
   kind: 'attachment',
   owner: 'applicant',
   preparedBy: 'applicant',
@@ -79,7 +78,6 @@ const RESUME = {
 const CAREER_PROOF = {
   ...ON_SECOND_CHECKLIST,
   code: 'career-proof',
-  isCommon: true,
   kind: 'attachment',
   owner: 'applicant',
   preparedBy: 'school',
