@@ -10,6 +10,7 @@ import {
   pressButton,
   pressShutter,
   readSlotFiles,
+  tapPhoto,
 } from './support/capture.js';
 import { setUpBrowserTests } from './support/setUpBrowserTests.js';
 
@@ -76,6 +77,19 @@ test('a blacked-out area is black in the stored file', async () => {
   assert.deepEqual(await readPixel(bytes, 0.21, 0.77), [0, 0, 0]);
   assert.deepEqual(await readPixel(bytes, 0.39, 0.81), [0, 0, 0]);
   assert.ok(Math.min(...(await readPixel(bytes, 0.5, 0.79))) > 200);
+});
+
+test('two taps black out the area between them', async () => {
+  const device = await takePhoto('passport', drawPhoto());
+
+  await pressButton(device, 'capture:redact.title');
+  await tapPhoto(device, { x: 0.2, y: 0.76 });
+  await tapPhoto(device, { x: 0.4, y: 0.82 });
+  await pressButton(device, 'capture:apply');
+  await pressButton(device, 'capture:review.use');
+
+  const [{ bytes }] = await readSlotFiles(device, 'passport');
+  assert.deepEqual(await readPixel(bytes, 0.3, 0.79), [0, 0, 0]);
 });
 
 test('the crop starts around the page, and rotation turns the result', async () => {

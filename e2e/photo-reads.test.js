@@ -14,20 +14,28 @@ async function addLibraryPhoto(device, drawing) {
   await device.page.getByTestId('accept-photo').click();
 }
 
-test('scanning a card fills the member form, with the newer address from its back', async () => {
+test('scanning a card fills the member form, with the newer address from its back, and the next case has both sides', async () => {
   const device = await harness.openDevice({ account: await harness.createAccount(), permissions: [] });
   const { page, t } = device;
   const getFieldValue = (key) => page.getByTestId(`field-${key}`).getByRole('textbox').inputValue();
   await device.navigate('ScanMember');
 
   await addLibraryPhoto(device, drawCard2012({ cardNumber: 'AB12345678CD' }));
-  await page.getByRole('radio', { name: t('common:yes'), exact: true }).click();
-  await pressButton(device, 'capture:read.back.capture');
   await addLibraryPhoto(device, drawCardBack([NEW_ADDRESS]));
+  await page.getByRole('radio', { name: t('common:yes'), exact: true }).click();
   await page.getByText(t('capture:read.remaining', { remainingCount: 8, limit: 10 })).waitFor();
   await page.getByTestId('confirm-read').click();
 
   assert.equal(await getFieldValue('cardNumber'), 'AB12345678CD');
   assert.equal(await getFieldValue('address'), NEW_ADDRESS);
   assert.match(await getFieldValue('postalCode'), /^169-?0073$/);
+
+  await pressButton(device, 'common:save');
+  await page.getByTestId('member-card').waitFor();
+  const caseId = await page.evaluate(() => {
+    const { accountStore, actions } = globalThis.sorotta.services;
+    return actions.startCase({ procedureCode: 'renewal-engineer', memberId: accountStore.getState().members[0].id });
+  });
+  await device.navigate('DocumentDetail', { caseId, docCode: 'residence-card' });
+  await page.getByTestId('document-detail-screen').getByText(t('capture:pages.cardBack'), { exact: true }).waitFor();
 });

@@ -1,3 +1,4 @@
+import { getScannedCardDirectory } from './documents/createScannedCards.js';
 import { getAccountDirectory } from './storage/accountPaths.js';
 
 /**
@@ -47,6 +48,7 @@ export function createAccountLifecycle(dependencies) {
     if (signOutReason === 'revoked') {
       accountStore.removeSyncedData();
       await documentFiles.removeUnreferencedFiles();
+      await platform.files.remove(getScannedCardDirectory(accountId));
     }
     await Promise.all([accountStore.close({ shouldErase }), chatErasure]);
     if (signOutReason !== 'expired') {

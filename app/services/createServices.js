@@ -12,6 +12,7 @@ import { createChatStorage } from './chat/createChatStorage.js';
 import { createAccountLifecycle } from './createAccountLifecycle.js';
 import { canReachServer, createEnvironment, SYSTEM_CLOCK } from './createEnvironment.js';
 import { createQueryClient } from './createQueryClient.js';
+import { createScannedCards } from './documents/createScannedCards.js';
 import { watchCasesForBlanks } from './export/officialBlanks.js';
 import { createPreferences } from './preferences/createPreferences.js';
 import { createReminderService } from './reminders/createReminderService.js';
@@ -40,6 +41,7 @@ import { createSyncService } from './sync/createSyncService.js';
  * @property {import('./storage/createDocumentFiles.js').DocumentFiles} documentFiles
  * @property {import('./storage/createCaseViews.js').CaseViews} caseViews
  * @property {Actions} actions
+ * @property {import('./documents/createScannedCards.js').ScannedCards} scannedCards
  * @property {import('./sync/createSyncService.js').SyncService} sync
  * @property {import('./account/createAccountService.js').AccountService} account
  * @property {import('./auth/createAuthService.js').AuthService} auth
@@ -104,6 +106,7 @@ export function createServices({
     ...createDocumentActions({ platform, accountStore, documentFiles }),
     ...createIssueActions({ platform, accountStore }),
   };
+  const scannedCards = createScannedCards({ platform, accountStore, caseViews, actions });
   const sync = createSyncService({ platform, api, accountStore, environment, documentFiles });
   const account = createAccountService({ api, accountStore, getLanguage });
   const billing = createBilling({ api, account });
@@ -181,6 +184,7 @@ export function createServices({
     documentFiles,
     caseViews,
     actions,
+    scannedCards,
     sync,
     account,
     auth,

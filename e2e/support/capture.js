@@ -57,13 +57,22 @@ export async function answerFileChooser(page, bytesByName, openChooser) {
   );
 }
 
-/** Drags between two points, given as fractions of the photo under review. */
-export async function dragOverPhoto({ page, t }, start, end) {
+/** Converts a point in fractions of the photo under review to page coordinates. */
+async function getPhotoCoordinates({ page, t }, { x, y }) {
   const box = await page.getByLabel(t('capture:review.photo'), { exact: true }).boundingBox();
-  await page.mouse.move(box.x + start.x * box.width, box.y + start.y * box.height);
-  await page.mouse.down();
-  await page.mouse.move(box.x + end.x * box.width, box.y + end.y * box.height, { steps: 6 });
-  await page.mouse.up();
+  return [box.x + x * box.width, box.y + y * box.height];
+}
+
+export async function dragOverPhoto(device, start, end) {
+  const { mouse } = device.page;
+  await mouse.move(...(await getPhotoCoordinates(device, start)));
+  await mouse.down();
+  await mouse.move(...(await getPhotoCoordinates(device, end)), { steps: 6 });
+  await mouse.up();
+}
+
+export async function tapPhoto(device, point) {
+  await device.page.mouse.click(...(await getPhotoCoordinates(device, point)));
 }
 
 /** Returns a slot's files with their bytes, once the device is back on DocumentDetail and the server has them. */

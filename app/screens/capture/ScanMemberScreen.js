@@ -11,29 +11,44 @@ import { ReadFailure } from './reads/ReadFailure.js';
 import { useReadAvailability } from './reads/useReadAvailability.js';
 import { useTemporaryPhotos } from './useTemporaryPhotos.js';
 
+const FRONT_INDEX = 0;
+const BACK_INDEX = 1;
 const CARD_OPTIONS = { ...getCaptureOptions(RESIDENCE_CARD), isMultiple: false, acceptsPdf: false };
 
 /**
- * Starts a new family member from their residence card. The photos are read and then discarded.
+ * Starts a new family member from both sides of their residence card, which are kept for that member's next case.
  *
  * @param {{ navigation: object }} props
  * @returns {import('react').ReactNode}
  */
 export function ScanMemberScreen({ navigation }) {
   const { t } = useTranslation('capture');
-  const { temporaryFiles } = useServices().platform;
+  const { platform, scannedCards } = useServices();
   const { blocker } = useReadAvailability();
   const [photos, setPhotos] = useTemporaryPhotos([]);
-  const [capturedPageIndex, setCapturedPageIndex] = useState(0);
+  const [capturedPageIndex, setCapturedPageIndex] = useState(FRONT_INDEX);
+  const [backAnswer, setBackAnswer] = useState();
   // Once the camera has opened, a lost connection must not discard the photo under review.
   const [hasStarted, setHasStarted] = useState(false);
   if (!blocker && !hasStarted) setHasStarted(true);
-  const openMemberForm = (readFields) => navigation.replace('MemberEdit', { readFields });
+
+  function openMemberForm({ readFields, acceptedValues } = {}) {
+    const [front, back] = photos.map(({ file }) => file);
+    // One side alone would pass the check as the whole card.
+    if (back) scannedCards.setPendingScan([{ ...front, readFields }, back]);
+    navigation.replace('MemberEdit', { readFields: acceptedValues, hasPendingScan: Boolean(back) });
+  }
+
+  function openCamera(pageIndex) {
+    // The confirmation offers the back only after the user has said that it shows a newer address.
+    if (pageIndex === BACK_INDEX) setBackAnswer('yes');
+    setCapturedPageIndex(pageIndex);
+  }
 
   async function keepPhoto(file) {
-    const uri = await temporaryFiles.writeJpeg(file.bytes);
-    const photo = { id: uri, uri, size: getPhotoSize(file), readBytes: async () => file.bytes };
-    setPhotos([...photos.slice(0, capturedPageIndex), photo]);
+    const uri = await platform.temporaryFiles.writeJpeg(file.bytes);
+    const photo = { id: uri, uri, file, size: getPhotoSize(file), readBytes: async () => file.bytes };
+    setPhotos([...photos.slice(0, capturedPageIndex), photo, ...photos.slice(capturedPageIndex + 1)]);
   }
 
   if (blocker && !hasStarted) {
@@ -46,11 +61,14 @@ export function ScanMemberScreen({ navigation }) {
   if (capturedPageIndex !== null) {
     return (
       <CaptureFlow
-        title={t('scanMember')}
+        key={capturedPageIndex}
+        title={t(capturedPageIndex === BACK_INDEX ? 'read.back.capture' : 'scanMember')}
         options={CARD_OPTIONS}
         firstPageIndex={capturedPageIndex}
         onSave={keepPhoto}
-        onFinish={() => setCapturedPageIndex(null)}
+        onFinish={() =>
+          setCapturedPageIndex(capturedPageIndex === FRONT_INDEX && !photos[BACK_INDEX] ? BACK_INDEX : null)
+        }
         onCancel={photos.length > 0 ? () => setCapturedPageIndex(null) : undefined}
       />
     );
@@ -59,9 +77,9 @@ export function ScanMemberScreen({ navigation }) {
     <ReadConfirmation
       photos={photos}
       member={{}}
-      initialBackAnswer={photos.length > 1 ? 'yes' : undefined}
-      onCapture={setCapturedPageIndex}
-      onConfirm={({ acceptedValues }) => openMemberForm(acceptedValues)}
+      initialBackAnswer={backAnswer}
+      onCapture={openCamera}
+      onConfirm={openMemberForm}
       onType={() => openMemberForm()}
     />
   );

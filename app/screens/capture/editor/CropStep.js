@@ -31,6 +31,12 @@ function dragCorner({ crop, grabPoint }, point) {
   ]);
 }
 
+function moveNearestCorner(crop, point) {
+  const getNearestEnd = (start, length, position) => (position < start + length / 2 ? start : start + length);
+  const grabPoint = { x: getNearestEnd(crop.x, crop.width, point.x), y: getNearestEnd(crop.y, crop.height, point.y) };
+  return dragCorner({ crop, grabPoint }, point);
+}
+
 /**
  * Crops a photo. The frame starts around the document that the quality check found.
  *
@@ -71,6 +77,7 @@ export function CropStep({ draft, isBusy, errorText, onApply }) {
                 dragStart.current = { crop, grabPoint };
               }}
               onMove={(point) => setCrop(dragCorner(dragStart.current, point))}
+              onTap={(point) => setCrop(moveNearestCorner(crop, point))}
             />
           </>
         )}

@@ -12,6 +12,7 @@ import { StageOverlay } from '../stage/StageOverlay.js';
 import { Toolbar, ToolButton } from '../stage/Toolbar.js';
 import { FRAME_FRACTION } from '../camera/CameraOverlay.js';
 import { StageImage } from '../stage/StageImage.js';
+import { createTapGesture } from './DragSurface.js';
 import { ReviewFooter } from './ReviewFooter.js';
 
 const WHOLE_IMAGE = { x: 0, y: 0, width: 1, height: 1 };
@@ -20,7 +21,10 @@ const ZOOM_STEP = 1.12;
 function FaceFrame({ uri, crop, size, onAdjust }) {
   const width = size.width / crop.width;
   const height = size.height / crop.height;
-  const gesture = Gesture.Simultaneous(
+  const tap = createTapGesture(({ x, y }) =>
+    onAdjust({ offsetX: x / size.width - 0.5, offsetY: y / size.height - 0.5 }),
+  );
+  const panAndPinch = Gesture.Simultaneous(
     Gesture.Pan()
       .runOnJS(true)
       .averageTouches(true)
@@ -33,7 +37,7 @@ function FaceFrame({ uri, crop, size, onAdjust }) {
   );
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={Gesture.Race(panAndPinch, tap)}>
       <View testID="face-frame" collapsable={false} style={{ ...size, overflow: 'hidden' }}>
         <StageImage uri={uri} style={{ width, height, left: -crop.x * width, top: -crop.y * height }} />
         <StageOverlay size={size}>
@@ -45,7 +49,8 @@ function FaceFrame({ uri, crop, size, onAdjust }) {
 }
 
 /**
- * Pans and zooms a face photo under the head guide. A photo from the camera starts as the viewfinder framed it.
+ * Pans and zooms a face photo under the head guide; a tap centres the tapped point.
+ * A photo from the camera starts as the viewfinder framed it.
  *
  * @param {import('./ReviewFooter.js').ReviewProps} props
  * @returns {import('react').ReactNode}

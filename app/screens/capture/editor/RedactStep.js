@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Rect } from 'react-native-svg';
+import { Circle, Rect } from 'react-native-svg';
 import { Button, InlineError, Screen, Text } from '../../../components/index.js';
 import { getBoundingRectangle, scaleRectangle } from '../../../services/documents/rectangles.js';
 import { Stage } from '../stage/Stage.js';
@@ -12,9 +12,10 @@ import { DragSurface } from './DragSurface.js';
 
 /** A fraction of the photo. It lets a straight stroke along a number cover one line of print. */
 const STROKE_MARGIN = 0.012;
+const CORNER_MARKER_RADIUS = 6;
 
 /**
- * Lets the user drag black boxes over the numbers that must not be stored.
+ * Lets the user draw black boxes over the numbers that must not be stored, by a drag or by taps on opposite corners.
  *
  * @param {import('../CaptureFlow.js').StepProps & { onApply: (areas: import('../../../platform/types.js').Rectangle[]) => void }} props
  * @returns {import('react').ReactNode}
@@ -22,11 +23,18 @@ const STROKE_MARGIN = 0.012;
 export function RedactStep({ draft, isBusy, errorText, onApply }) {
   const { t } = useTranslation('capture');
   const [areas, setAreas] = useState([]);
+  const [tappedCorner, setTappedCorner] = useState(null);
   const dragStart = useRef(null);
 
   function resizeArea(point) {
     const { earlierAreas, startPoint } = dragStart.current;
     setAreas([...earlierAreas, getBoundingRectangle([startPoint, point], STROKE_MARGIN)]);
+    setTappedCorner(null);
+  }
+
+  function addCorner(point) {
+    if (tappedCorner) setAreas([...areas, getBoundingRectangle([tappedCorner, point], STROKE_MARGIN)]);
+    setTappedCorner(tappedCorner ? null : point);
   }
 
   return (
@@ -62,6 +70,16 @@ export function RedactStep({ draft, isBusy, errorText, onApply }) {
                   stroke={STAGE_COLORS.primary}
                 />
               ))}
+              {tappedCorner && (
+                <Circle
+                  cx={tappedCorner.x * size.width}
+                  cy={tappedCorner.y * size.height}
+                  r={CORNER_MARKER_RADIUS}
+                  fill={STAGE_COLORS.primary}
+                  stroke={STAGE_COLORS.background}
+                  strokeWidth={2}
+                />
+              )}
             </StageOverlay>
             <DragSurface
               size={size}
@@ -69,6 +87,7 @@ export function RedactStep({ draft, isBusy, errorText, onApply }) {
                 dragStart.current = { earlierAreas: areas, startPoint };
               }}
               onMove={resizeArea}
+              onTap={addCorner}
             />
           </>
         )}
@@ -77,8 +96,8 @@ export function RedactStep({ draft, isBusy, errorText, onApply }) {
         <ToolButton
           icon="undo-2"
           label={t('redact.undo')}
-          isDisabled={isBusy || areas.length === 0}
-          onPress={() => setAreas(areas.slice(0, -1))}
+          isDisabled={isBusy || (areas.length === 0 && !tappedCorner)}
+          onPress={() => (tappedCorner ? setTappedCorner(null) : setAreas(areas.slice(0, -1)))}
         />
       </Toolbar>
     </Screen>
