@@ -43,6 +43,12 @@ await registerRuleExamples('family-visit', [
     triggerValue: '',
     nearMissValue: 'home',
   }),
+  {
+    name: 'a parent’s birth year in Bikram Sambat',
+    expected: 'warning ancestor_younger visitors.hung.birthDate',
+    trigger: { applicant: { birthDate: '2018-11-25' } },
+    nearMiss: { applicant: { birthDate: '1976-03-08' } },
+  },
   createExample('a stay of 91 days', 'error visit_too_long stayDayCount', {
     fieldKey: 'stayDayCount',
     triggerValue: '91',

@@ -1,6 +1,7 @@
 import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule, hasAnswer, listAnswers } from '../../check/ruleFactories.js';
 import { addDays } from '../../dates/calendarDates.js';
 import { MAX_VISIT_DAY_COUNT } from '../../limits.js';
+import { ANCESTOR_AGE_RULE } from './ancestorAgeRule.js';
 import { DOCUMENT_LIST_URL, VISA_FORM_SOURCE } from './sources.js';
 
 /** @typedef {import('../../check/types.js').Rule} Rule */
@@ -195,4 +196,10 @@ const DECLARATION_RULE = createAnswerRule({
   },
 });
 
-export const VISIT_RULES = [STAY_LENGTH_RULE, VISITOR_PASSPORT_RULE, KINSHIP_DEGREE_RULE, DECLARATION_RULE];
+export const VISIT_RULES = [
+  STAY_LENGTH_RULE,
+  VISITOR_PASSPORT_RULE,
+  KINSHIP_DEGREE_RULE,
+  ANCESTOR_AGE_RULE,
+  DECLARATION_RULE,
+];
