@@ -95,3 +95,11 @@ test('a tax certificate brings its answers into the case that reuses it', () => 
 
   assert.equal(values['documents.sponsor-tax-certificates.taxYear'], '2026');
 });
+
+test('a marriage date suggests married before the spouse is in Family', async () => {
+  const { caseInput } = await loadScenario('permanent-spouse');
+
+  const values = resolveValues({ ...caseInput, sponsor: null, relatives: [] }, { marriageDate: '2020-02-29' });
+
+  assert.equal(values.maritalStatus, 'married');
+});

@@ -23,6 +23,21 @@ import { loadScenario, SCENARIO_NAMES } from '../support/scenarios.js';
 
 const SEED = 20270108;
 
+// One set of resources serves every scenario, since creating it parses the postal table.
+const fileBytesById = new Map();
+const resources = { ...(await createExportResources(fileBytesById)), fontSet };
+
+/** Loads a scenario, and registers its files under ids that no other scenario has. */
+async function loadCaseInput(scenarioName) {
+  const { caseInput, fileBytes } = await loadScenario(scenarioName);
+  const getUniqueId = (fileId) => `${scenarioName}/${fileId}`;
+  for (const [fileId, bytes] of fileBytes) fileBytesById.set(getUniqueId(fileId), bytes);
+  return {
+    ...caseInput,
+    documents: caseInput.documents.map((document) => ({ ...document, fileId: getUniqueId(document.fileId) })),
+  };
+}
+
 async function layoutPages(caseInput) {
   const { entries } = await layoutManifest(resolveCase(caseInput), fontSet);
   return entries.flatMap((entry) => entry.pages ?? []);
@@ -54,9 +69,8 @@ async function assertOfficeCopyIsBuilt(resolvedCase, resources) {
 for (const [scenarioIndex, scenarioName] of SCENARIO_NAMES.entries()) {
   // Scenarios share their first sections, so one seed would repeat the same edits in each.
   const seed = SEED + scenarioIndex;
-  const { caseInput, fileBytes } = await loadScenario(scenarioName);
+  const caseInput = await loadCaseInput(scenarioName);
   const resolvedCase = resolveCase(caseInput);
-  const resources = { ...(await createExportResources(fileBytes)), fontSet };
   const changedCaseArbitrary = fc.oneof(createVariedCaseArbitrary(caseInput), createDamagedCaseArbitrary(caseInput));
 
   test(`${scenarioName}: the self-kept copy has one readable file per document`, async () => {

@@ -1,7 +1,7 @@
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { getProcedure } from '@sorotta/domain/procedures/index.js';
-import { listSampleValues } from './randomCases.js';
-import { changeCase, setFieldValue } from './scenarios.js';
+import { addRow, listSampleValues } from './randomCases.js';
+import { setFieldValue } from './scenarios.js';
 
 const MAX_SHORT_LIST_LENGTH = 8;
 const MAX_VALUE_COUNT = 40;
@@ -21,9 +21,7 @@ const listManyValues = (item) => listSampleValues(item).slice(0, MAX_VALUE_COUNT
 
 /** Lists the inputs that differ from `caseInput` by one answer to a field, or by one new row of a group. */
 function listNeighbours(caseInput, item, listValues) {
-  if (item.group) {
-    return [changeCase(caseInput, { answers: { [`${item.fieldKey}.999.${item.group.columns[0].key}`]: 'x' } })];
-  }
+  if (item.group) return [addRow(caseInput, item)];
   return listValues(item)
     .filter((value) => value !== item.rawValue)
     .map((value) => setFieldValue(caseInput, item, value));

@@ -1,7 +1,7 @@
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import fc from 'fast-check';
-import { setFieldValue } from './scenarios.js';
+import { changeCase, setFieldValue } from './scenarios.js';
 
 const SAMPLE_VALUES = {
   text: ['Łódź 辽宁 𠮷田', '長い名称'.repeat(30), '=1+1, "x"'],
@@ -46,6 +46,13 @@ export function listSampleValues({ field, options }) {
   return options?.map((option) => option.value) ?? SAMPLE_VALUES[field.type];
 }
 
+/** Returns a copy of `caseInput` with one more row in a resolved group, of which only the first cell is answered. */
+export function addRow(caseInput, { fieldKey, group }) {
+  const [field] = group.columns;
+  const [value = 'x'] = listSampleValues({ field, options: field.options }) ?? [];
+  return changeCase(caseInput, { answers: { [`${fieldKey}.999.${field.key}`]: value } });
+}
+
 function listFields(caseInput) {
   return [...resolveCase(caseInput).fields.values()];
 }
@@ -82,7 +89,8 @@ export function createDamagedCaseArbitrary(caseInput) {
 }
 
 /** Supplies the answer or document that `error` reports as missing. Any other error stays. */
-function supplyMissingItem(caseInput, { code, fieldKey, docCode }, { fields }) {
+function supplyMissingItem(caseInput, { code, fieldKey, docCode }, { fields, groups }) {
+  if (code === 'field_required' && groups.has(fieldKey)) return addRow(caseInput, groups.get(fieldKey));
   if (code === 'field_required') {
     const field = fields.get(fieldKey);
     return setFieldValue(caseInput, field, listSampleValues(field)[0]);

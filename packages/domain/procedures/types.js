@@ -10,6 +10,7 @@
  * @property {string} code
  * @property {'renewal' | 'change' | 'sponsor' | 'visit' | 'permanent'} group
  * @property {boolean} [isCardProcedure] Listed in the second section of the Renewal group.
+ * @property {boolean} [isNotice] Ends when it is filed, with no decision and no new card.
  * @property {LocalizedText} title A short name, such as "Engineer renewal".
  * @property {string} officialName The Japanese name to point to at a counter.
  * @property {LocalizedText} summary Who it is for.

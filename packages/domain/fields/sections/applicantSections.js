@@ -11,7 +11,8 @@ import { isMinor } from './representativeSection.js';
 
 function suggestMaritalStatus(context) {
   const otherMembers = [context.applicant, ...context.family].filter(({ id }) => id !== context.person.id);
-  if (findSpouse(context.person, otherMembers)) return 'married';
+  // marriageDate is resolved after this field, so its stored answer is read.
+  if (context.input.answers.marriageDate || findSpouse(context.person, otherMembers)) return 'married';
   return isMinor(context) ? 'single' : undefined;
 }
 

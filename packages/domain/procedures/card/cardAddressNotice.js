@@ -100,6 +100,7 @@ const FORM_SECTIONS = [HOLDER_SECTION, CARD_SECTION, MOVE_SECTION, NEW_ADDRESS_S
 export const CARD_ADDRESS_NOTICE = {
   ...CARD_TERMS,
   code: 'card-address-notice',
+  isNotice: true,
   title: {
     ja: '住所の届出',
     en: 'Report a new address',

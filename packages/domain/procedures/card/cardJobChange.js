@@ -61,6 +61,7 @@ const RESIDENCE_CARD_COPY = {
 export const CARD_JOB_CHANGE = {
   ...CARD_TERMS,
   code: 'card-job-change',
+  isNotice: true,
   title: {
     ja: '退職・転職の届出',
     en: 'Report a job change',

@@ -46,7 +46,10 @@ export const PERMANENT_SPOUSE = createPermanentProcedure({
   getTaxYearCount: () => TAX_YEARS,
   documents: [
     HOME_MARRIAGE_CERTIFICATE,
-    { ...SPOUSE_FAMILY_REGISTER, isVisible: ({ sponsor }) => isJapanese(sponsor) },
+    {
+      ...SPOUSE_FAMILY_REGISTER,
+      isVisible: ({ applicant, sponsor }) => (sponsor ? isJapanese(sponsor) : applicant.status === 'spouseOfJapanese'),
+    },
   ],
   rules: MARRIAGE_RULES,
 });
