@@ -12,6 +12,7 @@ export const scenes = [
     },
     prepare: openHome,
   },
+  { name: 'offline', account: { members: TEST_MEMBERS }, prepare: (device) => device.setOffline(true) },
   { name: 'procedures', prepare: (device) => device.navigate('ProcedurePicker', { group: 'renewal' }) },
   {
     name: 'member-procedures',

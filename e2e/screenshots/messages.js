@@ -66,6 +66,15 @@ const preparations = {
     await navigate('Offices');
     await page.getByTestId('office-card-lawyer').waitFor();
   },
+  async 'offices-error'({ page, navigate }) {
+    await page.route('**/offices', (route) => route.abort());
+    await navigate('Offices');
+  },
+  async 'advisor-paid'(device, { server }) {
+    await server.grantPlan(device.account.accountId, '2028-01-07');
+    await device.navigate('Tabs', { screen: 'Plan' });
+    await openThread(device, 'advisor');
+  },
   async consent({ page, navigate }) {
     await navigate('Offices');
     await page.getByTestId('office-card-lawyer').click();

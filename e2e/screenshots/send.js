@@ -39,6 +39,14 @@ const preparations = {
     await openSend(device);
   },
   received: openAdvancedCase,
+  async locked(device, harness) {
+    await openAdvancedCase(device, harness, { state: 'filed' });
+    await openSend(device);
+  },
+  async 'locked-form'(device, harness) {
+    await openAdvancedCase(device, harness, { state: 'filed' });
+    await device.navigate('Form', { caseId: device.account.caseId, fieldKey: 'postalCode' });
+  },
   granted: (device, harness) =>
     openAdvancedCase(device, harness, { state: 'filed' }, { state: 'decided', outcome: 'granted' }),
   denied: (device, harness) =>

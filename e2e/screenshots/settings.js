@@ -33,6 +33,17 @@ export const scenes = [
     },
   },
   {
+    name: 'identity-code',
+    prepare: (device) => device.navigate('IdentityCode', { channel: 'phone', recipient: '+819012345678' }),
+  },
+  {
+    name: 'devices-loading',
+    async prepare(device) {
+      await device.page.route('**/sessions', () => {});
+      await device.navigate('Devices');
+    },
+  },
+  {
     name: 'devices-error',
     async prepare(device) {
       await device.page.route('**/sessions', (route) => route.abort());

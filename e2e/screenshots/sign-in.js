@@ -4,6 +4,10 @@ export const scenes = [
   { name: 'start', account: null },
   { name: 'offline', account: null, prepare: (device) => device.setOffline(true) },
   {
+    name: 'expired',
+    prepare: ({ page }) => page.evaluate(() => globalThis.sorotta.services.auth.handleUnauthorized({})),
+  },
+  {
     name: 'wrong-code',
     account: null,
     async prepare(device, { server }) {

@@ -21,6 +21,7 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { BillingButton } from './BillingButton.js';
 import { QuotaMeter } from './QuotaMeter.js';
 
@@ -34,12 +35,15 @@ const BENEFITS = [
 function TierSummary({ account: { tier, vipUntil } }) {
   const { t } = useTranslation('plan');
   const language = useLanguage();
+  const { isLargeText } = useLayout();
   const isPaid = tier === 'vip';
   return (
     <XStack alignItems="center" gap="$lg">
-      <YStack padding={14} borderRadius="$large" backgroundColor="$divider">
-        <Icon name={isPaid ? 'sparkles' : 'badge-check'} size={28} color="$primary" />
-      </YStack>
+      {!isLargeText && (
+        <YStack padding={14} borderRadius="$large" backgroundColor="$divider">
+          <Icon name={isPaid ? 'sparkles' : 'badge-check'} size={28} color="$primary" />
+        </YStack>
+      )}
       <YStack flex={1} gap={2}>
         <Text testID="plan-tier" variant="title">
           {t(`tier.${tier}`)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Chip, Text, XStack, YStack } from '../../../components/index.js';
 import { ShootingExample } from '../../../components/samples/ShootingExample.js';
+import { useLayout } from '../../../theme/useLayout.js';
 
 const DOCUMENT_EXAMPLES = ['goodDocument', 'tilt', 'dark', 'finger', 'corner'];
 const FACE_EXAMPLES = ['goodFace', 'covering', 'background'];
@@ -14,14 +15,15 @@ const FACE_EXAMPLES = ['goodFace', 'covering', 'background'];
 export function ShootingGuideSheet({ isFace, isOpen, onClose }) {
   const { t } = useTranslation('capture');
 
+  const { isLargeText } = useLayout();
   return (
     <BottomSheet isOpen={isOpen} title={t('guide.title')} onClose={onClose}>
       {(isFace ? FACE_EXAMPLES : DOCUMENT_EXAMPLES).map((name, index) => (
-        <XStack key={name} alignItems="center" gap="$md">
+        <XStack key={name} flexWrap="wrap" alignItems="center" gap="$md">
           <YStack borderRadius="$input" overflow="hidden">
             <ShootingExample name={name} width={128} />
           </YStack>
-          <YStack flex={1} gap="$xs">
+          <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap="$xs">
             <Chip
               tone={index === 0 ? 'primary' : 'error'}
               icon={index === 0 ? 'check' : 'x'}

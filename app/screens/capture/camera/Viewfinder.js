@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, IconButton, Text, Touchable, XStack, YStack } from '../../../components/index.js';
 import { SampleImage } from '../../../components/samples/SampleImage.js';
 import { SPACE } from '../../../theme/tokens.js';
+import { useLayout } from '../../../theme/useLayout.js';
 import { getPageLabelKey } from '../captureOptions.js';
 import { ImportStatus } from '../import/ImportStatus.js';
 import { NoticeArea } from '../stage/NoticeArea.js';
@@ -78,6 +79,7 @@ export function Viewfinder({
   const { t } = useTranslation('capture');
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
+  const { isLargeText } = useLayout();
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -96,7 +98,7 @@ export function Viewfinder({
         paddingHorizontal="$lg"
         backgroundColor={STAGE_COLORS.background}
       >
-        {options.sampleImage && <SampleImage name={options.sampleImage} size={60} />}
+        {options.sampleImage && !isLargeText && <SampleImage name={options.sampleImage} size={60} />}
         <YStack flex={1} aria-live="polite">
           <Text variant="strong" color={STAGE_COLORS.color}>
             {t(getPageLabelKey(options.shape, pageIndex), { number: pageIndex + 1 })}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ListCard, Screen, SkeletonList, Text, XStack } from '../../../components/index.js';
 import { compareReadFields } from '../../../services/documents/photoReads.js';
+import { useLayout } from '../../../theme/useLayout.js';
 import { ZoomablePhoto } from '../stage/ZoomablePhoto.js';
 import { BackAddressQuestion } from './BackAddressQuestion.js';
 import { getFailureReason, ReadFailure } from './ReadFailure.js';
@@ -45,6 +46,7 @@ export function ReadConfirmation({
 }) {
   const { t } = useTranslation('capture');
   const { quotaText } = useReadAvailability();
+  const { isLargeText } = useLayout();
   const [backAnswer, setBackAnswer] = useState(initialBackAnswer);
   const [nameSplit, setNameSplit] = useState();
   const [selections, setSelections] = useState({});
@@ -74,9 +76,12 @@ export function ReadConfirmation({
       ))}
     </XStack>
   );
+  // Large text needs the height, so the photo scrolls with it.
+  const headerContent = !isLargeText && photoHeader;
   if (!frontRead.data) {
     return (
-      <Screen {...screenProps} headerContent={photoHeader}>
+      <Screen {...screenProps} headerContent={headerContent}>
+        {isLargeText && photoHeader}
         <Banner icon="scan-line" title={t('read.reading')} />
         <SkeletonList rowCount={4} />
       </Screen>
@@ -99,7 +104,7 @@ export function ReadConfirmation({
   return (
     <Screen
       {...screenProps}
-      headerContent={photoHeader}
+      headerContent={headerContent}
       footer={
         <>
           <Text variant="secondary" textAlign="center">
@@ -114,6 +119,7 @@ export function ReadConfirmation({
         </>
       }
     >
+      {isLargeText && photoHeader}
       {asksAboutBack && (
         <BackAddressQuestion
           answer={backAnswer}
