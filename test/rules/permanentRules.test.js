@@ -119,3 +119,18 @@ await registerRuleExamples('permanent-highly-skilled', [
     nearMiss: { answers: { pastPointsJapaneseLevel: 'none', pointsRoute: '70' } },
   },
 ]);
+
+await registerRuleExamples('permanent-spouse', [
+  {
+    name: 'a list of relatives with no parent or sibling',
+    expected: 'warning parents_and_siblings_unlisted otherRelatives',
+    trigger: { answers: { 'otherRelatives.001.relativeKinship': 'child' } },
+    nearMiss: { answers: { 'otherRelatives.001.relativeKinship': 'olderSister' } },
+  },
+  {
+    name: 'a Japanese spouse with no name in Japanese',
+    expected: 'error field_required sponsor.nameKanji',
+    trigger: { sponsor: { nameKanji: '' } },
+    nearMiss: { applicant: { nameKanji: '' } },
+  },
+]);

@@ -7,10 +7,10 @@ const FIRST_MONTH_OF_NEW_CERTIFICATES = 7;
 
 const TAX_YEAR_NAME = {
   ja: '令和{eraYear}年度',
-  en: 'tax year {year} (令和{eraYear}年度)',
-  vi: 'năm thuế {year} (令和{eraYear}年度)',
-  zh: '{year}年度（令和{eraYear}年度）',
-  ne: 'कर वर्ष {year} (令和{eraYear}年度)',
+  en: 'tax year {year}, 令和{eraYear}年度',
+  vi: 'năm thuế {year}, 令和{eraYear}年度',
+  zh: '{year}年度・令和{eraYear}年度',
+  ne: 'कर वर्ष {year}, 令和{eraYear}年度',
 };
 
 /**

@@ -12,7 +12,7 @@ export const OCCUPATION_OPTIONS = [
       en: 'Dispatched employee',
       vi: 'Nhân viên phái cử',
       zh: '派遣员工',
-      ne: 'डिस्प्याच (डिस्प्याच) कर्मचारी',
+      ne: 'डिस्प्याच (हाकेन) कर्मचारी',
     },
   },
   { value: 'cook', label: { ja: '調理師', en: 'Cook', vi: 'Đầu bếp', zh: '厨师', ne: 'कुक' } },

@@ -47,7 +47,7 @@ export const EMPLOYER_SECTION = {
         },
         {
           value: 'dispatched',
-          label: { ja: '派遣', en: 'Dispatched', vi: 'Phái cử', zh: '派遣', ne: 'डिस्प्याच (डिस्प्याच)' },
+          label: { ja: '派遣', en: 'Dispatched', vi: 'Phái cử', zh: '派遣', ne: 'डिस्प्याच (हाकेन)' },
         },
       ],
     },

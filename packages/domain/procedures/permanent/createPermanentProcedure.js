@@ -52,10 +52,13 @@ import { createConditionRule, PERMANENT_RULES } from './rules.js';
 
 // The table of relatives prints these, so the sponsor's own section only feeds the check.
 const SPOUSE_FIELDS = [
+  MEMBER_FIELDS.sex,
   SPONSOR_KINSHIP_FIELD,
   MEMBER_FIELDS.nationality,
+  MEMBER_FIELDS.nameKanji,
   MEMBER_FIELDS.status,
   ...HOME_ADDRESS_FIELDS,
+  MEMBER_FIELDS.phone,
 ].map((field) => ({ ...field, isPrinted: false }));
 const SPOUSE_SECTIONS = createSponsorSections({ title: COMMON_LABELS.spouse, fields: SPOUSE_FIELDS });
 const SUPPORTER_SECTIONS = createSponsorSections({

@@ -5,6 +5,7 @@ import { overrideFields } from '../../fields/sections/overrideFields.js';
 import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
 import { createSponsorChoiceSection } from '../../fields/sections/sponsorSection.js';
 import { suggestEmployed, SUPPORTER_SECTION, SUPPORTER_WORK_SECTION } from '../../fields/sections/supporterSections.js';
+import { isJapanese } from '../../members/memberTraits.js';
 import { interpolateText } from '../../text/localizedText.js';
 
 /** @typedef {import('../../fields/types.js').Section} Section */
@@ -103,6 +104,17 @@ const SPONSOR_RESIDENCE_OVERRIDES = {
   stayExpiry: { isRequired: hasStatus },
 };
 
+const SPONSOR_KANJI_NAME_OVERRIDE = {
+  isRequired: ({ person }) => isJapanese(person),
+  hint: {
+    ja: '日本人は戸籍のとおりに入力します。それ以外の方は、旅券か在留カードにある場合だけです。',
+    en: 'For a Japanese national, as in the family register. For others, only if the passport or card shows one.',
+    vi: 'Với người Nhật, ghi đúng như hộ tịch. Với người khác, chỉ ghi khi có trên hộ chiếu hoặc thẻ cư trú.',
+    zh: '日本人请按户籍填写。其他人仅在护照或在留卡上有记载时填写。',
+    ne: 'जापानी नागरिकको कोसेकीमा जस्तै लेख्नुहोस्। अरूको राहदानी वा कार्डमा भए मात्र।',
+  },
+};
+
 /** The check compares this address with the applicant's, and the guarantor's address is suggested from it. */
 export const UNPRINTED_ADDRESS_FIELDS = HOME_ADDRESS_FIELDS.map((field) => ({ ...field, isPrinted: false }));
 
@@ -121,7 +133,7 @@ export function createSponsorSections({ title, isVisible, isWorkVisible, fields 
     { ...createSponsorChoiceSection(title), isVisible },
     overrideFields(
       { ...SUPPORTER_SECTION, title: interpolateText(ABOUT_TITLE, { person: title }), isVisible, fields },
-      SPONSOR_RESIDENCE_OVERRIDES,
+      { ...SPONSOR_RESIDENCE_OVERRIDES, nameKanji: SPONSOR_KANJI_NAME_OVERRIDE },
     ),
     {
       ...SUPPORTER_WORK_SECTION,
