@@ -44,5 +44,5 @@ export async function renderScreen(subject, { params, services: givenServices, .
       </Stack.Navigator>
     </AppProviders>,
   );
-  return { services, getCurrentRoute: () => navigationRef.getCurrentRoute() };
+  return { services, getCurrentRoute: () => navigationRef.getCurrentRoute(), goBack: () => navigationRef.goBack() };
 }

@@ -3,6 +3,7 @@ import { useActions } from '../../hooks/useActions.js';
 import { useResolvedField } from '../../hooks/useResolvedCase.js';
 import { Banner } from '../Banner.js';
 import { AddressLookup } from './AddressLookup.js';
+import { AddSponsorButton } from './AddSponsorButton.js';
 import { FieldInput } from './FieldInput.js';
 import { toControlName, useCaseField } from './useCaseField.js';
 
@@ -56,6 +57,9 @@ export const CaseField = memo(function CaseField({ form, fieldKey, nextFieldKey,
           addressFieldKey={keyPrefix + field.addressKey}
           postalCode={inputProps.value}
         />
+      )}
+      {fieldKey === 'sponsorMemberId' && !form.isReadOnly && (
+        <AddSponsorButton options={options} onSelect={inputProps.onChange} />
       )}
     </FieldInput>
   );

@@ -43,6 +43,21 @@ test('gives a relative’s known value an input when opened at that field', asyn
   expect(getInput('Residence card number')).toHaveDisplayValue('EF23456789GH');
 });
 
+test('selects the sponsor who is added from the form', async () => {
+  const [sponsor, applicant] = TEST_MEMBERS;
+  const { services, goBack } = await renderScreen('Form', {
+    params: { caseId, fieldKey: 'sponsorMemberId' },
+    members: [applicant],
+    cases: [{ id: caseId, procedureCode: 'renewal-dependent', memberId: applicant.id }],
+  });
+
+  fireEvent.press(screen.getByTestId('add-sponsor'));
+  await act(async () => services.actions.saveMember({ ...sponsor, id: undefined }));
+  act(goBack);
+
+  expect(screen.getByRole('radio', { name: 'Nguyễn Văn An' })).toBeChecked();
+});
+
 test('opens at the first incomplete section, and moves on with Next section', async () => {
   await renderForm();
   expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Your request/);

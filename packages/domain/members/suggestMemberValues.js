@@ -1,16 +1,20 @@
 import { isJapanese } from './memberTraits.js';
 
-const HOUSEHOLD_PROPERTIES = ['nationality', 'postalCode', 'address', 'homeCountryAddress'];
+const ADDRESS_PROPERTIES = ['postalCode', 'address'];
+const ORIGIN_PROPERTIES = ['nationality', 'homeCountryAddress'];
 
-function listSharedProperties({ relation, kinship }) {
-  if (['spouse', 'child'].includes(relation)) return HOUSEHOLD_PROPERTIES;
-  if (relation !== 'other') return [];
-  return ['father', 'mother'].includes(kinship) ? ['nationality', 'homeCountryAddress'] : ['nationality'];
+/** In a household with a Japanese national, the holder's origin says nothing about another member's. */
+function listSharedProperties({ relation, kinship }, holder) {
+  if (['spouse', 'child'].includes(relation)) {
+    const hasJapaneseMember = isJapanese(holder) || holder.status === 'spouseOfJapanese';
+    return hasJapaneseMember ? ADDRESS_PROPERTIES : [...ADDRESS_PROPERTIES, ...ORIGIN_PROPERTIES];
+  }
+  if (relation !== 'other' || isJapanese(holder)) return [];
+  return ['father', 'mother'].includes(kinship) ? ORIGIN_PROPERTIES : ['nationality'];
 }
 
 /**
- * Returns the values that a new member usually shares with the account holder. A Japanese holder adds foreign
- * relatives, so that nationality is not suggested.
+ * Returns the values that a new member usually shares with the account holder.
  *
  * @param {{ relation?: string, kinship?: string }} relationship
  * @param {import('../cases/types.js').Member[]} members
@@ -19,8 +23,8 @@ function listSharedProperties({ relation, kinship }) {
 export function suggestMemberValues(relationship, members) {
   const holder = members.find((member) => member.relation === 'self') ?? {};
   return Object.fromEntries(
-    listSharedProperties(relationship)
-      .filter((property) => holder[property] && !(property === 'nationality' && isJapanese(holder)))
+    listSharedProperties(relationship, holder)
+      .filter((property) => holder[property])
       .map((property) => [property, holder[property]]),
   );
 }

@@ -35,13 +35,6 @@ export function createSponsorChoiceSection(title) {
         type: 'choice',
         isPrinted: false,
         label: title,
-        hint: {
-          ja: '一覧にいない場合は、先に「家族」に追加してください。',
-          en: 'If they are not listed, add them in Family first.',
-          vi: 'Nếu chưa có trong danh sách, hãy thêm vào mục Gia đình trước.',
-          zh: '如不在名单中，请先在“家人”中添加。',
-          ne: 'सूचीमा नभए पहिले परिवारमा थप्नुहोस्।',
-        },
         getOptions: (context) =>
           createMemberOptions(listFamilyInJapan(context).filter((person) => !isMinor({ ...context, person }))),
       },
