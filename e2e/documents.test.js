@@ -33,6 +33,22 @@ test('bad files are refused by name, and the good PDF beside them is kept whole'
   assert.ok(files[0].bytes.equals(twoPagePdf));
 });
 
+test('opens an imported PDF in the system viewer', async () => {
+  const device = await openEmptySlot('passport');
+  const { page } = device;
+  await pickFiles(page, { 'passport.pdf': twoPagePdf });
+  await page.getByRole('button', { name: 'passport.pdf' }).click();
+
+  const [viewer] = await Promise.all([
+    page.context().waitForEvent('page'),
+    pressButton(device, 'documents:file.openPdf'),
+  ]);
+
+  await viewer.waitForURL(/^blob:/);
+  const bytes = await page.evaluate(async (url) => (await fetch(url)).bytes(), viewer.url());
+  assert.ok(twoPagePdf.equals(bytes));
+});
+
 test('a PDF that may show a My Number is added only after the user confirms', async () => {
   const device = await openEmptySlot('residence-card');
 

@@ -30,7 +30,11 @@ test('acceptance check 3: postal code 12345 gives an inline error, and the basic
   assert.match(await page.getByTestId('field-postalCode').getByRole('alert').innerText(), /7 digits/);
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByTestId('case-row-Review').click();
-  assert.match(await page.getByTestId('review-screen').innerText(), /Postal code/);
+  await page.getByRole('heading', { name: '1 to fix' }).waitFor();
+  assert.match(
+    await page.getByTestId('review-screen').getByRole('button', { name: 'Postal code' }).innerText(),
+    /7 digits/,
+  );
 });
 
 test('acceptance check 4: a valid postal code shows its regional bureau in the guide', async () => {

@@ -143,6 +143,41 @@ test('opens the camera for a document that the office asks for', async () => {
   assert.ok((await phone.page.getByTestId('camera-screen').innerText()).includes(PASSPORT_NAME));
 });
 
+test('delivers a requested document that the procedure does not list', async () => {
+  const { phone, office } = await openSentCase('Case');
+  await phone.page.getByTestId('open-office-thread').click();
+  await office.page.getByTestId('request-document').click();
+  await office.page.getByTestId('field-docCode').getByRole('button').click();
+  await office.page.getByRole('dialog').getByText('Other papers', { exact: true }).click();
+  await office.page.getByTestId('field-text').getByRole('textbox').fill('Your certificate of leaving');
+  await office.page.getByTestId('submit-sheet').click();
+
+  await phone.page.getByTestId('add-requested-document').click();
+  await answerFileChooser(phone.page, { 'a.jpg': await drawPhoto() }, () =>
+    pressButton(phone, 'capture:chooseFromLibrary'),
+  );
+  await phone.page.getByTestId('accept-photo').click();
+  await phone.page.getByTestId('send-addition').click();
+
+  await office.page.getByTestId('added-file').waitFor();
+  assert.match(await office.page.getByTestId('case-file').first().innerText(), /Other papers/);
+});
+
+test('shows the office a warning that the applicant left', async () => {
+  const { phone, office } = await openSentCase('Case');
+  await phone.navigate('Form', { caseId: phone.account.caseId, fieldKey: 'homeCountryAddress' });
+  await phone.page.getByTestId('field-homeCountryAddress').getByRole('textbox').fill('');
+  await phone.navigate('Send', { caseId: phone.account.caseId });
+  await phone.page.getByTestId('send-correction').click();
+
+  await office.page.getByTestId('view-tab-check').click();
+
+  await office.page
+    .getByTestId('case-findings')
+    .getByText(/address is blank/)
+    .waitFor();
+});
+
 test('builds the office ZIP in the console', async () => {
   const { office } = await openSentCase('Case');
 

@@ -17,11 +17,11 @@ const NOTE_FIELD = {
  * An open sheet that posts one field and a note to `url` as a message: a quote, or a request for a document.
  *
  * @param {{ title: string, subtitle: string, url: string, field: import('../../components/fields/FieldsSheet.js').SheetField,
- *   parseValue: (value: string) => unknown, onClose: () => void,
+ *   parseValue?: (value: string) => unknown, onClose: () => void,
  *   findNoteError?: import('../../components/fields/FieldsSheet.js').SheetField['findError'] }} props
  * @returns {import('react').ReactNode}
  */
-export function StaffMessageSheet({ url, field, parseValue, findNoteError, ...sheetProps }) {
+export function StaffMessageSheet({ url, field, parseValue = String, findNoteError, ...sheetProps }) {
   const { t } = useTranslation('messages');
   const { api, platform } = useServices();
   // A retry repeats the id, so that a lost response does not post the message twice.

@@ -41,7 +41,8 @@ function useSendRequest(request) {
     onMutate: ({ fileCount }) => setProgress({ sentCount: 0, totalCount: fileCount }),
     onSuccess(result, { kind, fileCount }) {
       services.platform.haptics.playSuccess();
-      showToast(t(`events.submission.${kind}`, { count: fileCount }));
+      // A first send is confirmed by the screen that replaces this one.
+      if (kind !== 'set') showToast(t(`events.submission.${kind}`, { count: fileCount }));
     },
     onSettled: () => setProgress(null),
   });

@@ -11,7 +11,7 @@ import { getFailureReason } from './ReadFailure.js';
  */
 export function BackAddressQuestion({ answer, hasPhoto, backRead, onAnswer, onCapture }) {
   const { t } = useTranslation('capture');
-  const options = ['no', 'yes'].map((value) => ({ value, label: t(`common:${value}`) }));
+  const options = ['yes', 'no'].map((value) => ({ value, label: t(`common:${value}`) }));
   const needsAddress = answer === 'yes' && !backRead.isFetching && backRead.data?.documentType !== 'residenceCardBack';
   const reason = backRead.error ? getFailureReason(backRead.error) : 'unreadable';
 

@@ -13,11 +13,11 @@ async function enterDate(fieldKey, isoDate) {
   }
 }
 
-async function renderFiledCase() {
+async function renderFiledCase(procedureCode = COMPLETE_CASE.procedureCode) {
   const { services } = await renderScreen('Case', {
     params: { caseId: COMPLETE_CASE.id },
     members: TEST_MEMBERS,
-    cases: [COMPLETE_CASE],
+    cases: [{ ...COMPLETE_CASE, procedureCode }],
   });
   await pressButton('mark-filed');
   await enterDate('occurredOn', '2027-01-05');
@@ -31,6 +31,13 @@ test('shows the date on which the applicant filed alone, and no office milestone
 
   expect(screen.getByTestId('milestone-filed')).toHaveTextContent(/5 January 2027/);
   expect(screen.getByTestId('case-milestones')).not.toHaveTextContent(/office/i);
+});
+
+test('ends a notice when it is filed', async () => {
+  await renderFiledCase('card-address-notice');
+
+  expect(screen.queryByTestId('mark-decided')).toBeNull();
+  expect(screen.queryByText(/^(Decided|Decision)$/)).toBeNull();
 });
 
 test('refuses a decision dated before the filing', async () => {

@@ -1,5 +1,7 @@
 import { canTransition, CASE_STATE_ORDER } from '@sorotta/domain/cases/caseStates.js';
 import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
+import { OTHER_DOCUMENTS } from '@sorotta/domain/documents/templates/otherDocuments.js';
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +15,6 @@ import { MilestoneSheet } from '../../case/milestones/MilestoneSheet.js';
 import { StaffMessageSheet } from '../StaffMessageSheet.js';
 
 const DOCUMENT_LABEL = { ja: '書類', en: 'Paper', vi: 'Giấy tờ', zh: '材料', ne: 'कागजात' };
-const UNLISTED_OPTION = {
-  value: 'unlisted',
-  label: { ja: 'そのほかの書類', en: 'Another paper', vi: 'Giấy tờ khác', zh: '其他材料', ne: 'अरू कागजात' },
-};
 
 function NextMilestoneButton({ sharedCase: { caseId, procedureCode, state, milestones } }) {
   const { t } = useTranslation('console');
@@ -60,10 +58,11 @@ function NextMilestoneButton({ sharedCase: { caseId, procedureCode, state, miles
 function DocumentRequestButton({ sharedCase, resolvedCase }) {
   const { t } = useTranslation('console');
   const [isOpen, setIsOpen] = useState(false);
+  // Empty slots come first: a request is usually for a document that the set lacks.
   const slotOptions = resolvedCase.documentSlots
     .filter(({ template }) => template.kind === 'attachment')
+    .sort((first, second) => Math.sign(first.files.length) - Math.sign(second.files.length))
     .map(({ docCode, name }) => ({ value: docCode, label: name }));
-  const isUnlisted = (docCode) => docCode === UNLISTED_OPTION.value;
   return (
     <>
       <Button
@@ -79,9 +78,8 @@ function DocumentRequestButton({ sharedCase, resolvedCase }) {
           title={t('request.title')}
           subtitle={t('request.description')}
           url={`/shared-cases/${sharedCase.caseId}/document-requests`}
-          field={{ key: 'docCode', type: 'choice', label: DOCUMENT_LABEL, options: [...slotOptions, UNLISTED_OPTION] }}
-          parseValue={(docCode) => (isUnlisted(docCode) ? undefined : docCode)}
-          findNoteError={(text, { docCode }) => isUnlisted(docCode) && !text && t('request.nameRequired')}
+          field={{ key: 'docCode', type: 'choice', label: DOCUMENT_LABEL, options: slotOptions }}
+          findNoteError={(text, { docCode }) => docCode === OTHER_DOCUMENTS.code && !text && t('request.nameRequired')}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -118,7 +116,7 @@ export function CaseActions(props) {
   return (
     <XStack flexWrap="wrap" gap="$sm">
       <NextMilestoneButton {...props} />
-      <DocumentRequestButton {...props} />
+      {isCaseEditable(props.sharedCase) && <DocumentRequestButton {...props} />}
       <OfficeCopyButton {...props} />
     </XStack>
   );

@@ -47,6 +47,7 @@ export function CaseAnswers({ sharedCase: { submissions }, resolvedCase: { secti
               </Text>
               <Text selectable flex={1}>
                 {getDisplayValue(resolvedField, language)}
+                {resolvedField.field.type === 'yen' && ` ${t('fields:yen')}`}
               </Text>
               {correctedKeys.includes(resolvedField.fieldKey) && <Chip tone="warning" label={t('corrected')} />}
             </XStack>

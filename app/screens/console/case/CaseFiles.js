@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ListCard, ListRow, Section } from '../../../components/index.js';
 import { SampleImage } from '../../../components/samples/SampleImage.js';
 import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
+import { isPhoto } from '../../../services/documents/storedFiles.js';
 import { FileViewer } from './FileViewer.js';
 
 /**
- * A case's files in set order, with later additions marked. A file is fetched only when it is opened, because the
+ * A case's files in set order, after any later additions. A file is fetched only when it is opened, because the
  * server records each access.
  *
  * @param {import('./SharedCasePane.js').SharedCaseProps} props
@@ -17,9 +18,16 @@ export function CaseFiles({ sharedCase: { fileCount, addedFileCount, submissions
   const localize = useLocalizedText();
   const [openDocumentId, setOpenDocumentId] = useState(null);
   const addedIds = submissions.flatMap(({ addedDocumentIds }) => addedDocumentIds);
-  const files = documentSlots.flatMap((slot) =>
-    slot.files.map((document) => ({ document, slot, title: localize(slot.name) })),
-  );
+  const files = documentSlots
+    .flatMap((slot) =>
+      slot.files.map((document, index, { length }) => ({
+        document,
+        slot,
+        title: localize(slot.name) + (length > 1 ? ` (${index + 1})` : ''),
+        isAdded: addedIds.includes(document.id),
+      })),
+    )
+    .sort((first, second) => second.isAdded - first.isAdded);
   const openIndex = files.findIndex(({ document }) => document.id === openDocumentId);
 
   return (
@@ -32,22 +40,18 @@ export function CaseFiles({ sharedCase: { fileCount, addedFileCount, submissions
     >
       {files.length > 0 && (
         <ListCard>
-          {files.map(({ document, slot, title }) => (
+          {files.map(({ document, slot, title, isAdded }) => (
             <ListRow
               key={document.id}
               testID="case-file"
               leading={<SampleImage name={slot.template.sampleImage} size={44} />}
               title={title}
               subtitle={
-                document.mime === 'application/pdf'
-                  ? t('files.pdf', { count: document.pages })
-                  : t('messages:photo.label')
+                isPhoto(document)
+                  ? t('messages:photo.label')
+                  : `${t('files.pdf', { count: document.pages })} · ${document.fileName}`
               }
-              trailing={
-                addedIds.includes(document.id) && (
-                  <Chip testID="added-file" tone="info" label={t('send:changes.added')} />
-                )
-              }
+              trailing={isAdded && <Chip testID="added-file" tone="info" label={t('send:changes.added')} />}
               actionLabel={t('files.view')}
               paddingVertical={10}
               onPress={() => setOpenDocumentId(document.id)}

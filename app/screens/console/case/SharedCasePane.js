@@ -14,6 +14,7 @@ import { useSharedCase } from '../useConsoleQueries.js';
 import { CaseActions } from './CaseActions.js';
 import { CaseAnswers } from './CaseAnswers.js';
 import { CaseFiles } from './CaseFiles.js';
+import { CaseFindings } from './CaseFindings.js';
 import { CaseHistory } from './CaseHistory.js';
 
 /**
@@ -21,7 +22,7 @@ import { CaseHistory } from './CaseHistory.js';
  *   resolvedCase: import('@sorotta/domain/cases/types.js').ResolvedCase }} SharedCaseProps
  */
 
-const VIEWS = { files: CaseFiles, answers: CaseAnswers, history: CaseHistory };
+const VIEWS = { files: CaseFiles, answers: CaseAnswers, check: CaseFindings, history: CaseHistory };
 const COLUMN_PROPS = { alignSelf: 'center', width: '100%', maxWidth: 900, paddingHorizontal: '$xl' };
 
 // Staff read a file through its case, so each document carries the caseId.

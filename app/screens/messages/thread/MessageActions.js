@@ -1,3 +1,4 @@
+import { OTHER_DOCUMENTS } from '@sorotta/domain/documents/templates/otherDocuments.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { Button, Text, XStack } from '../../../components/index.js';
@@ -119,7 +120,9 @@ export function renderMessageActions(thread, message) {
     return null;
   }
   if (message.kind === 'documentRequest') {
-    return <AddDocumentButton caseId={message.details.caseId} docCode={message.details.docCode} />;
+    return (
+      <AddDocumentButton caseId={message.details.caseId} docCode={message.details.docCode ?? OTHER_DOCUMENTS.code} />
+    );
   }
   return message.id === thread.openQuoteId ? <AcceptQuoteButton thread={thread} /> : null;
 }
