@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useColor } from '../theme/useColors.js';
+import { useLayout } from '../theme/useLayout.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -25,6 +26,7 @@ export function Button({ label, variant = 'primary', icon, isCompact, isLoading 
     color,
     borderColor = 'transparent',
   } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const { isLargeText } = useLayout();
   const spinnerColor = useColor(color);
 
   return (
@@ -46,7 +48,7 @@ export function Button({ label, variant = 'primary', icon, isCompact, isLoading 
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={spinnerColor} />}
-      {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
       <Text variant={isCompact ? 'label' : 'strong'} color={color} textAlign="center">
         {label}
       </Text>

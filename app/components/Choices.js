@@ -35,7 +35,7 @@ export function SegmentedChoice({ label, options, value, onChange, isDisabled })
           flexGrow={1}
           flexBasis={isLargeText || options.length > MAX_EQUAL_SEGMENT_COUNT ? 'auto' : 0}
           minHeight={48}
-          paddingHorizontal="$sm"
+          paddingHorizontal="$xs"
           borderRadius="$input"
           onPress={() => {
             haptics.playSelection();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../theme/useLayout.js';
 import { Button } from './Button.js';
 import { Illustration } from './Illustration.js';
 import { YStack } from './Stacks.js';
@@ -12,6 +13,7 @@ import { Text } from './Text.js';
  * @returns {import('react').ReactNode}
  */
 export function EmptyState({ illustration = 'documents', title, message, actionLabel, onAction, children, ...props }) {
+  const { isLargeText } = useLayout();
   return (
     <YStack
       flexGrow={1}
@@ -24,9 +26,11 @@ export function EmptyState({ illustration = 'documents', title, message, actionL
       padding="$lg"
       {...props}
     >
-      <YStack marginBottom="$md">
-        <Illustration name={illustration} />
-      </YStack>
+      {!isLargeText && (
+        <YStack marginBottom="$md">
+          <Illustration name={illustration} />
+        </YStack>
+      )}
       <Text variant="title" role="heading" aria-level={2} textAlign="center">
         {title}
       </Text>

@@ -1,3 +1,4 @@
+import { useLayout } from '../theme/useLayout.js';
 import { XStack, YStack } from './Stacks.js';
 import { Text } from './Text.js';
 
@@ -9,10 +10,11 @@ import { Text } from './Text.js';
  * @returns {import('react').ReactNode}
  */
 export function Section({ title, description, accessory, children, ...props }) {
+  const { isLargeText } = useLayout();
   return (
     <YStack gap="$md" {...props}>
-      <XStack alignItems="center" gap="$sm" paddingTop="$xs">
-        <YStack flex={1} gap={2}>
+      <XStack flexWrap="wrap" alignItems="center" gap="$sm" paddingTop="$xs">
+        <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap={2}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>

@@ -12,7 +12,14 @@ export const scenes = [
     },
     prepare: openHome,
   },
-  { name: 'offline', account: { members: TEST_MEMBERS }, prepare: (device) => device.setOffline(true) },
+  {
+    name: 'offline',
+    account: { members: TEST_MEMBERS },
+    async prepare(device) {
+      await openHome(device);
+      await device.setOffline(true);
+    },
+  },
   { name: 'procedures', prepare: (device) => device.navigate('ProcedurePicker', { group: 'renewal' }) },
   {
     name: 'member-procedures',

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../theme/useLayout.js';
 import { Input } from '../Input.js';
 import { XStack, YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
@@ -32,6 +33,7 @@ export function DateInput({
   ...inputProps
 }) {
   const { t } = useTranslation('fields');
+  const { isLargeText } = useLayout();
   const inputRefs = useRef([]);
   const blurTimeoutRef = useRef(undefined);
   const onBlurRef = useRef(onBlur);
@@ -80,7 +82,7 @@ export function DateInput({
                 blurTimeoutRef.current = setTimeout(() => onBlurRef.current?.(), FOCUS_TRANSFER_TIMEOUT_MS);
               }}
             />
-            <Text aria-hidden variant="caption" style={{ paddingLeft: 13 }}>
+            <Text aria-hidden variant="caption" style={{ paddingLeft: isLargeText ? 0 : 13 }}>
               {t(`date.${name}`)}
             </Text>
           </YStack>

@@ -82,7 +82,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         ) : (

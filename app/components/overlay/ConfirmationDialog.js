@@ -24,20 +24,25 @@ export function ConfirmationDialog() {
   return (
     <Overlay role="alertdialog" label={title} onClose={() => resolveConfirmation(false)}>
       <YStack width="88%" maxWidth={400} maxHeight="84%" margin="auto" borderRadius="$sheet" backgroundColor="$card">
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ gap: SPACE.sm, padding: SPACE.xl }}>
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ gap: SPACE.sm, padding: SPACE.xl, paddingBottom: 0 }}
+        >
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
           {Boolean(message) && <Text color="$secondaryText">{message}</Text>}
+        </ScrollView>
+        <YStack gap="$sm" padding="$xl" paddingTop="$lg">
           <Button
             testID="confirm-button"
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            marginTop="$md"
             onPress={() => resolveConfirmation(true)}
           />
           <Button label={cancelLabel} variant="outline" onPress={() => resolveConfirmation(false)} />
-        </ScrollView>
+        </YStack>
       </YStack>
     </Overlay>
   );

@@ -9,6 +9,7 @@ import { Text, XStack, YStack } from '../../components/index.js';
 import { useCase } from '../../hooks/useCases.js';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 function countRemaining(tallies) {
   return tallies.reduce((sum, { doneCount, totalCount }) => sum + totalCount - doneCount, 0);
@@ -30,6 +31,7 @@ function selectHeadline({ sections, documents, nextFinding }) {
 export function CaseHeader({ caseId }) {
   const { t } = useTranslation('case');
   const language = useLanguage();
+  const { isLargeText } = useLayout();
   const { state, finalState, outcome, isFiledAlone } = useCase(caseId, (record) => ({
     state: record.state,
     finalState: getFinalState(record.procedureCode),
@@ -47,9 +49,9 @@ export function CaseHeader({ caseId }) {
 
   return (
     <>
-      <XStack alignItems="center" gap="$lg">
+      <XStack flexWrap="wrap" alignItems="center" gap="$lg">
         <CaseProgressIndicator caseId={caseId} size={72} />
-        <YStack flex={1} gap={2}>
+        <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap={2}>
           <Text variant="title">
             {isPreparing ? t(`headline.${headline.key}`, { count: headline.count }) : t(stateKey)}
           </Text>

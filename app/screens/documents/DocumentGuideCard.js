@@ -15,6 +15,7 @@ import {
 import { SampleImage } from '../../components/samples/SampleImage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { SPACE } from '../../theme/tokens.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { SlotStateChip } from './SlotStateChip.js';
 
 const MAX_SAMPLE_SIZE = 520;
@@ -44,6 +45,7 @@ export function DocumentGuideCard({ slot, checkResult }) {
   const { t } = useTranslation('documents');
   const localize = useLocalizedText();
   const { width } = useWindowDimensions();
+  const { isLargeText } = useLayout();
   const [isSampleOpen, setIsSampleOpen] = useState(false);
   const {
     sampleImage,
@@ -59,7 +61,7 @@ export function DocumentGuideCard({ slot, checkResult }) {
 
   return (
     <Card gap="$md">
-      <XStack gap="$md" alignItems="center">
+      <XStack flexWrap="wrap" gap="$md" alignItems="center">
         <YStack padding="$xs" borderRadius="$input" backgroundColor="$neutralTint">
           <SampleImage name={sampleImage} size={112} />
           <Touchable
@@ -75,7 +77,7 @@ export function DocumentGuideCard({ slot, checkResult }) {
             </YStack>
           </Touchable>
         </YStack>
-        <YStack flex={1} gap="$xs">
+        <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap="$xs">
           <Text variant="strong" language="ja">
             {slot.name.ja}
           </Text>

@@ -9,6 +9,7 @@ import { getOptionLabel, getRelationLabel } from '../../components/members/membe
 import { useToday } from '../../hooks/useToday.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 function ResidenceChip({ member, isExpiring }) {
   const { t } = useTranslation('family');
@@ -43,13 +44,14 @@ function ResidenceChip({ member, isExpiring }) {
 export function MemberCard({ member, isExpiring, onPress, onEdit }) {
   const { t } = useTranslation('family');
   const localize = useLocalizedText();
+  const { isLargeText } = useLayout();
   const name = getFullName(member);
   const statusLabel = isForeignResident(member) ? getOptionLabel(member, 'status') : undefined;
 
   return (
     <YStack flexGrow={1}>
       <Card testID="member-card" flexGrow={1} flexDirection="row" gap="$md" onPress={onPress}>
-        <MemberAvatar member={member} size={48} />
+        {!isLargeText && <MemberAvatar member={member} size={48} />}
         <YStack flex={1} gap="$sm">
           <YStack gap={1} paddingRight="$xxl">
             <Text variant="strong">{name}</Text>

@@ -6,17 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Chip, ListCard, ListRow, Section, Text, XStack, YStack } from '../../components/index.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 function formatYen(amount, language) {
   return amount === undefined ? '–' : `¥${formatAmount(amount, language)}`;
 }
 
 function FeeRow({ label, counterText, onlineText, variant }) {
+  const { isLargeText } = useLayout();
   return (
-    <XStack alignItems="center" gap="$sm" paddingVertical={10} borderBottomWidth={1} borderColor="$divider">
-      <Text variant="secondary" color="$color" flex={2}>
-        {label}
-      </Text>
+    <XStack
+      flexWrap="wrap"
+      alignItems="center"
+      columnGap="$sm"
+      paddingVertical={10}
+      borderBottomWidth={1}
+      borderColor="$divider"
+    >
+      <YStack flexGrow={2} flexBasis={isLargeText ? '100%' : 0}>
+        <Text variant="secondary" color="$color">
+          {label}
+        </Text>
+      </YStack>
       <Text variant={variant} textAlign="right" flex={1}>
         {counterText}
       </Text>

@@ -8,6 +8,7 @@ import { useCase } from '../../hooks/useCases.js';
 import { useNextAction } from '../../hooks/useNextAction.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 /**
  * A case with its progress and its next action or state. It opens the case.
@@ -19,6 +20,7 @@ export function CaseCard({ caseId, isProminent = false }) {
   const { t } = useTranslation('home');
   const localize = useLocalizedText();
   const navigation = useNavigation();
+  const { isLargeText } = useLayout();
   const state = useCase(caseId, (caseRecord) => caseRecord.state);
   const summary = useResolvedCase(caseId, ({ procedure, applicant }) => ({
     title: procedure.title,
@@ -33,20 +35,21 @@ export function CaseCard({ caseId, isProminent = false }) {
     <Card
       testID="case-card"
       flexDirection="row"
+      flexWrap="wrap"
       alignItems="center"
       gap={14}
       padding={14}
       onPress={() => navigation.navigate('Case', { caseId })}
     >
       <CaseProgressIndicator caseId={caseId} size={isProminent ? 70 : 54} />
-      <YStack flex={1} gap={1}>
+      <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap={1}>
         <Text variant="caption">{summary.applicantName}</Text>
         <Text variant="strong">{localize(summary.title)}</Text>
         <Text variant="secondary">
           {isInPreparation(state) ? t('next', { action: nextAction.label }) : t(`case:headline.${state}`)}
         </Text>
       </YStack>
-      <Icon name="chevron-right" color="$secondaryText" />
+      {!isLargeText && <Icon name="chevron-right" color="$secondaryText" />}
     </Card>
   );
 }

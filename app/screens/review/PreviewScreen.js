@@ -74,7 +74,7 @@ function PageControls({ name, itemIndex, itemCount, onStep }) {
         <Text variant="strong" textAlign="center">
           {localize(name)}
         </Text>
-        <JapaneseName>{name.ja}</JapaneseName>
+        <JapaneseName textAlign="center">{name.ja}</JapaneseName>
       </YStack>
       <IconButton
         icon="chevron-right"
@@ -117,6 +117,7 @@ function SetPages({ caseId, resolvedCase, entryId, itemIndex: initialIndex }) {
   return (
     <Screen
       {...screenProps}
+      isScrollable={!item.page}
       headerAccessory={
         <Text variant="secondary">{t('preview.position', { number: itemIndex + 1, total: items.length })}</Text>
       }

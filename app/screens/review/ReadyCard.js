@@ -6,6 +6,7 @@ import { useCase } from '../../hooks/useCases.js';
 import { useServices } from '../../hooks/useServices.js';
 import { ANIMATION_DURATION_MS, RADIUS } from '../../theme/tokens.js';
 import { useColors } from '../../theme/useColors.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 const SEAL_STYLE = { width: 56, height: 56, borderRadius: RADIUS.full, alignItems: 'center', justifyContent: 'center' };
 const RIPPLE_DURATION_MS = 900;
@@ -19,6 +20,7 @@ const RIPPLE_DURATION_MS = 900;
 export function ReadyCard({ caseId, isFiledAbroad }) {
   const { t } = useTranslation('review');
   const { actions, platform } = useServices();
+  const { isLargeText } = useLayout();
   const colors = useColors();
   // Read once: if the server refuses the change and the case is a draft again, it must not be sent in a loop.
   const [isDraft] = useState(useCase(caseId, ({ state }) => state === 'draft'));
@@ -44,6 +46,7 @@ export function ReadyCard({ caseId, isFiledAbroad }) {
     <XStack
       testID="ready-card"
       aria-live="polite"
+      flexWrap="wrap"
       alignItems="center"
       gap="$lg"
       padding="$lg"
@@ -59,7 +62,7 @@ export function ReadyCard({ caseId, isFiledAbroad }) {
           <Icon name="check" size={30} color="$onPrimary" />
         </Animated.View>
       </YStack>
-      <YStack flex={1} gap="$xs">
+      <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap="$xs">
         <Text variant="title" role="heading" aria-level={2} color="$primary">
           {t('ready.title')}
         </Text>

@@ -23,6 +23,8 @@ import { useReadAvailability } from './useReadAvailability.js';
  */
 
 const PHOTO_HEIGHT = 230;
+// A photo fills the width, so a wider window would cut off the top and bottom of a card.
+const MAX_PHOTO_WIDTH = 364;
 
 /** The address on the front is out of date when the back has one, even if the back cannot be read. */
 function replaceAddress({ address, postalCode, ...frontFields }, backRead) {
@@ -70,7 +72,7 @@ export function ReadConfirmation({
 
   const shownPhotos = hasBackAddress && backPhoto ? [frontPhoto, backPhoto] : [frontPhoto];
   const photoHeader = (
-    <XStack gap="$sm">
+    <XStack alignSelf="center" width="100%" maxWidth={MAX_PHOTO_WIDTH} gap="$sm">
       {shownPhotos.map(({ id, uri, size }) => (
         <ZoomablePhoto key={id} uri={uri} imageSize={size} height={PHOTO_HEIGHT / shownPhotos.length} />
       ))}
