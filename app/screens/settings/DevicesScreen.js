@@ -19,6 +19,7 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRequestErrorToast } from '../../hooks/useRequestErrorToast.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 const QUERY_KEY = ['sessions'];
 
@@ -54,13 +55,41 @@ function RevokeSessionButton({ session: { id, deviceName } }) {
   );
 }
 
+function SessionRow({ session }) {
+  const { t } = useTranslation('settings');
+  const language = useLanguage();
+  const { isLargeText } = useLayout();
+  const { deviceName, isCurrent, lastSeenAt } = session;
+  const accessory = isCurrent ? (
+    <Chip tone="primary" label={t('devices.current')} />
+  ) : (
+    <RevokeSessionButton session={session} />
+  );
+
+  return (
+    <ListRow
+      testID="session-row"
+      icon="smartphone"
+      tone={isCurrent ? 'primary' : 'neutral'}
+      title={deviceName}
+      subtitle={
+        isCurrent
+          ? undefined
+          : t('devices.lastUsed', { date: formatDate(getTokyoDate(new Date(lastSeenAt)), language) })
+      }
+      trailing={isLargeText ? undefined : accessory}
+    >
+      {isLargeText && accessory}
+    </ListRow>
+  );
+}
+
 /**
  * @returns {import('react').ReactNode}
  */
 export function DevicesScreen() {
   const { t } = useTranslation('settings');
   const { account } = useServices();
-  const language = useLanguage();
   const isOnline = useIsOnline();
   const { data: sessions, isPending, refetch } = useQuery({ queryKey: QUERY_KEY, queryFn: account.listSessions });
 
@@ -73,25 +102,7 @@ export function DevicesScreen() {
       {sessions && (
         <ListCard>
           {sessions.map((session) => (
-            <ListRow
-              key={session.id}
-              testID="session-row"
-              icon="smartphone"
-              tone={session.isCurrent ? 'primary' : 'neutral'}
-              title={session.deviceName}
-              subtitle={
-                session.isCurrent
-                  ? undefined
-                  : t('devices.lastUsed', { date: formatDate(getTokyoDate(new Date(session.lastSeenAt)), language) })
-              }
-              trailing={
-                session.isCurrent ? (
-                  <Chip tone="primary" label={t('devices.current')} />
-                ) : (
-                  <RevokeSessionButton session={session} />
-                )
-              }
-            />
+            <SessionRow key={session.id} session={session} />
           ))}
         </ListCard>
       )}
