@@ -39,7 +39,7 @@ test('acceptance check 8: the office copy is one PDF with applicant pages first,
   const pageTexts = await readPageTexts(pdfFiles[0]);
   const findPageIndex = (title) => pageTexts.findIndex((text) => text.includes(title));
   assert.equal(findPageIndex('在留期間更新許可申請書'), 0);
-  const lastApplicantPageIndex = findPageIndex('婚姻を証する文書');
+  const lastApplicantPageIndex = findPageIndex('訳文');
   const sponsorPageIndexes = ['在職証明書', '住民税の課税証明書'].map(findPageIndex);
   // The sponsor's first page is a photo of their residence card, which has no text.
   assert.deepEqual(sponsorPageIndexes, [lastApplicantPageIndex + 2, lastApplicantPageIndex + 3]);
