@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { getFee } from '@sorotta/domain/procedures/fees.js';
 import { getProcedure } from '@sorotta/domain/procedures/index.js';
 import { screenConditions } from '@sorotta/domain/procedures/permanent/screenConditions.js';
-import { changeCase, loadScenario } from './support/scenarios.js';
-
-async function resolveScenario(scenarioName, changes = {}) {
-  return resolveCase(changeCase((await loadScenario(scenarioName)).caseInput, changes));
-}
+import { resolveScenario } from './support/scenarios.js';
 
 function listSlotYears({ documentSlots }, templateCode) {
   return documentSlots.filter(({ template }) => template.code === templateCode).map(({ instance }) => instance.id);

@@ -4,11 +4,7 @@ import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { buildManifest } from '@sorotta/filing-set/archive/buildManifest.js';
 import { listSheetVColumns } from '@sorotta/filing-set/csv/sheetVColumns.js';
 import { createAnswerReader } from '@sorotta/filing-set/layout/createAnswerReader.js';
-import { changeCase, loadScenario, toCaseRecord } from './support/scenarios.js';
-
-async function resolveScenario(scenarioName, changes = {}) {
-  return resolveCase(changeCase((await loadScenario(scenarioName)).caseInput, changes));
-}
+import { loadScenario, resolveScenario, toCaseRecord } from './support/scenarios.js';
 
 const listDocCodes = ({ documentSlots }) => documentSlots.map(({ docCode }) => docCode);
 

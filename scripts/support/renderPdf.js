@@ -49,7 +49,7 @@ export async function renderPage(page, dotsPerInch = 150) {
  * @param {import('@sorotta/filing-set/layout/types.js').Box} box
  * @returns {Uint8ClampedArray}
  */
-export function readPixels({ canvas, pixelsPerMillimeter }, box) {
+function readPixels({ canvas, pixelsPerMillimeter }, box) {
   const [left, top, right, bottom] = [box.left, box.top, box.right, box.bottom].map((edge) =>
     Math.round(edge * pixelsPerMillimeter),
   );

@@ -26,6 +26,10 @@ export function changeCase(caseInput, { applicant, sponsor, answers, documentCha
   };
 }
 
+export async function resolveScenario(scenarioName, changes = {}) {
+  return resolveCase(changeCase((await loadScenario(scenarioName)).caseInput, changes));
+}
+
 export function removeDocument(caseInput, docCode) {
   return { ...caseInput, documents: caseInput.documents.filter((document) => document.docCode !== docCode) };
 }

@@ -8,9 +8,6 @@
 
 export const BUREAU_LIST_URL = 'https://www.moj.go.jp/isa/about/region/index.html';
 
-/** The national help line. It answers on weekdays from 8:30 to 17:15. */
-export const HELP_LINE_PHONE = '0570-013904';
-
 /** @type {ImmigrationOffice[]} */
 export const BUREAUS = [
   {

@@ -1,5 +1,6 @@
 // A calendar date is an ISO string (YYYY-MM-DD). Arithmetic runs in UTC, so the device's time zone moves no date.
 
+export const MONTHS_PER_YEAR = 12;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const TOKYO_OFFSET_MILLISECONDS = 9 * 3_600_000;
 

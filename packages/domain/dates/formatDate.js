@@ -1,3 +1,4 @@
+import { createLocalizedText } from '../text/localizedText.js';
 import { splitDate } from './calendarDates.js';
 
 const ENGLISH_MONTHS = 'January February March April May June July August September October November December'.split(
@@ -32,4 +33,12 @@ const MONTH_FORMATTERS = {
 export function formatDate(isoDate, language) {
   const parts = splitDate(isoDate);
   return (parts.day ? DATE_FORMATTERS : MONTH_FORMATTERS)[language](parts);
+}
+
+/**
+ * @param {string} isoDate
+ * @returns {import('../text/localizedText.js').LocalizedText}
+ */
+export function localizeDate(isoDate) {
+  return createLocalizedText((language) => formatDate(isoDate, language));
 }

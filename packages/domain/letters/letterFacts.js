@@ -1,4 +1,5 @@
 import { getDisplayValue, getPrintedValue } from '../fields/formatValue.js';
+import { UNLISTED_JOB_TYPE } from '../fields/options/jobTypes.js';
 import { KINSHIP_OPTIONS } from '../fields/options/kinships.js';
 import { getRows } from '../fields/rows.js';
 import { inferKinship } from '../members/kinship.js';
@@ -14,7 +15,6 @@ const PERSON_WITH_KINSHIP = {
   zh: '{kinship}{name}',
   ne: '{name} ({kinship})',
 };
-const UNLISTED_JOB_TYPE = '999';
 
 const usesWordSpaces = (language) => language !== 'ja' && language !== 'zh';
 

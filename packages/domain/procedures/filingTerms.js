@@ -1,7 +1,7 @@
 import { addDays, addMonths } from '../dates/calendarDates.js';
 import { RENEWAL_AND_CHANGE_FEES } from './fees.js';
 
-const RENEWAL_WINDOW_MONTHS = 3;
+export const RENEWAL_WINDOW_MONTHS = 3;
 const MIN_PERIOD_MONTHS_FOR_WINDOW = 6;
 
 /** A change of address, name, employer or school, and a lost card, are reported within this many days. */

@@ -1,4 +1,4 @@
-const KANJI_DIGITS = '〇一二三四五六七八九';
+export const KANJI_DIGITS = '〇一二三四五六七八九';
 const LEADING_PREFECTURE = /^(東京都|北海道|京都府|大阪府|.{2,3}県)/;
 
 /**

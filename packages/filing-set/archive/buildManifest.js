@@ -25,7 +25,7 @@ import { layoutTranslation } from '../translations/layoutTranslation.js';
  *   Call it inside `fontSet.runLayout`.
  */
 
-export const CHECKLIST_ENTRY_ID = 'checklist';
+const CHECKLIST_ENTRY_ID = 'checklist';
 
 const OWNER_ORDER = ['applicant', 'sponsor'];
 

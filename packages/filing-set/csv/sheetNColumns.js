@@ -1,4 +1,4 @@
-import { splitDate } from '@sorotta/domain/dates/calendarDates.js';
+import { MONTHS_PER_YEAR, splitDate } from '@sorotta/domain/dates/calendarDates.js';
 
 import {
   createAddressColumns,
@@ -21,7 +21,6 @@ import {
   VOCATIONAL_MAJOR_LABELS,
 } from './workLabels.js';
 
-const MONTHS_PER_YEAR = 12;
 const ASCII_TEXT = /^[ -~]*$/;
 const CONTRACT_TYPE_LABELS = {
   employment: '雇用 Employment',

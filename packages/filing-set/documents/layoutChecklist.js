@@ -1,7 +1,7 @@
 import { findCaseBureau } from '@sorotta/domain/bureaus/findRegionalBureau.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import { describeFinding } from '@sorotta/domain/check/describeFinding.js';
-import { formatDate } from '@sorotta/domain/dates/formatDate.js';
+import { localizeDate } from '@sorotta/domain/dates/formatDate.js';
 import { getPrintedName } from '@sorotta/domain/members/memberNames.js';
 import { getFee, summarizeFee } from '@sorotta/domain/procedures/fees.js';
 import { listApplicants } from '@sorotta/domain/procedures/visit/participants.js';
@@ -14,10 +14,6 @@ import { CHECKLIST_TEXTS as TEXTS } from './checklistTexts.js';
 const CHECK_BOX = { text: '□', typeface: 'gothic' };
 const CHECK_BOX_COLUMN = { width: 8, align: 'center' };
 const FOOTNOTE_STYLE = { size: 7, lineHeight: 1.4, gray: 0.3, spaceAfter: 0, keepWithNext: true };
-
-function localizeDate(isoDate) {
-  return createLocalizedText((language) => formatDate(isoDate, language));
-}
 
 function buildCell(text, language) {
   return buildBilingualTexts(text, language, 'ja');

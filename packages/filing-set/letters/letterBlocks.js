@@ -5,7 +5,7 @@ import { getPrintedName } from '@sorotta/domain/members/memberNames.js';
 /** @typedef {import('../layout/flow/types.js').Block} Block */
 
 export const BLANK_DATE = '年　　　月　　　日';
-export const SIGNATURE_INDENT = 70;
+const SIGNATURE_INDENT = 70;
 
 function getAddressee({ venue, isCardProcedure }) {
   if (venue === 'missionAbroad') return '日本国大使・総領事　殿';

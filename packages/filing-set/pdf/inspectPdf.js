@@ -7,7 +7,7 @@ const END_MARKER = '%%EOF';
 const END_MARKER_SEARCH_BYTES = 64 * 1024;
 
 /** A PDF that cannot go into a set. */
-export class PdfError extends Error {
+class PdfError extends Error {
   /**
    * @param {'empty_file' | 'file_too_large' | 'password_required' | 'unreadable_file' | 'too_many_pages'} code
    * @param {string} message

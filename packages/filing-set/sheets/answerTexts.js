@@ -1,12 +1,10 @@
-import { splitDate } from '@sorotta/domain/dates/calendarDates.js';
+import { MONTHS_PER_YEAR, splitDate } from '@sorotta/domain/dates/calendarDates.js';
 import { isMobilePhone } from '@sorotta/domain/fields/phoneNumbers.js';
 
 /**
  * @typedef {import('../layout/createAnswerReader.js').AnswerReader} AnswerReader
  * @typedef {import('./types.js').ItemSource} ItemSource
  */
-
-const MONTHS_PER_YEAR = 12;
 
 /**
  * Returns a `getText` that joins the answered fields among `keys`.

@@ -9,7 +9,7 @@ import { submissionSchema } from '../submissions/schemas.js';
 import { outcomeSchema } from '../sync/mutationSchema.js';
 import { caseParamsSchema, caseProgressSchema, caseStateSchema } from './schemas.js';
 
-export const sharedCaseSummarySchema = caseProgressSchema
+const sharedCaseSummarySchema = caseProgressSchema
   .extend({
     threadId: idSchema,
     applicantName: z.string(),

@@ -17,7 +17,7 @@ const FOR_WORKING_SPONSOR = {
 };
 
 /** @type {DocumentTemplate} */
-export const SPONSOR_RESIDENCE_CARD = {
+const SPONSOR_RESIDENCE_CARD = {
   ...RESIDENCE_CARD,
   isRequired: true,
   code: 'sponsor-residence-card',
@@ -66,7 +66,7 @@ export const SPONSOR_EMPLOYMENT_CERTIFICATE = {
 };
 
 /** @type {DocumentTemplate} */
-export const SPONSOR_TAX_CERTIFICATES = {
+const SPONSOR_TAX_CERTIFICATES = {
   ...TAX_CERTIFICATES,
   code: 'sponsor-tax-certificates',
   owner: 'sponsor',

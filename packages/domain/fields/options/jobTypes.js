@@ -1,5 +1,7 @@
 import { COMMON_LABELS } from '../../text/commonLabels.js';
 
+export const UNLISTED_JOB_TYPE = '999';
+
 /**
  * The job types that sheet N allows for the engineer status. A value is its number in the form's 職種一覧.
  *
@@ -212,5 +214,5 @@ export const ENGINEER_JOB_TYPE_OPTIONS = [
     value: '54',
     label: { ja: '製品製造', en: 'Product manufacturing', vi: 'Chế tạo sản phẩm', zh: '产品制造', ne: 'वस्तु उत्पादन' },
   },
-  { value: '999', label: COMMON_LABELS.other },
+  { value: UNLISTED_JOB_TYPE, label: COMMON_LABELS.other },
 ];

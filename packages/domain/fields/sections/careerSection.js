@@ -115,7 +115,7 @@ export const EDUCATION_FIELDS = [
 ];
 
 /** @type {import('../types.js').Field[]} */
-export const IT_QUALIFICATION_FIELDS = [
+const IT_QUALIFICATION_FIELDS = [
   {
     key: 'hasItQualification',
     type: 'yesNo',

@@ -1,5 +1,5 @@
 /** @type {import('../types.js').Field} */
-export const FILING_DATE_FIELD = {
+const FILING_DATE_FIELD = {
   key: 'filingDate',
   type: 'date',
   isRequired: false,

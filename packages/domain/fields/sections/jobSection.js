@@ -2,10 +2,9 @@ import { hasValue } from '../../cases/conditions.js';
 import { COMMON_LABELS } from '../../text/commonLabels.js';
 import { getSelectedOptions } from '../formatValue.js';
 import { OTHER_OPTION } from '../options/education.js';
+import { UNLISTED_JOB_TYPE } from '../options/jobTypes.js';
 import { PERIOD_OPTIONS } from '../options/periods.js';
 import { isApplicantFillingEmployerSheets } from './employerSections.js';
-
-const UNLISTED_JOB_TYPE = '999';
 
 const CONTRACT_FIELDS = [
   {

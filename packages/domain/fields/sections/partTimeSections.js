@@ -69,7 +69,7 @@ const HOURS_AND_PAY_FIELDS = [
 export const isPartTimePermissionRequested = hasValue('isPartTimePermissionRequested', 'yes');
 
 /** @type {import('../types.js').Field} */
-export const PART_TIME_PERMISSION_TOGGLE = {
+const PART_TIME_PERMISSION_TOGGLE = {
   ...CHECK_QUESTION,
   key: 'isPartTimePermissionRequested',
   type: 'toggle',

@@ -65,7 +65,7 @@ function findCoupleFact({ applicant, family, knownFacts }, person, key) {
  * @param {Field} field
  * @returns {Field}
  */
-export function shareWithSpouse(field) {
+function shareWithSpouse(field) {
   return { ...field, getSuggestedValue: (context) => findCoupleFact(context, context.person, field.key) };
 }
 

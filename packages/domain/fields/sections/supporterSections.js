@@ -115,7 +115,7 @@ export const BUSINESS_OWNER_FIELD = showWhenWorking({
 });
 
 /** @type {Field} */
-export const ANNUAL_INCOME_FIELD = {
+const ANNUAL_INCOME_FIELD = {
   key: 'annualIncome',
   type: 'yen',
   example: '3,600,000',

@@ -1,7 +1,8 @@
-import { addMonths } from '../../dates/calendarDates.js';
+import { addMonths, MONTHS_PER_YEAR } from '../../dates/calendarDates.js';
 import { createPeriodOptions } from '../../fields/options/periods.js';
 import { UNLIMITED_STAY_STATUSES } from '../../fields/options/statuses.js';
 import { interpolateText } from '../../text/localizedText.js';
+import { RENEWAL_WINDOW_MONTHS } from '../filingTerms.js';
 import { CONDITION_TITLES, REQUIREMENTS } from './conditionTexts.js';
 
 /**
@@ -34,10 +35,8 @@ export const GUIDELINE_SOURCE = { sourceUrl: GUIDELINE_URL, sourceCheckedAt: '20
 /** The revised guideline applies in full to applications received from this date. */
 export const REVISED_GUIDELINE_DATE = '2027-04-01';
 
-const MONTHS_PER_YEAR = 12;
 const THREE_YEAR_PERIOD_MONTHS = 36;
 const LONGEST_PERIOD_MONTHS = 60;
-const RENEWAL_WINDOW_MONTHS = 3;
 const QUALIFYING_STATUS_YEARS = 5;
 
 /**

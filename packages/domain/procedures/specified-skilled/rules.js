@@ -1,11 +1,11 @@
 import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule, hasAnswer } from '../../check/ruleFactories.js';
 import { RESIDENCE_APPLICATION_RULES } from '../../check/ruleSets.js';
 import { APPLICATION_FORM_SOURCE } from '../../check/sources.js';
+import { MONTHS_PER_YEAR } from '../../dates/calendarDates.js';
 import { FULLY_DUE_RULE, MATCHING_TAX_YEARS_RULE } from './taxYearRules.js';
 
 /** @typedef {import('../../check/types.js').Rule} Rule */
 
-const MONTHS_PER_YEAR = 12;
 const MAX_TOTAL_STAY_MONTHS = 60;
 const DECLARATION_KEYS = [
   'hasAgreedToForeignFee',

@@ -44,7 +44,7 @@ export const BANKBOOK_HINT = {
  * @param {import('../../text/localizedText.js').LocalizedText} name
  * @returns {import('../../text/localizedText.js').LocalizedText}
  */
-export function getSponsorDocumentName(name) {
+function getSponsorDocumentName(name) {
   return interpolateText(SPONSOR_DOCUMENT_NAME, { name });
 }
 

@@ -1,4 +1,4 @@
-import { ENGINEER_JOB_TYPE_OPTIONS } from '../../fields/options/jobTypes.js';
+import { ENGINEER_JOB_TYPE_OPTIONS, UNLISTED_JOB_TYPE } from '../../fields/options/jobTypes.js';
 
 /** @typedef {import('../../fields/types.js').Option} Option */
 
@@ -61,7 +61,7 @@ export const SKILLED_LABOR_JOB_TYPE_OPTIONS = [
     value: '40',
     label: { ja: 'ソムリエ', en: 'Sommelier', vi: 'Chuyên gia rượu vang', zh: '侍酒师', ne: 'वाइन विशेषज्ञ' },
   },
-  ENGINEER_JOB_TYPE_OPTIONS.find(({ value }) => value === '999'),
+  ENGINEER_JOB_TYPE_OPTIONS.find(({ value }) => value === UNLISTED_JOB_TYPE),
 ];
 
 /** @type {Option[]} */

@@ -60,7 +60,7 @@ const HEADER_ITEMS = [
   },
 ];
 
-export const PHOTO_ITEM = {
+const PHOTO_ITEM = {
   type: 'photo',
   box: { left: 158.2, top: 20.6, right: 191.3, bottom: 62.6 },
   photoSize: { width: 30, height: 40 },
@@ -71,7 +71,7 @@ export const PHOTO_ITEM = {
   ],
 };
 
-export const IDENTITY_ITEMS = [
+const IDENTITY_ITEMS = [
   {
     type: 'textLine',
     fieldKey: 'nationality',
@@ -134,7 +134,7 @@ export const IDENTITY_ITEMS = [
   },
 ];
 
-export const CONTACT_ITEMS = [
+const CONTACT_ITEMS = [
   {
     type: 'textLine',
     fieldKey: 'occupation',
@@ -252,7 +252,7 @@ const REQUEST_ITEMS = [
   },
 ];
 
-export const CRIMINAL_RECORD_ITEMS = [
+const CRIMINAL_RECORD_ITEMS = [
   {
     type: 'circledChoice',
     fieldKey: 'hasCriminalRecord',

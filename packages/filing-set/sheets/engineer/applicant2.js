@@ -3,7 +3,7 @@ import { transformItems } from '../transformItems.js';
 import { EDUCATION_ITEMS, UNIVERSITY_MAJOR_ITEMS, VOCATIONAL_MAJOR_ITEMS } from './educationItems.js';
 import { AGENT_ITEMS, REPRESENTATIVE_ITEMS, SIGNATURE_ITEMS } from './signatureItems.js';
 
-export const APPLICANT_2_HEADER_ITEMS = [
+const APPLICANT_2_HEADER_ITEMS = [
   {
     type: 'static',
     captions: [
@@ -52,7 +52,7 @@ export const APPLICANT_2_HEADER_ITEMS = [
   { type: 'static', frames: [{ left: 18.6, top: 22, right: 188.2, bottom: 288.7 }] },
 ];
 
-export const WORKPLACE_ITEMS = [
+const WORKPLACE_ITEMS = [
   {
     type: 'static',
     ja: { text: '17 勤務先', x: 19.2, y: 26.1, right: 35.4 },
@@ -103,7 +103,7 @@ export const WORKPLACE_ITEMS = [
   },
 ];
 
-export const IT_QUALIFICATION_ITEMS = [
+const IT_QUALIFICATION_ITEMS = [
   {
     type: 'circledChoice',
     fieldKey: 'hasItQualification',
@@ -160,7 +160,7 @@ const WORK_PERIOD_HEADER = {
 
 const SECOND_BLOCK_OFFSET = 82.3;
 
-export const WORK_HISTORY_ITEMS = [
+const WORK_HISTORY_ITEMS = [
   {
     type: 'table',
     fieldKey: 'workHistory',

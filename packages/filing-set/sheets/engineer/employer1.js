@@ -2,7 +2,7 @@ import { getFullNameText, selectOptionCodes } from '../answerTexts.js';
 import { DUTIES_ITEM, JOB_TYPE_ITEMS, JOB_TYPE_NOTE_ITEMS } from './jobTypeItems.js';
 import { EMPLOYMENT_TERM_ITEMS, PAY_AND_POSITION_ITEMS } from './employmentItems.js';
 
-export const EMPLOYER_1_HEADER_ITEMS = [
+const EMPLOYER_1_HEADER_ITEMS = [
   {
     type: 'static',
     captions: [
@@ -50,7 +50,7 @@ export const EMPLOYER_1_HEADER_ITEMS = [
   { type: 'static', frames: [{ left: 13.8, top: 18.3, right: 197.5, bottom: 286.5 }] },
 ];
 
-export const CONTRACT_ITEMS = [
+const CONTRACT_ITEMS = [
   {
     type: 'textLine',
     fieldKey: 'familyName',
@@ -107,7 +107,7 @@ export const CONTRACT_ITEMS = [
   },
 ];
 
-export const ORGANIZATION_ITEMS = [
+const ORGANIZATION_ITEMS = [
   {
     type: 'static',
     ja: { text: '3 所属機関等勤務先', x: 14.3, y: 45.6, right: 40.7 },

@@ -1,6 +1,6 @@
 import { joinAnswers, selectOptionCodes } from '../answerTexts.js';
 
-export const EMPLOYER_2_HEADER_ITEMS = [
+const EMPLOYER_2_HEADER_ITEMS = [
   {
     type: 'static',
     captions: [
@@ -48,7 +48,7 @@ export const EMPLOYER_2_HEADER_ITEMS = [
   { type: 'static', frames: [{ left: 11.9, top: 27.2, right: 197.8, bottom: 287.7 }] },
 ];
 
-export const DISPATCH_ITEMS = [
+const DISPATCH_ITEMS = [
   {
     type: 'static',
     ja: { text: '11 派遣先等 （人材派遣の場合又は勤務地が3と異なる場合に記入）', x: 12.5, y: 31.6, right: 123 },
@@ -187,7 +187,7 @@ export const DISPATCH_ITEMS = [
 ];
 
 // The form accepts the representative's name in print (記名). The employer adds the date.
-export const EMPLOYER_DECLARATION_ITEMS = [
+const EMPLOYER_DECLARATION_ITEMS = [
   {
     type: 'static',
     ja: { text: '以上の記載内容は事実と相違ありません。', x: 19.3, y: 172.6, right: 93.8, size: 11.9, isBold: true },

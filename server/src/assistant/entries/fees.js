@@ -1,7 +1,7 @@
-import { formatDate } from '@sorotta/domain/dates/formatDate.js';
+import { localizeDate } from '@sorotta/domain/dates/formatDate.js';
 import { RENEWAL_AND_CHANGE_FEES, summarizeFee } from '@sorotta/domain/procedures/fees.js';
 import { getProcedure } from '@sorotta/domain/procedures/index.js';
-import { createLocalizedText, interpolateText } from '@sorotta/domain/text/localizedText.js';
+import { interpolateText } from '@sorotta/domain/text/localizedText.js';
 import { formatFee, formatFeeBand, joinTexts } from '../passages/textBlocks.js';
 import { SOURCES } from './sources.js';
 
@@ -9,13 +9,9 @@ const [RENEWAL_FEE, PREVIOUS_RENEWAL_FEE] = RENEWAL_AND_CHANGE_FEES;
 const [PERMANENT_FEE, PREVIOUS_PERMANENT_FEE] = getProcedure('permanent-work').feeSchedule;
 const [VISIT_FEE] = getProcedure('family-visit').feeSchedule;
 
-function formatEffectiveDate({ effectiveFrom }) {
-  return createLocalizedText((language) => formatDate(effectiveFrom, language));
-}
-
 /** `introduction` may contain `{date}`, the effective date of `fee`. */
 function describeFee(fee, introduction) {
-  return joinTexts([interpolateText(introduction, { date: formatEffectiveDate(fee) }), formatFee(fee)]);
+  return joinTexts([interpolateText(introduction, { date: localizeDate(fee.effectiveFrom) }), formatFee(fee)]);
 }
 
 /** @type {import('../types.js').Passage[]} */
@@ -134,7 +130,7 @@ export const FEE_ENTRIES = [
         ne: '{date} देखि नवीकरण वा परिवर्तनमा {renewalFee} र स्थायी बसोबासमा {permanentFee} लाग्छ। त्यसअघि दर्ता भएका आवेदनमा पछि स्वीकृत भए पनि पुरानै शुल्क लाग्छ: {previousRenewalFee}, स्थायी बसोबासमा {previousPermanentFee}।',
       },
       {
-        date: formatEffectiveDate(RENEWAL_FEE),
+        date: localizeDate(RENEWAL_FEE.effectiveFrom),
         renewalFee: summarizeFee(RENEWAL_FEE),
         permanentFee: summarizeFee(PERMANENT_FEE),
         previousRenewalFee: formatFeeBand(PREVIOUS_RENEWAL_FEE.bands[0]),

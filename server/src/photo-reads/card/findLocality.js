@@ -1,8 +1,8 @@
+import { KANJI_DIGITS } from '@sorotta/domain/text/compareAddresses.js';
 import { findClearBest, findClosestSubstring } from '../text/fuzzyMatch.js';
 
 const MIN_SCORE_LEAD = 2;
 const MAX_ERROR_RATE = 1 / 3;
-const KANJI_DIGITS = '〇一二三四五六七八九';
 
 // Each matching character earns a point and each error loses one, so 本町東 beats 本町 only when 東 was read.
 function scoreName(name, texts) {

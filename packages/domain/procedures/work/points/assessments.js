@@ -1,10 +1,9 @@
-import { addMonths } from '../../../dates/calendarDates.js';
+import { addMonths, MONTHS_PER_YEAR } from '../../../dates/calendarDates.js';
 import { PASSING_POINTS } from './calculatePoints.js';
 import { POINTS_CATEGORY_BY_STATUS } from './pointsOptions.js';
 
 /** @typedef {import('./assessPoints.js').PointsAssessment} PointsAssessment */
 
-const MONTHS_PER_YEAR = 12;
 const DEGREE_LEVELS = ['doctor', 'master', 'bachelor'];
 
 /** Monthly pay suggests no income, because it leaves out bonuses. */
