@@ -27,7 +27,7 @@ function deleteDependentFacts(facts, nameKey) {
 }
 
 function isSameName(rawName, knownRawName = '') {
-  return isSameSpelling(cleanLine(String(rawName)), cleanLine(String(knownRawName)));
+  return rawName === knownRawName || isSameSpelling(cleanLine(String(rawName)), cleanLine(String(knownRawName)));
 }
 
 /** Returns whom an answer describes, and its key relative to that person. */
@@ -39,6 +39,32 @@ function locateFact(caseRecord, fieldKey, memberIds) {
   return memberIds.includes(rowId)
     ? { memberId: rowId, factKey: columnKey }
     : { memberId: caseRecord.memberId, factKey: fieldKey };
+}
+
+// A keystroke replaces one case record and leaves the others as they are, so their facts are collected once.
+const factsByCaseRecord = new WeakMap();
+
+/**
+ * Collects what one case says about each member whom it describes.
+ *
+ * @param {Pick<import('./types.js').CaseRecord, 'memberId' | 'sponsorMemberId' | 'answers'>} caseRecord Immutable.
+ * @param {string[]} memberIds
+ * @returns {Map<string, Readonly<Record<string, string>>>} Raw answers by member id, then by key.
+ */
+export function collectCaseFacts(caseRecord, memberIds) {
+  const memberIdList = memberIds.join();
+  const cachedFacts = factsByCaseRecord.get(caseRecord);
+  if (cachedFacts?.memberIdList === memberIdList) return cachedFacts.factsByMemberId;
+
+  const factsByMemberId = new Map();
+  for (const [fieldKey, value] of Object.entries(caseRecord.answers)) {
+    const { memberId, factKey } = locateFact(caseRecord, fieldKey, memberIds);
+    if (!memberIds.includes(memberId)) continue;
+    if (!factsByMemberId.has(memberId)) factsByMemberId.set(memberId, {});
+    factsByMemberId.get(memberId)[factKey] = value;
+  }
+  factsByCaseRecord.set(caseRecord, { memberIdList, factsByMemberId });
+  return factsByMemberId;
 }
 
 /**
@@ -55,12 +81,10 @@ export function deleteOutdatedFacts(factsByMemberId, caseRecord) {
     deleteDependentFacts(applicantFacts, 'employerName');
     delete applicantFacts.employmentType;
   }
-  for (const [fieldKey, value] of Object.entries(caseRecord.answers)) {
-    if (!value || !fieldKey.endsWith('Name')) continue;
-    const { memberId, factKey } = locateFact(caseRecord, fieldKey, memberIds);
+  for (const [memberId, newFacts] of collectCaseFacts(caseRecord, memberIds)) {
     const facts = factsByMemberId.get(memberId);
-    if (facts && DEPENDENT_KEY_PATTERNS.has(factKey) && !isSameName(value, facts[factKey])) {
-      deleteDependentFacts(facts, factKey);
+    for (const nameKey of DEPENDENT_KEY_PATTERNS.keys()) {
+      if (newFacts[nameKey] && !isSameName(newFacts[nameKey], facts[nameKey])) deleteDependentFacts(facts, nameKey);
     }
   }
 }
@@ -77,10 +101,8 @@ export function collectKnownFacts(cases, memberIds) {
   const factsByMemberId = new Map(memberIds.map((memberId) => [memberId, {}]));
   for (const caseRecord of cases) {
     deleteOutdatedFacts(factsByMemberId, caseRecord);
-    for (const [fieldKey, value] of Object.entries(caseRecord.answers)) {
-      const { memberId, factKey } = locateFact(caseRecord, fieldKey, memberIds);
-      const facts = factsByMemberId.get(memberId);
-      if (facts) facts[factKey] = value;
+    for (const [memberId, newFacts] of collectCaseFacts(caseRecord, memberIds)) {
+      Object.assign(factsByMemberId.get(memberId), newFacts);
     }
   }
   return factsByMemberId;

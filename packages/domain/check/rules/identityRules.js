@@ -1,5 +1,5 @@
 import { isClosed } from '../../cases/caseStates.js';
-import { collectKnownFacts } from '../../cases/knownFacts.js';
+import { collectCaseFacts } from '../../cases/knownFacts.js';
 import { getDisplayValue } from '../../fields/formatValue.js';
 import { normalizeValue } from '../../fields/normalizeValue.js';
 import { getFullName } from '../../members/memberNames.js';
@@ -231,14 +231,14 @@ const listOpenCases = ({ input }) => (input.otherCases ?? []).filter(({ state })
 
 function checkOtherCases(resolvedCase) {
   const memberIds = [...resolvedCase.storedMembers.keys()];
-  const factsPerCase = listOpenCases(resolvedCase).map((otherCase) => collectKnownFacts([otherCase], memberIds));
+  const factsPerCase = listOpenCases(resolvedCase).map((otherCase) => collectCaseFacts(otherCase, memberIds));
   return [...resolvedCase.fields.values()]
     .filter(
       ({ binding, field, value, docCode }) => binding.entity === 'answer' && value && !field.isCaseSpecific && !docCode,
     )
     .flatMap((answer) => {
-      const otherValue = factsPerCase
-        .map((facts) => facts.get(answer.memberId)[answer.factKey])
+      const otherRawValues = new Set(factsPerCase.map((facts) => facts.get(answer.memberId)?.[answer.factKey]));
+      const otherValue = [...otherRawValues]
         .filter((otherRawValue) => otherRawValue && otherRawValue !== answer.rawValue)
         .map((otherRawValue) => describeDifference(answer, otherRawValue, resolvedCase))
         .find(Boolean);
