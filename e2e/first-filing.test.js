@@ -75,7 +75,7 @@ async function downloadSet(device) {
   return readZip((await downloadFile(page.getByRole('button', { name: 'Download ZIP' }))).bytes);
 }
 
-test('a new user signs in, answers, attaches papers and downloads a filled set', async () => {
+test('a new user signs in, answers, attaches documents and downloads a filled set', async () => {
   const device = await harness.openDevice();
   await startRenewal(device);
   await answerForm(device);

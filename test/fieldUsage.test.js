@@ -17,9 +17,9 @@ const municipalities = postalTable.listMunicipalities();
 const printedKeysByCase = new WeakMap();
 
 function listPrintedFieldKeys(resolvedCase) {
-  const generatedEntries = buildManifest(resolvedCase).filter(({ slot, layOut }) => slot && layOut);
+  const generatedEntries = buildManifest(resolvedCase).filter(({ slot, buildLayout }) => slot && buildLayout);
   return fontSet.runLayout(() =>
-    generatedEntries.flatMap((entry) => entry.layOut({ resolvedCase, fontSet }).printedFieldKeys),
+    generatedEntries.flatMap((entry) => entry.buildLayout({ resolvedCase, fontSet }).printedFieldKeys),
   );
 }
 

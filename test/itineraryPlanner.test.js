@@ -110,12 +110,12 @@ describe('a plan for any home, date, length and pace', () => {
 });
 
 test('every municipality on the main islands gets at least three trips in a month', () => {
-  const homesWithFewTrips = townsByMunicipality
+  const failingCities = townsByMunicipality
     .map(([{ postalCode }]) => planVisit({ postalCode, dayCount: 30 }))
     .filter(({ origin, trips }) => ['mainland', 'hokkaido', 'okinawa'].includes(origin.landmassId) && trips.length < 3)
     .map(({ origin }) => origin.city);
 
-  assert.deepEqual(homesWithFewTrips, []);
+  assert.deepEqual(failingCities, []);
 });
 
 describe('the journey from the airport', () => {

@@ -12,7 +12,7 @@ import { changeCase, loadScenario, removeDocument, toCaseRecord } from './suppor
 const { caseInput } = await loadScenario('renewal-engineer');
 const nextRenewal = { ...caseInput, answers: {}, otherCases: [toCaseRecord(caseInput, 'decided')] };
 
-const resolveChanged = (baseInput, changes) => resolveCase(changeCase(baseInput, changes));
+const resolveChangedCase = (baseInput, changes) => resolveCase(changeCase(baseInput, changes));
 
 function measureProgress(input) {
   const resolvedCase = resolveCase(input);
@@ -21,12 +21,12 @@ function measureProgress(input) {
 
 describe('conditions', () => {
   test('a hidden answer is not printed', () => {
-    assert.equal(getPrintedValue(resolveChanged(caseInput, { answers: { hasJobTitle: 'no' } }), 'jobTitle'), '');
+    assert.equal(getPrintedValue(resolveChangedCase(caseInput, { answers: { hasJobTitle: 'no' } }), 'jobTitle'), '');
   });
 
   test('an unanswered question prints nothing, not 無', () => {
     assert.equal(
-      getPrintedValue(resolveChanged(caseInput, { answers: { hasCriminalRecord: '' } }), 'hasCriminalRecord'),
+      getPrintedValue(resolveChangedCase(caseInput, { answers: { hasCriminalRecord: '' } }), 'hasCriminalRecord'),
       '',
     );
   });
@@ -36,11 +36,11 @@ describe('conditions', () => {
   });
 
   test('a dispatched worker is asked about the host', () => {
-    assert.ok(resolveChanged(caseInput, { answers: { employmentType: 'dispatched' } }).fields.has('hostName'));
+    assert.ok(resolveChangedCase(caseInput, { answers: { employmentType: 'dispatched' } }).fields.has('hostName'));
   });
 
   test('an employer who fills in its sheets replaces them with a required document', () => {
-    const { documentSlots, fields } = resolveChanged(caseInput, { answers: { isEmployerFilling: 'yes' } });
+    const { documentSlots, fields } = resolveChangedCase(caseInput, { answers: { isEmployerFilling: 'yes' } });
 
     assert.equal(fields.has('salary'), false);
     assert.equal(documentSlots[0].sheetIds.length, 2);
@@ -60,7 +60,7 @@ describe('pre-filling', () => {
   });
 
   test('a cleared answer stays blank', () => {
-    assert.equal(resolveChanged(nextRenewal, { answers: { employerBranch: '' } }).values.employerBranch, undefined);
+    assert.equal(resolveChangedCase(nextRenewal, { answers: { employerBranch: '' } }).values.employerBranch, undefined);
   });
 
   test('clearing every cell deletes a pre-filled row', () => {
@@ -71,7 +71,7 @@ describe('pre-filling', () => {
     };
 
     assert.deepEqual(
-      getRows(resolveChanged(nextRenewal, { answers }), 'workHistory').map((row) => row.id),
+      getRows(resolveChangedCase(nextRenewal, { answers }), 'workHistory').map((row) => row.id),
       ['002'],
     );
   });
@@ -84,7 +84,7 @@ describe('pre-filling', () => {
     const relatives = [caseInput.relatives[0], { ...caseInput.relatives[1], livesAbroad: 'yes' }];
 
     assert.deepEqual(
-      getRows(resolveChanged(caseInput, { relatives }), 'relatives').map((row) => row.values.kinshipToApplicant),
+      getRows(resolveChangedCase(caseInput, { relatives }), 'relatives').map((row) => row.values.kinshipToApplicant),
       ['wife'],
     );
   });
@@ -100,7 +100,7 @@ describe('freezeCase', () => {
 
   test('drops a hidden answer', () => {
     const frozenInput = freezeCase(
-      resolveChanged(caseInput, { answers: { criminalRecordDetails: 'typed by mistake' } }),
+      resolveChangedCase(caseInput, { answers: { criminalRecordDetails: 'typed by mistake' } }),
     );
 
     assert.equal(frozenInput.answers.criminalRecordDetails, undefined);
@@ -136,7 +136,7 @@ describe('getCaseProgress', () => {
 });
 
 test('a finding about a relative names the section and the person', () => {
-  const resolvedCase = resolveChanged(caseInput, {
+  const resolvedCase = resolveChangedCase(caseInput, {
     language: 'en',
     relatives: [{ ...caseInput.relatives[0], cardNumber: 'EF1' }],
   });

@@ -56,18 +56,18 @@ function emitEvent(client, { name }, { threadId, quoteId }) {
   return client.socket.emit(name, { threadId, messageId: quoteId, text: 'Hello' });
 }
 
-async function assertRefusedEverywhere(outsider, resources) {
+async function assertAccessDenied(unauthorizedClient, resources) {
   for (const route of OWNED_ROUTES) {
-    const { body } = await callRoute(outsider, route, resources);
+    const { body } = await callRoute(unauthorizedClient, route, resources);
     assert.match(String(body.error?.code), /^(forbidden|not_found)$/, route.operationId);
   }
   for (const event of CHAT_EVENTS) {
-    const { error } = await emitEvent(outsider, event, resources);
+    const { error } = await emitEvent(unauthorizedClient, event, resources);
     assert.match(String(error?.code), /^(forbidden|not_found)$/, event.name);
   }
   const { user, caseId, threadId, fileId, sessionId } = resources;
   for (const route of LIST_ROUTES) {
-    const { body } = await callRoute(outsider, route, resources);
+    const { body } = await callRoute(unauthorizedClient, route, resources);
     assert.doesNotMatch(
       JSON.stringify(body),
       new RegExp([user.email, caseId, threadId, fileId, sessionId].join('|')),
@@ -134,14 +134,14 @@ test('staff are refused on every account route, and an account on every staff ro
 });
 
 test('another account is refused on every route and event', async () => {
-  await assertRefusedEverywhere(await createUser(server), await createOwnedResources());
+  await assertAccessDenied(await createUser(server), await createOwnedResources());
 });
 
 test('another office is refused on every route and event, even with messaging consent', async () => {
   const [resources, otherOffice] = [await createOwnedResources(), await createOffice(server)];
   await resources.user.grantConsent(otherOffice);
 
-  await assertRefusedEverywhere(otherOffice, resources);
+  await assertAccessDenied(otherOffice, resources);
 });
 
 test('an advisor is refused on every route and event of a case that is not shared', async () => {
@@ -149,24 +149,24 @@ test('an advisor is refused on every route and event of a case that is not share
   await server.grantPlan(resources.user.accountId);
   await resources.user.sendMessage((await resources.user.findThread('advisor')).id, 'Hello');
 
-  await assertRefusedEverywhere(await createAdvisor(server), resources);
+  await assertAccessDenied(await createAdvisor(server), resources);
 });
 
 test('the office itself is refused on every route and event after a withdrawal', async () => {
   const resources = await createOwnedResources();
   await resources.user.withdrawConsent(resources.office);
 
-  await assertRefusedEverywhere(resources.office, resources);
+  await assertAccessDenied(resources.office, resources);
 });
 
-test("no outsider's socket receives an event", async () => {
-  const outsiders = await Promise.all([createUser(server), createOffice(server), createAdvisor(server)]);
+test("no unauthorized client's socket receives an event", async () => {
+  const unauthorizedClients = await Promise.all([createUser(server), createOffice(server), createAdvisor(server)]);
 
   const resources = await createOwnedResources();
 
-  for (const outsider of outsiders) {
+  for (const unauthorizedClient of unauthorizedClients) {
     // The acknowledgement arrives after any event that was sent to this socket before it.
-    await emitEvent(outsider, { name: 'thread:join' }, resources);
-    assert.deepEqual(outsider.socket.events, []);
+    await emitEvent(unauthorizedClient, { name: 'thread:join' }, resources);
+    assert.deepEqual(unauthorizedClient.socket.events, []);
   }
 });

@@ -53,11 +53,11 @@ async function writeRound(urls, { user, caseId, threadId }, value) {
     source: 'typed',
     baseRevision: 0,
   };
-  const send = (method, path, body) =>
+  const callApi = (method, path, body) =>
     sendWithRetry(urls, async (url) => (await createApiClient(url, user.token)[method](path, body)).body);
 
-  await send('post', '/sync', { deviceId: randomUUID(), cursor: 0, mutations: [mutation] });
-  await send('put', `/files/${fileId}`, photoBytes);
+  await callApi('post', '/sync', { deviceId: randomUUID(), cursor: 0, mutations: [mutation] });
+  await callApi('put', `/files/${fileId}`, photoBytes);
   await sendWithRetry(urls, async (url) => {
     const socket = await connectSocket(url, user.token);
     return socket.emit('message:send', { threadId, messageId, text: value, photoKey: fileId });

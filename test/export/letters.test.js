@@ -10,7 +10,7 @@ import { changeCase, loadScenario, removeDocument } from '../support/scenarios.j
 const { caseInput } = await loadScenario('renewal-engineer');
 const { caseInput: caseWithLetters } = await loadScenario('renewal-engineer-dispatched');
 
-const composeWith = (answers) => composeReasonLetter(resolveCase(changeCase(caseInput, { answers })));
+const composeLetter = (answers) => composeReasonLetter(resolveCase(changeCase(caseInput, { answers })));
 
 describe('the reason letter', () => {
   test('is not in the set until a topic is chosen', () => {
@@ -18,24 +18,24 @@ describe('the reason letter', () => {
   });
 
   test('words a topic in Japanese and gives its meaning', () => {
-    const [{ text, composedText }] = composeWith({ mentionsHousehold: 'yes' });
+    const [{ text, composedText }] = composeLetter({ mentionsHousehold: 'yes' });
 
     assert.equal(text, '現在、妻のTRAN THI MAI、子のNGUYEN MINHと同居しております。');
     assert.equal(composedText.vi, 'Tôi đang sống cùng TRAN THI MAI (Vợ), NGUYEN MINH (Con).');
   });
 
   test('leaves out a sentence whose fact is unanswered', () => {
-    const [{ text }] = composeWith({ mentionsWork: 'yes', salary: '', jobType: '' });
+    const [{ text }] = composeLetter({ mentionsWork: 'yes', salary: '', jobType: '' });
 
     assert.equal(text, '現在は、株式会社みなと技研に勤務しております。');
   });
 
   test('drops a topic that a later answer contradicts', () => {
-    assert.deepEqual(composeWith({ mentionsPayments: 'yes', hasArrears: 'yes' }), []);
+    assert.deepEqual(composeLetter({ mentionsPayments: 'yes', hasArrears: 'yes' }), []);
   });
 
   test('prints the user’s own wording in place of the composed one', () => {
-    const [{ text }] = composeWith({ mentionsWork: 'yes', mentionsWorkText: '設計の仕事をしています。' });
+    const [{ text }] = composeLetter({ mentionsWork: 'yes', mentionsWorkText: '設計の仕事をしています。' });
 
     assert.equal(text, '設計の仕事をしています。');
   });

@@ -23,17 +23,17 @@ function answerQuestions(answers) {
   return { answers: Object.fromEntries(entries.map(([key, value]) => [KEY_PREFIX + key, value])) };
 }
 
-const translate = (answers) => changeCase(caseInput, answerQuestions(answers));
-const readTranslation = async (answers) => (await readEntryLines(translate(answers), ENTRY_ID)).join('\n');
+const buildTranslatedCase = (answers) => changeCase(caseInput, answerQuestions(answers));
+const readTranslation = async (answers) => (await readEntryLines(buildTranslatedCase(answers), ENTRY_ID)).join('\n');
 
 test('a translation follows its source in the set', () => {
-  const entryIds = listEntryIds(translate());
+  const entryIds = listEntryIds(buildTranslatedCase());
 
   assert.equal(entryIds[entryIds.indexOf(DOC_CODE) + 1], ENTRY_ID);
 });
 
 test('a parent’s proof of kinship is pre-filled as the child’s birth certificate', () => {
-  const { values } = resolveCase(translate());
+  const { values } = resolveCase(buildTranslatedCase());
 
   assert.deepEqual(
     ['childName', 'fatherName', 'motherName'].map((key) => values[KEY_PREFIX + key]),
@@ -42,10 +42,13 @@ test('a parent’s proof of kinship is pre-filled as the child’s birth certifi
 });
 
 test('a translation without its office or date is incomplete', () => {
-  assert.deepEqual(listFindings(translate({ certificateRegistrationPlace: '', certificateRegistrationDate: '' })), [
-    `error field_required ${KEY_PREFIX}certificateRegistrationPlace`,
-    `error field_required ${KEY_PREFIX}certificateRegistrationDate`,
-  ]);
+  assert.deepEqual(
+    listFindings(buildTranslatedCase({ certificateRegistrationPlace: '', certificateRegistrationDate: '' })),
+    [
+      `error field_required ${KEY_PREFIX}certificateRegistrationPlace`,
+      `error field_required ${KEY_PREFIX}certificateRegistrationDate`,
+    ],
+  );
 });
 
 test('a marriage certificate’s date is pre-filled from the form', async () => {
@@ -67,9 +70,9 @@ test('an added row is printed', async () => {
 });
 
 test('a document reused in another case brings its translation along', () => {
-  const earlierCase = toCaseRecord(translate({ certificateNumber: '123/1994' }), 'decided');
+  const earlierCase = toCaseRecord(buildTranslatedCase({ certificateNumber: '123/1994' }), 'decided');
 
-  const { values } = resolveCase({ ...translate(), otherCases: [earlierCase] });
+  const { values } = resolveCase({ ...buildTranslatedCase(), otherCases: [earlierCase] });
 
   assert.equal(values[`${KEY_PREFIX}certificateNumber`], '123/1994');
 });
@@ -79,7 +82,7 @@ for (const [certificateType, layouts] of Object.entries(CERTIFICATE_LAYOUTS)) {
     test(`the ${certificateCountry} ${certificateType} layout needs only its office and date, and ends with the translator’s statement`, async () => {
       const answers = { certificateType, certificateCountry, ...ISSUE_ANSWERS };
 
-      assert.deepEqual(listFindings(translate(answers)), []);
+      assert.deepEqual(listFindings(buildTranslatedCase(answers)), []);
       assert.match(await readTranslation(answers), /正確に日本語へ翻訳したものです/);
     });
   }

@@ -17,7 +17,7 @@ const { caseInput } = await loadScenario('family-visit');
 async function layoutDocument(docCode, changes = {}, input = caseInput) {
   const resolvedCase = resolveCase(changeCase(input, changes));
   const entry = buildManifest(resolvedCase).find(({ id }) => id === docCode);
-  const { pages } = await fontSet.runLayout(() => entry.layOut({ resolvedCase, fontSet }));
+  const { pages } = await fontSet.runLayout(() => entry.buildLayout({ resolvedCase, fontSet }));
   const answers = pages.flatMap((page) => page.answers);
   return {
     pages,

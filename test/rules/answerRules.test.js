@@ -10,7 +10,10 @@ const { caseInput } = await loadScenario('renewal-engineer');
 const setPay = (salaryPeriod, salary) => ({ answers: { salaryPeriod, salary } });
 const readCard = (readFields) => ({ documentChanges: { 'residence-card': { readFields } } });
 const addOtherCase = (answers, state) => ({ otherCases: [toCaseRecord({ ...caseInput, answers }, state)] });
-const fileAlone = (birthDate) => ({ applicant: { birthDate }, answers: { hasLegalRepresentative: 'no' } });
+const createUnrepresentedApplicant = (birthDate) => ({
+  applicant: { birthDate },
+  answers: { hasLegalRepresentative: 'no' },
+});
 
 await registerRuleExamples('renewal-engineer', [
   {
@@ -106,8 +109,8 @@ await registerRuleExamples('renewal-engineer', [
   {
     name: 'a child under 16 with no representative',
     expected: 'warning child_without_representative hasLegalRepresentative',
-    trigger: fileAlone('2011-01-09'),
-    nearMiss: fileAlone('2011-01-08'),
+    trigger: createUnrepresentedApplicant('2011-01-09'),
+    nearMiss: createUnrepresentedApplicant('2011-01-08'),
   },
   {
     name: 'a status that cannot use the procedure',
@@ -172,7 +175,7 @@ await registerRuleExamples('renewal-engineer', [
 ]);
 
 test('true but unfavourable answers cause no error', () => {
-  const unfavourableCase = changeCase(caseInput, {
+  const adverseCase = changeCase(caseInput, {
     applicant: { stayExpiry: '2026-12-01', passportExpiry: '2026-12-01', status: 'student' },
     answers: {
       hasCriminalRecord: 'yes',
@@ -185,7 +188,7 @@ test('true but unfavourable answers cause no error', () => {
   });
 
   assert.deepEqual(
-    listFindings(unfavourableCase).filter((finding) => finding.startsWith('error')),
+    listFindings(adverseCase).filter((finding) => finding.startsWith('error')),
     [],
   );
 });

@@ -1,6 +1,6 @@
 import { createAnswerExample, registerRuleExamples } from '../support/ruleExamples.js';
 
-const fileOn = (filingDate, answers) => ({ answers: { filingDate, ...answers } });
+const setFilingDate = (filingDate, answers) => ({ answers: { filingDate, ...answers } });
 
 function createDisclosureExample(name, code, fieldKey) {
   return createAnswerExample({ name, expected: `warning ${code} ${fieldKey}`, fieldKey, triggerValue: 'yes' });
@@ -43,20 +43,20 @@ await registerRuleExamples('permanent-work', [
   {
     name: 'a stay that ends within a year of a month end',
     expected: 'warning stay_ends_while_pending stayExpiry',
-    trigger: { ...fileOn('2027-02-28'), applicant: { stayExpiry: '2028-02-28' } },
-    nearMiss: { ...fileOn('2027-02-28'), applicant: { stayExpiry: '2028-02-29' } },
+    trigger: { ...setFilingDate('2027-02-28'), applicant: { stayExpiry: '2028-02-28' } },
+    nearMiss: { ...setFilingDate('2027-02-28'), applicant: { stayExpiry: '2028-02-29' } },
   },
   {
     name: 'ten years of residence less one day',
     expected: 'warning residence_years_not_met entryDate',
-    trigger: fileOn('2027-01-30', { entryDate: '2017-01-31' }),
-    nearMiss: fileOn('2027-01-31', { entryDate: '2017-01-31' }),
+    trigger: setFilingDate('2027-01-30', { entryDate: '2017-01-31' }),
+    nearMiss: setFilingDate('2027-01-31', { entryDate: '2017-01-31' }),
   },
   {
     name: 'five work years from a leap day less one day',
     expected: 'warning qualifying_status_years_not_met qualifyingStatusDate',
-    trigger: fileOn('2029-02-27', { qualifyingStatusDate: '2024-02-29' }),
-    nearMiss: fileOn('2029-02-28', { qualifyingStatusDate: '2024-02-29' }),
+    trigger: setFilingDate('2029-02-27', { qualifyingStatusDate: '2024-02-29' }),
+    nearMiss: setFilingDate('2029-02-28', { qualifyingStatusDate: '2024-02-29' }),
   },
   {
     name: 'a one-year period of stay',
@@ -67,20 +67,20 @@ await registerRuleExamples('permanent-work', [
   {
     name: 'a three-year period granted after the revision',
     expected: 'warning period_of_stay_not_met periodOfStay',
-    trigger: { ...fileOn('2027-09-01'), applicant: { periodOfStay: '36', stayExpiry: '2030-07-01' } },
-    nearMiss: { ...fileOn('2027-09-01'), applicant: { periodOfStay: '36', stayExpiry: '2030-06-30' } },
+    trigger: { ...setFilingDate('2027-09-01'), applicant: { periodOfStay: '36', stayExpiry: '2030-07-01' } },
+    nearMiss: { ...setFilingDate('2027-09-01'), applicant: { periodOfStay: '36', stayExpiry: '2030-06-30' } },
   },
   {
     name: 'Japanese below B1 from 2027-04-01',
     expected: 'warning japanese_ability_not_met hasB1Japanese',
-    trigger: fileOn('2027-04-01', { hasB1Japanese: 'no' }),
-    nearMiss: fileOn('2027-03-31', { hasB1Japanese: 'no' }),
+    trigger: setFilingDate('2027-04-01', { hasB1Japanese: 'no' }),
+    nearMiss: setFilingDate('2027-03-31', { hasB1Japanese: 'no' }),
   },
   {
     name: 'a child out of school from 2027-04-01',
     expected: 'warning schooling_not_met areChildrenInSchool',
-    trigger: fileOn('2027-04-01', { areChildrenInSchool: 'no' }),
-    nearMiss: fileOn('2027-03-31', { areChildrenInSchool: 'no' }),
+    trigger: setFilingDate('2027-04-01', { areChildrenInSchool: 'no' }),
+    nearMiss: setFilingDate('2027-03-31', { areChildrenInSchool: 'no' }),
   },
 ]);
 
@@ -88,20 +88,20 @@ await registerRuleExamples('permanent-spouse', [
   {
     name: 'four years of marriage from 2027-04-01',
     expected: 'warning marriage_years_not_met marriageDate',
-    trigger: fileOn('2027-04-01'),
-    nearMiss: fileOn('2027-03-31'),
+    trigger: setFilingDate('2027-04-01'),
+    nearMiss: setFilingDate('2027-03-31'),
   },
   {
     name: 'a spouse’s two years in Japan from 2027-04-01',
     expected: 'warning residence_years_not_met entryDate',
-    trigger: fileOn('2027-04-01', { entryDate: '2025-03-01' }),
-    nearMiss: fileOn('2027-03-31', { entryDate: '2025-03-01' }),
+    trigger: setFilingDate('2027-04-01', { entryDate: '2025-03-01' }),
+    nearMiss: setFilingDate('2027-03-31', { entryDate: '2025-03-01' }),
   },
   {
     name: 'a three-year period from 2027-04-01',
     expected: 'warning period_of_stay_transitional periodOfStay',
-    trigger: fileOn('2027-04-01'),
-    nearMiss: fileOn('2027-03-31'),
+    trigger: setFilingDate('2027-04-01'),
+    nearMiss: setFilingDate('2027-03-31'),
   },
   {
     name: 'the spouse route with a long-term resident',

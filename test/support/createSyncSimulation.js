@@ -100,7 +100,7 @@ export function createSyncSimulation(devices, seed) {
     { edit: deleteMember, weight: 1 },
   ].flatMap(({ edit, weight }) => Array(weight).fill(edit));
 
-  async function makeEdit(device) {
+  async function applyRandomEdit(device) {
     const { members, cases } = device.getState();
     const targets = { memberId: pickId(members), caseId: pickId(cases) };
     if (!targets.memberId) createMember(device);
@@ -176,7 +176,7 @@ export function createSyncSimulation(devices, seed) {
 
   /** Makes one edit, and half the time also one sync, fault or conflict choice. */
   async function runStep() {
-    await makeEdit(pickItem(devices));
+    await applyRandomEdit(pickItem(devices));
     if (getFraction() < 0.5) {
       const events = [synchronizeWithDrops, synchronizeWithDrops, killDuringSync, replayRequest, resolveConflicts];
       await pickItem(events)(pickItem(devices));

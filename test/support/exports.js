@@ -15,7 +15,7 @@ export const fontSet = createFontSet(readFontFile);
 export function layoutApplication(caseInput, context = {}) {
   const resolvedCase = resolveCase(caseInput);
   const entry = buildManifest(resolvedCase).find(isApplicationEntry);
-  return fontSet.runLayout(() => entry.layOut({ resolvedCase, fontSet, ...context }));
+  return fontSet.runLayout(() => entry.buildLayout({ resolvedCase, fontSet, ...context }));
 }
 
 export function buildApplication(caseInput, fileBytes, blanks) {

@@ -13,6 +13,6 @@ export function readPageLines({ background, answers }) {
 export async function readEntryLines(caseInput, entryId) {
   const resolvedCase = resolveCase(caseInput);
   const entry = buildManifest(resolvedCase).find(({ id }) => id === entryId);
-  const { pages } = await fontSet.runLayout(() => entry.layOut({ resolvedCase, fontSet }));
+  const { pages } = await fontSet.runLayout(() => entry.buildLayout({ resolvedCase, fontSet }));
   return pages.flatMap(readPageLines);
 }

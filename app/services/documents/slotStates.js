@@ -15,13 +15,13 @@ export function getSlotState(slot, { errors, warnings }) {
   if (slot.files.length === 0 && !slot.isWaived) {
     return slot.isRequired ? 'missing' : 'optional';
   }
-  const concernsSlot = ({ docCode, fieldKey }) =>
+  const isSlotFinding = ({ docCode, fieldKey }) =>
     docCode === slot.docCode || slot.fields.some((field) => field.fieldKey === fieldKey);
   if (slot.fields.some(({ isRequired, value, errorCode }) => isRequired && value === undefined && !errorCode))
     return 'unanswered';
-  if (errors.some(concernsSlot)) return 'invalid';
+  if (errors.some(isSlotFinding)) return 'invalid';
   if (slot.isWaived) return 'waived';
-  return warnings.some(concernsSlot) ? 'doubtful' : 'added';
+  return warnings.some(isSlotFinding) ? 'doubtful' : 'added';
 }
 
 /**

@@ -29,7 +29,7 @@ import { PDF_FONTS } from './pdfFonts.js';
  */
 
 const PHOTO_QUALITY = 0.75;
-const EMPLOYER_PACKET_ENTRY = { id: 'employer-packet', name: EMPLOYER_PACKET_NAME, layOut: layoutEmployerPacket };
+const EMPLOYER_PACKET_ENTRY = { id: 'employer-packet', name: EMPLOYER_PACKET_NAME, buildLayout: layoutEmployerPacket };
 
 /**
  * @param {Pick<import('../createServices.js').Services, 'platform' | 'actions'>} services

@@ -29,9 +29,9 @@ export function createReminderService({ platform, clock, accountStore, preferenc
   let fireTimes = null;
   let scheduledContentById = null;
 
-  async function cancelNotifications(keptIds) {
+  async function cancelNotifications(excludedIds) {
     const scheduledIds = await notifications.listScheduledIds();
-    await Promise.all(scheduledIds.filter((id) => !keptIds.includes(id)).map((id) => notifications.cancel(id)));
+    await Promise.all(scheduledIds.filter((id) => !excludedIds.includes(id)).map((id) => notifications.cancel(id)));
   }
 
   async function updateNotifications() {

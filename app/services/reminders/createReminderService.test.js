@@ -78,11 +78,11 @@ test.each([
   ['the date becomes incomplete', ({ actions }) => actions.saveMember({ id: 'mai', cardExpiry: '2027-' })],
   ['they are switched off', ({ preferences }) => preferences.update({ areRemindersEnabled: false })],
   ['the user signs out', ({ auth }) => auth.signOut()],
-])('cancels reminders when %s', async (description, makeChange) => {
+])('cancels reminders when %s', async (description, applyChange) => {
   const services = await createTestServices({ members: [MEMBER] });
   await services.reminders.refresh();
 
-  await makeChange(services);
+  await applyChange(services);
 
   expect(await listFireTimes(services)).toEqual({});
 });

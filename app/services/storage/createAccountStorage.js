@@ -8,7 +8,7 @@ const CURSOR_KEY = 'cursor';
  */
 
 // One key per record: a keystroke writes one small value, and no value nears Android's 2 MB read limit.
-function toItems({ deviceId, account, confirmed, outbox, issues }) {
+function serializeState({ deviceId, account, confirmed, outbox, issues }) {
   return new Map([
     ['deviceId', deviceId],
     ['account', account],
@@ -19,7 +19,7 @@ function toItems({ deviceId, account, confirmed, outbox, issues }) {
   ]);
 }
 
-function fromItems(items) {
+function deserializeState(items) {
   const listValues = (group) => [...items].filter(([key]) => key.startsWith(`${group}/`)).map(([, value]) => value);
   const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
   return {
@@ -61,13 +61,13 @@ export function createAccountStorage(keyValueStorage, accountId) {
     savedItems = new Map(pairs.map(([key, json]) => [key.slice(prefix.length), JSON.parse(json)]));
     savedCursor = savedItems.get(CURSOR_KEY) ?? 0;
     savedItems.delete(CURSOR_KEY);
-    return { ...fromItems(savedItems), cursor: savedCursor };
+    return { ...deserializeState(savedItems), cursor: savedCursor };
   }
 
   // The app may be killed between any two writes. In this order, the stored cursor never passes the stored records,
   // and an outbox entry is removed only after its result is stored, so the worst outcome is a replay or a repeated pull.
   async function save(state) {
-    const items = toItems(state);
+    const items = serializeState(state);
     const changedItems = [...items].filter(([key, value]) => savedItems.get(key) !== value);
     const removedKeys = [...savedItems.keys()].filter((key) => !items.has(key));
 

@@ -78,6 +78,6 @@ export function supersedeIssue(issues, entry) {
     return issues;
   }
   const otherIssues = issues.filter((candidate) => candidate !== issue);
-  const isStillConflict = issue.status === 'conflict' && issue.remoteValue !== entry.mutation.value;
-  return isStillConflict ? [...otherIssues, { ...issue, entry }] : otherIssues;
+  const isConflictUnresolved = issue.status === 'conflict' && issue.remoteValue !== entry.mutation.value;
+  return isConflictUnresolved ? [...otherIssues, { ...issue, entry }] : otherIssues;
 }

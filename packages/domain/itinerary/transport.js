@@ -34,11 +34,11 @@ function findLocalAirport(origin, gateway) {
   }
   const gatewayDistanceKm = getDistanceKm(origin, gateway);
   const localAirport = findNearestAirport(origin, localAirports);
-  const isFlightWorthwhile =
+  const shouldUseFlight =
     localAirport &&
     gatewayDistanceKm > MAX_LOCAL_TRANSFER_KM &&
     getDistanceKm(origin, localAirport) < gatewayDistanceKm * 0.65;
-  return isFlightWorthwhile ? localAirport : undefined;
+  return shouldUseFlight ? localAirport : undefined;
 }
 
 /**

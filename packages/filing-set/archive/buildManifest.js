@@ -12,7 +12,7 @@ import { layoutResume } from '../letters/layoutResume.js';
 import { layoutTranslation } from '../translations/layoutTranslation.js';
 
 /**
- * One document of a set. An attached one has `files`, and a generated one has `layOut`.
+ * One document of a set. An attached one has `files`, and a generated one has `buildLayout`.
  *
  * @typedef {object} ManifestEntry
  * @property {string} id Unique in the set. A slot's own document has the slot's docCode.
@@ -21,7 +21,7 @@ import { layoutTranslation } from '../translations/layoutTranslation.js';
  * @property {import('@sorotta/domain/text/localizedText.js').LocalizedText[]} [signatures] Who signs it.
  * @property {import('@sorotta/domain/cases/types.js').CaseDocument[]} [files]
  * @property {import('../layout/layoutPhotoPages.js').PhotoLayout} [photoLayout]
- * @property {(context: import('../layout/types.js').LayoutContext) => import('../layout/types.js').DocumentLayout} [layOut]
+ * @property {(context: import('../layout/types.js').LayoutContext) => import('../layout/types.js').DocumentLayout} [buildLayout]
  *   Call it inside `fontSet.runLayout`.
  */
 
@@ -50,7 +50,7 @@ function createExplanationEntry(slot) {
     name: getExplanationName(slot),
     slot,
     signatures: [LETTER_SIGNATURE],
-    layOut: (context) => layoutExplanationLetter(slot, context),
+    buildLayout: (context) => layoutExplanationLetter(slot, context),
   };
 }
 
@@ -60,7 +60,7 @@ function createTranslationEntry(slot) {
     name: getTranslationName(slot),
     slot,
     signatures: [TRANSLATOR_SIGNATURE],
-    layOut: (context) => layoutTranslation(slot, context),
+    buildLayout: (context) => layoutTranslation(slot, context),
   };
 }
 
@@ -70,7 +70,7 @@ function listSlotEntries(slot, resolvedCase) {
   const entry = { id: docCode, name, slot, signatures: template.signatures };
   const layoutSlot = SLOT_LAYOUTS[template.letterType ?? template.kind];
   if (layoutSlot) {
-    return [{ ...entry, layOut: (context) => layoutSlot(slot, { ...context, instance }) }];
+    return [{ ...entry, buildLayout: (context) => layoutSlot(slot, { ...context, instance }) }];
   }
   if (files.length === 0) {
     return slot.isWaived ? [createExplanationEntry(slot)] : [];
@@ -91,8 +91,8 @@ export function buildManifest(resolvedCase) {
     resolvedCase.documentSlots.filter((slot) => slot.template.owner === owner),
   );
   const entries = slots.flatMap((slot) => listSlotEntries(slot, resolvedCase));
-  const layOut = (context) => layoutChecklist(entries, context);
-  return [...entries, { id: CHECKLIST_ENTRY_ID, name: CHECKLIST_TEXTS.title, layOut }];
+  const buildLayout = (context) => layoutChecklist(entries, context);
+  return [...entries, { id: CHECKLIST_ENTRY_ID, name: CHECKLIST_TEXTS.title, buildLayout }];
 }
 
 /**

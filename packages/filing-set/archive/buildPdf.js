@@ -23,9 +23,9 @@ export async function addEntries(writer, entries, options) {
   for (const entry of entries) {
     await onProgress?.({ completedCount: firstPageIndexes.length, totalCount: entries.length });
     firstPageIndexes.push(writer.pdfDocument.getPageCount());
-    if (entry.layOut) {
+    if (entry.buildLayout) {
       const { pages } = await fontSet.runLayout(() =>
-        entry.layOut({ resolvedCase, fontSet, blankIds: [...blanks.keys()] }),
+        entry.buildLayout({ resolvedCase, fontSet, blankIds: [...blanks.keys()] }),
       );
       await writer.addPages(pages);
     } else {

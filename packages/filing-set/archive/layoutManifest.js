@@ -14,7 +14,7 @@ import { buildManifest } from './buildManifest.js';
 export async function layoutManifest(resolvedCase, fontSet) {
   const entries = [];
   for (const entry of buildManifest(resolvedCase)) {
-    entries.push({ ...entry, ...(await fontSet.runLayout(() => entry.layOut?.({ resolvedCase, fontSet }))) });
+    entries.push({ ...entry, ...(await fontSet.runLayout(() => entry.buildLayout?.({ resolvedCase, fontSet }))) });
   }
   return { entries, addendumFieldKeys: [...new Set(entries.flatMap((entry) => entry.addendumFieldKeys ?? []))] };
 }

@@ -149,7 +149,7 @@ export function scopeColumns(columns, getKeyPrefix) {
     header,
     getValue(answers, municipalities) {
       const keyPrefix = getKeyPrefix(answers);
-      return keyPrefix === undefined ? undefined : getValue?.(answers.withPrefix(keyPrefix), municipalities);
+      return keyPrefix === undefined ? undefined : getValue?.(answers.createScopedReader(keyPrefix), municipalities);
     },
   }));
 }

@@ -30,7 +30,7 @@ function readAmount(choiceKey, index, keySuffix) {
 
 /** The paper form ties no transfer to a source, so each list fills the blocks in its own order. */
 function listSourceColumns(blockNumber, index) {
-  const restrictToCarried = (getValue) => (answers) =>
+  const restrictToCarriedCash = (getValue) => (answers) =>
     answers.getValue('transferMethods')?.split(',')[index] === 'carried' ? getValue(answers) : undefined;
   return [
     {
@@ -43,10 +43,10 @@ function listSourceColumns(blockNumber, index) {
     { header: `${TRANSFER_TITLE}\u3000金額`, getValue: readAmount('transferMethods', index, 'TransferAmount') },
     {
       header: `${TRANSFER_TITLE}\u3000外国からの携行(携行者)`,
-      getValue: restrictToCarried(readFullWidthText('cashCarrierName')),
+      getValue: restrictToCarriedCash(readFullWidthText('cashCarrierName')),
     },
-    { header: `${CARRIED_DATE_HEADER}不詳`, getValue: restrictToCarried(() => KNOWN_DATE_LABEL) },
-    { header: CARRIED_DATE_HEADER, getValue: restrictToCarried(readDate('cashCarriedDate')) },
+    { header: `${CARRIED_DATE_HEADER}不詳`, getValue: restrictToCarriedCash(() => KNOWN_DATE_LABEL) },
+    { header: CARRIED_DATE_HEADER, getValue: restrictToCarriedCash(readDate('cashCarriedDate')) },
     { header: CARRIED_DATE_HEADER },
     { header: CARRIED_DATE_HEADER },
     { header: `${TRANSFER_TITLE}\u3000その他` },

@@ -23,8 +23,8 @@ import { TYPEFACE_FONT_NAMES } from './typefaces.js';
 
 /**
  * @typedef {object} FontSet
- * @property {<Result>(layOut: () => Result) => Promise<Result>} runLayout Calls `layOut`, loading each font that it
- *   turns out to need and calling it again. `layOut` must have no side effects.
+ * @property {<Result>(buildLayout: () => Result) => Promise<Result>} runLayout Calls `buildLayout`, loading each font that it
+ *   turns out to need and calling it again. `buildLayout` must have no side effects.
  * @property {(text: string, typeface: import('./typefaces.js').Typeface) => Cluster[]} shapeText Only valid inside
  *   `runLayout`.
  * @property {(fontName: import('./typefaces.js').FontName) => LoadedFont} getFont
@@ -97,9 +97,9 @@ export function createFontSet(readFontBytes) {
     return (normalizedText.match(CLUSTER_PATTERN) ?? []).map((clusterText) => getCluster(clusterText, typeface));
   }
 
-  async function runLayout(layOut) {
+  async function runLayout(buildLayout) {
     try {
-      return layOut();
+      return buildLayout();
     } catch (error) {
       if (!(error instanceof FontNotLoadedError)) {
         throw error;
@@ -110,7 +110,7 @@ export function createFontSet(readFontBytes) {
         font: createFont(fontBytes),
         outlines: readOutlines(fontBytes),
       });
-      return runLayout(layOut);
+      return runLayout(buildLayout);
     }
   }
 

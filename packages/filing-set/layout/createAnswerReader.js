@@ -10,7 +10,7 @@ import { getPrintedValue } from '@sorotta/domain/fields/formatValue.js';
  * @property {(key: string) => string} getFieldKey
  * @property {(key: string) => string | undefined} getValue The normalised value.
  * @property {(key: string) => string} getText The text for forms; '' when unanswered, invalid or hidden.
- * @property {(keyPrefix: string, row?: object) => AnswerReader} withPrefix A reader of another scope; '' is the case.
+ * @property {(keyPrefix: string, row?: object) => AnswerReader} createScopedReader A reader of another scope; '' is the case.
  */
 
 /**
@@ -19,12 +19,12 @@ import { getPrintedValue } from '@sorotta/domain/fields/formatValue.js';
  * @returns {AnswerReader}
  */
 export function createAnswerReader({ resolvedCase, instance }, onRead) {
-  function withPrefix(keyPrefix, row) {
+  function createScopedReader(keyPrefix, row) {
     return {
       resolvedCase,
       instance,
       row,
-      withPrefix,
+      createScopedReader,
       getFieldKey: (key) => keyPrefix + key,
       getValue(key) {
         onRead?.(keyPrefix + key);
@@ -37,5 +37,5 @@ export function createAnswerReader({ resolvedCase, instance }, onRead) {
     };
   }
 
-  return withPrefix(instance?.keyPrefix ?? '');
+  return createScopedReader(instance?.keyPrefix ?? '');
 }

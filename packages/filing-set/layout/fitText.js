@@ -32,11 +32,11 @@ function findFittingSize(paragraphs, { box, ruledLineCount, maxSize }) {
 function appendContinuationMark(line, maxWidth, fontSet) {
   const marks = CONTINUATION_MARKS.map((text) => fontSet.shapeText(text, 'gothic'));
   const mark = marks.find((clusters) => measureClusters(clusters) <= maxWidth) ?? marks.at(-1);
-  const keptClusters = [...line];
-  while (keptClusters.length > 0 && measureClusters([...keptClusters, ...mark]) > maxWidth) {
-    keptClusters.pop();
+  const truncatedLine = [...line];
+  while (truncatedLine.length > 0 && measureClusters([...truncatedLine, ...mark]) > maxWidth) {
+    truncatedLine.pop();
   }
-  return [...keptClusters, ...mark];
+  return [...truncatedLine, ...mark];
 }
 
 function getBaselines(lineCount, { box, ruledLineCount, size, verticalAlign }) {

@@ -17,10 +17,10 @@ export function getPageViewport(pdfPage) {
     [-scale, 0, 0, scale, x + width, y],
     [0, -scale, -scale, 0, x + width, y + height],
   ];
-  const isSideways = quarterTurnCount % 2 === 1;
+  const isTransposed = quarterTurnCount % 2 === 1;
   return {
-    width: (isSideways ? height : width) / scale,
-    height: (isSideways ? width : height) / scale,
+    width: (isTransposed ? height : width) / scale,
+    height: (isTransposed ? width : height) / scale,
     matrix: matrices[quarterTurnCount],
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { DEMO_STAFF_EMAILS } from './offices.js';
 
-const CANNED_QUOTE = { quoteJpy: 44_000, text: 'Demo quote: we check your set and file it for you.' };
+const DEMO_QUOTE = { quoteJpy: 44_000, text: 'Demo quote: we check your set and file it for you.' };
 
 /**
  * Runs a demo office as an ordinary console client. It echoes each message, and posts a canned quote once the free
@@ -29,7 +29,7 @@ export async function startStandInOffice({ url, signInStaff, services }) {
     }
     await socket.emitWithAck('message:send', { threadId: thread.id, text: message.text });
     if (thread.lockReason === 'awaiting_quote' && !thread.openQuoteId) {
-      await staff.post(`/threads/${thread.id}/quotes`, { messageId: randomUUID(), ...CANNED_QUOTE });
+      await staff.post(`/threads/${thread.id}/quotes`, { messageId: randomUUID(), ...DEMO_QUOTE });
     }
   }
 

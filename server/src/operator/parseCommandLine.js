@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { ConfigurationError } from '../settings.js';
 import { OPERATOR_COMMANDS } from './commands.js';
 
-function createUsageError(problem, commandNames) {
+function createUsageError(errorMessage, commandNames) {
   const usageLines = commandNames.map((name) => `  npm run operator -- ${name} ${OPERATOR_COMMANDS[name].usage}`);
-  return new ConfigurationError([problem, 'Usage:', ...usageLines].join('\n'));
+  return new ConfigurationError([errorMessage, 'Usage:', ...usageLines].join('\n'));
 }
 
 /**
@@ -21,7 +21,7 @@ export function parseCommandLine([commandName = '', ...args]) {
   try {
     return { command, options: z.object(command.options).parse(parseArgs({ args, options: optionTypes }).values) };
   } catch (error) {
-    const problems = error.issues?.map(({ path, message }) => `--${path[0]}: ${message}`) ?? [error.message];
-    throw createUsageError(problems.join('\n'), [commandName]);
+    const errorMessages = error.issues?.map(({ path, message }) => `--${path[0]}: ${message}`) ?? [error.message];
+    throw createUsageError(errorMessages.join('\n'), [commandName]);
   }
 }

@@ -24,7 +24,7 @@ async function readFields({ photoReader, logger }, imageBytes, now) {
   }
 }
 
-function chargeOnce(database, photoRead) {
+function chargePhotoRead(database, photoRead) {
   return database.runTransaction(async (transaction) => {
     await lockAccount(transaction, photoRead.accountId);
     if (await hasPhotoRead(transaction, photoRead)) return getQuota(transaction, photoRead);
@@ -51,6 +51,6 @@ export function registerPhotoReadHandlers(app, services) {
       throw new ApiError(422, 'nothing_read', `No field was read; documentType is ${documentType}`, { documentType });
     }
     // The charge follows the read, so that a failure at any earlier point needs no refund.
-    return context.json({ documentType, fields, quota: await chargeOnce(database, photoRead) });
+    return context.json({ documentType, fields, quota: await chargePhotoRead(database, photoRead) });
   });
 }

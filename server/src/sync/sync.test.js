@@ -23,7 +23,7 @@ import { setUpTestServer } from '../../test/setUpTestServer.js';
 
 const server = setUpTestServer();
 
-async function pushRepeatedly(device, count, buildMutation) {
+async function pushMutationBatches(device, count, buildMutation) {
   const outcomes = [];
   while (outcomes.length < count) {
     const length = Math.min(MAX_SYNC_BATCH_SIZE, count - outcomes.length);
@@ -162,7 +162,7 @@ test("reports a document's type and page count as measured, not as claimed", asy
 test('rejects the member after MAX_MEMBER_COUNT', async () => {
   const { device } = await createAccountWithDraft(server);
 
-  const outcomes = await pushRepeatedly(device, MAX_MEMBER_COUNT, buildMemberMutation);
+  const outcomes = await pushMutationBatches(device, MAX_MEMBER_COUNT, buildMemberMutation);
 
   assert.deepEqual(outcomes.slice(-2), ['applied', 'member_limit']);
 });
@@ -170,7 +170,7 @@ test('rejects the member after MAX_MEMBER_COUNT', async () => {
 test('rejects the case after MAX_CASE_COUNT', async () => {
   const { device, memberId } = await createAccountWithDraft(server);
 
-  const outcomes = await pushRepeatedly(device, MAX_CASE_COUNT, () => buildCaseMutation(memberId));
+  const outcomes = await pushMutationBatches(device, MAX_CASE_COUNT, () => buildCaseMutation(memberId));
 
   assert.deepEqual(outcomes.slice(-2), ['applied', 'case_limit']);
 });
@@ -179,7 +179,9 @@ test('rejects the document after MAX_CASE_FILE_COUNT', async () => {
   const { user, device, caseId } = await createAccountWithDraft(server);
   const fileId = await uploadFile(user);
 
-  const outcomes = await pushRepeatedly(device, MAX_CASE_FILE_COUNT + 1, () => buildDocumentMutation(caseId, fileId));
+  const outcomes = await pushMutationBatches(device, MAX_CASE_FILE_COUNT + 1, () =>
+    buildDocumentMutation(caseId, fileId),
+  );
 
   assert.deepEqual(outcomes.slice(-2), ['applied', 'case_file_limit']);
 });
@@ -188,7 +190,7 @@ test('rejects the document that passes MAX_CASE_BYTES', async () => {
   const { user, device, caseId } = await createAccountWithDraft(server);
   const fileId = await uploadFile(user, Buffer.concat([await createJpeg()], MAX_FILE_BYTES));
 
-  const outcomes = await pushRepeatedly(device, 3, () => buildDocumentMutation(caseId, fileId));
+  const outcomes = await pushMutationBatches(device, 3, () => buildDocumentMutation(caseId, fileId));
 
   assert.deepEqual(outcomes, ['applied', 'applied', 'case_size_limit']);
 });

@@ -38,26 +38,26 @@ function drawTexts(texts) {
   return canvas.encode('jpeg', 92);
 }
 
-function layOutCaption({ ja, en, x = 30, y }) {
+function layoutCaption({ ja, en, x = 30, y }) {
   return [
     { text: ja, x, y, size: 21 },
     { text: en, x, y: y + 25, size: 16 },
   ];
 }
 
-function layOutIdentity(card) {
+function layoutIdentity(card) {
   return [
-    ...layOutCaption({ ja: '日本国政府', en: 'GOVERNMENT OF JAPAN', y: 42 }),
-    ...layOutCaption({ ja: '在留カード', en: 'RESIDENCE CARD', x: 410, y: 42 }),
-    ...layOutCaption({ ja: '氏名', en: 'NAME', y: 108 }),
+    ...layoutCaption({ ja: '日本国政府', en: 'GOVERNMENT OF JAPAN', y: 42 }),
+    ...layoutCaption({ ja: '在留カード', en: 'RESIDENCE CARD', x: 410, y: 42 }),
+    ...layoutCaption({ ja: '氏名', en: 'NAME', y: 108 }),
     ...card.name.split('\n').map((text, index) => ({ text, x: 105, y: 112 + 33 * index })),
-    ...layOutCaption({ ja: '生年月日', en: 'DATE OF BIRTH', y: 186 }),
+    ...layoutCaption({ ja: '生年月日', en: 'DATE OF BIRTH', y: 186 }),
     { text: card.birthDate, x: 140, y: 186 },
-    ...layOutCaption({ ja: '性別', en: 'SEX', x: 380, y: 186 }),
+    ...layoutCaption({ ja: '性別', en: 'SEX', x: 380, y: 186 }),
     { text: card.sex, x: 432, y: 186 },
-    ...layOutCaption({ ja: '国籍・地域', en: 'NATIONALITY/REGION', x: 520, y: 186 }),
+    ...layoutCaption({ ja: '国籍・地域', en: 'NATIONALITY/REGION', x: 520, y: 186 }),
     { text: card.nationality, x: 640, y: 186 },
-    ...layOutCaption({ ja: '住居地', en: 'ADDRESS', y: 250 }),
+    ...layoutCaption({ ja: '住居地', en: 'ADDRESS', y: 250 }),
     { text: card.address, x: 130, y: 264, size: 25, maxWidth: 800 },
   ];
 }
@@ -65,11 +65,11 @@ function layOutIdentity(card) {
 export function drawCard2012(overrides) {
   const card = { ...DEFAULT_CARD, ...overrides };
   return drawTexts([
-    ...layOutIdentity(card),
+    ...layoutIdentity(card),
     { text: `番号 ${card.cardNumber}`, x: 690, y: 58 },
-    ...layOutCaption({ ja: '在留資格', en: 'STATUS', y: 320 }),
+    ...layoutCaption({ ja: '在留資格', en: 'STATUS', y: 320 }),
     { text: card.status, x: 135, y: 322 },
-    ...layOutCaption({ ja: '在留期間（満了日）', en: 'PERIOD OF STAY', y: 420 }),
+    ...layoutCaption({ ja: '在留期間（満了日）', en: 'PERIOD OF STAY', y: 420 }),
     { text: `${card.periodOfStay}（${card.stayExpiry}）`, x: 260, y: 445 },
     { text: '許可年月日 2026年03月02日　交付年月日 2026年03月02日', x: 30, y: 525, size: 22 },
     { text: `このカードは ${card.cardExpiry}まで有効 です。`, x: 30, y: 582 },
@@ -80,10 +80,10 @@ export function drawCard2012(overrides) {
 export function drawCard2026(overrides) {
   const card = { ...DEFAULT_CARD, ...overrides };
   return drawTexts([
-    ...layOutIdentity(card),
-    ...layOutCaption({ ja: '在留資格', en: 'STATUS', y: 385 }),
+    ...layoutIdentity(card),
+    ...layoutCaption({ ja: '在留資格', en: 'STATUS', y: 385 }),
     { text: card.status, x: 145, y: 387 },
-    ...layOutCaption({ ja: '在留期間満了日', en: 'THE EXPIRY DATE OF THE PERIOD OF STAY', y: 455 }),
+    ...layoutCaption({ ja: '在留期間満了日', en: 'THE EXPIRY DATE OF THE PERIOD OF STAY', y: 455 }),
     { text: card.stayExpiry, x: 210, y: 453 },
     { text: `番号 No. ${card.cardNumber}`, x: 30, y: 535 },
     { text: `このカードは ${card.cardExpiry}まで有効 です。`, x: 30, y: 578 },

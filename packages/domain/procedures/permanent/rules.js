@@ -200,7 +200,7 @@ const FREQUENT_ABSENCES_RULE = createDisclosureRule({
   },
 });
 
-const TAX_DEPENDANTS_RULE = createDisclosureRule({
+const TAX_DEPENDENTS_RULE = createDisclosureRule({
   code: 'tax_dependants_unproven',
   source: 'https://spr-visa.com/archives/666',
   key: 'hasUnprovenTaxDependants',
@@ -320,6 +320,6 @@ export const PERMANENT_RULES = [
   LATE_PAYMENT_RULE,
   LONG_ABSENCE_RULE,
   FREQUENT_ABSENCES_RULE,
-  TAX_DEPENDANTS_RULE,
+  TAX_DEPENDENTS_RULE,
   RELATIVES_LIST_RULE,
 ];

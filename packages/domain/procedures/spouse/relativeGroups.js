@@ -78,7 +78,7 @@ export function listKinshipOptions(kinships) {
  * @returns {FieldGroup[]}
  */
 export function createRelativeGroups({ role, kinships, memberColumns, rowColumns = [] }) {
-  const labelGroup = (label) => interpolateText(GROUP_LABELS[role], { label });
+  const createGroupLabel = (label) => interpolateText(GROUP_LABELS[role], { label });
   const kinshipColumn = {
     key: 'relativeKinship',
     type: 'choice',
@@ -92,7 +92,7 @@ export function createRelativeGroups({ role, kinships, memberColumns, rowColumns
     {
       key: 'closeRelatives',
       type: 'members',
-      label: labelGroup({
+      label: createGroupLabel({
         ja: '親族（家族に登録済み）',
         en: 'Relatives saved in Family',
         vi: 'Người thân đã lưu trong Gia đình',
@@ -113,7 +113,7 @@ export function createRelativeGroups({ role, kinships, memberColumns, rowColumns
     {
       key: 'otherRelatives',
       type: 'rows',
-      label: labelGroup({
+      label: createGroupLabel({
         ja: 'その他の親族',
         en: 'Other relatives',
         vi: 'Người thân khác',

@@ -8,8 +8,8 @@ import { isJapanese } from '../../members/memberTraits.js';
 import { isSameAddress } from '../../text/compareAddresses.js';
 import { getSpouseOption, getSpouseStatus, isApplyingAsSpouse, SPOUSE_STATUSES } from './personalStatuses.js';
 
-/** Permanent residence has no `personalStatus`: its spouse route always rests on the marriage. */
-function restsOnMarriage(resolvedCase) {
+/** Permanent residence has no `personalStatus`: its spouse route is always based on the marriage. */
+function isMarriageBased(resolvedCase) {
   return resolvedCase.procedure.group === 'permanent' || isApplyingAsSpouse(resolvedCase);
 }
 
@@ -115,7 +115,7 @@ const MARRIAGE_RULE = restrictRule(
       suggestsProfessional: true,
     },
   }),
-  restsOnMarriage,
+  isMarriageBased,
 );
 
 const hasBothAddresses = ({ values }) => Boolean(values.address && values['sponsor.address']);
@@ -189,7 +189,7 @@ const SPOUSE_ADDRESSES_RULE = restrictRule(
       },
     },
   },
-  restsOnMarriage,
+  isMarriageBased,
 );
 
 /** The further rules for an application that may rest on a marriage. */

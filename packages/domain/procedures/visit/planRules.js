@@ -35,14 +35,14 @@ function checkDay(day, { days }) {
   const { date } = day;
   const { details, lodging, contact } = days[day.index];
   const isDayTrip = ['trip', 'custom'].includes(day.activity) && !day.overnight && !days[day.index - 1]?.overnight;
-  const isTooFar = isDayTrip && isBeyondDayTrip(day);
+  const exceedsMaxDistance = isDayTrip && isBeyondDayTrip(day);
   const characters = findUnprintableCharacters([details, lodging, contact].join('')).slice(0, 5).join(' ');
   const isHotelUnnamed = day.lodging && !lodging && day.activity !== 'voyage';
   return [
     !day.activity && createFinding('error', 'itinerary_gap', { date }),
     day.overnight && !day.lodging && createFinding('error', 'lodging_missing', { date }),
     characters && createFinding('error', 'itinerary_unprintable', { date, characters }),
-    isTooFar && createFinding('warning', 'day_trip_too_far', { date, maxKm: MAX_DAY_TRIP_KM }),
+    exceedsMaxDistance && createFinding('warning', 'day_trip_too_far', { date, maxKm: MAX_DAY_TRIP_KM }),
     isHotelUnnamed && createFinding('warning', 'hotel_unnamed', { date }),
   ].filter(Boolean);
 }

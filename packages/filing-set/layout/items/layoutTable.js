@@ -25,7 +25,7 @@ function listRowReaders(table, reader) {
   }
   const rows =
     table.getRows?.(tableReader) ?? reader.resolvedCase.groups.get(getItemFieldKey(table, reader))?.rows ?? [];
-  return rows.map((row) => reader.withPrefix(row.keyPrefix ?? '', row));
+  return rows.map((row) => reader.createScopedReader(row.keyPrefix ?? '', row));
 }
 
 function listRowItems({ columns, top, rowHeight, rowCount, secondBlockOffset = 0 }, rowIndex) {

@@ -20,9 +20,9 @@
  */
 export function getItemReader(item, reader) {
   if (item.getKeyPrefix) {
-    return reader.withPrefix(item.getKeyPrefix(reader.resolvedCase), reader.row);
+    return reader.createScopedReader(item.getKeyPrefix(reader.resolvedCase), reader.row);
   }
-  return item.isCaseScoped ? reader.withPrefix('', reader.row) : reader;
+  return item.isCaseScoped ? reader.createScopedReader('', reader.row) : reader;
 }
 
 function readSource(item, reader, accessorName) {

@@ -165,7 +165,7 @@ const IDENTITY_ITEMS = [
   {
     type: 'textLine',
     fieldKey: 'sponsor.address',
-    getText: (answers) => getAddressText(answers.withPrefix('sponsor.')),
+    getText: (answers) => getAddressText(answers.createScopedReader('sponsor.')),
     ja: { text: '9 日本における連絡先', x: 16, y: 83.9, right: 42.2 },
     en: { text: 'Address in Japan', x: 20.1, y: 86.5, right: 34.1 },
     line: { left: 49, right: 190.2, y: 87.1 },

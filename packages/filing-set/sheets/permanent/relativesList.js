@@ -6,7 +6,7 @@ import { livesInJapan } from '@sorotta/domain/members/memberTraits.js';
 
 function describeMember(answers, { member, keyPrefix }) {
   const { filingDate } = answers.resolvedCase;
-  const { getText } = answers.withPrefix(keyPrefix);
+  const { getText } = answers.createScopedReader(keyPrefix);
   return {
     isInJapan: livesInJapan(member),
     kinship: getText('relativeKinship'),
@@ -19,7 +19,7 @@ function describeMember(answers, { member, keyPrefix }) {
 }
 
 function describeTypedRelative(answers, { keyPrefix }) {
-  const { getText, getValue } = answers.withPrefix(keyPrefix);
+  const { getText, getValue } = answers.createScopedReader(keyPrefix);
   return {
     isInJapan: getValue('isRelativeInJapan') === 'yes',
     kinship: getText('relativeKinship'),

@@ -6,7 +6,7 @@ function getInviterKinshipText(visitor) {
 }
 
 function getGuarantorKinshipText(visitor) {
-  return visitor.withPrefix('').getValue('visitCostPayer') === 'inviter' ? '同上' : '';
+  return visitor.createScopedReader('').getValue('visitCostPayer') === 'inviter' ? '同上' : '';
 }
 
 const VISITOR_ITEMS = [

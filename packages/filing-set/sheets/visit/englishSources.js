@@ -59,6 +59,6 @@ export function selectDayFirstDate(fieldKey) {
  */
 export function getInviterRelationship(visitor) {
   const kinship = visitor.getValue('kinshipToInviter');
-  const inviterSex = visitor.withPrefix(getInviterPrefix(visitor.resolvedCase)).getValue('sex');
+  const inviterSex = visitor.createScopedReader(getInviterPrefix(visitor.resolvedCase)).getValue('sex');
   return INVERSE_KINSHIPS.find(({ kinships }) => kinships.includes(kinship))?.[inviterSex];
 }

@@ -72,7 +72,7 @@ export const MISSION_TYPE = {
  */
 export function getRelationshipText(answers) {
   const phrases = listVisitors(answers.resolvedCase)
-    .map((visitor) => answers.withPrefix(getVisitorPrefix(visitor)))
+    .map((visitor) => answers.createScopedReader(getVisitorPrefix(visitor)))
     .filter((visitor) => visitor.getValue('kinshipToInviter'))
     .map((visitor) => `${PASSPORT_NAME.getText(visitor)}は私の${visitor.getText('kinshipToInviter')}`);
   return phrases.length > 0 ? `${phrases.join('、')}です。` : '';

@@ -15,7 +15,7 @@ function formatDay({ date }) {
 function listScheduleRows(answers) {
   const plan = readPlan(answers.resolvedCase.input.answers);
   const days = plan ? describePlan(plan, null) : [];
-  const inviter = answers.withPrefix(getInviterPrefix(answers.resolvedCase));
+  const inviter = answers.createScopedReader(getInviterPrefix(answers.resolvedCase));
   const inviterContact = `招へい人 ${PASSPORT_NAME.getText(inviter)}\n${inviter.getText('phone')}`.trim();
   const firstNightAtHome = days.find((day) => !day.overnight && !day.lodging);
 

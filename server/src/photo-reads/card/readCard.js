@@ -55,9 +55,10 @@ async function readTerm(page, rows, captionPattern, matchTerm) {
   const line = rows.flat().find((candidate) => matchTerm(getTermText(candidate))) ?? captionedLine;
   if (!line) return undefined;
 
-  const readWith = async (options) => matchTerm(getTermText(await page.readLine(line.box, options)));
+  const readTermVariant = async (options) => matchTerm(getTermText(await page.readLine(line.box, options)));
   return findConsensus(
-    async (variantIndex) => (await readWith({ variantIndex })) ?? readWith({ variantIndex, model: 'tesseract' }),
+    async (variantIndex) =>
+      (await readTermVariant({ variantIndex })) ?? readTermVariant({ variantIndex, model: 'tesseract' }),
   );
 }
 

@@ -86,11 +86,11 @@ export function correctWordSpaces(symbols, lineImage) {
 
   return letters.flatMap((letter, index) => {
     const hasModelSpace = symbols[symbols.indexOf(letter) - 1]?.text === ' ';
-    const withSpace = (confidence) => [{ text: ' ', confidence }, letter];
-    if (!pairs[index]) return hasModelSpace ? withSpace(1) : letter;
+    const prependSpace = (confidence) => [{ text: ' ', confidence }, letter];
+    if (!pairs[index]) return hasModelSpace ? prependSpace(1) : letter;
 
     const excess = getExcess(pairs[index]) - (pairs[index].hasNarrowLetter ? allowance : 0);
-    if (excess <= MAX_LETTER_GAP_EXCESS) return hasModelSpace ? withSpace(0) : letter;
-    return withSpace(hasModelSpace || excess >= MIN_WORD_GAP_EXCESS ? 1 : 0);
+    if (excess <= MAX_LETTER_GAP_EXCESS) return hasModelSpace ? prependSpace(0) : letter;
+    return prependSpace(hasModelSpace || excess >= MIN_WORD_GAP_EXCESS ? 1 : 0);
   });
 }
