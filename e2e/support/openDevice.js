@@ -123,8 +123,8 @@ export async function resetDevice({ server }, device, { account, language = 'en'
   const { page } = device;
   const context = page.context();
   await page.evaluate(() => globalThis.sorotta.services.auth.getToken() && globalThis.sorotta.services.auth.signOut());
-  await Promise.all([page.unrouteAll({ behavior: 'ignoreErrors' }), context.unrouteAll({ behavior: 'ignoreErrors' })]);
   await context.setOffline(false);
+  await Promise.all([page.unrouteAll({ behavior: 'ignoreErrors' }), context.unrouteAll({ behavior: 'ignoreErrors' })]);
   await context.clock.setSystemTime(server.clock.now());
   await context.clearPermissions();
   if (permissions) {

@@ -19,7 +19,7 @@ test('a language choice applies at once and keeps the typed address', async () =
 
   await fireEventAsync.press(screen.getByRole('radio', { name: 'Tiếng Việt' }));
 
-  expect(screen.getByLabelText('Địa chỉ e-mail')).toHaveDisplayValue('an@example.com');
+  expect(screen.getByLabelText('Địa chỉ email')).toHaveDisplayValue('an@example.com');
 });
 
 test('an unreachable server gives a message and allows a retry', async () => {
