@@ -79,8 +79,7 @@
  * @property {PickerAdapter} pickers
  * @property {ImageAdapter} images
  * @property {{ readBytes(assetModule: number | string): Promise<Uint8Array> }} assets
- * @property {{ shareFile(file: { fileName: string, mime: string, bytes: Uint8Array }): Promise<void>,
- *   shareText(text: string): Promise<void> }} sharing
+ * @property {{ shareFile(file: { fileName: string, mime: string, bytes: Uint8Array }): Promise<void> }} sharing
  * @property {{ printPdf(bytes: Uint8Array): Promise<void> }} printing
  * @property {{ savePhoto(photo: { fileName: string, bytes: Uint8Array }): Promise<'saved' | 'denied'> }} photoLibrary
  * @property {NotificationAdapter} notifications

@@ -59,13 +59,11 @@ function createFiles(bytesByPath, beforeWrite) {
 }
 
 function createNotifications(scheduled) {
-  const taps = createEmitter();
   const notifications = {
     scheduled,
     permission: 'granted',
     requestResult: 'granted',
-    emitTap: taps.emit,
-    subscribeToTaps: taps.subscribe,
+    subscribeToTaps: createEmitter().subscribe,
     getPermission: async () => notifications.permission,
     async requestPermission() {
       notifications.permission = notifications.requestResult;
@@ -98,7 +96,6 @@ export function createMemoryPlatform({
   const appStateEvents = createEmitter();
   const calls = {
     sharedFiles: [],
-    sharedTexts: [],
     printedPdfs: [],
     savedPhotos: [],
     openedUrls: [],
@@ -117,7 +114,7 @@ export function createMemoryPlatform({
     keyValueStorage: createKeyValueStorage(disk.items, beforeWrite),
     files: createFiles(disk.files, beforeWrite),
     assets: { readBytes: async () => new Uint8Array() },
-    sharing: { shareFile: recordCall('sharedFiles'), shareText: recordCall('sharedTexts') },
+    sharing: { shareFile: recordCall('sharedFiles') },
     printing: { printPdf: recordCall('printedPdfs') },
     photoLibrary: { savePhoto: recordCall('savedPhotos', 'saved') },
     notifications: createNotifications(disk.notifications),

@@ -80,7 +80,7 @@ export function createBrowserPlatform() {
     files: createFiles(),
     temporaryFiles,
     assets,
-    sharing: { shareFile: downloadFile, shareText: (text) => navigator.clipboard.writeText(text) },
+    sharing: { shareFile: downloadFile },
     printing: { printPdf: (bytes) => openUrl(createTemporaryUrl(bytes, 'application/pdf')) },
     photoLibrary,
     notifications,
