@@ -29,6 +29,7 @@ const preparations = {
   },
   files: withOpenCase(),
   answers: withOpenCase(({ page }) => page.getByTestId('view-tab-answers').click()),
+  check: withOpenCase(({ page }) => page.getByTestId('view-tab-check').click()),
   history: withOpenCase(({ page }) => page.getByTestId('view-tab-history').click()),
   viewer: withOpenCase(({ page }) => page.getByTestId('case-file').nth(1).click()),
   quote: withOpenCase(({ page }) => page.getByTestId('post-quote').click()),
