@@ -66,10 +66,10 @@ test('a PDF that may show a My Number is added only after the user confirms', as
 
 test('a JPEG with EXIF orientation 6 and a location is stored upright without EXIF data', async () => {
   const device = await openEmptySlot('passport');
-  const sidewaysPhoto = await sharp(await drawPhoto())
+  const rotatedPhoto = await sharp(await drawPhoto())
     .rotate(-90)
     .toBuffer();
-  const taggedPhoto = await sharp(sidewaysPhoto)
+  const taggedPhoto = await sharp(rotatedPhoto)
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 22/1' } })
     .withMetadata({ orientation: 6 })
     .toBuffer();

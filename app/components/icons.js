@@ -2,7 +2,6 @@ import { ArrowDown } from '@tamagui/lucide-icons/icons/ArrowDown';
 import { ArrowLeftRight } from '@tamagui/lucide-icons/icons/ArrowLeftRight';
 import { ArrowRight } from '@tamagui/lucide-icons/icons/ArrowRight';
 import { ArrowUp } from '@tamagui/lucide-icons/icons/ArrowUp';
-import { Baby } from '@tamagui/lucide-icons/icons/Baby';
 import { BadgeCheck } from '@tamagui/lucide-icons/icons/BadgeCheck';
 import { BedDouble } from '@tamagui/lucide-icons/icons/BedDouble';
 import { Bell } from '@tamagui/lucide-icons/icons/Bell';
@@ -22,7 +21,6 @@ import { ChevronDown } from '@tamagui/lucide-icons/icons/ChevronDown';
 import { ChevronLeft } from '@tamagui/lucide-icons/icons/ChevronLeft';
 import { ChevronRight } from '@tamagui/lucide-icons/icons/ChevronRight';
 import { ChevronUp } from '@tamagui/lucide-icons/icons/ChevronUp';
-import { Circle } from '@tamagui/lucide-icons/icons/Circle';
 import { CircleAlert } from '@tamagui/lucide-icons/icons/CircleAlert';
 import { CircleCheck } from '@tamagui/lucide-icons/icons/CircleCheck';
 import { CircleHelp } from '@tamagui/lucide-icons/icons/CircleHelp';
@@ -81,14 +79,10 @@ import { ScanLine } from '@tamagui/lucide-icons/icons/ScanLine';
 import { Search } from '@tamagui/lucide-icons/icons/Search';
 import { Send } from '@tamagui/lucide-icons/icons/Send';
 import { Settings } from '@tamagui/lucide-icons/icons/Settings';
-import { Share2 } from '@tamagui/lucide-icons/icons/Share2';
 import { ShieldCheck } from '@tamagui/lucide-icons/icons/ShieldCheck';
 import { Ship } from '@tamagui/lucide-icons/icons/Ship';
 import { Smartphone } from '@tamagui/lucide-icons/icons/Smartphone';
 import { Sparkles } from '@tamagui/lucide-icons/icons/Sparkles';
-import { Square } from '@tamagui/lucide-icons/icons/Square';
-import { SquareCheck } from '@tamagui/lucide-icons/icons/SquareCheck';
-import { Sun } from '@tamagui/lucide-icons/icons/Sun';
 import { TrainFront } from '@tamagui/lucide-icons/icons/TrainFront';
 import { Trash2 } from '@tamagui/lucide-icons/icons/Trash2';
 import { TriangleAlert } from '@tamagui/lucide-icons/icons/TriangleAlert';
@@ -109,7 +103,6 @@ export const ICONS = {
   'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
-  baby: Baby,
   'badge-check': BadgeCheck,
   'bed-double': BedDouble,
   bell: Bell,
@@ -129,7 +122,6 @@ export const ICONS = {
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
   'chevron-up': ChevronUp,
-  circle: Circle,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   'circle-help': CircleHelp,
@@ -188,14 +180,10 @@ export const ICONS = {
   search: Search,
   send: Send,
   settings: Settings,
-  'share-2': Share2,
   'shield-check': ShieldCheck,
   ship: Ship,
   smartphone: Smartphone,
   sparkles: Sparkles,
-  square: Square,
-  'square-check': SquareCheck,
-  sun: Sun,
   'train-front': TrainFront,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,

@@ -1,4 +1,5 @@
 import { MEMBER_FIELDS } from '@sorotta/domain/members/memberFields.js';
+import { capitalizeText } from '@sorotta/domain/text/capitalizeText.js';
 
 /** Enters `value` in a field of the visible screen, with the control that the field's type has. */
 export async function fillField({ page, localize }, { fieldKey, field, options = field.options }, value) {
@@ -27,10 +28,7 @@ async function selectOptions(page, container, labels, isMultiple) {
     if (await optionList.getByRole('textbox').isVisible()) {
       await optionList.getByRole('textbox').fill(label);
     }
-    await optionList
-      .getByText(label[0].toUpperCase() + label.slice(1), { exact: true })
-      .last()
-      .click();
+    await optionList.getByText(capitalizeText(label), { exact: true }).last().click();
   }
   if (hasPicker && isMultiple) {
     await optionList.getByRole('button').last().click();

@@ -1,15 +1,15 @@
-const QUIET_FRAME_COUNT = 4;
+const STABLE_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 60;
 
 /** Waits until fonts and images have loaded and the DOM has stopped changing. An endless animation ends the wait too. */
 export function waitForLayout(page) {
   return page.evaluate(
-    async ({ quietFrameCount, maxFrameCount }) => {
+    async ({ stableFrameCount, maxFrameCount }) => {
       let frameIndex = 0;
       let lastChangeIndex = 0;
       const observer = new MutationObserver(() => (lastChangeIndex = frameIndex));
       observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
-      while (frameIndex - lastChangeIndex < quietFrameCount && frameIndex < maxFrameCount) {
+      while (frameIndex - lastChangeIndex < stableFrameCount && frameIndex < maxFrameCount) {
         await new Promise(requestAnimationFrame);
         const loadingImages = [...document.images].filter((image) => !image.complete);
         await Promise.allSettled([document.fonts.ready, ...loadingImages.map((image) => image.decode())]);
@@ -17,7 +17,7 @@ export function waitForLayout(page) {
       }
       observer.disconnect();
     },
-    { quietFrameCount: QUIET_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
+    { stableFrameCount: STABLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
   );
 }
 

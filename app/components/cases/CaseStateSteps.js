@@ -1,12 +1,10 @@
 import { CASE_STATE_ORDER } from '@sorotta/domain/cases/caseStates.js';
-import { isCaseSubmitted } from '@sorotta/domain/sync/caseRules.js';
+import { isCaseSubmitted, OFFICE_STATES } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPACE } from '../../theme/tokens.js';
 import { YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
-
-const OFFICE_STATES = ['sent', 'received'];
 
 /**
  * @param {{ state: string, milestones: { state: string }[] }} caseProgress

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@sorotta/domain/text/capitalizeText.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -13,11 +14,6 @@ const SEGMENT_ROW_CHARACTER_COUNT = 33;
 
 function estimateCharacterWidth(text) {
   return text.replace(/[\u3000-\u9fff]/g, '00').length;
-}
-
-/** Some labels start in lower case, because letters and findings quote them inside a sentence. */
-function capitalizeLabel(label) {
-  return label.charAt(0).toUpperCase() + label.slice(1);
 }
 
 function canUseSegments(options) {
@@ -89,7 +85,8 @@ export function ChoiceInput({
   const selectedValues = value.split(',').filter((item) => domainOptions.some((option) => option.value === item));
   const options = domainOptions.map((option) => ({
     value: option.value,
-    label: capitalizeLabel(localize(option.label)),
+    // Some labels start in lower case, because letters and findings quote them inside a sentence.
+    label: capitalizeText(localize(option.label)),
     japaneseName: localize(option.label).includes(option.label.ja) ? undefined : option.label.ja,
     hint: localize(option.hint),
     searchText: option.label.en,

@@ -1,6 +1,7 @@
 import { describeFinding } from '@sorotta/domain/check/describeFinding.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useNavigation } from '@react-navigation/native';
+import { EMPLOYER_PREPARERS } from '@sorotta/domain/letters/employerPacket.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmployerPacketCard } from '../../components/cases/EmployerPacketCard.js';
@@ -24,8 +25,6 @@ import { PhotoReadCard } from './PhotoReadCard.js';
 import { PrintSheetCard } from './PrintSheetCard.js';
 import { ReuseSection } from './ReuseSection.js';
 import { SlotQuestions } from './SlotQuestions.js';
-
-const EMPLOYER_PREPARERS = ['employer', 'dispatchHost'];
 
 function FindingBanners({ docCode, checkResult: { errors, warnings }, resolvedCase }) {
   return [...errors, ...warnings]

@@ -5,7 +5,7 @@ import { Banner, BottomSheet, Button, Grid, useConfirm } from '../../components/
 import { useDocumentUri } from '../../hooks/useDocumentUri.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createDraft } from '../../services/documents/photoDrafts.js';
-import { containSize } from '../../services/documents/rectangles.js';
+import { getContainedSize } from '../../services/documents/rectangles.js';
 import { getPhotoSize, isPhoto } from '../../services/documents/storedFiles.js';
 
 /**
@@ -86,7 +86,7 @@ export function FileSheet({ caseId, file, title, subject, isEditable, onCapture,
           aria-label={title}
           source={{ uri }}
           resizeMode="contain"
-          style={{ height: containSize(getPhotoSize(file), PREVIEW_SIZE).height }}
+          style={{ height: getContainedSize(getPhotoSize(file), PREVIEW_SIZE).height }}
         />
       )}
       {!isPhotoFile && (

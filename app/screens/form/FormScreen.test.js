@@ -17,7 +17,7 @@ async function renderForm(fieldKey, caseRecord = BLANK_CASE) {
 }
 
 const getInput = (label) => screen.getByLabelText(label);
-const withinField = (fieldKey) => within(screen.getByTestId(`field-${fieldKey}`));
+const getFieldQueries = (fieldKey) => within(screen.getByTestId(`field-${fieldKey}`));
 
 test('opens the preview at the application form', async () => {
   const { getCurrentRoute } = await renderForm();
@@ -138,7 +138,7 @@ test.each([
   expect(screen.queryByRole('alert')).toBeNull();
 
   fireEvent(getInput(label), 'blur');
-  expect(withinField(fieldKey).getByRole('alert')).toHaveTextContent(expectedError);
+  expect(getFieldQueries(fieldKey).getByRole('alert')).toHaveTextContent(expectedError);
 });
 
 test('keeps an oversized paste in the input with an error, and leaves the stored answer', async () => {
@@ -156,7 +156,7 @@ test('a postal code fills in a blank address', async () => {
 
   fireEvent.changeText(getInput('Workplace postal code'), '160-0023');
 
-  expect(await withinField('employerAddress').findByDisplayValue('東京都新宿区西新宿')).toBeOnTheScreen();
+  expect(await getFieldQueries('employerAddress').findByDisplayValue('東京都新宿区西新宿')).toBeOnTheScreen();
 });
 
 test('a postal code replaces a written address only on request', async () => {
@@ -191,7 +191,7 @@ test('choosing Dispatched adds the dispatch section', async () => {
 test('a new row keeps its input mounted when its first value is stored and cleared', async () => {
   const { getCase } = await renderForm('workHistory');
   fireEvent.press(screen.getByRole('button', { name: 'Add an entry' }));
-  const [yearInput] = withinField('workHistory').getAllByLabelText(/Year/);
+  const [yearInput] = getFieldQueries('workHistory').getAllByLabelText(/Year/);
 
   fireEvent.changeText(yearInput, '2');
   expect(getCase().groups.get('workHistory').rows).toHaveLength(1);

@@ -1,6 +1,7 @@
 import { splitDate } from '@sorotta/domain/dates/calendarDates.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { groupDays } from '@sorotta/domain/itinerary/describePlan.js';
+import { capitalizeText } from '@sorotta/domain/text/capitalizeText.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Icon, ListCard, Section, Text, Touchable, XStack, YStack } from '../../components/index.js';
@@ -11,10 +12,6 @@ import { usePlanText } from './usePlanText.js';
 
 const DATE_COLUMN_WIDTH = 58;
 const TRANSPORT_ICONS = { rail: 'train-front', ferry: 'ship', flight: 'plane', flightAndFerry: 'plane' };
-
-function capitalizeText(text) {
-  return text[0].toUpperCase() + text.slice(1);
-}
 
 function formatRange(group, formatEndpoint) {
   const endpoints = group.length > 1 ? [group[0], group.at(-1)] : group;

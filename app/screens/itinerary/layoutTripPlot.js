@@ -1,5 +1,6 @@
 import { MAX_DAY_TRIP_KM, MAX_NEAR_TRIP_KM } from '@sorotta/domain/itinerary/transport.js';
 import { getBearing, getDistanceKm } from '@sorotta/domain/postal/geometry.js';
+import { isOverlapping } from '../../services/documents/rectangles.js';
 
 /**
  * @typedef {{ x: number, y: number }} Point
@@ -7,7 +8,7 @@ import { getBearing, getDistanceKm } from '@sorotta/domain/postal/geometry.js';
  */
 
 export const LABEL_FONT_SIZE = 12;
-export const LABEL_HEIGHT = 15;
+const LABEL_HEIGHT = 15;
 const PADDING = { x: 30, y: 8 };
 const LABEL_GAP = 8;
 const MARKER_SIZE = 9;
@@ -16,15 +17,6 @@ const MAX_TRIP_LABEL_COUNT = 6;
 // SVG text cannot be measured before it is drawn.
 function estimateTextWidth(text) {
   return [...text].reduce((width, character) => width + LABEL_FONT_SIZE * (character > '\u2e80' ? 1 : 0.56), 0);
-}
-
-function overlaps(first, second) {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
 }
 
 function positionLabels(anchors, markers, { width, height }) {
@@ -47,7 +39,7 @@ function positionLabels(anchors, markers, { width, height }) {
         (corner) =>
           corner.x >= 0 && corner.y >= 0 && corner.x + size.width <= width && corner.y + LABEL_HEIGHT <= height,
       )
-      .find((candidate) => !boxes.some((other) => overlaps(candidate, other)));
+      .find((candidate) => !boxes.some((other) => isOverlapping(candidate, other)));
     if (!box) {
       return [];
     }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, IconTile, Skeleton, Text, Touchable, XStack, YStack } from '../../components/index.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
-import { containSize } from '../../services/documents/rectangles.js';
+import { getContainedSize } from '../../services/documents/rectangles.js';
 import { SPACE } from '../../theme/tokens.js';
 import { PageDrawing } from './pages/PageDrawing.js';
 
@@ -25,7 +25,7 @@ const Thumbnail = memo(function Thumbnail({ item: { page, pdfDocument }, tones }
       backgroundColor="$card"
     >
       {page ? (
-        <PageDrawing page={page} tones={tones} isThumbnail {...containSize(page, THUMBNAIL_SIZE)} />
+        <PageDrawing page={page} tones={tones} isThumbnail {...getContainedSize(page, THUMBNAIL_SIZE)} />
       ) : (
         <>
           <IconTile icon="file-text" tone="info" />

@@ -1,5 +1,5 @@
 import { composeJpeg } from './jpeg/composeJpeg.js';
-import { clampValue, containSize, isOverlapping } from './rectangles.js';
+import { clampValue, getContainedSize, isOverlapping } from './rectangles.js';
 
 /**
  * @typedef {import('../../platform/types.js').Rectangle} Rectangle
@@ -38,7 +38,7 @@ const SHEET_PRINTS = [
  * @returns {Rectangle}
  */
 export function adjustFaceCrop(crop, imageSize, { offsetX = 0, offsetY = 0, zoom = 1 } = {}) {
-  const largestSize = containSize(VISA_FRAME_MM, imageSize);
+  const largestSize = getContainedSize(VISA_FRAME_MM, imageSize);
   const scale = clampValue((crop.width * imageSize.width) / zoom / largestSize.width, 1 / MAX_ZOOM, 1);
   const width = Math.min(1, (scale * largestSize.width) / imageSize.width);
   const height = Math.min(1, (scale * largestSize.height) / imageSize.height);

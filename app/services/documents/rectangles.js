@@ -65,7 +65,7 @@ export function getBoundingRectangle(points, margin = 0) {
  * @param {Size} container
  * @returns {Size} The largest size in the proportions of `content` that fits in `container`.
  */
-export function containSize(content, container) {
+export function getContainedSize(content, container) {
   const scale = Math.min(container.width / content.width, container.height / content.height);
   return { width: content.width * scale, height: content.height * scale };
 }

@@ -6,7 +6,7 @@ export const EMPLOYER_PACKET_NAME = {
   ne: 'रोजगारदातालाई अनुरोध पत्र',
 };
 
-const EMPLOYER_PREPARERS = ['employer', 'dispatchHost'];
+export const EMPLOYER_PREPARERS = ['employer', 'dispatchHost'];
 
 /**
  * Lists the required documents that the employer or dispatch host has yet to supply.

@@ -1,6 +1,6 @@
 import { canTransition, isInPreparation } from '../cases/caseStates.js';
 
-const OFFICE_STATES = ['sent', 'received'];
+export const OFFICE_STATES = ['sent', 'received'];
 const FILED_STATES = ['filed', 'decided'];
 
 /**

@@ -2,6 +2,7 @@ import { hasScopeValue } from '../cases/conditions.js';
 import { COUNTRY_NAMES } from '../fields/options/nationalities.js';
 import { inferKinship } from '../members/kinship.js';
 import { getPrintedName } from '../members/memberNames.js';
+import { capitalizeText } from '../text/capitalizeText.js';
 import { interpolateText } from '../text/localizedText.js';
 import { CERTIFICATE_ITEMS, CERTIFICATE_ROLES } from './certificateItems.js';
 import { CERTIFICATE_LAYOUTS } from './certificateLayouts.js';
@@ -83,7 +84,7 @@ function createRowField(layout, role, itemKey, caption) {
     isRequired: role ? itemKey === 'name' && role !== 'father' : isEssentialItem(layout, itemKey),
     hint: caption ? interpolateText(SOURCE_CAPTION_HINT, { caption }) : undefined,
   };
-  const key = `${role ?? 'certificate'}${itemKey[0].toUpperCase()}${itemKey.slice(1)}`;
+  const key = `${role ?? 'certificate'}${capitalizeText(itemKey)}`;
   if (!role)
     return {
       ...field,

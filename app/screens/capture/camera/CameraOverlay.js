@@ -1,6 +1,6 @@
 import { G, Path, Rect } from 'react-native-svg';
 import { VISA_FRAME_MM } from '../../../services/documents/facePhoto.js';
-import { containSize } from '../../../services/documents/rectangles.js';
+import { getContainedSize } from '../../../services/documents/rectangles.js';
 import { FaceGuide } from '../stage/FaceGuide.js';
 import { FrameMask } from '../stage/FrameMask.js';
 import { STAGE_COLORS } from '../stage/stageColors.js';
@@ -29,7 +29,10 @@ const SHAPES = {
  */
 export function CameraOverlay({ shape, isFront, size }) {
   const { portrait, lines, ...sizeMm } = SHAPES[shape];
-  const frameSize = containSize(sizeMm, { width: size.width * FRAME_FRACTION, height: size.height * FRAME_FRACTION });
+  const frameSize = getContainedSize(sizeMm, {
+    width: size.width * FRAME_FRACTION,
+    height: size.height * FRAME_FRACTION,
+  });
   const frame = { ...frameSize, x: (size.width - frameSize.width) / 2, y: (size.height - frameSize.height) / 2 };
   const scale = frame.width / sizeMm.width;
 

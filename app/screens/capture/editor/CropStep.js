@@ -13,18 +13,18 @@ const DOCUMENT_MARGIN = 0.03;
 const MIN_CROP_LENGTH = 0.12;
 const DEFAULT_CROP = { x: 0.05, y: 0.05, width: 0.9, height: 0.9 };
 
-/** Moves the end of a span that is nearer to `grabPosition` by as much as the finger has moved. */
-function dragSpan(start, length, grabPosition, position) {
+/** Moves the end of a span that is nearer to `anchorPosition` by as much as the finger has moved. */
+function dragSpan(start, length, anchorPosition, position) {
   const end = start + length;
-  const offset = position - grabPosition;
-  return grabPosition < start + length / 2
+  const offset = position - anchorPosition;
+  return anchorPosition < start + length / 2
     ? [clampValue(start + offset, 0, end - MIN_CROP_LENGTH), end]
     : [start, clampValue(end + offset, start + MIN_CROP_LENGTH, 1)];
 }
 
-function dragCorner({ crop, grabPoint }, point) {
-  const [left, right] = dragSpan(crop.x, crop.width, grabPoint.x, point.x);
-  const [top, bottom] = dragSpan(crop.y, crop.height, grabPoint.y, point.y);
+function dragCorner({ crop, anchorPoint }, point) {
+  const [left, right] = dragSpan(crop.x, crop.width, anchorPoint.x, point.x);
+  const [top, bottom] = dragSpan(crop.y, crop.height, anchorPoint.y, point.y);
   return getBoundingRectangle([
     { x: left, y: top },
     { x: right, y: bottom },
@@ -33,8 +33,8 @@ function dragCorner({ crop, grabPoint }, point) {
 
 function moveNearestCorner(crop, point) {
   const getNearestEnd = (start, length, position) => (position < start + length / 2 ? start : start + length);
-  const grabPoint = { x: getNearestEnd(crop.x, crop.width, point.x), y: getNearestEnd(crop.y, crop.height, point.y) };
-  return dragCorner({ crop, grabPoint }, point);
+  const anchorPoint = { x: getNearestEnd(crop.x, crop.width, point.x), y: getNearestEnd(crop.y, crop.height, point.y) };
+  return dragCorner({ crop, anchorPoint }, point);
 }
 
 /**
@@ -73,8 +73,8 @@ export function CropStep({ draft, isBusy, errorText, onApply }) {
             </StageOverlay>
             <DragSurface
               size={size}
-              onStart={(grabPoint) => {
-                dragStart.current = { crop, grabPoint };
+              onStart={(anchorPoint) => {
+                dragStart.current = { crop, anchorPoint };
               }}
               onMove={(point) => setCrop(dragCorner(dragStart.current, point))}
               onTap={(point) => setCrop(moveNearestCorner(crop, point))}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { containSize } from '../../../services/documents/rectangles.js';
+import { getContainedSize } from '../../../services/documents/rectangles.js';
 import { SPACE } from '../../../theme/tokens.js';
 import { STAGE_COLORS } from './stageColors.js';
 
@@ -17,7 +17,7 @@ export function Stage({ contentSize, padding = SPACE.lg, children }) {
   const [layout, setLayout] = useState(null);
   const size =
     layout?.width > 0 &&
-    containSize(contentSize, { width: layout.width - 2 * padding, height: layout.height - 2 * padding });
+    getContainedSize(contentSize, { width: layout.width - 2 * padding, height: layout.height - 2 * padding });
 
   return (
     <View

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clampValue, containSize } from '../../../services/documents/rectangles.js';
+import { clampValue, getContainedSize } from '../../../services/documents/rectangles.js';
 import { RADIUS } from '../../../theme/tokens.js';
 import { StageImage } from './StageImage.js';
 import { STAGE_COLORS } from './stageColors.js';
@@ -24,7 +24,7 @@ export function ZoomablePhoto({ uri, imageSize, height, renderOverlay }) {
     setViewport((current) => {
       const zoom = clampValue(
         current.zoom * scaleChange,
-        containSize(imageSize, { width, height }).width / width,
+        getContainedSize(imageSize, { width, height }).width / width,
         MAX_ZOOM,
       );
       const zoomRatio = zoom / current.zoom;

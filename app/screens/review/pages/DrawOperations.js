@@ -4,11 +4,11 @@ import { memo, useId } from 'react';
 import { ClipPath, Ellipse, G, Image, Polyline, Rect, Text, TSpan } from 'react-native-svg';
 import { useDocumentUri } from '../../../hooks/useDocumentUri.js';
 import { PDF_FONTS } from '../../../services/export/pdfFonts.js';
-import { PAPER_COLORS } from './paperColors.js';
+import { PAGE_COLORS } from './pageColors.js';
 
 // Text engines round the advances of very small fonts, so text is set large and scaled down.
 const UNITS_PER_EM = 100;
-const BOLD_PROPS = { stroke: PAPER_COLORS.color, strokeWidth: 3 };
+const BOLD_PROPS = { stroke: PAGE_COLORS.color, strokeWidth: 3 };
 const DASH_PATTERN = [0.8, 0.5];
 
 /**
@@ -25,7 +25,7 @@ function TextOperation({ x, y, size, scaleX, runs, isBold, gray = 0 }) {
     <Text
       transform={`matrix(${scale * scaleX} 0 0 ${scale} ${x} ${y})`}
       fontSize={UNITS_PER_EM}
-      fill={PAPER_COLORS.color}
+      fill={PAGE_COLORS.color}
       fillOpacity={1 - gray}
       {...(isBold && BOLD_PROPS)}
     >
@@ -44,7 +44,7 @@ function PolylineOperation({ points, thickness, isDashed }) {
     <Polyline
       points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
       fill="none"
-      stroke={PAPER_COLORS.color}
+      stroke={PAGE_COLORS.color}
       strokeWidth={thickness}
       strokeDasharray={isDashed ? DASH_PATTERN : undefined}
     />
@@ -52,7 +52,7 @@ function PolylineOperation({ points, thickness, isDashed }) {
 }
 
 function RectangleOperation({ box, thickness, fillGray = 1 }) {
-  const { color } = PAPER_COLORS;
+  const { color } = PAGE_COLORS;
   return <Rect {...getRectProps(box)} fill={color} fillOpacity={1 - fillGray} stroke={color} strokeWidth={thickness} />;
 }
 
@@ -65,7 +65,7 @@ function EllipseOperation({ box, thickness }) {
       rx={x - box.left}
       ry={y - box.top}
       fill="none"
-      stroke={PAPER_COLORS.color}
+      stroke={PAGE_COLORS.color}
       strokeWidth={thickness}
     />
   );
@@ -80,7 +80,7 @@ function ImageOperation({ document, box, clipBox }) {
         <Rect {...getRectProps(clipBox)} />
       </ClipPath>
       <G clipPath={`url(#${clipId})`}>
-        <Rect {...getRectProps(box)} fill={PAPER_COLORS.neutralTint} />
+        <Rect {...getRectProps(box)} fill={PAGE_COLORS.neutralTint} />
         {uri && <Image {...getRectProps(box)} href={{ uri }} preserveAspectRatio="xMidYMid slice" />}
       </G>
     </>

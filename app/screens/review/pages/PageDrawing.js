@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import { DrawOperations, getRectProps } from './DrawOperations.js';
-import { PAPER_COLORS } from './paperColors.js';
+import { PAGE_COLORS } from './pageColors.js';
 import { SimplifiedOperations } from './SimplifiedOperations.js';
 
 const TINT_OPACITIES = { error: 0.3, warning: 0.25, info: 0.08 };
@@ -27,14 +27,14 @@ export function PageDrawing({ page, tones, width, height, viewBox = [0, 0, page.
       textRendering="geometricPrecision"
       style={{ pointerEvents: 'none' }}
     >
-      <Rect width={page.width} height={page.height} fill={PAPER_COLORS.card} />
+      <Rect width={page.width} height={page.height} fill={PAGE_COLORS.card} />
       <Background operations={page.background} />
       {page.answers.map(({ fieldKey, docCode, box, operations }, index) => {
         const tone = tones.get(fieldKey ?? docCode);
         return (
           <Fragment key={index}>
             {tone && (
-              <Rect {...getRectProps(box)} rx={0.6} fill={PAPER_COLORS[tone]} fillOpacity={TINT_OPACITIES[tone]} />
+              <Rect {...getRectProps(box)} rx={0.6} fill={PAGE_COLORS[tone]} fillOpacity={TINT_OPACITIES[tone]} />
             )}
             <DrawOperations operations={operations} />
           </Fragment>

@@ -2,7 +2,7 @@ import { MILLIMETERS_PER_POINT } from '@sorotta/filing-set/layout/geometry.js';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { DrawOperations } from './DrawOperations.js';
-import { PAPER_COLORS } from './paperColors.js';
+import { PAGE_COLORS } from './pageColors.js';
 
 const MIN_LEGIBLE_TEXT_SIZE = 12;
 const BAR_HEIGHT_EM = 0.55;
@@ -30,7 +30,7 @@ function toRulePath({ points }) {
  * element is a native view and a sheet has hundreds.
  */
 export const SimplifiedOperations = memo(function SimplifiedOperations({ operations }) {
-  const { color } = PAPER_COLORS;
+  const { color } = PAGE_COLORS;
   const barPath = operations.filter(isIllegibleText).map(toBarPath).join('');
   const rulePath = operations.filter(isRule).map(toRulePath).join('');
   return (

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Card, IconButton } from '../../../components/index.js';
-import { containSize } from '../../../services/documents/rectangles.js';
+import { getContainedSize } from '../../../services/documents/rectangles.js';
 import { MIN_TARGET_SIZE, SPACE } from '../../../theme/tokens.js';
 import { PageDrawing } from './PageDrawing.js';
 import { findNearestAnswer, FITTED_VIEWPORT, getVisibleOrigin, MAX_ZOOM, moveViewport } from './viewport.js';
@@ -57,7 +57,7 @@ function ZoomButtons({ zoom, onZoom }) {
  * @returns {import('react').ReactNode}
  */
 export function ZoomablePage({ page, tones, stage, label, onAnswerPress, onSwipe }) {
-  const fitted = containSize(page, { width: stage.width - SPACE.xl, height: stage.height - SPACE.xl });
+  const fitted = getContainedSize(page, { width: stage.width - SPACE.xl, height: stage.height - SPACE.xl });
   const layout = { stage, fitted };
   const [viewport, setViewport] = useState(FITTED_VIEWPORT);
   const liveViewport = useSharedValue(viewport);

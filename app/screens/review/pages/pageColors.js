@@ -1,4 +1,4 @@
 import { THEMES } from '../../../theme/themes.js';
 
 // A page looks as it will print, in the dark theme too.
-export const PAPER_COLORS = THEMES.light;
+export const PAGE_COLORS = THEMES.light;
