@@ -43,7 +43,8 @@ function positionLabels(anchors, markers, { width, height }) {
     if (!box) {
       return [];
     }
-    boxes.push(box);
+    // The gap keeps two labels on one line from reading as one name.
+    boxes.push({ ...box, x: box.x - LABEL_GAP, width: box.width + 2 * LABEL_GAP });
     return [{ ...box, text }];
   });
 }
