@@ -11,6 +11,7 @@ export const LABEL_FONT_SIZE = 12;
 const LABEL_HEIGHT = 15;
 const PADDING = { x: 30, y: 8 };
 const LABEL_GAP = 8;
+const MIN_LABEL_SPACING = 14;
 const MARKER_SIZE = 9;
 const MAX_TRIP_LABEL_COUNT = 6;
 
@@ -44,7 +45,7 @@ function positionLabels(anchors, markers, { width, height }) {
       return [];
     }
     // The gap keeps two labels on one line from reading as one name.
-    boxes.push({ ...box, x: box.x - LABEL_GAP, width: box.width + 2 * LABEL_GAP });
+    boxes.push({ ...box, x: box.x - MIN_LABEL_SPACING, width: box.width + 2 * MIN_LABEL_SPACING });
     return [{ ...box, text }];
   });
 }
