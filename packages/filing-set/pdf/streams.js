@@ -3,6 +3,8 @@ import { strToU8, zlibSync } from 'fflate';
 
 // Higher levels cost several times the time on an engine with no JIT, and save only a few percent.
 const DEFLATE_LEVEL = 1;
+// Outlines shrink by only a quarter and are the slowest bytes to compress, so a small font subset is stored as it is.
+const MIN_COMPRESSED_FONT_BYTES = 64_000;
 
 /**
  * Adds a compressed stream to a PDF.
@@ -16,6 +18,20 @@ export function registerStream(context, contents, dictionary = {}) {
   const bytes = typeof contents === 'string' ? strToU8(contents) : contents;
   const streamDictionary = context.obj({ ...dictionary, Filter: 'FlateDecode' });
   return context.register(PDFRawStream.of(streamDictionary, zlibSync(bytes, { level: DEFLATE_LEVEL })));
+}
+
+/**
+ * Adds a font program to a PDF.
+ *
+ * @param {import('@cantoo/pdf-lib').PDFContext} context
+ * @param {Uint8Array} fontBytes
+ * @returns {import('@cantoo/pdf-lib').PDFRef}
+ */
+export function registerFontStream(context, fontBytes) {
+  const dictionary = { Length1: fontBytes.length };
+  return fontBytes.length < MIN_COMPRESSED_FONT_BYTES
+    ? context.register(context.stream(fontBytes, dictionary))
+    : registerStream(context, fontBytes, dictionary);
 }
 
 /**
