@@ -52,8 +52,10 @@ function extractBuilding(tesseractText, { streetAddress, town, paddleBuildings, 
 export async function readAddress(page, boxes, postalTable) {
   const readWithPaddle = (variantIndex) => readText(page, boxes, { variantIndex });
   const readWithTesseract = (variantIndex) => readText(page, boxes, { variantIndex, model: 'tesseract' });
-  const tesseractTexts = await Promise.all([0, 1].map(readWithTesseract));
-  const paddleTexts = await Promise.all([0, 1].map(readWithPaddle));
+  const [tesseractTexts, paddleTexts] = await Promise.all([
+    Promise.all([0, 1].map(readWithTesseract)),
+    Promise.all([0, 1].map(readWithPaddle)),
+  ]);
 
   const { locality, town } = findLocality([...tesseractTexts, ...paddleTexts], postalTable) ?? {};
   if (!locality) return undefined;

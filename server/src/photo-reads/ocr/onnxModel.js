@@ -1,8 +1,8 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { convertToPlanes } from './rasterImage.js';
 
-// These small models run no faster on more threads, and Tesseract runs beside them on a thread of its own.
-const SESSION_OPTIONS = { intraOpNumThreads: 1 };
+// By default a session's idle threads spin, which takes a core from the other model and from Tesseract.
+const SESSION_OPTIONS = { intraOpNumThreads: 2, extra: { session: { intra_op: { allow_spinning: '0' } } } };
 
 /**
  * Loads a PaddleOCR model and returns a function that runs it on one image.

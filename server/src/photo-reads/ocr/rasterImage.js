@@ -116,11 +116,11 @@ export function convertToPlanes({ pixels, width, height }) {
 }
 
 /**
+ * Encodes `image` in the binary PPM format: a text header followed by the pixels.
+ *
  * @param {RasterImage} image
- * @returns {Promise<Buffer>}
+ * @returns {Buffer}
  */
-export function encodePng({ pixels, width, height }) {
-  return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } })
-    .png({ compressionLevel: 1 })
-    .toBuffer();
+export function encodePpm({ pixels, width, height }) {
+  return Buffer.concat([Buffer.from(`P6\n${width} ${height}\n255\n`), pixels]);
 }

@@ -1,6 +1,6 @@
 import japaneseData from '@tesseract.js-data/jpn';
 import Tesseract from 'tesseract.js';
-import { encodePng } from './rasterImage.js';
+import { encodePpm } from './rasterImage.js';
 
 /**
  * Loads Tesseract with its Japanese model, which knows the kana and kanji that PaddleOCR lacks.
@@ -16,11 +16,17 @@ export async function createTesseractRecognizer() {
     gzip: japaneseData.gzip,
     cacheMethod: 'none',
   });
-  await worker.setParameters({ tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE, user_defined_dpi: '300' });
+  await worker.setParameters({
+    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
+    user_defined_dpi: '300',
+    // The fields are dark on light. By default, a line with low confidence is read again inverted.
+    tessedit_do_invert: '0',
+  });
 
   return {
     async recognize(lineImage) {
-      const { data } = await worker.recognize(await encodePng(lineImage), {}, { text: false, blocks: true });
+      // PaddleOCR blocks the event loop, so an asynchronous encoder would delay the job and leave `worker` idle.
+      const { data } = await worker.recognize(encodePpm(lineImage), {}, { text: false, blocks: true });
       return (data.blocks ?? [])
         .flatMap((block) => block.paragraphs)
         .flatMap((paragraph) => paragraph.lines)

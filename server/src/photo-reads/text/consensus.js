@@ -1,5 +1,4 @@
 import { VARIANT_COUNT } from '../ocr/ocrEngine.js';
-import { findClearBest } from './fuzzyMatch.js';
 
 const MIN_VOTE_LEAD = 2;
 const MIN_CHARACTER_CONFIDENCE = 0.7;
@@ -7,8 +6,14 @@ const MIN_CHARACTER_CONFIDENCE = 0.7;
 /** Replaces a doubtful character, so that no field's pattern matches across it. */
 export const UNKNOWN_CHARACTER = '\uFFFD';
 
+function getVoteLead(voteCounts) {
+  const [highestCount = 0, secondHighestCount = 0] = [...voteCounts.values()].sort((first, second) => second - first);
+  return highestCount - secondHighestCount;
+}
+
 /**
- * Reads one value from successive crop variants until it has two votes more than any other value.
+ * Reads one value from successive crop variants until it has two votes more than any other value, or too few variants
+ * remain for such a lead.
  *
  * @param {(variantIndex: number) => Promise<string | undefined>} readValue Returns undefined to abstain.
  * @returns {Promise<string | undefined>} Undefined when the variants do not agree.
@@ -16,11 +21,12 @@ export const UNKNOWN_CHARACTER = '\uFFFD';
 export async function findConsensus(readValue) {
   const voteCounts = new Map();
   for (let variantIndex = 0; variantIndex < VARIANT_COUNT; variantIndex++) {
+    const remainingVoteCount = VARIANT_COUNT - variantIndex;
+    if (getVoteLead(voteCounts) + remainingVoteCount < MIN_VOTE_LEAD) break;
     const value = await readValue(variantIndex);
     if (value === undefined) continue;
     voteCounts.set(value, (voteCounts.get(value) ?? 0) + 1);
-    const consensus = findClearBest([...voteCounts.keys()], (candidate) => voteCounts.get(candidate), MIN_VOTE_LEAD);
-    if (consensus !== undefined) return consensus;
+    if (getVoteLead(voteCounts) >= MIN_VOTE_LEAD) return value;
   }
   return undefined;
 }

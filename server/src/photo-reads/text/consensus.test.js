@@ -15,5 +15,17 @@ test('rejects a value that only one variant read', async () => {
 });
 
 test('rejects a narrow majority', async () => {
-  assert.equal(await countVotes(['8', '3', '8', '3', '8']), undefined);
+  assert.equal(await countVotes(['8', '3', undefined, '8', undefined]), undefined);
+});
+
+test('accepts a value that only the last two variants read', async () => {
+  assert.equal(await countVotes([undefined, undefined, undefined, '8', '8']), '8');
+});
+
+test('skips the last variant when the first four are tied', async (context) => {
+  const readValue = context.mock.fn(async (variantIndex) => ['8', '3', '8', '3', '8'][variantIndex]);
+
+  await findConsensus(readValue);
+
+  assert.equal(readValue.mock.callCount(), 4);
 });
