@@ -81,7 +81,7 @@ export function PageStrip({ preview: { items, tones, hasFailed, retry }, onOpen 
             onPress={() => onOpen(index)}
           >
             <Thumbnail item={item} tones={tones} />
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2}>
               {localize(item.entry.name)}
             </Text>
           </Touchable>
