@@ -1,23 +1,31 @@
-import { PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+import { PDFName } from '@cantoo/pdf-lib';
 import { strToU8, zlibSync } from 'fflate';
 
 // Higher levels cost several times the time on an engine with no JIT, and save only a few percent.
 const DEFLATE_LEVEL = 1;
 // Outlines shrink by only a quarter and are the slowest bytes to compress, so a small font subset is stored as it is.
 const MIN_COMPRESSED_FONT_BYTES = 64_000;
+// Each deflate call allocates about 170 KB, which a page number or a photo's placement does not repay.
+const MIN_COMPRESSED_TEXT_BYTES = 1000;
+
+function registerBytes(context, bytes, minCompressedBytes, dictionary) {
+  if (bytes.length < minCompressedBytes) {
+    return context.register(context.stream(bytes, dictionary));
+  }
+  const compressedBytes = zlibSync(bytes, { level: DEFLATE_LEVEL });
+  return context.register(context.stream(compressedBytes, { ...dictionary, Filter: 'FlateDecode' }));
+}
 
 /**
- * Adds a compressed stream to a PDF.
+ * Adds a stream of PDF operators to a PDF.
  *
  * @param {import('@cantoo/pdf-lib').PDFContext} context
- * @param {string | Uint8Array} contents A string must be ASCII.
+ * @param {string} contents ASCII.
  * @param {object} [dictionary] Further entries of the stream's dictionary.
  * @returns {import('@cantoo/pdf-lib').PDFRef}
  */
 export function registerStream(context, contents, dictionary = {}) {
-  const bytes = typeof contents === 'string' ? strToU8(contents) : contents;
-  const streamDictionary = context.obj({ ...dictionary, Filter: 'FlateDecode' });
-  return context.register(PDFRawStream.of(streamDictionary, zlibSync(bytes, { level: DEFLATE_LEVEL })));
+  return registerBytes(context, strToU8(contents), MIN_COMPRESSED_TEXT_BYTES, dictionary);
 }
 
 /**
@@ -28,10 +36,7 @@ export function registerStream(context, contents, dictionary = {}) {
  * @returns {import('@cantoo/pdf-lib').PDFRef}
  */
 export function registerFontStream(context, fontBytes) {
-  const dictionary = { Length1: fontBytes.length };
-  return fontBytes.length < MIN_COMPRESSED_FONT_BYTES
-    ? context.register(context.stream(fontBytes, dictionary))
-    : registerStream(context, fontBytes, dictionary);
+  return registerBytes(context, fontBytes, MIN_COMPRESSED_FONT_BYTES, { Length1: fontBytes.length });
 }
 
 /**
