@@ -1,3 +1,4 @@
+import { omitKey } from '@sorotta/domain/sync/records.js';
 import { createStore } from 'zustand/vanilla';
 
 /**
@@ -29,10 +30,6 @@ import { createStore } from 'zustand/vanilla';
  *   setDraft(threadId: string, text: string): void,
  * }} ChatStore
  */
-
-function omitKey(object, omittedKey) {
-  return Object.fromEntries(Object.entries(object).filter(([key]) => key !== omittedKey));
-}
 
 /** `messages` are consecutive. Those that `history` already has, or that would leave a gap after it, are ignored. */
 function mergeMessages(history, messages) {

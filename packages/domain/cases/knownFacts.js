@@ -1,3 +1,4 @@
+import { getDocumentKeyPrefix } from '../documents/documentKeys.js';
 import { cleanLine } from '../text/cleanText.js';
 import { isSameSpelling } from '../text/romanize.js';
 
@@ -121,7 +122,7 @@ export function collectFileFacts(cases, files) {
   for (const { documents, answers } of cases) {
     const sameFile = documents.find(({ fileId }) => fileId === files[0].fileId);
     if (!sameFile) continue;
-    const keyPrefix = `documents.${sameFile.docCode}.`;
+    const keyPrefix = getDocumentKeyPrefix(sameFile.docCode);
     for (const [fieldKey, value] of Object.entries(answers)) {
       if (fieldKey.startsWith(keyPrefix)) facts[fieldKey.slice(keyPrefix.length)] = value;
     }

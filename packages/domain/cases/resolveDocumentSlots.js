@@ -1,3 +1,4 @@
+import { getDocumentKeyPrefix } from '../documents/documentKeys.js';
 import { listDocumentQuestions } from '../documents/documentQuestions.js';
 import { evaluateProperty } from './conditions.js';
 import { collectFileFacts } from './knownFacts.js';
@@ -15,7 +16,7 @@ function resolveSlot(template, instance, context) {
   const values = {};
   const items = resolveFields(listDocumentQuestions(template, { hasFiles: files.length > 0, isRequired }), {
     context: { ...context, person, template, scopeValues: values },
-    keyPrefix: `documents.${docCode}.`,
+    keyPrefix: getDocumentKeyPrefix(docCode),
     location: { docCode },
     files,
     facts: collectFileFacts(context.input.otherCases ?? [], files),

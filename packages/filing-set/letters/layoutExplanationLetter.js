@@ -1,3 +1,4 @@
+import { getDocumentKeyPrefix } from '@sorotta/domain/documents/documentKeys.js';
 import { getPrintedValue } from '@sorotta/domain/fields/formatValue.js';
 import { layoutFlow } from '../layout/flow/layoutFlow.js';
 import { buildLetterBlocks, createProseBlock } from './letterBlocks.js';
@@ -11,7 +12,7 @@ import { buildLetterBlocks, createProseBlock } from './letterBlocks.js';
  */
 export function layoutExplanationLetter({ docCode, name, values, fields }, { resolvedCase, fontSet }) {
   const readAnswer = (key) => {
-    const fieldKey = `documents.${docCode}.${key}`;
+    const fieldKey = getDocumentKeyPrefix(docCode) + key;
     return { fieldKey, text: getPrintedValue(resolvedCase, fieldKey) };
   };
   const items = [

@@ -1,3 +1,4 @@
+import { getDocumentKeyPrefix } from '@sorotta/domain/documents/documentKeys.js';
 import { getPrintedValue } from '@sorotta/domain/fields/formatValue.js';
 import { getRows } from '@sorotta/domain/fields/rows.js';
 import { layoutFlow } from '../layout/flow/layoutFlow.js';
@@ -14,7 +15,7 @@ const TRANSLATOR_INDENT = 45;
  * @returns {import('../layout/types.js').DocumentLayout}
  */
 export function layoutTranslation({ docCode, fields }, { resolvedCase, fontSet }) {
-  const slotPrefix = `documents.${docCode}.`;
+  const slotPrefix = getDocumentKeyPrefix(docCode);
   const readAnswer = (fieldKey) => ({ fieldKey, text: getPrintedValue(resolvedCase, fieldKey) });
   const createTranslatorLine = (label, { text, fieldKey }) => ({
     type: 'paragraph',

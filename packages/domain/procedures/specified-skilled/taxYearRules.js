@@ -1,3 +1,4 @@
+import { getDocumentKeyPrefix } from '../../documents/documentKeys.js';
 import { createAnswerRule, hasAnswer } from '../../check/ruleFactories.js';
 import { getTaxYearName, listTaxYears } from '../../documents/taxYears.js';
 import { INCOME_CERTIFICATE, TAX_PAYMENT_CERTIFICATE, WITHHOLDING_SLIP } from './obligationDocuments.js';
@@ -12,7 +13,7 @@ const FULLY_DUE_REASON = {
 };
 
 function getAnsweredYear({ values }, { code }, key) {
-  return Number(values[`documents.${code}.${key}`]);
+  return Number(values[getDocumentKeyPrefix(code) + key]);
 }
 
 /** The year before the newest one is fully due, so any older year is outdated. */
