@@ -8,7 +8,7 @@ function listMemberMutations({ id, fieldSources = {}, ...values }) {
 
 function listCaseMutations(caseRecord) {
   const { id: caseId, procedureCode, memberId, sponsorMemberId = null } = caseRecord;
-  const { answers = {}, answerSources = {}, documents = [] } = caseRecord;
+  const { answers = {}, answerSources = {}, documents = [], filedOn } = caseRecord;
   const answerMutation = { type: 'setValue', entity: 'answer', entityId: caseId, baseRevision: 0 };
   return [
     { type: 'createCase', caseId, procedureCode, memberId, sponsorMemberId },
@@ -19,11 +19,13 @@ function listCaseMutations(caseRecord) {
       source: answerSources[key] ?? 'typed',
     })),
     ...documents.map((document) => ({ type: 'addDocument', caseId, document })),
+    ...(filedOn ? [{ type: 'changeCaseState', caseId, state: 'filed', occurredOn: filedOn }] : []),
   ];
 }
 
 /**
- * Stores members and draft cases as a device would. Every id is a UUID, and the documents' files are already stored.
+ * Stores members and cases as a device would. Every id is a UUID, and the documents' files are already stored.
+ * A case is a draft unless it has a `filedOn` date.
  *
  * @param {import('../src/createServices.js').Services} services
  * @param {{ accountId: string, members?: import('@sorotta/domain/cases/types.js').Member[],

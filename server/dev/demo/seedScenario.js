@@ -52,20 +52,22 @@ async function storeDocument(services, accountId, { path: relativePath, ...prope
 }
 
 /**
- * Stores the people, files and case of test/scenarios/<scenarioName>.json in an account that has no members.
+ * Stores the people, files and case of test/scenarios/<scenarioName>.json in an account.
  *
  * @param {import('../../src/createServices.js').Services} services
  * @param {object} options
  * @param {string} options.accountId
  * @param {string} [options.scenarioName]
  * @param {(caseRecord: CaseRecord) => CaseRecord} [options.changeCase] Edits the case before it is stored.
+ * @param {(member: Member) => Member} [options.changeMember] Edits each member before it is stored.
  * @returns {Promise<{ members: Member[], caseRecord: CaseRecord }>} The applicant is the first member.
  */
 export async function seedScenario(services, options) {
-  const { accountId, scenarioName = 'renewal-engineer', changeCase = (caseRecord) => caseRecord } = options;
+  const { accountId, scenarioName = 'renewal-engineer' } = options;
+  const { changeCase = (caseRecord) => caseRecord, changeMember = (member) => member } = options;
   const scenario = await readScenario(scenarioName, getTokyoDate(services.clock.now()));
   const { procedureCode, applicant, sponsor, relatives = [], answers } = scenario;
-  const { members, replaceIds } = assignMemberIds([applicant, sponsor, ...relatives].filter(Boolean));
+  const { members, replaceIds } = assignMemberIds([applicant, sponsor, ...relatives].filter(Boolean).map(changeMember));
 
   const caseRecord = changeCase({
     id: randomUUID(),
