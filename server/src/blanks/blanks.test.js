@@ -36,6 +36,10 @@ async function getBlank({ sha256 }) {
   return (await server.signIn()).get(`/blanks/${sha256}`);
 }
 
+async function listHashes() {
+  return (await (await server.signIn()).get('/blanks')).body.hashes;
+}
+
 function hasNewEditionEntry({ id }) {
   return log.entries.some(({ msg, blankId }) => blankId === id && msg === 'official blank has a new edition');
 }
@@ -87,4 +91,19 @@ test('abandons a download past the file size limit', async () => {
 
 test('answers 404 for a hash that is not listed', async () => {
   assert.equal((await getBlank({ sha256: '0'.repeat(64) })).status, 404);
+});
+
+test('lists a blank without downloading it', async () => {
+  const blank = publishBlank('listed');
+
+  assert.ok((await listHashes()).includes(blank.sha256));
+  assert.equal(blank.requestCount, 0);
+});
+
+test('lists a stored edition that the source no longer names', async () => {
+  const blank = publishBlank('retired');
+  await getBlank(blank);
+  blanks.pop();
+
+  assert.ok((await listHashes()).includes(blank.sha256));
 });

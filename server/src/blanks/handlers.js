@@ -2,8 +2,8 @@ import { ApiError } from '../http/ApiError.js';
 import { respondWithFile } from '../http/respondWithFile.js';
 import { addMilliseconds, MINUTE } from '../time.js';
 import { downloadBlank } from './downloadBlanks.js';
-import { findBlankBytes } from './queries.js';
-import { getBlankRoute } from './routes.js';
+import { findBlankBytes, listStoredBlanks } from './queries.js';
+import { getBlankRoute, listBlanksRoute } from './routes.js';
 
 const RETRY_INTERVAL = 30 * MINUTE;
 
@@ -28,6 +28,11 @@ export function registerBlankHandlers(app, services) {
     await attempts.get(sha256).download;
     return findBlankBytes(database, sha256);
   }
+
+  app.openapi(listBlanksRoute, async (context) => {
+    const blanks = [...blankSource.blanks, ...(await listStoredBlanks(database))];
+    return context.json({ hashes: [...new Set(blanks.map(({ sha256 }) => sha256))] });
+  });
 
   app.openapi(getBlankRoute, async (context) => {
     const { sha256 } = context.req.valid('param');

@@ -19,3 +19,11 @@ export async function findBlankBytes(queryable, sha256) {
 export async function insertBlank(queryable, sha256, bytes) {
   await queryable.query('INSERT INTO blanks (sha256, bytes) VALUES ($1, $2) ON CONFLICT DO NOTHING', [sha256, bytes]);
 }
+
+/**
+ * @param {Queryable} queryable
+ * @returns {Promise<{ sha256: string }[]>}
+ */
+export function listStoredBlanks(queryable) {
+  return queryable.query('SELECT sha256 FROM blanks');
+}
