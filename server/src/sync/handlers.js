@@ -1,7 +1,19 @@
+import { compress } from 'hono/compress';
 import { getAccount } from '../account/queries.js';
 import { applyMutations } from './applyMutations.js';
 import { listChanges, NO_CHANGES } from './listChanges.js';
 import { syncRoute } from './routes.js';
+
+const MIN_COMPRESSED_BYTES = 4096;
+
+// `compress` compares its threshold with Content-Length, which `context.json` does not set.
+function respondWithSizedJson(context, body) {
+  const json = JSON.stringify(body);
+  return context.body(json, 200, {
+    'Content-Type': 'application/json',
+    'Content-Length': String(Buffer.byteLength(json)),
+  });
+}
 
 /**
  * @param {import('@hono/zod-openapi').OpenAPIHono} app
@@ -10,6 +22,7 @@ import { syncRoute } from './routes.js';
 export function registerSyncHandlers(app, services) {
   const { database } = services;
 
+  app.use(syncRoute.path, compress({ threshold: MIN_COMPRESSED_BYTES }));
   app.openapi(syncRoute, async (context) => {
     const { accountId } = context.get('session');
     const { deviceId, cursor, mutations } = context.req.valid('json');
@@ -17,9 +30,13 @@ export function registerSyncHandlers(app, services) {
     // A cursor is ahead of the account only after a database restore.
     const isReset = cursor > revision;
     if (mutations.length === 0 && cursor === revision) {
-      return context.json({ results: [], isReset, revision, changes: NO_CHANGES });
+      return respondWithSizedJson(context, { results: [], isReset, revision, changes: NO_CHANGES });
     }
     const results = mutations.length > 0 ? await applyMutations(services, { accountId, deviceId, mutations }) : [];
-    return context.json({ results, isReset, ...(await listChanges(database, accountId, isReset ? 0 : cursor)) });
+    return respondWithSizedJson(context, {
+      results,
+      isReset,
+      ...(await listChanges(database, accountId, isReset ? 0 : cursor)),
+    });
   });
 }

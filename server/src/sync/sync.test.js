@@ -206,3 +206,19 @@ test('applies the rest of a batch around its rejected mutations', async () => {
 
   assert.deepEqual(outcomes, ['case_answer_limit', 'unknown_procedure', 'applied']);
 });
+
+async function getFullPullEncoding(user) {
+  const { headers } = await user.post('/sync', { deviceId: randomUUID(), cursor: 0, mutations: [] });
+  return headers.get('content-encoding');
+}
+
+test('compresses a large response', async () => {
+  const user = await server.signIn();
+  await server.seedScenario(user.accountId);
+
+  assert.equal(await getFullPullEncoding(user), 'gzip');
+});
+
+test('leaves a small response uncompressed', async () => {
+  assert.equal(await getFullPullEncoding(await server.signIn()), null);
+});
