@@ -79,7 +79,7 @@ export const ACTIVITIES = {
       en: 'Board the overnight ferry',
       vi: 'Lên tàu thủy qua đêm',
       zh: '乘坐夜航班轮',
-      ne: 'रात्रि फेरी चढ्ने',
+      ne: 'रात्रिकालीन पानीजहाज चढ्ने',
     },
   },
   home: {
@@ -173,14 +173,14 @@ export const ACTIVITIES = {
 /** @type {Record<import('./types.js').Transport, import('../text/localizedText.js').LocalizedText>} */
 export const TRANSPORT_NAMES = {
   rail: { ja: '鉄道', en: 'By train', vi: 'Đi tàu hỏa', zh: '乘火车', ne: 'रेलबाट' },
-  ferry: { ja: '船', en: 'By ferry', vi: 'Đi phà', zh: '乘船', ne: 'फेरीबाट' },
+  ferry: { ja: '船', en: 'By ferry', vi: 'Đi phà', zh: '乘船', ne: 'पानीजहाजबाट' },
   flight: { ja: '国内線', en: 'By domestic flight', vi: 'Bay nội địa', zh: '乘国内航班', ne: 'आन्तरिक उडानबाट' },
   flightAndFerry: {
     ja: '国内線と船',
     en: 'By domestic flight and ferry',
     vi: 'Bay nội địa và đi phà',
     zh: '乘国内航班和船',
-    ne: 'आन्तरिक उडान र फेरीबाट',
+    ne: 'आन्तरिक उडान र पानीजहाजबाट',
   },
 };
 

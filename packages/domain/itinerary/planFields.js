@@ -50,7 +50,7 @@ export const SETTING_FIELDS = {
     options: [
       { value: 'relaxed', label: { ja: 'ゆったり', en: 'Relaxed', vi: 'Thong thả', zh: '悠闲', ne: 'आरामले' } },
       { value: 'standard', label: { ja: 'ふつう', en: 'Balanced', vi: 'Vừa phải', zh: '适中', ne: 'ठिक्क' } },
-      { value: 'active', label: { ja: '活発', en: 'Active', vi: 'Năng động', zh: '充实', ne: 'सक्रिय' } },
+      { value: 'active', label: { ja: 'アクティブ', en: 'Active', vi: 'Năng động', zh: '充实', ne: 'सक्रिय' } },
     ],
   },
   isSponsorWorking: {
@@ -61,7 +61,7 @@ export const SETTING_FIELDS = {
       en: 'I work or study on weekdays',
       vi: 'Tôi đi làm hoặc đi học ngày thường',
       zh: '我平日要上班或上学',
-      ne: 'म हप्ताका दिन काम वा पढाइ गर्छु',
+      ne: 'म सोमबारदेखि शुक्रबारसम्म काम वा पढाइ गर्छु',
     },
     hint: {
       ja: '遠出は週末に入れます。',
@@ -124,7 +124,7 @@ export const DAY_FIELDS = {
     type: 'text',
     label: { ja: '内容', en: 'Details', vi: 'Chi tiết', zh: '具体内容', ne: 'विवरण' },
     hint: {
-      ja: '入力したとおりに印字されます。',
+      ja: '入力したとおりに印字されます。日本語か英語で書きます。',
       en: 'Prints as you type it. Use Japanese or English.',
       vi: 'Được in nguyên văn. Hãy viết bằng tiếng Nhật hoặc tiếng Anh.',
       zh: '将按原文打印，请用日文或英文。',

@@ -20,17 +20,17 @@ export const COE_TERMS = {
     PRINT_STEP,
     {
       ja: '日本に住む親族の住所地を管轄する入管の窓口に提出します。郵送はできません。',
-      en: 'The relative in Japan hands the set in at the immigration bureau for their address. It cannot be posted.',
+      en: 'The relative in Japan hands the set in at the immigration bureau for their address. It cannot be sent by post.',
       vi: 'Người thân ở Nhật nộp tại Cục Xuất nhập cảnh phụ trách nơi mình ở. Không nộp qua bưu điện được.',
       zh: '由在日亲属到其住址所属的入管局窗口递交，不可邮寄。',
       ne: 'जापानमा भएका नातेदारले आफ्नो ठेगाना हेर्ने अध्यागमन कार्यालयमा बुझाउनुपर्छ। हुलाकबाट मिल्दैन।',
     },
     {
       ja: '証明書が届いたら本人に送り、本人が日本大使館・総領事館で査証を申請します。',
-      en: 'Send them the certificate. They use it to apply for a visa at a Japanese embassy or consulate.',
-      vi: 'Gửi giấy chứng nhận cho người thân để xin visa tại đại sứ quán hoặc lãnh sự quán Nhật.',
+      en: 'When the certificate arrives, send it to them. They use it to apply for a visa at a Japanese embassy or consulate.',
+      vi: 'Khi nhận được giấy chứng nhận, hãy gửi cho người thân để xin visa tại đại sứ quán hoặc lãnh sự quán Nhật.',
       zh: '收到证明书后寄给本人，由本人到日本使领馆申请签证。',
-      ne: 'प्रमाणपत्र उहाँलाई पठाउनुहोस्। त्यसैबाट जापानी दूतावासमा भिसा आवेदन दिनुपर्छ।',
+      ne: 'प्रमाणपत्र आएपछि उहाँलाई पठाउनुहोस्। उहाँले त्यही लिएर जापानी दूतावास वा महावाणिज्य दूतावासमा भिसा आवेदन दिनुपर्छ।',
     },
     {
       ja: '証明書の交付から3か月以内に入国します。',

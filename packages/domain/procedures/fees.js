@@ -52,17 +52,17 @@ export const RENEWAL_AND_CHANGE_FEES = [
     effectiveFrom: '2026-10-01',
     note: {
       ja: '金額は許可された期間で決まります。窓口では収入印紙で納めます。オンラインは別に330円または550円の決済手数料がかかります。',
-      en: 'The amount depends on the period granted. At the counter you pay with revenue stamps. Paying online adds a charge of ¥330 or ¥550.',
-      vi: 'Số tiền tùy theo thời hạn được cấp. Tại quầy nộp bằng tem doanh thu. Nộp trực tuyến mất thêm 330 hoặc 550 yên.',
-      zh: '金额取决于获批的期间。窗口用收入印纸缴纳，在线缴纳另收330或550日元。',
-      ne: 'रकम पाएको अवधिअनुसार हुन्छ। काउन्टरमा राजस्व टिकटबाट तिरिन्छ। अनलाइन तिर्दा 330 वा 550 येन थपिन्छ।',
+      en: 'The amount depends on the period granted. At the counter you pay with revenue stamps (収入印紙). Paying online adds a charge of ¥330 or ¥550.',
+      vi: 'Số tiền tùy theo thời hạn được cấp. Tại quầy nộp bằng tem lệ phí (収入印紙). Trả trực tuyến mất thêm phí 330 hoặc 550 yên.',
+      zh: '金额取决于获批的期间。窗口用收入印纸缴纳，在线缴纳另收330或550日元支付手续费。',
+      ne: 'रकम पाएको अवधिअनुसार हुन्छ। काउन्टरमा राजस्व टिकट (収入印紙) बाट तिरिन्छ। अनलाइन तिर्दा 330 वा 550 येन थपिन्छ।',
     },
     bands: [
       {
         counterYen: 10_000,
         onlineYen: 10_000,
         label: {
-          ja: '3月以下',
+          ja: '3か月以下',
           en: '3 months or less',
           vi: 'Từ 3 tháng trở xuống',
           zh: '3个月以下',
@@ -73,18 +73,18 @@ export const RENEWAL_AND_CHANGE_FEES = [
         counterYen: 18_000,
         onlineYen: 15_000,
         label: {
-          ja: '3月超6月以下',
+          ja: '3か月超6か月以下',
           en: 'Over 3, up to 6 months',
           vi: 'Trên 3 đến 6 tháng',
           zh: '超过3个月至6个月',
-          ne: '3 महिनाभन्दा बढी, 6 सम्म',
+          ne: '3 महिनाभन्दा बढी, 6 महिनासम्म',
         },
       },
       {
         counterYen: 25_000,
         onlineYen: 21_000,
         label: {
-          ja: '6月超1年未満',
+          ja: '6か月超1年未満',
           en: 'Over 6 months, under 1 year',
           vi: 'Trên 6 tháng, dưới 1 năm',
           zh: '超过6个月不满1年',
@@ -104,7 +104,7 @@ export const RENEWAL_AND_CHANGE_FEES = [
           en: 'Over 1, under 3 years',
           vi: 'Trên 1, dưới 3 năm',
           zh: '超过1年不满3年',
-          ne: '1 वर्षभन्दा बढी, 3 भन्दा कम',
+          ne: '1 वर्षभन्दा बढी, 3 वर्षभन्दा कम',
         },
       },
       {
@@ -115,7 +115,7 @@ export const RENEWAL_AND_CHANGE_FEES = [
           en: '3 years to under 5',
           vi: 'Từ 3 đến dưới 5 năm',
           zh: '3年以上不满5年',
-          ne: '3 वर्षदेखि 5 भन्दा कम',
+          ne: '3 वर्ष वा बढी, 5 वर्षभन्दा कम',
         },
       },
       {

@@ -17,10 +17,10 @@ export const PRINT_STEP = {
 
 export const COUNTER_STEP = {
   ja: '旅券と在留カードの原本を持って、住所地を管轄する入管の窓口に提出します。',
-  en: 'Hand the set in at the immigration bureau for your address. Bring your passport and residence card.',
-  vi: 'Nộp hồ sơ tại Cục Xuất nhập cảnh quản lý nơi bạn ở. Mang theo hộ chiếu và thẻ cư trú.',
+  en: 'Hand the set in at the immigration bureau for your address. Bring your original passport and residence card.',
+  vi: 'Nộp hồ sơ tại Cục Xuất nhập cảnh quản lý nơi bạn ở. Mang theo bản gốc hộ chiếu và thẻ cư trú.',
   zh: '携带护照和在留卡原件，到管辖住址的入管局窗口提交。',
-  ne: 'आफ्नो ठेगानाको अध्यागमन कार्यालयमा बुझाउनुहोस्। राहदानी र रेसिडेन्स कार्ड लैजानुहोस्।',
+  ne: 'आफ्नो ठेगाना हेर्ने अध्यागमन कार्यालयमा बुझाउनुहोस्। सक्कल राहदानी र रेसिडेन्स कार्ड लैजानुहोस्।',
 };
 
 const FEE_STEP = {
@@ -71,8 +71,8 @@ export const RENEWAL_TERMS = {
   filingWindow: {
     ja: '在留期間の満了日までに申請します。在留期間が6か月以上なら、3か月前から申請できます。',
     en: 'File by your last day of stay. If your period is 6 months or more, you can file from 3 months before.',
-    vi: 'Nộp chậm nhất vào ngày hết hạn lưu trú. Nếu thời hạn từ 6 tháng trở lên, có thể nộp trước 3 tháng.',
-    zh: '须在在留期间届满日前申请。在留期间为6个月以上的，可提前3个月申请。',
+    vi: 'Nộp chậm nhất vào ngày hết hạn lưu trú. Nếu thời hạn từ 6 tháng trở lên, có thể nộp từ 3 tháng trước ngày đó.',
+    zh: '最迟须于在留期间届满日申请。在留期间为6个月以上的，可从届满前3个月起申请。',
     ne: 'बसाइको अन्तिम दिनसम्म बुझाउनुहोस्। अवधि 6 महिना वा बढी भए 3 महिनाअघिदेखि बुझाउन सकिन्छ।',
   },
   processingTime: {
@@ -93,8 +93,8 @@ export const CHANGE_TERMS = {
     ja: '変更の理由が生じたときから、在留期間の満了日までに申請します。',
     en: 'File once the reason for the change arises, and by your last day of stay.',
     vi: 'Nộp từ khi phát sinh lý do thay đổi đến ngày hết hạn lưu trú.',
-    zh: '自变更事由发生时起，至在留期间届满日前申请。',
-    ne: 'परिवर्तनको कारण भएदेखि बसाइको अन्तिम दिनसम्म बुझाउनुहोस्।',
+    zh: '变更事由发生后即可申请，最迟不晚于在留期间届满日。',
+    ne: 'परिवर्तन गर्नुपर्ने कारण परेपछि, बसाइको अन्तिम दिनभित्र बुझाउनुहोस्।',
   },
   processingTime: { ja: '1〜2か月', en: '1 to 2 months', vi: '1 đến 2 tháng', zh: '1至2个月', ne: '1 देखि 2 महिना' },
 };

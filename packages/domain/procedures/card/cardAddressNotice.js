@@ -132,7 +132,7 @@ export const CARD_ADDRESS_NOTICE = {
     {
       ja: '引っ越した全員の在留カードを持って、新しい住所の市区町村の窓口に行きます。',
       en: 'Go to the city or ward office for your new address, with the residence card of everyone who moved.',
-      vi: 'Đến tòa thị chính hoặc ủy ban quận nơi ở mới, mang thẻ cư trú của tất cả những người chuyển đến.',
+      vi: 'Đến tòa thị chính hoặc văn phòng quận nơi ở mới, mang thẻ cư trú của tất cả những người chuyển đến.',
       zh: '带上所有搬家者的在留卡，前往新住址的市区町村窗口。',
       ne: 'सरेका सबैको रेसिडेन्स कार्ड लिएर नयाँ ठेगानाको नगर वा वडा कार्यालय जानुहोस्।',
     },

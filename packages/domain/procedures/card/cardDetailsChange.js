@@ -84,7 +84,7 @@ const CHANGE_SECTION = {
         en: 'Old date of birth, as on your card',
         vi: 'Ngày sinh cũ ghi trên thẻ',
         zh: '卡上的原出生日期',
-        ne: 'कार्डमा भएको पुरानो जन्ममिति',
+        ne: 'कार्डमा भएको पुरानो जन्म मिति',
       },
     },
     {
@@ -214,7 +214,7 @@ export const CARD_DETAILS_CHANGE = {
     en: 'If your name, date of birth, sex or nationality has changed',
     vi: 'Khi họ tên, ngày sinh, giới tính hoặc quốc tịch thay đổi',
     zh: '适用于姓名、出生日期、性别或国籍发生变更者',
-    ne: 'नाम, जन्ममिति, लिङ्ग वा राष्ट्रियता परिवर्तन भएमा',
+    ne: 'नाम, जन्म मिति, लिङ्ग वा राष्ट्रियता परिवर्तन भएमा',
   },
   sourceUrl: SOURCE_URL,
   sourceCheckedAt: '2026-05-12',

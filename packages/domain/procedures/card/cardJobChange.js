@@ -29,7 +29,7 @@ const NOTIFICATION_FORM = createApplicationForm({
     ja: '契約機関に関する届出書',
     en: 'Job-change notification form',
     vi: 'Đơn thông báo thay đổi nơi làm việc',
-    zh: '合同机构申报书',
+    zh: '工作单位变更申报书',
     ne: 'काम परिवर्तनको सूचना फारम',
   },
   sheetIds: ({ values }) => [SHEET_IDS[values.jobChangeType ?? 'both']],
@@ -39,7 +39,7 @@ const NOTIFICATION_FORM = createApplicationForm({
       en: 'Sign and date item ③ by hand, and write the day you file in item ⑥.',
       vi: 'Tự ký và ghi ngày ở mục ③, ghi ngày nộp ở mục ⑥.',
       zh: '本人在③亲笔签名并填写日期，在⑥填写申报日期。',
-      ne: '③ मा हातैले सही गरी मिति लेख्नुहोस्, ⑥ मा बुझाउने दिन लेख्नुहोस्।',
+      ne: '③ मा हातैले हस्ताक्षर गरी मिति लेख्नुहोस्, ⑥ मा बुझाउने दिन लेख्नुहोस्।',
     },
   ],
 });
@@ -75,7 +75,7 @@ export const CARD_JOB_CHANGE = {
     en: 'For engineers, cooks, specified skilled workers and others who left or started a job',
     vi: 'Dành cho kỹ sư, đầu bếp, lao động kỹ năng đặc định… đã nghỉ việc hoặc vào làm nơi mới',
     zh: '适用于离职或入职的技术人员、厨师、特定技能人员等',
-    ne: 'काम छोडेका वा सुरु गरेका इन्जिनियर, कुक, निर्दिष्ट सीप कामदार आदिका लागि',
+    ne: 'काम छोडेका वा सुरु गरेका इन्जिनियर, कुक, निर्दिष्ट सीपयुक्त कामदार आदिका लागि',
   },
   sourceUrl: 'https://www.moj.go.jp/isa/applications/procedures/nyuukokukanri10_00015.html',
   sourceCheckedAt: '2026-05',
@@ -122,9 +122,9 @@ export const CARD_JOB_CHANGE = {
     {
       ja: '入管の電子届出システムからも、書類なしで届け出られます。',
       en: 'You can also report online, with no papers, through the agency’s e-notification system (電子届出システム).',
-      vi: 'Bạn cũng có thể thông báo trực tuyến, không cần giấy tờ, qua hệ thống 電子届出システム của Cục.',
-      zh: '也可通过入管的电子申报系统（電子届出システム）在线申报，无需材料。',
-      ne: 'अध्यागमनको 電子届出システム बाट कागजातबिना अनलाइन पनि जनाउन सकिन्छ।',
+      vi: 'Bạn cũng có thể thông báo trực tuyến, không cần giấy tờ, qua hệ thống thông báo điện tử (電子届出システム) của Cục.',
+      zh: '也可通过入管的电子申报系统（電子届出システム）在线办理，无需材料。',
+      ne: 'अध्यागमनको विद्युतीय सूचना प्रणाली (電子届出システム) बाट कागजातबिना अनलाइन पनि जनाउन सकिन्छ।',
     },
     {
       ja: '次の仕事まで14日を超える場合は、先に退職を届け出てください。',
@@ -136,9 +136,9 @@ export const CARD_JOB_CHANGE = {
     {
       ja: '特定技能と高度専門職1号の方は、転職に在留資格の変更も必要です。',
       en: 'Specified skilled workers and Highly Skilled Professionals (i) also need a change of status for a new employer.',
-      vi: 'Lao động kỹ năng đặc định và nhân lực chất lượng cao số 1 còn phải đổi tư cách khi sang nơi làm mới.',
+      vi: 'Lao động kỹ năng đặc định và chuyên gia trình độ cao số 1 còn phải đổi tư cách khi sang nơi làm mới.',
       zh: '特定技能和高度专门职1号人员更换单位时，还需办理在留资格变更。',
-      ne: 'निर्दिष्ट सीप कामदार र उच्च दक्ष पेसेवर (1) ले नयाँ रोजगारदाताका लागि योग्यता परिवर्तन पनि गर्नुपर्छ।',
+      ne: 'निर्दिष्ट सीपयुक्त कामदार र उच्च दक्ष पेसाकर्मी 1 ले नयाँ रोजगारदाताका लागि योग्यता परिवर्तन पनि गर्नुपर्छ।',
     },
   ],
   sections: [

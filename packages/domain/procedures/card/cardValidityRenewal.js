@@ -68,9 +68,9 @@ export const CARD_VALIDITY_RENEWAL = {
   summary: {
     ja: '永住者、高度専門職2号の方、16歳でカードの期限が来る方',
     en: 'For permanent residents, Highly Skilled Professional (ii), and cards that end at age 16',
-    vi: 'Dành cho người vĩnh trú, nhân lực chất lượng cao số 2 và thẻ hết hạn lúc 16 tuổi',
+    vi: 'Dành cho người vĩnh trú, chuyên gia trình độ cao số 2 và thẻ hết hạn lúc 16 tuổi',
     zh: '适用于永住者、高度专门职2号及在留卡于16岁到期者',
-    ne: 'स्थायी बासिन्दा, उच्च दक्ष पेसेवर (2) र 16 वर्षमा कार्डको म्याद सकिनेका लागि',
+    ne: 'स्थायी बासिन्दा, उच्च दक्ष पेसाकर्मी 2 र 16 वर्षमा कार्डको म्याद सकिनेका लागि',
   },
   sourceUrl: SOURCE_URL,
   sourceCheckedAt: '2026-11-08',

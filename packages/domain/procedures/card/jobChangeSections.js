@@ -181,10 +181,10 @@ export const NEW_JOB_SECTION = {
       },
       hint: {
         ja: '雇用契約書で確認します。署名日と入社日が違うときは、どちらを書くか入管に確認してください。',
-        en: 'See your contract. If you signed it before your first day, ask the bureau which date to give.',
+        en: 'See your contract. If the day you signed differs from your first day of work, ask the bureau which date to give.',
         vi: 'Xem hợp đồng. Nếu ngày ký khác ngày vào làm, hãy hỏi Cục nên ghi ngày nào.',
         zh: '请查看合同。签字日与入职日不同时，请向入管局确认填哪一天。',
-        ne: 'सम्झौता हेर्नुहोस्। सही गरेको र काम सुरु गरेको दिन फरक भए कुन लेख्ने भनी अध्यागमनमा सोध्नुहोस्।',
+        ne: 'सम्झौता हेर्नुहोस्। हस्ताक्षर गरेको र काम सुरु गरेको दिन फरक भए कुन लेख्ने भनी अध्यागमनमा सोध्नुहोस्।',
       },
     },
     ...ORGANIZATION_PROPERTIES.map((property) => EMPLOYER_FIELDS[property]),

@@ -87,7 +87,7 @@ export const NEW_EMPLOYER_PERMISSION_RULE = createAnswerRule({
       ne: 'यो सूचनाले मात्र रोजगारदाता बदल्न मिल्दैन',
     },
     reason: {
-      ja: '特定技能と高度専門職1号は、勤務先が指定されています。',
+      ja: '特定技能と高度専門職1号では、指定された勤務先でしか働けません。',
       en: 'Your status is tied to one named employer.',
       vi: 'Tư cách của bạn gắn với nơi làm việc được chỉ định.',
       zh: '您的在留资格指定了工作单位。',

@@ -25,7 +25,7 @@ export const COPY_ANSWERS_STEP = {
   en: 'Get the official form and copy your answer sheet onto it. Sign and date it by hand.',
   vi: 'Lấy mẫu đơn chính thức, chép bảng câu trả lời vào đó, rồi ký và ghi ngày bằng tay.',
   zh: '取得官方表格，将填写内容一览抄写上去，并亲笔签名、填写日期。',
-  ne: 'आधिकारिक फारम लिएर उत्तर पानाका कुरा त्यसमा सार्नुहोस्। हातैले सही गरी मिति लेख्नुहोस्।',
+  ne: 'आधिकारिक फारम लिएर उत्तर पानाका कुरा त्यसमा सार्नुहोस्। हातैले हस्ताक्षर गरी मिति लेख्नुहोस्।',
 };
 
 export const NEW_CARD_STEP = {

@@ -36,7 +36,10 @@ const SUBMITTER_FIELDS = [
         value: 'relative',
         label: COMMON_LABELS.otherRelative,
       },
-      { value: 'acquaintance', label: { ja: '知人', en: 'Friend', vi: 'Người quen', zh: '朋友', ne: 'साथी' } },
+      {
+        value: 'acquaintance',
+        label: { ja: '知人', en: 'Acquaintance', vi: 'Người quen', zh: '熟人', ne: 'चिनजानको व्यक्ति' },
+      },
       {
         value: 'scrivener',
         label: {

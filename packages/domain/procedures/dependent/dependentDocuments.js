@@ -16,8 +16,8 @@ const KINSHIP_PROOF = {
   hint: {
     ja: '届出をした国の機関が発行したものです。日本で発行されたものは3か月以内のものに限ります。',
     en: 'From the office where it was registered. One issued in Japan must be at most 3 months old.',
-    vi: 'Do nơi đăng ký cấp. Giấy cấp tại Nhật phải trong vòng 3 tháng.',
-    zh: '由登记机关出具。日本出具的须在3个月以内。',
+    vi: 'Do nơi đăng ký cấp. Giấy của Nhật phải được cấp trong vòng 3 tháng.',
+    zh: '由登记机关出具。日本的证明须为3个月内开具。',
     ne: 'दर्ता भएको कार्यालयबाट लिनुहोस्। जापानमा जारी भएको भए 3 महिनाभित्रको हुनुपर्छ।',
   },
 };
@@ -72,10 +72,10 @@ export const KINSHIP_DOCUMENTS = [
     questions: createIssuerQuestions('birth'),
     name: {
       ja: '親子関係を証する文書',
-      en: 'Proof of birth',
-      vi: 'Giấy tờ chứng minh quan hệ cha mẹ, con',
+      en: 'Proof of parentage',
+      vi: 'Giấy tờ chứng minh quan hệ cha mẹ và con',
       zh: '亲子关系证明',
-      ne: 'जन्मको प्रमाण',
+      ne: 'आमाबुबा र सन्तानको नाता प्रमाण',
     },
     conditionText: { ja: '子の場合', en: 'For a child', vi: 'Đối với con', zh: '子女申请时', ne: 'छोराछोरीका लागि' },
     alternatives: [
@@ -122,10 +122,10 @@ export const KINSHIP_DOCUMENTS = [
 
 export const SUPPORTER_SIGNATURE = {
   ja: '扶養者が、扶養者等作成用に署名し、日付を書きます。',
-  en: 'The sponsor signs and dates the supporter’s sheet by hand.',
+  en: 'The sponsor signs and dates their own sheet (扶養者等作成用) by hand.',
   vi: 'Người bảo lãnh ký tay và ghi ngày vào tờ dành cho người bảo lãnh.',
   zh: '由扶养人在扶养人用页亲笔签名并写日期。',
-  ne: 'प्रायोजकले आफ्नो पानामा हातैले सही गरी मिति लेख्नुपर्छ।',
+  ne: 'प्रायोजकले आफ्नो पानामा हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
 };
 
 /**

@@ -61,8 +61,8 @@ export const NEWBORN_REQUEST_SECTION = overrideFields(
         label: {
           ja: '日本で出生し、親の扶養を受けて生活するため',
           en: 'Born in Japan, and will live with a supporting parent',
-          vi: 'Sinh tại Nhật và sẽ sống nhờ cha mẹ nuôi dưỡng',
-          zh: '在日本出生，将由父母扶养生活',
+          vi: 'Sinh tại Nhật và sẽ được cha mẹ nuôi dưỡng',
+          zh: '在日本出生，将由父母抚养',
           ne: 'जापानमा जन्मेको, आमाबुबाको रेखदेखमा बस्न',
         },
       },

@@ -36,9 +36,9 @@ const SPONSOR_STATUS_RULE = createCaseRule({
     reason: {
       ja: '扶養者になれるのは、主な就労資格や留学の方です。特定技能1号と技能実習は対象外です。日本人・永住者の家族には別の在留資格があります。',
       en: 'Students and most workers can, but not Specified Skilled (i) workers or interns. The family of a Japanese national or permanent resident uses another status.',
-      vi: 'Du học sinh và hầu hết diện lao động được bảo lãnh, trừ kỹ năng đặc định số 1 và thực tập sinh. Gia đình của người Nhật, người vĩnh trú dùng tư cách khác.',
+      vi: 'Du học sinh và hầu hết người có tư cách lao động có thể đứng ra bảo lãnh, trừ kỹ năng đặc định số 1 và thực tập sinh. Gia đình của người Nhật, người vĩnh trú dùng tư cách khác.',
       zh: '留学生和多数工作资格可以，特定技能1号和技能实习不可以。日本人、永住者的家属适用其他在留资格。',
-      ne: 'विद्यार्थी र धेरैजसो कामदारलाई मिल्छ, विशेष सीप (1) र प्रशिक्षार्थीलाई मिल्दैन। जापानी वा स्थायी बासिन्दाको परिवारलाई अर्कै योग्यता हुन्छ।',
+      ne: 'विद्यार्थी र धेरैजसो कामदारलाई मिल्छ, निर्दिष्ट सीप 1 र प्रशिक्षार्थीलाई मिल्दैन। जापानी वा स्थायी बासिन्दाको परिवारका लागि अर्कै योग्यता छ।',
     },
     remedy: {
       ja: '扶養者と手続きが正しいか確認し、行政書士や弁護士に相談してください。',
@@ -75,10 +75,10 @@ const KINSHIP_RULE = createCaseRule({
     reason: ELIGIBLE_RELATIVES_NOTE,
     remedy: {
       ja: '短期の滞在ならホームの「親族訪問」を使います。それ以外は行政書士や弁護士に相談してください。',
-      en: 'For a short stay, see Family visit on Home. Otherwise talk to a scrivener or lawyer.',
-      vi: 'Nếu ở ngắn ngày, xem mục thăm thân ở Trang chủ. Nếu không, hãy hỏi chuyên viên hành chính hoặc luật sư.',
-      zh: '短期停留请使用首页的探亲手续，其他情况请咨询行政书士或律师。',
-      ne: 'छोटो बसाइ भए गृहपृष्ठमा परिवार भेट हेर्नुहोस्। नत्र ग्योसेइसोसी वा वकिलसँग सल्लाह लिनुहोस्।',
+      en: 'For a short stay, use “Family visit” on Home. Otherwise talk to a scrivener or lawyer.',
+      vi: 'Nếu ở ngắn ngày, hãy dùng mục “Thăm thân” ở Trang chủ. Nếu không, hãy hỏi chuyên viên hành chính hoặc luật sư.',
+      zh: '短期停留请使用首页的“探亲”，其他情况请咨询行政书士或律师。',
+      ne: 'छोटो बसाइ भए होममा “पारिवारिक भ्रमण” छान्नुहोस्। नत्र ग्योसेइसोसी वा वकिलसँग सल्लाह लिनुहोस्।',
     },
     suggestsProfessional: true,
   },

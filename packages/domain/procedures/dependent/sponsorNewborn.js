@@ -28,7 +28,7 @@ const PARENT_SIGNATURE = {
   en: 'A parent signs and dates it by hand.',
   vi: 'Cha hoặc mẹ ký tay và ghi ngày.',
   zh: '由父亲或母亲亲笔签名并写日期。',
-  ne: 'बुबा वा आमाले हातैले सही गरी मिति लेख्नुपर्छ।',
+  ne: 'बुबा वा आमाले हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
 };
 
 const JAPANESE_PARENT_RULE = createCaseRule({
@@ -100,11 +100,11 @@ const DOCUMENTS = [
     ...PASSPORT,
     isWaivable: true,
     hint: {
-      ja: 'まだない場合も、待たずに申請します。「入手できない」をオンにすると、理由を説明する書面が付きます。',
+      ja: 'まだない場合も、待たずに申請します。「この書類は入手できない」をオンにすると、理由を説明する書面が付きます。',
       en: 'If there is none yet, do not wait. Turn on “I cannot get this”, and a written explanation goes in instead.',
-      vi: 'Nếu chưa có, đừng chờ. Hãy bật mục không lấy được giấy này để nộp thư giải trình thay thế.',
-      zh: '还没有护照也不要等。开启无法取得的选项，即可附上书面说明。',
-      ne: 'अझै नबनेको भए नपर्खनुहोस्। यो पाउन सक्दिनँ भन्ने विकल्प खोल्नुहोस्, सट्टामा स्पष्टीकरण पत्र जान्छ।',
+      vi: 'Nếu chưa có, đừng chờ. Hãy bật “Tôi không thể lấy giấy tờ này” để nộp thư giải trình thay thế.',
+      zh: '还没有护照也不要等。开启“我无法取得这份材料”，即可附上书面说明。',
+      ne: 'अझै नबनेको भए नपर्खनुहोस्। “म यो कागजात पाउन सक्दिनँ” अन गर्नुहोस्, सट्टामा स्पष्टीकरण पत्र जान्छ।',
     },
   },
   {
@@ -117,7 +117,7 @@ const DOCUMENTS = [
     name: {
       ja: '出生したことを証する書類',
       en: 'Proof of the birth',
-      vi: 'Giấy chứng nhận việc sinh',
+      vi: 'Giấy tờ chứng minh bé đã ra đời',
       zh: '出生证明材料',
       ne: 'जन्म भएको प्रमाण',
     },
@@ -125,7 +125,7 @@ const DOCUMENTS = [
       ja: '通常は、出生届を出した市区町村の出生届受理証明書です。親子関係の証明も兼ねるため、父母の氏名があるものを用意します。',
       en: 'Usually the 出生届受理証明書 from the city office that took the birth report. It must name the parents, since it also proves kinship.',
       vi: 'Thường là giấy 出生届受理証明書 của nơi nhận khai sinh. Cần có tên cha mẹ để chứng minh quan hệ.',
-      zh: '通常为受理出生登记的市区町村出具的出生届受理証明書。须载明父母姓名，以证明亲子关系。',
+      zh: '通常为受理出生登记的市区町村出具的受理证明（出生届受理証明書）。须载明父母姓名，以证明亲子关系。',
       ne: 'प्रायः जन्म दर्ता गरेको नगर कार्यालयको 出生届受理証明書। नाता पनि प्रमाणित गर्न आमाबुबाको नाम हुनुपर्छ।',
     },
   },
@@ -139,7 +139,7 @@ const DOCUMENTS = [
       en: 'It spares you an address report later. Ask for the whole household, without My Number.',
       vi: 'Nộp giấy này thì sau không phải khai báo địa chỉ. Xin bản cả hộ, không ghi My Number.',
       zh: '提交后可免去之后的住址申报。请开具全体家庭成员、不含个人编号的版本。',
-      ne: 'यो दिए पछि ठेगाना दर्ता गर्नुपर्दैन। My Number बिनाको, पूरा परिवारको माग्नुहोस्।',
+      ne: 'यो बुझाएमा पछि छुट्टै ठेगाना जनाउनु पर्दैन। My Number बिनाको, पूरा परिवारको माग्नुहोस्।',
     },
   },
 ];

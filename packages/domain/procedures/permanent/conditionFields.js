@@ -52,7 +52,7 @@ export const RESIDENCE_START_FIELDS = [
       en: 'The arrival that began your present stay. A trip with re-entry permission does not restart it.',
       vi: 'Ngày nhập cảnh bắt đầu đợt lưu trú này. Chuyến đi có phép tái nhập cảnh không làm tính lại.',
       zh: '本次在留开始时的入境日。持再入国许可的出行不重新起算。',
-      ne: 'अहिलेको बसाइ सुरु भएको आगमन। पुनःप्रवेश अनुमतिसहितको यात्राले फेरि सुरु गर्दैन।',
+      ne: 'अहिलेको बसाइ सुरु भएको आगमन। पुनःप्रवेश अनुमतिसहितको यात्राले बसाइ टुटेको मानिँदैन।',
     },
   },
 ];
@@ -73,10 +73,10 @@ export const QUALIFYING_STATUS_DATE_FIELD = {
   },
   hint: {
     ja: '技人国や日本人の配偶者等などです。留学・技能実習・特定技能1号の期間は数えません。2027年4月1日以降の申請では、育成就労・企業内転勤・一部の特定活動も数えません。',
-    en: 'Such as Engineer, or Spouse of a Japanese national. Time as a student, intern or Specified Skilled Worker (i) does not count. From 1 April 2027, nor does Employment for Skill Development, Intra-company Transferee or some Designated Activities.',
-    vi: 'Ví dụ Kỹ sư, Vợ/chồng người Nhật. Không tính thời gian du học, thực tập, kỹ năng đặc định số 1. Từ 1/4/2027 cũng không tính lao động đào tạo, chuyển công tác nội bộ và một số hoạt động đặc định.',
-    zh: '如技人国、日本人配偶等。留学、技能实习、特定技能1号的期间不计入。2027年4月1日起，育成就劳、企业内转勤和部分特定活动也不计入。',
-    ne: 'जस्तै इन्जिनियर वा जापानीको जीवनसाथी। विद्यार्थी, प्रशिक्षार्थी र निर्दिष्ट सीप 1 को समय गनिँदैन। 2027 अप्रिल 1 देखि सीप विकास रोजगारी, कम्पनीभित्रको सरुवा र केही तोकिएका गतिविधि पनि गनिँदैनन्।',
+    en: 'Such as Engineer, or Spouse of a Japanese national. Time as a student, intern or Specified Skilled Worker (i) does not count. For applications from 1 April 2027, time on Employment for Skill Development, Intra-company Transferee and some Designated Activities does not count either.',
+    vi: 'Ví dụ Kỹ sư, Vợ/chồng người Nhật. Không tính thời gian du học, thực tập, kỹ năng đặc định số 1. Với hồ sơ nộp từ 1/4/2027, cũng không tính diện lao động đào tạo (育成就労), chuyển công tác nội bộ và một số hoạt động đặc định.',
+    zh: '如技人国、日本人配偶等。留学、技能实习、特定技能1号的期间不计入。2027年4月1日起申请的，育成就劳、企业内调动和部分特定活动也不计入。',
+    ne: 'जस्तै इन्जिनियर वा जापानीको जीवनसाथी। विद्यार्थी, प्रशिक्षार्थी र निर्दिष्ट सीप 1 को समय गनिँदैन। 2027 अप्रिल 1 देखि दिइने आवेदनमा सीप विकास रोजगारी, कम्पनीभित्रको सरुवा र केही तोकिएका गतिविधि पनि गनिँदैनन्।',
   },
 };
 
@@ -145,7 +145,7 @@ export const RECORD_FIELDS = [
     label: {
       ja: '税金・年金・保険料を期限後に納めたことがありますか',
       en: 'Have you paid tax, pension or health insurance late?',
-      vi: 'Bạn đã từng nộp muộn thuế, lương hưu hay bảo hiểm y tế chưa?',
+      vi: 'Bạn đã từng nộp muộn thuế, bảo hiểm hưu trí hay bảo hiểm y tế chưa?',
       zh: '是否逾期缴纳过税金、年金或保险费？',
       ne: 'कर, पेन्सन वा स्वास्थ्य बीमा ढिलो तिर्नुभएको छ?',
     },
@@ -168,17 +168,17 @@ export const RECORD_FIELDS = [
     key: 'hasLongAbsence',
     label: {
       ja: '長期間、日本を離れたことがありますか',
-      en: 'Have you been away from Japan for long?',
+      en: 'Have you been away from Japan for a long time?',
       vi: 'Bạn đã từng rời Nhật trong thời gian dài chưa?',
       zh: '是否曾长期离开日本？',
       ne: 'लामो समय जापानबाहिर बस्नुभएको छ?',
     },
     hint: {
       ja: '過去10年間に、1回で6か月以上、または合計2年6か月以上です。',
-      en: 'In the last 10 years: one trip of 6 months, or 2.5 years in all.',
-      vi: 'Trong 10 năm qua: một chuyến 6 tháng, hoặc tổng cộng 2,5 năm.',
+      en: 'In the last 10 years: one trip of 6 months or more, or 2.5 years or more in all.',
+      vi: 'Trong 10 năm qua: một chuyến từ 6 tháng, hoặc tổng cộng từ 2,5 năm trở lên.',
       zh: '过去10年内单次6个月以上，或累计2年半以上。',
-      ne: 'पछिल्लो 10 वर्षमा: एकै पटक 6 महिना, वा जम्मा साढे 2 वर्ष।',
+      ne: 'पछिल्लो 10 वर्षमा: एकै पटक कम्तीमा 6 महिना, वा जम्मा कम्तीमा साढे 2 वर्ष।',
     },
   },
   {
@@ -215,7 +215,7 @@ export const PERMANENT_SITUATION_SECTION = createSituationSection([
       en: 'Was resident tax ever paid directly, not out of pay?',
       vi: 'Có thời gian nào thuế cư trú không được trừ vào lương không?',
       zh: '是否有住民税未从工资中代扣的期间？',
-      ne: 'निवासी कर तलबबाट नकाटी आफैं तिरेको समय छ?',
+      ne: 'निवासी कर तलबबाट नकाटी आफैँ तिरेको समय छ?',
     },
   },
   {
@@ -227,7 +227,7 @@ export const PERMANENT_SITUATION_SECTION = createSituationSection([
       en: 'Were National Pension premiums ever paid directly?',
       vi: 'Có thời gian nào tự đóng lương hưu quốc dân không?',
       zh: '是否有自行缴纳国民年金的期间？',
-      ne: 'राष्ट्रिय पेन्सन आफैं तिरेको समय छ?',
+      ne: 'राष्ट्रिय पेन्सन आफैँ तिरेको समय छ?',
     },
   },
   {
@@ -248,10 +248,10 @@ export const PERMANENT_SITUATION_SECTION = createSituationSection([
     isVisible: hasValue('hasLongAbsence', 'no'),
     label: {
       ja: '1回で90日以上、または1年に150日以上出国したことがありますか',
-      en: 'Have you been away 90 days at once, or 150 days in one year?',
-      vi: 'Bạn đã từng rời Nhật 90 ngày liền, hoặc 150 ngày trong một năm chưa?',
+      en: 'Have you been away for at least 90 days at once, or 150 days in one year?',
+      vi: 'Bạn đã từng rời Nhật từ 90 ngày liền, hoặc từ 150 ngày trong một năm chưa?',
       zh: '是否曾单次出境90天以上，或一年内150天以上？',
-      ne: 'एकै पटक 90 दिन वा एक वर्षमा 150 दिन बाहिर बस्नुभएको छ?',
+      ne: 'एकै पटक कम्तीमा 90 दिन वा एक वर्षमा कम्तीमा 150 दिन जापानबाहिर बस्नुभएको छ?',
     },
   },
   {

@@ -17,7 +17,7 @@ export const CONDITION_TITLES = {
   points: {
     ja: '高度人材ポイント',
     en: 'Highly skilled points',
-    vi: 'Điểm nhân lực chất lượng cao',
+    vi: 'Điểm chuyên gia trình độ cao',
     zh: '高度人才积分',
     ne: 'उच्च दक्षताको अङ्क',
   },
@@ -109,7 +109,7 @@ export const REQUIREMENTS = {
     en: 'The longest period. 3 years counts only if held on 31 March 2027, for a first application decided before it ends.',
     vi: 'Thời hạn dài nhất. 3 năm chỉ được tính nếu đang có vào 31/3/2027, cho lần nộp đầu có kết quả trước khi hết hạn.',
     zh: '最长期间。3年仅限2027年3月31日持有、且在期满前出结果的首次申请。',
-    ne: 'सबैभन्दा लामो अवधि। 3 वर्ष 2027 मार्च 31 मा भएको र त्यो नसकिँदै निर्णय हुने पहिलो आवेदनमा मात्र गनिन्छ।',
+    ne: 'सबैभन्दा लामो अवधि। 2027 मार्च 31 मा 3 वर्षको अवधि थियो भने मात्र, त्यो नसकिँदै निर्णय हुने पहिलो आवेदनमा 3 वर्ष मान्य हुन्छ।',
   },
   payments: {
     ja: 'すべて期限内に納付。',
@@ -133,11 +133,11 @@ export const REQUIREMENTS = {
     ne: 'परिवारको आकारअनुसार जापानको औसतभन्दा माथि। रकम प्रकाशित छैन।',
   },
   absences: {
-    ja: '正当な理由のない、1回6か月または10年間で計2年6か月の出国がない。',
-    en: 'No trip of 6 months, nor 2.5 years in all over 10 years, without good reason.',
-    vi: 'Không có chuyến đi 6 tháng, hoặc tổng 2,5 năm trong 10 năm, mà thiếu lý do chính đáng.',
-    zh: '无正当理由时，不得有单次6个月或10年内累计2年半的出境。',
-    ne: 'उचित कारणबिना एकै पटक 6 महिना वा 10 वर्षमा जम्मा साढे 2 वर्ष बाहिर नबसेको।',
+    ja: '正当な理由がある場合を除き、出国は1回6か月未満、かつ10年間で計2年6か月未満。',
+    en: 'Unless there was a good reason: each trip under 6 months, and under 2.5 years away in 10 years.',
+    vi: 'Trừ khi có lý do chính đáng: mỗi chuyến dưới 6 tháng, và tổng cộng dưới 2,5 năm trong 10 năm.',
+    zh: '除有正当理由外，单次出境不满6个月，且10年内累计不满2年半。',
+    ne: 'उचित कारण भएमा बाहेक: हरेक यात्रा 6 महिनाभन्दा कम, र 10 वर्षमा जम्मा साढे 2 वर्षभन्दा कम।',
   },
   japanese: {
     ja: 'B1相当。免除される場合があります。',

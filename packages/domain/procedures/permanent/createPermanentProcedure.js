@@ -92,10 +92,10 @@ function createConditionsSection({ conditionFields, conditions, paymentPeriodTex
     title: { ja: '永住の条件', en: 'Conditions', vi: 'Điều kiện', zh: '永住条件', ne: 'सर्तहरू' },
     summary: {
       ja: '在留年数・納付・処分歴',
-      en: 'Years in Japan, payments and record',
+      en: 'Years in Japan, payments and any penalties',
       vi: 'Số năm ở Nhật, việc đóng thuế phí, tiền án',
       zh: '在日年数、缴纳情况、处分记录',
-      ne: 'जापानमा बसेको वर्ष, भुक्तानी र अभिलेख',
+      ne: 'जापानमा बसेको वर्ष, भुक्तानी र सजाय',
     },
     fields: [
       ...RESIDENCE_START_FIELDS,

@@ -90,7 +90,7 @@ export const PERMANENT_REQUEST_SECTION = {
         en: 'Have you entered or left Japan under another nationality, name or birth date?',
         vi: 'Bạn đã từng xuất nhập cảnh Nhật với quốc tịch, họ tên hoặc ngày sinh khác chưa?',
         zh: '是否曾以不同的国籍、姓名或出生日期出入日本？',
-        ne: 'फरक राष्ट्रियता, नाम वा जन्ममितिमा जापान आउजाउ गर्नुभएको छ?',
+        ne: 'फरक राष्ट्रियता, नाम वा जन्म मितिमा जापान आउजाउ गर्नुभएको छ?',
       },
       hint: {
         ja: '結婚前の氏名も含みます。',
@@ -126,7 +126,7 @@ export const PERMANENT_REQUEST_SECTION = {
           en: 'Date of birth then',
           vi: 'Ngày sinh lúc đó',
           zh: '当时的出生日期',
-          ne: 'त्यतिबेलाको जन्ममिति',
+          ne: 'त्यतिबेलाको जन्म मिति',
         },
       },
       {
@@ -177,7 +177,7 @@ export const HISTORY_SECTION = {
     en: 'Your history in Japan',
     vi: 'Quá trình ở Nhật',
     zh: '在日经历',
-    ne: 'जापानमा तपाईंको इतिहास',
+    ne: 'जापानमा पढाइ र काम',
   },
   summary: {
     ja: '入国後の学歴・職歴',

@@ -61,7 +61,7 @@ const PENSION_RECORD = {
   hint: {
     ja: '基礎年金番号は黒塗りします。毎年届くはがきは使えません。',
     en: 'Black out the pension number. The yearly postcard is not accepted.',
-    vi: 'Che đen số lương hưu. Không nhận bưu thiếp gửi hằng năm.',
+    vi: 'Bôi đen mã số lương hưu. Không dùng được bưu thiếp thông báo gửi hằng năm.',
     zh: '请涂黑基础年金号码。每年寄来的明信片不可用。',
     ne: 'पेन्सन नम्बर कालो पार्नुहोस्। वार्षिक पोस्टकार्ड मान्य हुँदैन।',
   },
@@ -90,10 +90,10 @@ const HEALTH_COVER_PROOF = {
   name: COMMON_LABELS.healthCoverProof,
   hint: {
     ja: '世帯全員分の、マイナポータルの資格情報か資格確認書です。保険者番号と記号・番号は黒塗りします。',
-    en: 'For the whole household: the Mynaportal screen or the eligibility certificate. Black out the insurer and member numbers.',
-    vi: 'Cho cả hộ: màn hình Mynaportal hoặc giấy xác nhận tư cách. Che đen mã bảo hiểm và số thẻ.',
-    zh: '全家人的 Mynaportal 资格信息或资格确认书。请涂黑保险者号码和记号、号码。',
-    ne: 'सबै परिवारको: माइनापोर्टलको स्क्रिन वा योग्यता प्रमाणपत्र। बीमक र सदस्य नम्बर कालो पार्नुहोस्।',
+    en: 'For the whole household: the Mynaportal screen or the eligibility certificate (資格確認書). Black out the insurer and member numbers.',
+    vi: 'Cho cả hộ: màn hình Mynaportal hoặc giấy xác nhận bảo hiểm (資格確認書). Bôi đen mã bảo hiểm và số thẻ.',
+    zh: '全家人的 Mynaportal 资格信息或资格确认书。请涂黑保险者编号和被保险者编号。',
+    ne: 'घरका सबै सदस्यको: Mynaportal को स्क्रिन वा बीमा प्रमाणपत्र (資格確認書)। बीमक र सदस्य नम्बर कालो पार्नुहोस्।',
   },
 };
 
@@ -175,7 +175,7 @@ export const HOUSEHOLD_PAYMENT_DOCUMENTS = [
       ja: '納付証明書は市区町村の役所で取り、加入していた月の領収証書を添えます。',
       en: 'Get the certificate at the city office, and add the receipts for those months.',
       vi: 'Xin giấy chứng nhận tại tòa thị chính và kèm biên lai các tháng đó.',
-      zh: '在市区町村役所领取证明，并附上相应月份的收据。',
+      zh: '在市区町村窗口领取证明，并附上相应月份的收据。',
       ne: 'प्रमाणपत्र नगर कार्यालयबाट लिएर ती महिनाका रसिद थप्नुहोस्।',
     },
     isVisible: hasValue('hadNationalHealthInsurance', 'yes'),

@@ -18,9 +18,9 @@ export const PERMANENT_FORM = createApplicationForm({
     {
       ja: '申請人（または法定代理人）が、その2に署名と日付を手書きします。',
       en: 'The applicant, or a legal representative, signs and dates part 2 by hand.',
-      vi: 'Người nộp đơn (hoặc người đại diện) ký và ghi ngày bằng tay ở phần 2.',
+      vi: 'Người nộp đơn (hoặc người đại diện theo pháp luật) ký và ghi ngày bằng tay ở phần 2.',
       zh: '申请人（或法定代理人）在第2页亲笔签名并写日期。',
-      ne: 'आवेदक वा कानुनी प्रतिनिधिले भाग 2 मा हातले सही गरी मिति लेख्नुहुन्छ।',
+      ne: 'आवेदक वा कानुनी प्रतिनिधिले भाग 2 मा हातैले हस्ताक्षर गरी मिति लेख्नुहुन्छ।',
     },
   ],
 });
@@ -30,7 +30,7 @@ const FOOT_SIGNATURE = {
   en: 'The applicant signs and dates the foot of the page by hand.',
   vi: 'Người nộp đơn ký và ghi ngày bằng tay ở cuối trang.',
   zh: '申请人在页面下方亲笔签名并写日期。',
-  ne: 'आवेदकले पानाको तल हातले सही गरी मिति लेख्नुहुन्छ।',
+  ne: 'आवेदकले पानाको तल हातैले हस्ताक्षर गरी मिति लेख्नुहुन्छ।',
 };
 
 /**
@@ -58,9 +58,9 @@ export const DECLARATION_DOCUMENTS = [
     hint: {
       ja: '結果が出るまでに、仕事・家族・納付状況の変化、生活保護の受給、刑の確定があれば入管に連絡するという書面です。怠ると許可が取り消されることがあります。',
       en: 'By signing, you agree to tell the bureau if, before the result, your job, household or payments change, you receive welfare, or you are convicted. If you do not, the permission can be revoked.',
-      vi: 'Khi ký, bạn đồng ý báo cho Cục nếu trước khi có kết quả có thay đổi về việc làm, gia đình, việc đóng thuế phí, nhận trợ cấp hoặc bị kết án. Nếu không báo, giấy phép có thể bị hủy.',
+      vi: 'Khi ký, bạn đồng ý báo cho Cục nếu trước khi có kết quả có thay đổi về việc làm, gia đình, việc đóng thuế phí, nhận trợ cấp bảo trợ xã hội (生活保護) hoặc bị kết án. Nếu không báo, giấy phép có thể bị hủy.',
       zh: '签名即表示：出结果前如工作、家庭、缴纳情况有变，领取生活保护或被判刑，须告知入管局，否则许可可能被撤销。',
-      ne: 'सही गरेपछि, नतिजाअघि जागिर, परिवार वा भुक्तानी बदलिए, सरकारी सहायता लिए वा सजाय भए कार्यालयलाई जानकारी दिनुपर्छ। नदिए अनुमति खारेज हुन सक्छ।',
+      ne: 'हस्ताक्षर गरेपछि, नतिजाअघि जागिर, परिवार वा भुक्तानी बदलिए, जीवननिर्वाह भत्ता (生活保護) लिए वा सजाय भए कार्यालयलाई जानकारी दिनुपर्छ। नदिए अनुमति खारेज हुन सक्छ।',
     },
   },
   {
@@ -80,7 +80,7 @@ export const DECLARATION_DOCUMENTS = [
       en: 'Seven questions, on the agency’s page. Circle your answers and sign.',
       vi: 'Phiếu 7 câu hỏi trên trang của Cục. Khoanh câu trả lời và ký.',
       zh: '入管厅网页上的7个问题，圈选后签名。',
-      ne: 'आधिकारिक पृष्ठमा सात प्रश्न छन्। उत्तरमा घेरा लगाई सही गर्नुहोस्।',
+      ne: 'आधिकारिक पेजमा सात प्रश्न छन्। उत्तरमा घेरा लगाई हस्ताक्षर गर्नुहोस्।',
     },
   },
   {
@@ -95,9 +95,9 @@ export const DECLARATION_DOCUMENTS = [
     hint: {
       ja: 'Sorottaが記入します。印刷して、身元保証人に署名してもらいます。',
       en: 'Sorotta fills it in. Print it and have your guarantor sign.',
-      vi: 'Sorotta sẽ điền. Hãy in ra và nhờ người bảo lãnh ký.',
-      zh: '由 Sorotta 填写。打印后请保证人签名。',
-      ne: 'Sorotta ले भर्छ। प्रिन्ट गरी जमानी बस्नेलाई सही गराउनुहोस्।',
+      vi: 'Sorotta sẽ điền. Hãy in ra và nhờ người bảo đảm nhân thân ký.',
+      zh: '由 Sorotta 填写。打印后请担保人签名。',
+      ne: 'Sorotta ले भर्छ। प्रिन्ट गरी जमानीकर्तालाई हस्ताक्षर गराउनुहोस्।',
     },
   },
   {
@@ -111,9 +111,9 @@ export const DECLARATION_DOCUMENTS = [
     name: {
       ja: '身元保証人の身分証明書の写し',
       en: 'Copy of the guarantor’s ID',
-      vi: 'Bản sao giấy tờ tùy thân của người bảo lãnh',
-      zh: '保证人身份证件复印件',
-      ne: 'जमानी बस्नेको परिचयपत्रको प्रतिलिपि',
+      vi: 'Bản sao giấy tờ tùy thân của người bảo đảm nhân thân',
+      zh: '担保人身份证件复印件',
+      ne: 'जमानीकर्ताको परिचयपत्रको प्रतिलिपि',
     },
     hint: {
       ja: '運転免許証や在留カードなどです。',
@@ -136,11 +136,11 @@ export const OCCUPATION_STATEMENT = {
     ne: 'पेसाबारे विवरण',
   },
   hint: {
-    ja: '書式は自由です。働いていないことと生活費の出どころを書き、署名します。',
+    ja: '書式は自由です。働いていないことと生活費の出どころを書き、日付を入れて署名します。',
     en: 'A signed, dated note in any format. For example, 現在無職で、家族の扶養を受けています means “I do not work and my family supports me”.',
     vi: 'Viết tự do, có ký và ghi ngày. Ví dụ 現在無職で、家族の扶養を受けています nghĩa là “Tôi không đi làm và được gia đình chu cấp”.',
     zh: '格式不限，需签名和日期。例如“現在無職で、家族の扶養を受けています”意为目前无业，由家人扶养。',
-    ne: 'सही र मितिसहित जुनसुकै ढाँचामा। जस्तै 現在無職で、家族の扶養を受けています को अर्थ “म काम गर्दिनँ र परिवारले पाल्छ” हो।',
+    ne: 'हस्ताक्षर र मितिसहित जुनसुकै ढाँचामा। जस्तै 現在無職で、家族の扶養を受けています को अर्थ “म काम गर्दिनँ र परिवारले पाल्छ” हो।',
   },
 };
 

@@ -9,10 +9,10 @@ const PERMANENT_FEES = [
     bands: [{ counterYen: 200_000 }],
     note: {
       ja: '許可された場合にだけ、収入印紙で納めます。',
-      en: 'Paid in revenue stamps, and only if permission is granted.',
-      vi: 'Chỉ nộp khi được cấp phép, bằng tem doanh thu.',
+      en: 'Paid in revenue stamps (収入印紙), and only if permission is granted.',
+      vi: 'Chỉ nộp khi được cấp phép, bằng tem lệ phí (収入印紙).',
       zh: '仅在获得许可时以收入印纸缴纳。',
-      ne: 'अनुमति पाएमा मात्र, राजस्व टिकटबाट तिरिन्छ।',
+      ne: 'अनुमति पाएमा मात्र, राजस्व टिकट (収入印紙) बाट तिरिन्छ।',
     },
   },
   { effectiveFrom: '2025-04-01', bands: [{ counterYen: 10_000 }] },
@@ -27,7 +27,7 @@ export const PERMANENT_TERMS = {
   filingWindow: {
     ja: '在留資格がある間に申請します。申請しても在留期間は延びません。',
     en: 'Any time while you hold a status. Applying does not extend your stay.',
-    vi: 'Nộp khi còn tư cách lưu trú. Việc nộp đơn không kéo dài thời hạn.',
+    vi: 'Nộp khi còn tư cách lưu trú. Việc nộp đơn không kéo dài thời hạn lưu trú.',
     zh: '在持有在留资格期间申请。申请不会延长在留期间。',
     ne: 'योग्यता कायम रहेको जुनसुकै बेला। आवेदनले बसाइ अवधि बढाउँदैन।',
   },
@@ -36,7 +36,7 @@ export const PERMANENT_TERMS = {
     en: '4 to 6 months as standard',
     vi: 'Tiêu chuẩn 4–6 tháng',
     zh: '标准为4至6个月',
-    ne: 'सामान्यतया 4 देखि 6 महिना',
+    ne: 'मापदण्डअनुसार 4 देखि 6 महिना',
   },
   filingSteps: [
     PRINT_STEP,

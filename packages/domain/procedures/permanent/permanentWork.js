@@ -32,10 +32,10 @@ export const PERMANENT_WORK = createPermanentProcedure({
   conditions: [createResidenceCondition(() => RESIDENCE_YEARS), QUALIFYING_STATUS_CONDITION, JAPANESE_CONDITION],
   paymentPeriodText: {
     ja: '住民税は直近5年、年金と医療保険は直近2年が審査されます。',
-    en: 'The bureau looks at 5 years of resident tax, and 2 years of pension and health insurance.',
+    en: 'The bureau looks at the last 5 years of resident tax, and the last 2 years of pension and health insurance.',
     vi: 'Cục xét thuế cư trú 5 năm, lương hưu và bảo hiểm y tế 2 năm gần nhất.',
     zh: '审查最近5年的住民税及2年的年金和医疗保险。',
-    ne: 'कार्यालयले 5 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेर्छ।',
+    ne: 'कार्यालयले पछिल्लो 5 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेर्छ।',
   },
   getTaxYearCount: () => TAX_YEARS,
   documents: [ASSETS_PROOF],

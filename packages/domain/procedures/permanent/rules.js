@@ -156,17 +156,17 @@ const LONG_ABSENCE_RULE = createDisclosureRule({
   message: {
     title: {
       ja: '長期の出国があります',
-      en: 'You were away from Japan for long',
+      en: 'You were away from Japan for a long time',
       vi: 'Bạn đã rời Nhật dài ngày',
       zh: '有长期出境',
       ne: 'तपाईं लामो समय जापानबाहिर बस्नुभयो',
     },
     reason: {
       ja: '在留が途切れたと見られることがあります。2027年4月1日以降の申請では、正当な理由がなければ不利になります。',
-      en: 'It may be seen as a break in your residence. From 1 April 2027 it counts against you unless there was a good reason.',
-      vi: 'Có thể bị coi là gián đoạn cư trú. Từ 1/4/2027, điều này bất lợi nếu không có lý do chính đáng.',
-      zh: '可能被视为在留中断。2027年4月1日起，无正当理由即属不利因素。',
-      ne: 'बसाइ टुटेको मानिन सक्छ। 2027 अप्रिल 1 देखि उचित कारण नभए प्रतिकूल हुन्छ।',
+      en: 'It may be seen as a break in your residence. For applications from 1 April 2027, it counts against you unless there was a good reason.',
+      vi: 'Có thể bị coi là gián đoạn cư trú. Với hồ sơ nộp từ 1/4/2027, điều này bất lợi nếu không có lý do chính đáng.',
+      zh: '可能被视为在留中断。2027年4月1日起申请的，无正当理由即属不利因素。',
+      ne: 'बसाइ टुटेको मानिन सक्छ। 2027 अप्रिल 1 देखि दिइने आवेदनमा उचित कारण नभए प्रतिकूल हुन्छ।',
     },
   },
 });
@@ -192,8 +192,8 @@ const FREQUENT_ABSENCES_RULE = createDisclosureRule({
     },
     reason: {
       ja: '公式の基準ではありませんが、行政書士はこの程度の出国をリスクと見ています。',
-      en: 'This is no official limit, but scriveners treat absences of this length as a risk.',
-      vi: 'Đây không phải giới hạn chính thức, nhưng các chuyên viên coi mức này là rủi ro.',
+      en: 'This is not an official limit, but scriveners treat absences of this length as a risk.',
+      vi: 'Đây không phải giới hạn chính thức, nhưng các chuyên viên hành chính coi mức này là rủi ro.',
       zh: '这不是官方标准，但行政书士认为这种程度的出境存在风险。',
       ne: 'यो आधिकारिक सीमा होइन, तर ग्योसेइसोसीहरू यति अनुपस्थितिलाई जोखिम मान्छन्।',
     },
@@ -214,7 +214,7 @@ const TAX_DEPENDENTS_RULE = createDisclosureRule({
   message: {
     title: {
       ja: '扶養を示せない扶養親族がいます',
-      en: 'A tax dependant cannot be proved',
+      en: 'You cannot prove that you support a tax dependant',
       vi: 'Có người phụ thuộc không chứng minh được',
       zh: '有无法证明的扶养亲属',
       ne: 'करको एक आश्रितको प्रमाण छैन',
@@ -239,7 +239,7 @@ const PENDING_STAY_RULE = createCaseRule({
   title: {
     ja: '審査中に在留期間が終わる見込みはありません',
     en: 'Your stay is not likely to end during the examination',
-    vi: 'Thời hạn lưu trú khó hết trong lúc xét duyệt',
+    vi: 'Dự kiến bạn vẫn còn hạn lưu trú trong lúc xét duyệt',
     zh: '在留期间预计不会在审查中届满',
     ne: 'जाँचकै बेला बसाइ अवधि सकिने सम्भावना छैन',
   },
@@ -260,10 +260,10 @@ const PENDING_STAY_RULE = createCaseRule({
     },
     remedy: {
       ja: '満了日までに、別に更新を申請してください。',
-      en: 'File a separate renewal before this date.',
-      vi: 'Hãy nộp đơn gia hạn riêng trước ngày này.',
+      en: 'File a separate renewal by your last day of stay.',
+      vi: 'Hãy nộp đơn gia hạn riêng trước khi hết hạn lưu trú.',
       zh: '请在期满前另行申请更新。',
-      ne: 'यो मितिअघि छुट्टै नवीकरणको आवेदन दिनुहोस्।',
+      ne: 'बसाइ अवधि नसकिँदै छुट्टै नवीकरणको आवेदन दिनुहोस्।',
     },
   },
 });
@@ -282,7 +282,7 @@ const RELATIVES_LIST_RULE = {
   title: {
     ja: '親族一覧表に親か兄弟姉妹がいる',
     en: 'The list of relatives has a parent or sibling',
-    vi: 'Danh sách người thân có bố mẹ hoặc anh chị em',
+    vi: 'Danh sách người thân có cha mẹ hoặc anh chị em',
     zh: '亲属一览表列有父母或兄弟姐妹',
     ne: 'नातेदारको सूचीमा आमाबुबा वा दाजुभाइ-दिदीबहिनी छन्',
   },
@@ -291,14 +291,14 @@ const RELATIVES_LIST_RULE = {
       title: {
         ja: '親も兄弟姉妹も記載されていません',
         en: 'No parent or sibling is listed',
-        vi: 'Chưa ghi bố mẹ hay anh chị em nào',
+        vi: 'Chưa ghi cha mẹ hay anh chị em nào',
         zh: '未列出父母或兄弟姐妹',
         ne: 'आमाबुबा वा दाजुभाइ-दिदीबहिनी कोही लेखिएको छैन',
       },
       reason: {
         ja: '国外に住む方も含め、配偶者・子・親・兄弟姉妹の全員を記載します。',
         en: 'The list asks for your spouse and all your children, parents and siblings, abroad too.',
-        vi: 'Danh sách yêu cầu ghi đủ vợ/chồng, con, bố mẹ và anh chị em, kể cả ở nước ngoài.',
+        vi: 'Danh sách yêu cầu ghi đủ vợ/chồng, con, cha mẹ và anh chị em, kể cả ở nước ngoài.',
         zh: '须列出配偶及所有子女、父母和兄弟姐妹，包括住在国外的。',
         ne: 'सूचीमा विदेशमा बस्नेसहित जीवनसाथी, सबै सन्तान, आमाबुबा र दाजुभाइ-दिदीबहिनी लेख्नुपर्छ।',
       },

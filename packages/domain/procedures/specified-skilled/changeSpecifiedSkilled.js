@@ -25,7 +25,7 @@ const REQUEST_SECTION = createChangeRequestSection({
         en: 'To work as a specified skilled worker',
         vi: 'Để làm việc theo diện kỹ năng đặc định',
         zh: '作为特定技能外国人工作',
-        ne: 'विशिष्ट सीप कामदारका रूपमा काम गर्न',
+        ne: 'निर्दिष्ट सीपयुक्त कामदारका रूपमा काम गर्न',
       },
     },
     {
@@ -56,9 +56,9 @@ const EMPLOYER_QUESTIONS = [
     hint: {
       ja: '同じ年度に特定技能外国人を受け入れ済みか、一定の実績がある会社です。勤務先に確認してください。',
       en: 'It already took on a specified skilled worker this fiscal year, or has a proven record. Ask them.',
-      vi: 'Công ty đã nhận lao động Tokutei trong năm tài chính này hoặc có thành tích nhất định. Hãy hỏi công ty.',
+      vi: 'Công ty đã nhận lao động kỹ năng đặc định trong năm tài chính này hoặc có thành tích nhất định. Hãy hỏi công ty.',
       zh: '指本年度已接收过特定技能外国人或有一定实绩的公司，请向其确认。',
-      ne: 'यही आर्थिक वर्षमा विशिष्ट सीप कामदार राखिसकेको वा राम्रो अभिलेख भएको कम्पनी। उनीहरूलाई सोध्नुहोस्।',
+      ne: 'यही आर्थिक वर्षमा निर्दिष्ट सीपयुक्त कामदार राखिसकेको वा राम्रो अभिलेख भएको कम्पनी। उनीहरूलाई सोध्नुहोस्।',
     },
   },
   {
@@ -84,7 +84,7 @@ export const CHANGE_SPECIFIED_SKILLED = {
     en: 'Change to specified skilled worker',
     vi: 'Đổi sang Kỹ năng đặc định',
     zh: '变更为特定技能',
-    ne: 'विशिष्ट सीप (SSW) मा परिवर्तन',
+    ne: 'निर्दिष्ट सीप (SSW) मा परिवर्तन',
   },
   officialName: '特定技能',
   summary: {
@@ -92,7 +92,7 @@ export const CHANGE_SPECIFIED_SKILLED = {
     en: 'For those who passed the tests or completed intern training (ii)',
     vi: 'Dành cho người đã đỗ kỳ thi hoặc hoàn thành thực tập số 2',
     zh: '适用于考试合格或完成技能实习2号的人',
-    ne: 'परीक्षा पास गरेका वा प्राविधिक प्रशिक्षण (2) सकेकाहरूका लागि',
+    ne: 'परीक्षा पास गरेका वा प्राविधिक प्रशिक्षण 2 सकेकाहरूका लागि',
   },
   sourceUrl: 'https://www.moj.go.jp/isa/content/001472570.xlsx',
   sourceCheckedAt: '2026-10',

@@ -87,10 +87,10 @@ export const DECLARATIONS_SECTION = {
       },
       hint: {
         ja: 'この仕事の取次ぎや準備の費用です。支払いがなければ「該当しない」を選びます。',
-        en: 'Fees for arranging or preparing for this job. If you paid none, it does not apply.',
-        vi: 'Phí môi giới hoặc chuẩn bị cho công việc này. Không trả thì chọn Không áp dụng.',
+        en: 'Fees for arranging or preparing for this job. If you paid none, choose “Does not apply”.',
+        vi: 'Phí môi giới hoặc chuẩn bị cho công việc này. Không trả thì chọn “Không áp dụng”.',
         zh: '指这份工作的中介或准备费用。未支付请选“不适用”。',
-        ne: 'यो काम मिलाउने वा तयारीको शुल्क। नतिरेको भए लागू हुँदैन।',
+        ne: 'यो काम मिलाउने वा तयारीको शुल्क। नतिरेको भए “लागू हुँदैन” छान्नुहोस्।',
       },
     },
     {
@@ -147,10 +147,10 @@ export const DECLARATIONS_SECTION = {
       },
       hint: {
         ja: '寮費や食費などです。負担がなければ「該当しない」を選びます。',
-        en: 'Such as housing or meals. If you pay none, it does not apply.',
-        vi: 'Như tiền nhà, tiền ăn. Không có thì chọn Không áp dụng.',
+        en: 'Such as housing or meals. If you pay none, choose “Does not apply”.',
+        vi: 'Như tiền nhà, tiền ăn. Không có thì chọn “Không áp dụng”.',
         zh: '如住宿费、餐费。没有请选“不适用”。',
-        ne: 'जस्तै बास वा खाना। केही नतिर्ने भए लागू हुँदैन।',
+        ne: 'जस्तै बास वा खाना। केही नतिर्ने भए “लागू हुँदैन” छान्नुहोस्।',
       },
     },
     {
@@ -166,10 +166,10 @@ export const DECLARATIONS_SECTION = {
       },
       hint: {
         ja: '技能実習生だったことがなければ「該当しない」を選びます。',
-        en: 'If you were never a technical intern, it does not apply.',
-        vi: 'Chưa từng là thực tập sinh thì chọn Không áp dụng.',
+        en: 'If you were never a technical intern, choose “Does not apply”.',
+        vi: 'Chưa từng là thực tập sinh thì chọn “Không áp dụng”.',
         zh: '未当过技能实习生请选“不适用”。',
-        ne: 'कहिल्यै प्राविधिक प्रशिक्षार्थी नभएको भए लागू हुँदैन।',
+        ne: 'कहिल्यै प्राविधिक प्रशिक्षार्थी नभएको भए “लागू हुँदैन” छान्नुहोस्।',
       },
     },
     {

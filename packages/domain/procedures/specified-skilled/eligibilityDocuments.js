@@ -43,7 +43,7 @@ export const HEALTH_CHECK = {
     en: 'A clinic fills in model form 1-3. You fill in the declaration.',
     vi: 'Cơ sở y tế điền mẫu 1-3. Bạn tự điền bản khai.',
     zh: '由医疗机构填写参考样式第1-3号，申报书由本人填写。',
-    ne: 'नमुना फारम 1-3 अस्पतालले भर्छ। घोषणा तपाईं आफैं भर्नुहोस्।',
+    ne: 'नमुना फारम 1-3 अस्पतालले भर्छ। घोषणा तपाईं आफैँ भर्नुहोस्।',
   },
 };
 
@@ -117,7 +117,7 @@ export const ELIGIBILITY_DOCUMENTS = [
       en: 'Proof that you completed intern training (ii)',
       vi: 'Chứng minh hoàn thành thực tập kỹ năng số 2',
       zh: '顺利完成技能实习2号的证明',
-      ne: 'प्राविधिक प्रशिक्षण (2) पूरा गरेको प्रमाण',
+      ne: 'प्राविधिक प्रशिक्षण 2 पूरा गरेको प्रमाण',
     },
     hint: {
       ja: '実技試験の合格証か、実習状況に関する書面です。',

@@ -68,10 +68,10 @@ export const TAX_PAYMENT_CERTIFICATE = {
   },
   hint: {
     ja: 'すべての納期が過ぎた直近の年度のものを、市区町村の役所で取ります。最新の年度とは限りません。',
-    en: 'From the city office, for the latest year whose instalments have all fallen due. That is often not the newest year.',
-    vi: 'Xin tại tòa thị chính, cho năm gần nhất mà mọi kỳ nộp đã đến hạn. Thường không phải năm mới nhất.',
-    zh: '到市区町村政府开具所有缴纳期限均已届满的最近年度，不一定是最新年度。',
-    ne: 'सबै किस्ताको म्याद पुगिसकेको पछिल्लो वर्षको, नगर कार्यालयबाट लिनुहोस्। त्यो प्रायः सबैभन्दा नयाँ वर्ष हुँदैन।',
+    en: 'From the city office, for the latest year whose instalments have all fallen due. That may not be the newest year.',
+    vi: 'Xin tại tòa thị chính, cho năm gần nhất mà mọi kỳ nộp đã đến hạn. Có thể không phải năm mới nhất.',
+    zh: '到市区町村窗口开具所有缴纳期限均已届满的最近年度，不一定是最新年度。',
+    ne: 'सबै किस्ताको म्याद पुगिसकेको पछिल्लो वर्षको, नगर कार्यालयबाट लिनुहोस्। त्यो सबैभन्दा नयाँ वर्ष नहुन सक्छ।',
   },
   questions: [
     CERTIFICATE_YEAR_QUESTION,
@@ -193,7 +193,7 @@ export const OBLIGATION_DOCUMENTS = [
       ja: '1年分を市区町村の役所で取ります。',
       en: 'From your city office, covering one year.',
       vi: 'Xin tại tòa thị chính, cho 1 năm.',
-      zh: '到市区町村政府开具1年的证明。',
+      zh: '到市区町村窗口开具1年的证明。',
       ne: 'नगर कार्यालयबाट एक वर्षको लिनुहोस्।',
     },
   },

@@ -101,7 +101,7 @@ const CONTRACT_DOCUMENTS = [
       en: 'Specified skilled employment contract',
       vi: 'Hợp đồng lao động kỹ năng đặc định',
       zh: '特定技能雇用合同',
-      ne: 'विशिष्ट सीप रोजगार सम्झौता',
+      ne: 'निर्दिष्ट सीप रोजगार सम्झौता',
     },
   },
   {
@@ -184,7 +184,7 @@ export const CHANGE_ORGANIZATION_DOCUMENTS = [
       en: 'For Specified Skilled Worker (i)',
       vi: 'Với kỹ năng đặc định số 1',
       zh: '申请特定技能1号时',
-      ne: 'विशिष्ट सीप (1) का लागि',
+      ne: 'निर्दिष्ट सीप 1 का लागि',
     },
   },
   {
@@ -221,10 +221,10 @@ export const CHANGE_ORGANIZATION_DOCUMENTS = [
     },
     hint: {
       ja: '概要書（第1-11-1号）、登記事項証明書、役員の住民票、労働保険・社会保険・税の納付の証明です。勤務先が用意します。',
-      en: 'Its outline (form 1-11-1), registry certificate, officers’ resident records, and proof of paying labour insurance, social insurance and tax.',
-      vi: 'Bản khái quát (mẫu 1-11-1), giấy đăng ký, phiếu cư dân của lãnh đạo, chứng từ đóng bảo hiểm lao động, xã hội và thuế.',
-      zh: '概要书（第1-11-1号）、登记事项证明、董事住民票，以及劳动保险、社会保险和纳税证明。',
-      ne: 'कम्पनीको परिचय (फारम 1-11-1), दर्ता प्रमाणपत्र, सञ्चालकका निवासी अभिलेख, र श्रम बीमा, सामाजिक बीमा तथा कर तिरेको प्रमाण।',
+      en: 'Its outline (form 1-11-1), registry certificate, officers’ resident records, and proof of paying labour insurance, social insurance and tax. Your employer prepares them.',
+      vi: 'Bản khái quát (mẫu 1-11-1), giấy đăng ký, phiếu cư dân của lãnh đạo, chứng từ đóng bảo hiểm lao động, xã hội và thuế. Do công ty chuẩn bị.',
+      zh: '概要书（第1-11-1号）、登记事项证明、董事住民票，以及劳动保险、社会保险和纳税证明。由工作单位准备。',
+      ne: 'कम्पनीको परिचय (फारम 1-11-1), दर्ता प्रमाणपत्र, सञ्चालकका निवासी अभिलेख, र श्रम बीमा, सामाजिक बीमा तथा कर तिरेको प्रमाण। रोजगारदाताले तयार गर्छ।',
     },
   },
   {

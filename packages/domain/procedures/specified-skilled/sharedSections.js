@@ -102,9 +102,9 @@ export const SITUATION_QUESTIONS = [
     hint: {
       ja: '会社の保険に入り、給与から引かれている方は「いいえ」です。',
       en: 'Answer no if you are insured through your company and it comes out of your pay.',
-      vi: 'Chọn Không nếu bạn đóng bảo hiểm qua công ty và bị trừ vào lương.',
+      vi: 'Chọn “Không” nếu bạn đóng bảo hiểm qua công ty và bị trừ vào lương.',
       zh: '通过公司参保并从工资中扣除的，请选“否”。',
-      ne: 'कम्पनीमार्फत बीमा भई तलबबाट काटिने भए होइन छान्नुहोस्।',
+      ne: 'कम्पनीमार्फत बीमा भई तलबबाट काटिने भए “होइन” छान्नुहोस्।',
     },
   },
   {

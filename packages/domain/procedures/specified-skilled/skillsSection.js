@@ -19,10 +19,10 @@ const PROOF_OPTIONS = [
     value: 'internship',
     label: {
       ja: '技能実習2号を良好に修了',
-      en: 'I completed technical intern training (ii)',
+      en: 'I successfully completed technical intern training (ii)',
       vi: 'Tôi đã hoàn thành tốt thực tập kỹ năng số 2',
       zh: '已顺利完成技能实习2号',
-      ne: 'मैले प्राविधिक प्रशिक्षण (2) राम्ररी पूरा गरेँ',
+      ne: 'मैले प्राविधिक प्रशिक्षण 2 राम्ररी पूरा गरेँ',
     },
   },
   {
@@ -75,10 +75,10 @@ function createProofFields({ prefix, label, examsLabel, getExamOptions, isVisibl
           },
           hint: {
             ja: '合格証の名称が一覧にない場合は「その他」を選びます。',
-            en: 'Choose Other if your certificate names a test that is not listed.',
-            vi: 'Chọn Khác nếu kỳ thi trên chứng chỉ không có trong danh sách.',
+            en: 'Choose “Other” if your certificate names a test that is not listed.',
+            vi: 'Chọn “Khác” nếu kỳ thi trên chứng chỉ không có trong danh sách.',
             zh: '如合格证上的名称不在列表中，请选“其他”。',
-            ne: 'प्रमाणपत्रको परीक्षा सूचीमा नभए अन्य छान्नुहोस्।',
+            ne: 'प्रमाणपत्रको परीक्षा सूचीमा नभए “अन्य” छान्नुहोस्।',
           },
         },
         {
@@ -133,7 +133,7 @@ const INTERNSHIPS_GROUP = {
     en: 'Intern training (ii) that you completed',
     vi: 'Thực tập kỹ năng số 2 đã hoàn thành',
     zh: '已完成的技能实习2号',
-    ne: 'पूरा गरेको प्राविधिक प्रशिक्षण (2)',
+    ne: 'पूरा गरेको प्राविधिक प्रशिक्षण 2',
   },
   columns: [
     {
@@ -255,9 +255,9 @@ export const SKILLS_SECTION = {
       label: {
         ja: '特定技能1号での通算在留期間（年）',
         en: 'Time so far as Specified Skilled (i): years',
-        vi: 'Thời gian đã ở theo Tokutei số 1: số năm',
+        vi: 'Thời gian đã ở theo kỹ năng đặc định số 1: số năm',
         zh: '特定技能1号累计在留：年',
-        ne: 'विशिष्ट सीप (1) मा हालसम्म: वर्ष',
+        ne: 'निर्दिष्ट सीप 1 मा हालसम्म: वर्ष',
       },
       hint: {
         ja: '申請の日までの期間で、過去の分も含みます。初めての方は0です。',
@@ -274,9 +274,9 @@ export const SKILLS_SECTION = {
       label: {
         ja: '特定技能1号での通算在留期間（月）',
         en: 'Time so far as Specified Skilled (i): further months',
-        vi: 'Thời gian đã ở theo Tokutei số 1: số tháng lẻ',
-        zh: '特定技能1号累计在留：零几个月',
-        ne: 'विशिष्ट सीप (1) मा हालसम्म: थप महिना',
+        vi: 'Thời gian đã ở theo kỹ năng đặc định số 1: số tháng lẻ',
+        zh: '特定技能1号累计在留：不足一年的月数',
+        ne: 'निर्दिष्ट सीप 1 मा हालसम्म: थप महिना',
       },
     },
   ],

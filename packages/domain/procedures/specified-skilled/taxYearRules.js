@@ -60,7 +60,7 @@ export const MATCHING_TAX_YEARS_RULE = {
     due_tax_year_outdated: {
       title: {
         ja: '納税証明書の年度が古すぎます',
-        en: 'The payment certificate is for too old a year',
+        en: 'The payment certificate’s tax year is too old',
         vi: 'Giấy nộp thuế thuộc năm quá cũ',
         zh: '纳税证明的年度太旧',
         ne: 'कर तिरेको प्रमाणपत्र धेरै पुरानो वर्षको छ',
@@ -70,7 +70,7 @@ export const MATCHING_TAX_YEARS_RULE = {
         ja: '役所で{taxYear}以降のものを請求してください。',
         en: 'Ask the city office for {taxYear} or later.',
         vi: 'Hãy xin tòa thị chính bản {taxYear} trở đi.',
-        zh: '请向政府窗口申请{taxYear}或之后的证明。',
+        zh: '请向市区町村窗口申请{taxYear}或之后的证明。',
         ne: 'नगर कार्यालयमा {taxYear} वा पछिको माग्नुहोस्।',
       },
     },

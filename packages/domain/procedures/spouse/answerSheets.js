@@ -64,7 +64,7 @@ export const SPOUSE_QUESTIONNAIRE = {
     ja: '質問書',
     en: 'Questionnaire about the marriage',
     vi: 'Bản câu hỏi về hôn nhân',
-    zh: '质问书',
+    zh: '质问书（婚姻情况）',
     ne: 'विवाहसम्बन्धी प्रश्नावली',
   },
   officialFormUrl: SPOUSE_PAGE_URL,
@@ -75,7 +75,7 @@ export const SPOUSE_QUESTIONNAIRE = {
       en: 'The spouse signs and dates the end of the official questionnaire.',
       vi: 'Vợ/chồng ký và ghi ngày ở cuối bản câu hỏi chính thức.',
       zh: '配偶在正式质问书末尾签名并写日期。',
-      ne: 'जीवनसाथीले आधिकारिक प्रश्नावलीको अन्त्यमा सही गरी मिति लेख्नुहुन्छ।',
+      ne: 'जीवनसाथीले आधिकारिक प्रश्नावलीको अन्त्यमा हस्ताक्षर गरी मिति लेख्नुहुन्छ।',
     },
   ],
 };
@@ -90,9 +90,9 @@ export const GUARANTEE_LETTER_NAME = {
 export const GUARANTOR_SIGNATURE = {
   ja: '身元保証人が、身元保証書に氏名と日付を手書きします。',
   en: 'The guarantor writes their name and the date on the letter of guarantee by hand.',
-  vi: 'Người bảo lãnh tự tay viết họ tên và ngày vào giấy bảo lãnh.',
-  zh: '保证人在保证书上亲笔写姓名和日期。',
-  ne: 'जमानी बस्नेले जमानी पत्रमा आफ्नो नाम र मिति हातले लेख्नुहुन्छ।',
+  vi: 'Người bảo đảm nhân thân tự tay viết họ tên và ngày vào giấy bảo lãnh.',
+  zh: '担保人在保证书上亲笔写姓名和日期。',
+  ne: 'जमानीकर्ताले जमानी पत्रमा आफ्नो नाम र मिति हातैले लेख्नुहुन्छ।',
 };
 
 /** @type {DocumentTemplate} */

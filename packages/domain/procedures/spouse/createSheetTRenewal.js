@@ -96,7 +96,7 @@ export const CHILD_LIST_NOTE = {
   en: 'The list of papers is for a spouse. If you hold this status as a child, check the agency’s page too.',
   vi: 'Danh sách giấy tờ dành cho vợ/chồng. Nếu bạn lưu trú theo diện con, hãy xem thêm trang của Cục.',
   zh: '材料清单针对配偶。以子女身份在留者请另行查看入管厅网页。',
-  ne: 'कागजातको सूची जीवनसाथीका लागि हो। सन्तानका रूपमा बसेको भए आधिकारिक पृष्ठ पनि हेर्नुहोस्।',
+  ne: 'कागजातको सूची जीवनसाथीका लागि हो। सन्तानका रूपमा बसेको भए आधिकारिक पेज पनि हेर्नुहोस्।',
 };
 
 /**

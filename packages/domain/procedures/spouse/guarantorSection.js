@@ -29,7 +29,7 @@ const GUARANTOR_KINSHIP_OPTIONS = [
       ja: '身元引受人',
       en: 'Person responsible for the applicant',
       vi: 'Người nhận trách nhiệm bảo trợ',
-      zh: '身份担保接收人',
+      zh: '负责照管申请人的人',
       ne: 'आवेदकको जिम्मा लिने व्यक्ति',
     },
   },
@@ -65,16 +65,16 @@ export const GUARANTOR_SECTION = {
   title: {
     ja: '在日身元保証人',
     en: 'Guarantor in Japan',
-    vi: 'Người bảo lãnh nhân thân tại Nhật',
-    zh: '在日身份保证人',
-    ne: 'जापानमा जमानी बस्ने व्यक्ति',
+    vi: 'Người bảo đảm nhân thân tại Nhật',
+    zh: '在日担保人',
+    ne: 'जापानमा जमानीकर्ता',
   },
   summary: {
     ja: '身元保証書に署名する人',
     en: 'Who signs the letter of guarantee',
     vi: 'Người ký giấy bảo lãnh',
     zh: '在保证书上签名的人',
-    ne: 'जमानी पत्रमा सही गर्ने व्यक्ति',
+    ne: 'जमानी पत्रमा हस्ताक्षर गर्ने व्यक्ति',
   },
   fields: [
     {
@@ -83,9 +83,9 @@ export const GUARANTOR_SECTION = {
       label: {
         ja: '身元保証人の氏名',
         en: 'Guarantor’s name',
-        vi: 'Họ tên người bảo lãnh',
-        zh: '保证人姓名',
-        ne: 'जमानी बस्नेको नाम',
+        vi: 'Họ tên người bảo đảm nhân thân',
+        zh: '担保人姓名',
+        ne: 'जमानीकर्ताको नाम',
       },
       hint: {
         ja: '通常は日本人か永住者です。配偶者としての申請では、その配偶者がなります。',

@@ -141,7 +141,7 @@ export const NO_TAX_PROOF_FIELD = {
   type: 'toggle',
   label: {
     ja: '税の証明書では滞在費を証明できない',
-    en: 'Tax certificates cannot show how we pay our way',
+    en: 'Tax certificates cannot show how living costs are paid',
     vi: 'Giấy thuế không chứng minh được sinh hoạt phí',
     zh: '无法用税务证明来证明生活费',
     ne: 'करको प्रमाणपत्रले खर्च धान्ने आधार देखाउँदैन',

@@ -64,7 +64,7 @@ export const LONG_TERM_DOCUMENTS = [
       ja: '日本人の方が市区町村の役所で取ります。',
       en: 'The Japanese relative gets it at the city office.',
       vi: 'Người thân là người Nhật xin tại tòa thị chính.',
-      zh: '由日本籍亲属在市区町村役所领取。',
+      zh: '由日本籍亲属在市区町村窗口领取。',
       ne: 'जापानी नातेदारले नगर कार्यालयबाट लिनुहुन्छ।',
     },
     isVisible: hasValue('personalStatus', 'japaneseSpouse-minorChild', 'japanese-youngAdoptee'),
@@ -121,7 +121,7 @@ export const LONG_TERM_DOCUMENTS = [
       en: 'The agency’s page lists the tests and schooling that count.',
       vi: 'Trang của Cục nêu các kỳ thi và quá trình học được công nhận.',
       zh: '认可的考试和学历请查看入管厅网页。',
-      ne: 'मान्य परीक्षा र पढाइ आधिकारिक पृष्ठमा हेर्नुहोस्।',
+      ne: 'मान्य परीक्षा र पढाइ आधिकारिक पेजमा हेर्नुहोस्।',
     },
     isVisible: matchAll(isNikkeiSpouse, hasValue('desiredPeriod', '60')),
     conditionText: {

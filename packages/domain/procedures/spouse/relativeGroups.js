@@ -97,7 +97,7 @@ export function createRelativeGroups({ role, kinships, memberColumns, rowColumns
         en: 'Relatives saved in Family',
         vi: 'Người thân đã lưu trong Gia đình',
         zh: '已在“家人”中登记的亲属',
-        ne: 'परिवारमा सुरक्षित नातेदार',
+        ne: '“परिवार” मा थपिएका नातेदार',
       }),
       selectMembers: (context) => context.family.filter((member) => isListed(context[role], member)),
       columns: [
@@ -125,7 +125,7 @@ export function createRelativeGroups({ role, kinships, memberColumns, rowColumns
         en: 'Add everyone who is not saved in Family, including those abroad.',
         vi: 'Thêm tất cả những người chưa lưu trong Gia đình, kể cả ở nước ngoài.',
         zh: '请添加所有未在“家人”中登记的人，包括海外亲属。',
-        ne: 'परिवारमा सुरक्षित नभएका सबैलाई थप्नुहोस्, विदेशमा भएकालाई पनि।',
+        ne: '“परिवार” मा नभएका सबैलाई थप्नुहोस्, विदेशमा भएकालाई पनि।',
       },
       columns: [
         { key: 'relativeName', type: 'text', label: NAME_LABEL },

@@ -28,7 +28,7 @@ export const RENEWAL_LONG_TERM_RESIDENT = createSheetTRenewal({
       en: 'The agency has a list for each kind of long-term resident. If you are a third-generation Nikkei, divorced or widowed, check its page too.',
       vi: 'Cục có danh sách riêng cho từng diện định trú. Nếu là người gốc Nhật đời 3, đã ly hôn hoặc góa, hãy xem thêm trang của Cục.',
       zh: '各类定住者的材料不同。第三代日裔本人及离婚、丧偶者请另行查看入管厅网页。',
-      ne: 'हरेक प्रकारका लागि छुट्टै सूची छ। तेस्रो पुस्ताको निक्केइ, सम्बन्धविच्छेद भएका वा एकल भए आधिकारिक पृष्ठ पनि हेर्नुहोस्।',
+      ne: 'हरेक प्रकारका लागि छुट्टै सूची छ। तेस्रो पुस्ताको निक्केइ, सम्बन्धविच्छेद भएको वा जीवनसाथी गुमाएको भए आधिकारिक पेज पनि हेर्नुहोस्।',
     },
   ],
   documents: LONG_TERM_DOCUMENTS,

@@ -65,9 +65,9 @@ const SPONSOR_STANDING_RULE = restrictRule(
       remedy: {
         ja: '配偶者の情報と手続きを確認してください。就労・留学中の方の配偶者は「家族滞在」です。',
         en: 'Check the spouse’s details and the procedure. A worker’s or student’s spouse applies as a Dependent.',
-        vi: 'Kiểm tra thông tin vợ/chồng và thủ tục. Vợ/chồng của người đi làm, du học xin diện Gia đình.',
+        vi: 'Kiểm tra thông tin vợ/chồng và thủ tục. Vợ/chồng của người đi làm, du học xin diện Lưu trú gia đình.',
         zh: '请核对配偶信息和手续。工作或留学者的配偶应申请家族滞在。',
-        ne: 'जीवनसाथीको विवरण र प्रक्रिया जाँच्नुहोस्। कामदार वा विद्यार्थीको जीवनसाथीले आश्रितका रूपमा आवेदन दिन्छन्।',
+        ne: 'जीवनसाथीको विवरण र प्रक्रिया जाँच्नुहोस्। कामदार वा विद्यार्थीको जीवनसाथीले डिपेन्डेन्टका रूपमा आवेदन दिनुपर्छ।',
       },
       suggestsProfessional: true,
     },
@@ -164,7 +164,7 @@ const SPOUSE_ADDRESSES_RULE = restrictRule(
         remedy: {
           ja: '理由書で、別居している理由を選んでください。',
           en: 'In the reason letter, choose why you live apart.',
-          vi: 'Trong thư giải trình, hãy chọn lý do sống riêng.',
+          vi: 'Trong thư trình bày lý do, hãy chọn lý do sống riêng.',
           zh: '请在理由书中选择分居的理由。',
           ne: 'कारण पत्रमा छुट्टै बस्नुको कारण छान्नुहोस्।',
         },
@@ -180,9 +180,9 @@ const SPOUSE_ADDRESSES_RULE = restrictRule(
         },
         reason: LIVING_APART_REASON,
         remedy: {
-          ja: '住所を直すか、在日親族の欄で同居を「無」にして、理由書で説明してください。',
+          ja: '住所を直してください。別居している場合は、在日親族の欄で同居を「いいえ」にして、理由書で説明してください。',
           en: 'Correct the address. If you do live apart, say so under relatives in Japan and explain it in the reason letter.',
-          vi: 'Hãy sửa địa chỉ. Nếu thật sự sống riêng, khai ở mục người thân tại Nhật và giải thích trong thư giải trình.',
+          vi: 'Hãy sửa địa chỉ. Nếu thật sự sống riêng, khai ở mục người thân tại Nhật và giải thích trong thư trình bày lý do.',
           zh: '请更正地址。如确实分居，请在在日亲属栏注明并在理由书中说明。',
           ne: 'ठेगाना सच्याउनुहोस्। छुट्टै बस्ने भए जापानका नातेदारमा त्यही लेखी कारण पत्रमा खुलाउनुहोस्।',
         },

@@ -155,9 +155,9 @@ const GUARANTOR_SOURCE_OPTION = {
   label: {
     ja: '身元保証人',
     en: 'The guarantor, such as your spouse',
-    vi: 'Người bảo lãnh, ví dụ vợ/chồng',
-    zh: '身份保证人（如配偶）',
-    ne: 'जमानी बस्ने व्यक्ति, जस्तै जीवनसाथी',
+    vi: 'Người bảo đảm nhân thân, ví dụ vợ/chồng',
+    zh: '担保人（如配偶）',
+    ne: 'जमानीकर्ता, जस्तै जीवनसाथी',
   },
 };
 const hasOverseasSupporter = includesValue('fundingSources', 'overseasSupporter');
@@ -190,9 +190,9 @@ export const LIVING_COSTS_SECTION = {
         label: {
           ja: '月平均支弁額（身元保証人）',
           en: 'Monthly amount: guarantor',
-          vi: 'Số tiền mỗi tháng: người bảo lãnh',
-          zh: '月均金额（身份保证人）',
-          ne: 'मासिक रकम: जमानी बस्ने व्यक्ति',
+          vi: 'Số tiền mỗi tháng: người bảo đảm nhân thân',
+          zh: '月均金额（担保人）',
+          ne: 'मासिक रकम: जमानीकर्ता',
         },
       },
       // The form asks for a payer only when that is someone other than the supporter of item 21.

@@ -23,7 +23,7 @@ export const PERMANENT_RESIDENT_LIST_NOTE = {
   en: 'The papers follow the agency’s list for a Japanese national’s spouse. A permanent resident’s spouse should check the agency’s page too.',
   vi: 'Giấy tờ theo danh sách của Cục dành cho vợ/chồng người Nhật. Vợ/chồng người vĩnh trú nên xem thêm trang của Cục.',
   zh: '材料依据入管厅针对日本人配偶的清单。永住者的配偶请另行查看入管厅网页。',
-  ne: 'कागजात जापानीको जीवनसाथीका लागि आधिकारिक सूचीअनुसार छन्। स्थायी बासिन्दाको जीवनसाथीले आधिकारिक पृष्ठ पनि हेर्नुहोस्।',
+  ne: 'कागजात जापानीको जीवनसाथीका लागि आधिकारिक सूचीअनुसार छन्। स्थायी बासिन्दाको जीवनसाथीले आधिकारिक पेज पनि हेर्नुहोस्।',
 };
 
 /** What a change of status and a certificate of eligibility ask for. */

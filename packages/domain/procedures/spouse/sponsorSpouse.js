@@ -54,7 +54,7 @@ export const SPONSOR_SPOUSE = {
     ja: '日本人・永住者の配偶者の呼び寄せ',
     en: 'Bring the spouse of a Japanese national or permanent resident',
     vi: 'Bảo lãnh vợ/chồng của người Nhật hoặc người vĩnh trú',
-    zh: '邀请日本人或永住者的配偶来日',
+    zh: '接日本人或永住者的配偶来日',
     ne: 'जापानी वा स्थायी बासिन्दाको जीवनसाथी बोलाउने',
   },
   officialName: '在留資格認定証明書（日本人・永住者の配偶者等）',

@@ -75,16 +75,16 @@ export const CARD_PART_TIME = {
   notes: [
     {
       ja: '上限は、すべての仕事を合わせて、どの7日間でも28時間です。留学生は長期休業中、1日8時間まで働けます。',
-      en: 'The limit is 28 hours in any 7 days, all jobs together. Students may work 8 hours a day in official long holidays.',
-      vi: 'Tối đa 28 giờ trong 7 ngày bất kỳ, tính mọi việc. Du học sinh được làm 8 giờ mỗi ngày trong kỳ nghỉ dài.',
-      zh: '所有工作合计，任意7天内不超过28小时。留学生在长假期间每天可工作8小时。',
-      ne: 'सबै काम जोडेर कुनै पनि 7 दिनमा 28 घण्टा। विद्यार्थीले लामो बिदामा दिनको 8 घण्टा काम गर्न पाउँछन्।',
+      en: 'The limit is 28 hours in any 7 days, all jobs together. Students may work up to 8 hours a day in their school’s long holidays.',
+      vi: 'Tối đa 28 giờ trong 7 ngày bất kỳ, cộng tất cả các nơi làm. Du học sinh được làm tối đa 8 giờ mỗi ngày trong kỳ nghỉ dài của trường.',
+      zh: '所有工作合计，任意7天内不超过28小时。留学生在学校长假期间每天最多可工作8小时。',
+      ne: 'सबै काम जोडेर कुनै पनि 7 दिनमा बढीमा 28 घण्टा। विद्यार्थीले स्कुलको लामो बिदामा दिनको 8 घण्टासम्म काम गर्न पाउँछन्।',
     },
     {
       ja: 'この許可では、風俗営業の店やパチンコ店・ゲームセンターなどで働けません。',
-      en: 'This permission does not cover adult-entertainment or gaming venues.',
-      vi: 'Giấy phép này không áp dụng cho cơ sở giải trí người lớn, pachinko, game center.',
-      zh: '此许可不包括在风俗场所、弹子房、游戏厅工作。',
+      en: 'This permission does not let you work in adult entertainment, pachinko parlours or game centres.',
+      vi: 'Giấy phép này không cho phép làm tại cơ sở giải trí người lớn, tiệm pachinko hay khu trò chơi điện tử.',
+      zh: '凭此许可不能在风俗场所、弹珠店（柏青哥）、游戏厅等处工作。',
       ne: 'यो अनुमतिले वयस्क मनोरञ्जन वा पाचिन्को, गेम सेन्टरमा काम गर्न मिल्दैन।',
     },
   ],

@@ -33,7 +33,7 @@ export const FUNDING_SOURCE_OPTIONS = [
       en: 'A supporter abroad',
       vi: 'Người chu cấp ở nước ngoài',
       zh: '国外的经费支付人',
-      ne: 'विदेशमा रहेका खर्च बेहोर्ने',
+      ne: 'विदेशमा रहेका खर्च बेहोर्ने व्यक्ति',
     },
   },
   {
@@ -43,7 +43,7 @@ export const FUNDING_SOURCE_OPTIONS = [
       en: 'A supporter in Japan',
       vi: 'Người chu cấp ở Nhật',
       zh: '在日经费支付人',
-      ne: 'जापानमा रहेका खर्च बेहोर्ने',
+      ne: 'जापानमा रहेका खर्च बेहोर्ने व्यक्ति',
     },
   },
   { value: 'scholarship', label: { ja: '奨学金', en: 'A scholarship', vi: 'Học bổng', zh: '奖学金', ne: 'छात्रवृत्ति' } },

@@ -116,13 +116,13 @@ const SUPPORTERS_GROUP = {
 export const FUNDING_SECTION = {
   key: 'funding',
   icon: 'wallet',
-  title: { ja: '滞在費の支弁', en: 'Paying for your stay', vi: 'Chi phí du học', zh: '费用来源', ne: 'बसाइको खर्च' },
+  title: { ja: '滞在費の支弁', en: 'Paying for your stay', vi: 'Chi phí lưu trú', zh: '费用来源', ne: 'बसाइको खर्च' },
   summary: {
     ja: '生活費・学費・家賃',
     en: 'Living costs, tuition and rent',
     vi: 'Sinh hoạt phí, học phí, tiền nhà',
     zh: '生活费、学费、房租',
-    ne: 'खानपान, पढाइ शुल्क र भाडा',
+    ne: 'जीवनयापन खर्च, पढाइ शुल्क र भाडा',
   },
   fields: [
     {
@@ -132,10 +132,10 @@ export const FUNDING_SECTION = {
       label: { ja: '支弁方法', en: 'Who pays?', vi: 'Ai chi trả?', zh: '由谁支付？', ne: 'कसले तिर्छ?' },
       hint: {
         ja: '生活費・学費・家賃のすべてについて選びます。',
-        en: 'Cover living costs, tuition and rent. Choose all that apply.',
+        en: 'Include living costs, tuition and rent. Choose all that apply.',
         vi: 'Tính cả sinh hoạt phí, học phí, tiền nhà. Chọn tất cả mục phù hợp.',
         zh: '包括生活费、学费和房租，可多选。',
-        ne: 'खानपान, पढाइ शुल्क र भाडा सबै गन्नुहोस्। मिल्ने सबै रोज्नुहोस्।',
+        ne: 'जीवनयापन खर्च, पढाइ शुल्क र भाडा सबै गन्नुहोस्। मिल्ने सबै रोज्नुहोस्।',
       },
     },
     ...createAmountFields({

@@ -108,7 +108,7 @@ export const RENEWAL_STUDENT = {
       en: 'This list of papers follows universities’ guides. It varies by school, so check with yours.',
       vi: 'Danh sách giấy tờ này dựa theo hướng dẫn của các đại học. Mỗi trường một khác, hãy hỏi trường bạn.',
       zh: '此材料清单依据大学的指南，各校有所不同，请向学校确认。',
-      ne: 'यो सूची विश्वविद्यालयका निर्देशिकामा आधारित छ। स्कुलअनुसार फरक हुने भएकाले आफ्नोमा सोध्नुहोस्।',
+      ne: 'यो सूची विश्वविद्यालयका निर्देशिकामा आधारित छ। स्कुलअनुसार फरक हुने भएकाले आफ्नो स्कुलमा सोध्नुहोस्।',
     },
     ...RENEWAL_TERMS.notes,
   ],

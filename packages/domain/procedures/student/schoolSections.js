@@ -105,7 +105,7 @@ export const SCHOOL_SECTION = {
         ja: '通学先の郵便番号',
         en: 'School’s postal code',
         vi: 'Mã bưu điện của trường',
-        zh: '学校邮编',
+        zh: '学校邮政编码',
         ne: 'स्कुलको हुलाक कोड',
       },
     },
@@ -227,10 +227,10 @@ export const PREVIOUS_SCHOOL_SECTION = {
       label: { ja: '学校の区分', en: 'Its level', vi: 'Bậc học', zh: '学历层次', ne: 'त्यसको तह' },
       hint: {
         ja: '日本語学校は「その他」を選びます。',
-        en: 'For a language school, choose Other.',
-        vi: 'Với trường tiếng, chọn Khác.',
+        en: 'For a language school, choose “Other”.',
+        vi: 'Với trường tiếng, chọn “Khác”.',
         zh: '日语学校请选“其他”。',
-        ne: 'भाषा स्कुल भए अन्य रोज्नुहोस्।',
+        ne: 'भाषा स्कुल भए “अन्य” छान्नुहोस्।',
       },
       options: [
         ...EDUCATION_LEVEL_OPTIONS.filter((option) => option !== OTHER_OPTION),
@@ -268,11 +268,11 @@ export const PREVIOUS_SCHOOL_SECTION = {
         { value: 'enrolled', label: { ja: '在学中', en: 'In school', vi: 'Đang học', zh: '在读', ne: 'पढ्दै' } },
         {
           value: 'onLeave',
-          label: { ja: '休学中', en: 'Temporary absence', vi: 'Đang bảo lưu', zh: '休学中', ne: 'बिदामा' },
+          label: { ja: '休学中', en: 'On leave', vi: 'Đang bảo lưu', zh: '休学中', ne: 'बिदामा' },
         },
         {
           value: 'withdrawn',
-          label: { ja: '中退', en: 'Withdrawal', vi: 'Đã thôi học', zh: '退学', ne: 'बीचमै छोडेको' },
+          label: { ja: '中退', en: 'Left early', vi: 'Đã thôi học', zh: '退学', ne: 'बीचमै छोडेको' },
         },
       ],
     },

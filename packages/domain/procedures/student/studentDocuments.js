@@ -71,7 +71,7 @@ export const STUDENT_DOCUMENTS = [
       en: 'Certificate of enrolment',
       vi: 'Giấy xác nhận đang học',
       zh: '在学证明',
-      ne: 'भर्ना प्रमाणपत्र',
+      ne: 'अध्ययनरत रहेको प्रमाणपत्र',
     },
   },
   {
@@ -163,7 +163,7 @@ export const STUDENT_DOCUMENTS = [
       en: 'The statement, with a year of bankbook pages, pay slips or remittance slips. Ask your school whether you need it.',
       vi: 'Bản khai kèm sổ ngân hàng, phiếu lương hoặc giấy chuyển tiền 1 năm. Hỏi trường xem bạn có cần không.',
       zh: '申报书及一年的存折、工资单或汇款记录。是否需要请向学校确认。',
-      ne: 'विवरणसँगै एक वर्षको बैंक पासबुक, तलब वा रेमिट्यान्सको रसिद। चाहिन्छ कि स्कुलमा सोध्नुहोस्।',
+      ne: 'विवरणसँगै एक वर्षको बैंक पासबुक, तलब वा रेमिट्यान्सको रसिद। चाहिन्छ कि चाहिँदैन, स्कुलमा सोध्नुहोस्।',
     },
   },
   {

@@ -35,7 +35,7 @@ export const ANCESTOR_AGE_RULE = {
       title: {
         ja: '親または祖父母が招へい人より年下です',
         en: 'A parent or grandparent is younger than the host',
-        vi: 'Bố mẹ hoặc ông bà ít tuổi hơn người mời',
+        vi: 'Cha mẹ hoặc ông bà ít tuổi hơn người mời',
         zh: '父母或祖父母比邀请人年轻',
         ne: 'आमाबुबा वा हजुरबुबा/आमा बोलाउने व्यक्तिभन्दा कान्छो देखिनुभयो',
       },

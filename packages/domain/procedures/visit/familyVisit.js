@@ -35,10 +35,10 @@ export const FAMILY_VISIT = {
   sourceCheckedAt: '2026-12-01',
   venue: 'missionAbroad',
   filingWindow: {
-    ja: '一次有効ビザは3か月間有効です。渡航の3か月前より後に、余裕を持って申請します。',
+    ja: '一次有効ビザは3か月間有効です。渡航前の3か月以内に、余裕をもって申請します。',
     en: 'A single-entry visa lasts 3 months. Apply within the 3 months before the trip, with time to spare.',
     vi: 'Thị thực một lần có hiệu lực 3 tháng. Hãy nộp trong vòng 3 tháng trước chuyến đi và chừa dư thời gian.',
-    zh: '单次签证有效期为3个月。请在出行前3个月内申请，并留出余地。',
+    zh: '单次签证有效期为3个月。请在出行前3个月内申请，并留出充足时间。',
     ne: 'एक पटक प्रवेशको भिसा 3 महिना चल्छ। यात्राअघिका 3 महिनाभित्र, समय छँदै आवेदन दिनुहोस्।',
   },
   getFilingPeriod: () => ({}),

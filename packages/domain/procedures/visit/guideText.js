@@ -19,7 +19,7 @@ export const FILING_STEPS = [
     en: 'In Japan, the host collects the certificates, prints the set on A4, and dates and signs the letters by hand.',
     vi: 'Tại Nhật, người mời xin các giấy chứng nhận, in hồ sơ khổ A4, rồi ghi ngày và ký tay.',
     zh: '邀请人在日本备齐证明，用A4纸打印，并手写日期和签名。',
-    ne: 'जापानमा बोलाउने व्यक्तिले प्रमाणपत्र जुटाएर A4 मा छाप्ने र हातले मिति र सही गर्ने।',
+    ne: 'जापानमा बोलाउने व्यक्तिले प्रमाणपत्र जुटाएर सेट A4 मा छाप्नुपर्छ, अनि हातैले मिति लेखी हस्ताक्षर गर्नुपर्छ।',
   },
   {
     ja: '一式を海外の家族に送ります。入管には提出しません。日本側の書類は写しでも出せますが、原本を求められることがあります。',
@@ -33,14 +33,14 @@ export const FILING_STEPS = [
     en: 'Each visitor signs their own visa application and adds their passport and the proof of kinship.',
     vi: 'Mỗi người sang thăm tự ký đơn của mình, kèm hộ chiếu và giấy tờ chứng minh quan hệ.',
     zh: '每位来访者在自己的申请表上签名，并附上护照和亲属关系证明。',
-    ne: 'हरेक पाहुनाले आफ्नो भिसा फारममा सही गरी राहदानी र नाता प्रमाण थप्ने।',
+    ne: 'हरेक पाहुनाले आफ्नो भिसा फारममा हस्ताक्षर गरी राहदानी र नाता प्रमाण थप्नुपर्छ।',
   },
   {
     ja: '居住地を管轄する日本の大使館・総領事館、またはその指定する機関に、来日する人が提出します。旅券以外の書類は返却されません。',
     en: 'The visitors file at the Japanese embassy or consulate for their home, or at the agency it names. Only the passport is returned.',
     vi: 'Người sang thăm nộp tại đại sứ quán, lãnh sự quán Nhật phụ trách nơi cư trú hoặc đại lý được chỉ định. Chỉ hộ chiếu được trả lại.',
     zh: '来访者向管辖居住地的日本使领馆或其指定机构提交。除护照外，材料不予退还。',
-    ne: 'पाहुनाले आफ्नो क्षेत्र हेर्ने जापानी दूतावास वा त्यसले तोकेको एजेन्सीमा बुझाउने। राहदानी मात्र फिर्ता हुन्छ।',
+    ne: 'पाहुनाले आफ्नो क्षेत्र हेर्ने जापानी दूतावास, महावाणिज्य दूतावास वा तिनले तोकेको एजेन्सीमा बुझाउनुपर्छ। राहदानी मात्र फिर्ता हुन्छ।',
   },
 ];
 
@@ -48,9 +48,9 @@ export const GUIDE_NOTES = [
   {
     ja: '対象は配偶者と3親等内の血族・姻族です。滞在は90日までで、報酬を受ける活動はできません。',
     en: 'It is for a spouse, or kin by blood or marriage within the third degree. They may stay up to 90 days and may not do paid work.',
-    vi: 'Dành cho vợ/chồng hoặc họ hàng trong phạm vi ba bậc. Được ở tối đa 90 ngày và không được làm việc có thù lao.',
+    vi: 'Dành cho vợ/chồng hoặc họ hàng (kể cả bên vợ/chồng) trong phạm vi ba bậc. Được ở tối đa 90 ngày và không được làm việc có thù lao.',
     zh: '适用于配偶及三亲等以内的血亲、姻亲。最多停留90天，不得从事有报酬的活动。',
-    ne: 'यो पति/पत्नी वा तीन तहसम्मका नातेदारका लागि हो। बढीमा 90 दिन बस्न पाइन्छ र तलबी काम गर्न पाइँदैन।',
+    ne: 'यो पति/पत्नी वा रगत वा विवाहको नाताले तीन तहसम्मका नातेदारका लागि हो। बढीमा 90 दिन बस्न पाइन्छ र तलबी काम गर्न पाइँदैन।',
   },
   {
     ja: 'ベトナム：親族関係の書類は原本を見せて写しを提出します。日本側の書類は写しで足ります。',
@@ -61,7 +61,7 @@ export const GUIDE_NOTES = [
   },
   {
     ja: '中国：公館が指定する代理機関を通して申請します。戸口簿の写しと、招へい人の在職証明書か在学証明書も必要です。証明書は発行から3か月以内です。',
-    en: 'China: apply through an agency that the mission names. Add a copy of the household register and the host’s job or school certificate. Certificates must be at most 3 months old.',
+    en: 'China: apply through an agency that the embassy or consulate names. Add a copy of the household register and the host’s job or school certificate. Certificates must be at most 3 months old.',
     vi: 'Trung Quốc: nộp qua đại lý được chỉ định. Cần thêm bản sao sổ hộ khẩu và giấy xác nhận công tác hoặc đang học của người mời. Giấy tờ phải được cấp trong vòng 3 tháng.',
     zh: '中国：须通过使领馆指定的代办机构申请。另需户口簿复印件及邀请人的在职或在学证明。证明须在签发后3个月内。',
     ne: 'चीन: नियोगले तोकेको एजेन्सीमार्फत आवेदन दिइन्छ। हुकोउको प्रतिलिपि र बोलाउने व्यक्तिको रोजगारी वा अध्ययन प्रमाणपत्र पनि चाहिन्छ। प्रमाणपत्र 3 महिनाभित्रको हुनुपर्छ।',
@@ -69,19 +69,19 @@ export const GUIDE_NOTES = [
   {
     ja: 'ネパール：大使館ではなく、予約をしてVFS Globalに提出します。日本側の書類は3か月以内のもので、以前の案内では原本が必要です。写真は正方形との情報があるため、予約時に寸法を確認してください。',
     en: 'Nepal: file at VFS Global by appointment, not at the embassy. Papers from Japan must be at most 3 months old, and an older notice asks for originals. The photo is reported to be square, so ask for its size when booking.',
-    vi: 'Nepal: đặt lịch và nộp tại VFS Global, không nộp ở đại sứ quán. Giấy tờ phía Nhật phải trong vòng 3 tháng, thông báo cũ yêu cầu bản gốc. Có thông tin ảnh phải vuông, hãy hỏi cỡ ảnh khi đặt lịch.',
-    zh: '尼泊尔：预约后交到VFS Global，而非大使馆。日方材料须在3个月内，较早的通知要求原件。据称照片须为正方形，请在预约时确认尺寸。',
+    vi: 'Nepal: đặt lịch và nộp tại VFS Global, không nộp ở đại sứ quán. Giấy tờ phía Nhật phải được cấp trong vòng 3 tháng, thông báo cũ yêu cầu bản gốc. Có thông tin ảnh phải vuông, hãy hỏi cỡ ảnh khi đặt lịch.',
+    zh: '尼泊尔：预约后交到VFS Global，而非大使馆。日方材料须为3个月内开具，较早的通知要求原件。据称照片须为正方形，请在预约时确认尺寸。',
     ne: 'नेपाल: दूतावासमा होइन, समय लिएर VFS Global मा बुझाइन्छ। जापानका कागज 3 महिनाभित्रका हुनुपर्छ र पुरानो सूचनाले सक्कल माग्छ। फोटो वर्गाकार चाहिने भनिएकाले समय लिँदा नाप सोध्नुहोस्।',
   },
   {
     ja: 'フィリピン：PSAの出生・婚姻証明書は1年以内、その他は3か月以内のものです。A4でホチキス留めをせず、署名は手書きにします。日本側の書類は写しで足ります。',
     en: 'The Philippines: PSA birth and marriage certificates must be at most a year old, and other papers 3 months. Use A4 with no staples, and sign by hand. Copies of the papers from Japan are accepted.',
-    vi: 'Philippines: giấy khai sinh và kết hôn của PSA phải trong vòng 1 năm, giấy tờ khác 3 tháng. Dùng khổ A4, không bấm ghim và ký tay. Giấy tờ phía Nhật được dùng bản sao.',
-    zh: '菲律宾：PSA出生及结婚证明须在1年内，其他材料在3个月内。用A4纸，不要装订，须手写签名。日方材料可用复印件。',
-    ne: 'फिलिपिन्स: PSA को जन्म र विवाह प्रमाणपत्र एक वर्षभित्रको र अरू कागज 3 महिनाभित्रका हुनुपर्छ। स्टेपल नगरी A4 मा दिने र हातले सही गर्ने। जापानका कागजको प्रतिलिपि चल्छ।',
+    vi: 'Philippines: giấy khai sinh và kết hôn của PSA phải được cấp trong vòng 1 năm, giấy tờ khác 3 tháng. Dùng khổ A4, không bấm ghim và ký tay. Giấy tờ phía Nhật được dùng bản sao.',
+    zh: '菲律宾：PSA出生及结婚证明须为1年内签发，其他材料须为3个月内开具。用A4纸，不要装订，须手写签名。日方材料可用复印件。',
+    ne: 'फिलिपिन्स: PSA को जन्म र विवाह प्रमाणपत्र एक वर्षभित्रको र अरू कागज 3 महिनाभित्रका हुनुपर्छ। स्टेपल नगरी A4 मा दिनुहोस् र हातैले हस्ताक्षर गर्नुहोस्। जापानका कागजको प्रतिलिपि चल्छ।',
   },
   {
-    ja: '不許可になると、6か月間は再申請できません。',
+    ja: 'ビザの発給を拒否されると、6か月間は再申請できません。',
     en: 'After a refusal, they must wait 6 months before applying again.',
     vi: 'Nếu bị từ chối, phải chờ 6 tháng mới được nộp lại.',
     zh: '被拒签后，须等6个月才能再次申请。',

@@ -7,9 +7,9 @@ import { getVisitorPrefix, listVisitors } from './participants.js';
 const PURPOSE_OPTIONS = [
   {
     value: 'familyTime',
-    printedText: '私の自宅で家族として一緒に過ごします。',
+    printedText: '私の自宅で家族団らんの時間を過ごします。',
     label: {
-      ja: '家族で一緒に過ごす',
+      ja: '自宅で家族と過ごす',
       en: 'Spend time together at home',
       vi: 'Sum họp gia đình tại nhà',
       zh: '在家中团聚',
@@ -56,7 +56,7 @@ const PURPOSE_OPTIONS = [
       ja: '出産の前後に付き添ってもらう',
       en: 'Be with us around a birth',
       vi: 'Ở bên gia đình khi sinh con',
-      zh: '在生产前后陪伴',
+      zh: '在分娩前后陪伴',
       ne: 'सुत्केरीको बेला साथ दिन',
     },
   },
@@ -275,7 +275,7 @@ export const INVITATION_SECTION = {
       isCaseSpecific: true,
       label: { ja: '補足', en: 'Anything to add', vi: 'Nội dung bổ sung', zh: '补充说明', ne: 'थप्न चाहेको कुरा' },
       hint: {
-        ja: '式の日付や出産予定日など。入力したとおりに印字されます。',
+        ja: '式の日付や出産予定日など。入力したとおりに印字されるため、できるだけ日本語で書きます。',
         en: 'Such as the date of the ceremony or the due date. It prints as you type it, so Japanese is best.',
         vi: 'Ví dụ ngày tổ chức lễ hoặc ngày dự sinh. Nội dung được in nguyên văn, nên viết bằng tiếng Nhật.',
         zh: '如仪式日期或预产期。将按原文打印，最好用日文。',

@@ -15,14 +15,14 @@ const DATE_BY_HAND = {
   en: 'The host writes the date at the top right. 2027 is 令和9年.',
   vi: 'Người mời viết tay ngày ở góc trên bên phải. Năm 2027 là 令和9年.',
   zh: '邀请人在右上角手写日期。2027年是令和9年。',
-  ne: 'बोलाउने व्यक्तिले माथि दायाँ हातले मिति लेख्नुपर्छ। 2027 भनेको 令和9年 हो।',
+  ne: 'बोलाउने व्यक्तिले माथि दायाँ हातैले मिति लेख्नुपर्छ। 2027 भनेको 令和9年 हो।',
 };
 const SIGN_BY_HAND = {
   ja: '招へい人が、氏名の横に署名します。',
   en: 'The host signs beside their printed name.',
   vi: 'Người mời ký bên cạnh họ tên đã in.',
   zh: '邀请人在姓名旁签名。',
-  ne: 'बोलाउने व्यक्तिले छापिएको नामको छेउमा सही गर्नुपर्छ।',
+  ne: 'बोलाउने व्यक्तिले छापिएको नामको छेउमा हस्ताक्षर गर्नुपर्छ।',
 };
 
 const WHEN_INVITER_PAYS = {

@@ -9,10 +9,10 @@ const DAILY_SCHEDULE_REASON = {
 };
 const LODGING_REASON = {
   ja: '外務省は、ホテルの名称・所在地・電話番号の記入を求めています。予約は要りません。',
-  en: 'The ministry asks for each hotel’s name, address and phone number. No booking is needed.',
-  vi: 'Bộ Ngoại giao yêu cầu ghi tên, địa chỉ và số điện thoại khách sạn. Không cần đặt phòng.',
+  en: 'Japan’s foreign ministry asks for each hotel’s name, address and phone number. No booking is needed.',
+  vi: 'Bộ Ngoại giao Nhật yêu cầu ghi tên, địa chỉ và số điện thoại khách sạn. Không cần đặt phòng.',
   zh: '外务省要求填写酒店的名称、地址和电话，无需预订。',
-  ne: 'मन्त्रालयले होटलको नाम, ठेगाना र फोन नम्बर माग्छ। बुक गर्नु पर्दैन।',
+  ne: 'जापानको परराष्ट्र मन्त्रालयले होटलको नाम, ठेगाना र फोन नम्बर माग्छ। बुक गर्नु पर्दैन।',
 };
 const LODGING_REMEDY = {
   ja: 'その日を開いて、泊まる予定の場所を入力してください。',
@@ -38,7 +38,7 @@ export const PLAN_MESSAGES = {
       en: 'Enter the arrival date and the number of days to get a draft.',
       vi: 'Nhập ngày đến và số ngày để có bản nháp.',
       zh: '输入抵达日期和天数即可生成草案。',
-      ne: 'आउने मिति र दिन लेखेपछि मस्यौदा बन्छ।',
+      ne: 'आउने मिति र बस्ने दिनको सङ्ख्या लेखेपछि मस्यौदा बन्छ।',
     },
   },
   itinerary_unconfirmed: {
@@ -188,7 +188,7 @@ export const PLAN_MISMATCH_MESSAGE = {
     ne: '“{name}” भ्रमण योजनासँग मिल्दैन',
   },
   reason: {
-    ja: '査証申請書と滞在予定表は一緒に提出します。',
+    ja: '査証申請書と滞在予定表は、照らし合わせて審査されます。',
     en: 'The visa form and the schedule of stay are read side by side.',
     vi: 'Đơn xin thị thực và lịch trình được xem cùng nhau.',
     zh: '签证申请表和滞在预定表会一并审阅。',

@@ -87,7 +87,7 @@ const VISITOR_PASSPORT_RULE = {
     ja: '旅券は帰国日まで有効である',
     en: 'Passports are valid until the flight home',
     vi: 'Hộ chiếu còn hạn đến ngày về',
-    zh: '护照在回国日前有效',
+    zh: '护照有效期可覆盖至回国日',
     ne: 'राहदानी फर्कने दिनसम्म मान्य छ',
   },
   messages: {
@@ -148,12 +148,12 @@ const KINSHIP_DEGREE_RULE = {
       reason: {
         ja: '親族とは、配偶者と3親等内の血族・姻族です。いとこは含まれません。',
         en: 'It covers a spouse and kin by blood or marriage within the third degree. A cousin is beyond that.',
-        vi: 'Thăm thân chỉ gồm vợ/chồng và họ hàng trong phạm vi ba bậc. Anh chị em họ không thuộc diện này.',
+        vi: 'Thăm thân chỉ gồm vợ/chồng và họ hàng (kể cả bên vợ/chồng) trong phạm vi ba bậc. Anh chị em họ không thuộc diện này.',
         zh: '亲属指配偶及三亲等以内的血亲、姻亲，不含堂表兄弟姐妹。',
-        ne: 'यसमा पति/पत्नी र तीन तहसम्मका नातेदार पर्छन्। काका वा मामाका छोराछोरी पर्दैनन्।',
+        ne: 'यसमा पति/पत्नी र रगत वा विवाहको नाताले तीन तहसम्मका नातेदार पर्छन्। काका वा मामाका छोराछोरी पर्दैनन्।',
       },
       remedy: {
-        ja: '知人訪問として申請するか、申請先の公館に確認してください。',
+        ja: '知人訪問として申請すべきかどうか、申請先の公館に確認してください。',
         en: 'Ask the embassy whether to apply as a visit to an acquaintance.',
         vi: 'Hãy hỏi đại sứ quán xem có nên nộp diện thăm người quen không.',
         zh: '请向使领馆确认是否应按访友申请。',
@@ -172,7 +172,7 @@ const DECLARATION_RULE = createAnswerRule({
   title: {
     ja: '申告する犯罪歴などはない',
     en: 'The visitors have no history to declare',
-    vi: 'Người sang thăm không có tiền sử cần khai',
+    vi: 'Người sang thăm không có tiền án hoặc vi phạm cần khai',
     zh: '来访者没有需要申报的经历',
     ne: 'पाहुनाले खुलाउनुपर्ने कुनै घटना छैन',
   },
@@ -180,7 +180,7 @@ const DECLARATION_RULE = createAnswerRule({
     title: {
       ja: '犯罪歴などの申告があります',
       en: 'A visitor has a history to declare',
-      vi: 'Người sang thăm có tiền sử cần khai',
+      vi: 'Người sang thăm có tiền án hoặc vi phạm cần khai',
       zh: '来访者有需要申报的经历',
       ne: 'पाहुनाले खुलाउनुपर्ने घटना छ',
     },

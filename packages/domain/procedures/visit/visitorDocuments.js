@@ -66,7 +66,7 @@ export const VISITOR_DOCUMENTS = [
           en: 'The visitor signs and dates page 2 by hand.',
           vi: 'Người sang thăm tự ký và ghi ngày ở trang 2.',
           zh: '来访者本人在第2页手写签名和日期。',
-          ne: 'पाहुना आफैँले दोस्रो पानामा हातले सही र मिति लेख्नुपर्छ।',
+          ne: 'पाहुना आफैँले दोस्रो पानामा हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
         },
       ],
     }),
@@ -222,7 +222,7 @@ export const VISITOR_DOCUMENTS = [
     },
     hint: {
       ja: '戸口が申請先の公館の管轄外にある場合だけ必要です。',
-      en: 'Only if the household is registered outside the mission’s district.',
+      en: 'Only if the household is registered outside the area that the embassy or consulate covers.',
       vi: 'Chỉ cần khi hộ khẩu ở ngoài khu vực của cơ quan nhận hồ sơ.',
       zh: '仅在户口不在该使领馆领区时需要。',
       ne: 'घरपरिवार दर्ता उक्त नियोगको क्षेत्रबाहिर भए मात्र।',

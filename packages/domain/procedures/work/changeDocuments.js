@@ -67,7 +67,7 @@ const RESUME = {
   name: COMMON_LABELS.resume,
   hint: {
     ja: '関連する仕事について、勤務先・内容・期間を書きます。',
-    en: 'States where, on what and for how long you did related work.',
+    en: 'For each related job, give the employer, the work and the dates.',
     vi: 'Ghi nơi làm, nội dung và thời gian của các công việc liên quan.',
     zh: '写明相关工作的单位、内容和期间。',
     ne: 'सम्बन्धित काम कहाँ, के र कति समय गरेको भन्ने उल्लेख हुन्छ।',
@@ -121,10 +121,10 @@ const CAREER_PROOF = {
     },
     {
       ja: '外国の文化に基づく業務は、3年以上の実務経験の証明',
-      en: 'For work rooted in a foreign culture, proof of 3 years’ experience',
-      vi: 'Với công việc dựa trên văn hóa nước ngoài: chứng minh 3 năm kinh nghiệm',
+      en: 'For work rooted in a foreign culture, proof of at least 3 years’ experience',
+      vi: 'Với công việc dựa trên văn hóa nước ngoài: chứng minh từ 3 năm kinh nghiệm',
       zh: '基于外国文化的工作：3年以上实务经验证明',
-      ne: 'विदेशी संस्कृतिमा आधारित कामका लागि 3 वर्षको अनुभवको प्रमाण',
+      ne: 'विदेशी संस्कृतिमा आधारित कामका लागि कम्तीमा 3 वर्षको अनुभवको प्रमाण',
     },
   ],
 };
@@ -185,7 +185,7 @@ export function listWorkChangeDocuments(categoryProofs) {
         en: 'If dispatched, or if the employer is in category 3 or 4',
         vi: 'Nếu làm phái cử, hoặc công ty thuộc nhóm 3, 4',
         zh: '派遣工作，或工作单位属于第3、4类时',
-        ne: 'डिस्प्याच भएमा, वा रोजगारदाता श्रेणी 3 वा 4 मा भएमा',
+        ne: 'डिस्प्याच भएमा, वा रोजगारदाता वर्ग 3 वा 4 मा भएमा',
       },
     },
     { ...COMPANY_REGISTRY, ...ON_SECOND_CHECKLIST },
@@ -200,7 +200,7 @@ export function listWorkChangeDocuments(categoryProofs) {
         en: 'If the employer is in category 4',
         vi: 'Nếu công ty thuộc nhóm 4',
         zh: '工作单位属于第4类时',
-        ne: 'रोजगारदाता श्रेणी 4 मा भएमा',
+        ne: 'रोजगारदाता वर्ग 4 मा भएमा',
       },
     },
   ];

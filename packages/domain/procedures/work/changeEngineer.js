@@ -47,7 +47,7 @@ export const CHANGE_ENGINEER = {
     en: 'Change to engineer',
     vi: 'Đổi sang tư cách Kỹ sư',
     zh: '变更为技术・人文知识・国际业务',
-    ne: 'इन्जिनियरमा परिवर्तन',
+    ne: 'इन्जिनियर भिसामा परिवर्तन',
   },
   officialName: '技術・人文知識・国際業務',
   summary: {
@@ -73,7 +73,7 @@ export const CHANGE_ENGINEER = {
       en: 'Some students, such as graduates of Japanese universities, can omit the papers for categories 3 and 4. Dispatched workers cannot.',
       vi: 'Một số du học sinh, như người tốt nghiệp đại học Nhật, được miễn giấy tờ của nhóm 3, 4. Không áp dụng cho phái cử.',
       zh: '日本大学毕业生等可省略第3、4类的材料，派遣工作除外。',
-      ne: 'जापानी विश्वविद्यालयका स्नातक जस्ता केही विद्यार्थीले श्रेणी 3 र 4 का कागजात छोड्न सक्छन्। डिस्प्याचमा मिल्दैन।',
+      ne: 'जापानी विश्वविद्यालयका स्नातक जस्ता केही विद्यार्थीले वर्ग 3 र 4 का कागजात छोड्न सक्छन्। डिस्प्याचमा मिल्दैन।',
     },
     ...CHANGE_TERMS.notes,
   ],

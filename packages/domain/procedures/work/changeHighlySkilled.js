@@ -38,7 +38,7 @@ const REQUEST_SECTION = createChangeRequestSection({
       label: {
         ja: '高度専門職として就労するため',
         en: 'To work as a highly skilled professional',
-        vi: 'Để làm việc với tư cách nhân lực trình độ cao',
+        vi: 'Để làm việc với tư cách chuyên gia trình độ cao',
         zh: '作为高度专业人才工作',
         ne: 'उच्च दक्ष पेसाकर्मीका रूपमा काम गर्न',
       },
@@ -53,7 +53,7 @@ export const CHANGE_HIGHLY_SKILLED = {
   title: {
     ja: '高度専門職への変更',
     en: 'Change to highly skilled professional',
-    vi: 'Đổi sang Nhân lực trình độ cao',
+    vi: 'Đổi sang Chuyên gia trình độ cao',
     zh: '变更为高度专门职',
     ne: 'उच्च दक्ष पेसाकर्मीमा परिवर्तन',
   },
@@ -81,10 +81,10 @@ export const CHANGE_HIGHLY_SKILLED = {
   notes: [
     {
       ja: '基準は70点で、在留期間は5年です。1号ロは年収300万円以上も必要です。',
-      en: 'The threshold is 70 points, and the period is 5 years. Type (b) also needs yearly pay of ¥3 million.',
+      en: 'The threshold is 70 points, and the period is 5 years. Type (b) also needs yearly pay of at least ¥3 million.',
       vi: 'Mức chuẩn là 70 điểm, thời hạn 5 năm. Loại (b) còn cần thu nhập năm từ 3 triệu yên.',
       zh: '标准为70分，在留期间为5年。1号ロ还须年收入300万日元以上。',
-      ne: 'मापदण्ड 70 अङ्क र अवधि 5 वर्ष हो। प्रकार (b) लाई वार्षिक 30 लाख येन तलब पनि चाहिन्छ।',
+      ne: 'मापदण्ड 70 अङ्क र अवधि 5 वर्ष हो। प्रकार (b) लाई वार्षिक कम्तीमा 30 लाख येन तलब पनि चाहिन्छ।',
     },
     {
       ja: '大学教員、企業内転勤、経営者、法律・医療の仕事は申請書が異なり、ここでは作れません。',
@@ -98,7 +98,7 @@ export const CHANGE_HIGHLY_SKILLED = {
       en: 'The other papers follow the list for a change to engineer. Check them on the official page too.',
       vi: 'Các giấy tờ khác theo danh sách đổi sang Kỹ sư. Hãy kiểm tra thêm trên trang chính thức.',
       zh: '其他材料依照变更为技术・人文知识・国际业务的清单，请同时查看官方页面。',
-      ne: 'अन्य कागजात इन्जिनियरमा परिवर्तनको सूचीअनुसार छन्। आधिकारिक पृष्ठमा पनि जाँच्नुहोस्।',
+      ne: 'अन्य कागजात इन्जिनियर भिसामा परिवर्तनको सूचीअनुसार छन्। आधिकारिक पेजमा पनि जाँच्नुहोस्।',
     },
     ...CHANGE_TERMS.notes,
   ],

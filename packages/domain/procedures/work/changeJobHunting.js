@@ -65,7 +65,7 @@ export const CHANGE_JOB_HUNTING = {
       en: 'The period is 6 months, renewable once. Part-time work needs its own permission.',
       vi: 'Thời hạn 6 tháng, gia hạn được một lần. Muốn làm thêm phải xin phép riêng.',
       zh: '在留期间为6个月，可更新一次。打工须另行取得资格外活动许可。',
-      ne: 'अवधि 6 महिना हो, एक पटक नवीकरण हुन्छ। आंशिक कामका लागि छुट्टै अनुमति चाहिन्छ।',
+      ne: 'अवधि 6 महिना हो, एक पटक मात्र नवीकरण हुन्छ। पार्ट-टाइम कामका लागि छुट्टै अनुमति चाहिन्छ।',
     },
     {
       ja: '項目番号は2026年10月時点の様式Uの写しによります。最新の様式では違うことがあります。',

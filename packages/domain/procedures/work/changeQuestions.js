@@ -34,7 +34,7 @@ export const STUDENT_SHORTCUT_FIELD = {
       value: 'japaneseUniversity',
       label: {
         ja: '日本の大学を卒業',
-        en: 'I graduate from a Japanese university',
+        en: 'My degree is from a Japanese university',
         vi: 'Tôi tốt nghiệp đại học Nhật Bản',
         zh: '毕业于日本的大学',
         ne: 'म जापानी विश्वविद्यालयको स्नातक हुँ',
@@ -47,7 +47,7 @@ export const STUDENT_SHORTCUT_FIELD = {
         en: 'I graduated from a top-300 university abroad',
         vi: 'Tôi tốt nghiệp đại học nước ngoài thuộc top 300',
         zh: '毕业于世界前300名的外国大学',
-        ne: 'म विश्वका शीर्ष 300 विदेशी विश्वविद्यालयको स्नातक हुँ',
+        ne: 'म विश्वका शीर्ष 300 भित्र पर्ने विदेशी विश्वविद्यालयको स्नातक हुँ',
       },
     },
     {
@@ -104,10 +104,10 @@ export const WORK_CHANGE_QUESTIONS = [
     ...LANGUAGE_WORK_FIELD,
     label: {
       ja: '通訳や接客など、主に語学力を使う対人業務ですか',
-      en: 'Does the job mainly use languages with people, such as interpreting?',
-      vi: 'Công việc có chủ yếu dùng ngoại ngữ để giao tiếp, như phiên dịch không?',
-      zh: '工作是否主要运用语言能力与人打交道（如口译）？',
-      ne: 'काम मुख्यतः मानिससँग भाषा प्रयोग गर्ने (जस्तै दोभाषे) हो?',
+      en: 'Is the job mainly dealing with people through language skills, such as interpreting or serving customers?',
+      vi: 'Công việc có chủ yếu dùng ngoại ngữ để giao tiếp, như phiên dịch hay tiếp khách không?',
+      zh: '工作是否主要运用语言能力与人打交道（如口译、接待顾客）？',
+      ne: 'काम मुख्यतः मानिससँग भाषा प्रयोग गर्ने (जस्तै दोभाषे वा ग्राहक सेवा) हो?',
     },
     isVisible: needsSecondChecklist,
   },

@@ -37,7 +37,7 @@ const EMPLOYEE_COUNTS_RULE = {
     employee_count_exceeds_total: {
       title: {
         ja: '内数が全体の{total}人を超えています',
-        en: 'This number is above its total of {total}',
+        en: 'This number is more than the total of {total}',
         vi: 'Con số này lớn hơn tổng số {total}',
         zh: '该人数超过了总数{total}人',
         ne: 'यो सङ्ख्या जम्मा {total} भन्दा बढी छ',
@@ -74,9 +74,9 @@ const DISPATCH_PERIOD_RULE = {
   hasInput: hasAnswer('dispatchEndDate'),
   title: {
     ja: '申請時に派遣先が決まっている',
-    en: 'Your host is settled when you file',
-    vi: 'Đã có nơi phái cử đến khi nộp đơn',
-    zh: '申请时派遣单位已确定',
+    en: 'Your host company is settled when you file',
+    vi: 'Đã có nơi được phái cử đến khi nộp đơn',
+    zh: '申请时派遣接收单位已确定',
     ne: 'आवेदनका बेला खटिने कम्पनी तय छ',
   },
   messages: {
@@ -90,9 +90,9 @@ const DISPATCH_PERIOD_RULE = {
       },
       reason: {
         ja: '申請時に派遣先が決まっている必要があり、在留期間は派遣契約に応じて決まります。',
-        en: 'The host must be settled at filing, and the period granted follows the dispatch contract.',
-        vi: 'Khi nộp phải có nơi phái cử đến, và thời hạn được cấp dựa theo hợp đồng phái cử.',
-        zh: '申请时须已确定派遣单位，在留期间依派遣合同而定。',
+        en: 'The host company must be settled at filing, and the period granted follows the dispatch contract.',
+        vi: 'Khi nộp phải có nơi được phái cử đến, và thời hạn được cấp dựa theo hợp đồng phái cử.',
+        zh: '申请时须已确定派遣接收单位，在留期间依派遣合同而定。',
         ne: 'आवेदनका बेला खटिने कम्पनी तय हुनुपर्छ, र अवधि डिस्प्याच सम्झौताअनुसार दिइन्छ।',
       },
       remedy: {

@@ -155,7 +155,7 @@ export const PURPOSE_SECTION = {
       },
       hint: {
         ja: '回答から作った文です。卒業の時期、就職活動の継続、滞在費の支弁方法を述べています。',
-        en: 'Written in Japanese from your answers: when you graduate, that you keep looking for work, and how you pay your way.',
+        en: 'Written in Japanese from your answers: when you graduate, that you keep looking for work, and how you pay your living costs.',
         vi: 'Viết bằng tiếng Nhật từ câu trả lời của bạn: ngày tốt nghiệp, việc tiếp tục tìm việc và cách chi trả.',
         zh: '根据回答生成的日语：毕业时间、继续求职以及费用来源。',
         ne: 'तपाईंका उत्तरबाट जापानीमा लेखिएको: कहिले उत्तीर्ण, जागिर खोजी जारी, र खर्चको स्रोत।',

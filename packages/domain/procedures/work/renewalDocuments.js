@@ -29,7 +29,7 @@ export const RENEWAL_CONTRACT = {
     en: 'If dispatched, or at the first renewal after moving to a category 3 or 4 employer',
     vi: 'Nếu làm phái cử, hoặc gia hạn lần đầu sau khi chuyển sang công ty nhóm 3, 4',
     zh: '派遣时，或转入第3、4类单位后首次更新时',
-    ne: 'डिस्प्याच भए, वा वर्ग 3/4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
+    ne: 'डिस्प्याच भए, वा वर्ग 3 वा 4 को कम्पनीमा सरेपछिको पहिलो नवीकरणमा',
   },
 };
 

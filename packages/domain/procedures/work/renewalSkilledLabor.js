@@ -27,8 +27,8 @@ const HOST_WORK_PROOF = {
   name: {
     ja: '派遣先での活動内容を明らかにする資料',
     en: 'Papers on your work at the host',
-    vi: 'Giấy tờ về công việc tại nơi phái cử đến',
-    zh: '说明在派遣单位工作内容的材料',
+    vi: 'Giấy tờ về công việc tại nơi được phái cử đến',
+    zh: '说明在派遣接收单位工作内容的材料',
     ne: 'खटाइएको कम्पनीमा गर्ने कामका कागजात',
   },
   hint: AGENCY_HINT,

@@ -28,7 +28,7 @@ export const WORK_RENEWAL_REASONS = [
       ja: '転職先で引き続き就労するため',
       en: 'To keep working after changing jobs',
       vi: 'Để tiếp tục làm việc sau khi chuyển việc',
-      zh: '为跳槽后继续工作',
+      zh: '为换工作后继续工作',
       ne: 'काम बदलेपछि पनि काम जारी राख्न',
     },
   },
@@ -39,7 +39,7 @@ export const EMPLOYMENT_CONTINUES_FIELD = createBasisField({
   en: 'Will you keep working for this employer?',
   vi: 'Bạn sẽ tiếp tục làm việc tại công ty này chứ?',
   zh: '今后是否继续在该单位工作？',
-  ne: 'तपाईं यही कम्पनीमा काम गरिरहने हो?',
+  ne: 'तपाईं यही कम्पनीमा काम गरिरहनुहुन्छ?',
 });
 
 /** @type {import('../../fields/types.js').Field[]} */
@@ -75,10 +75,10 @@ export const LANGUAGE_WORK_FIELD = {
   key: 'hasLanguageWork',
   label: {
     ja: '通訳や接客など、主に語学力を使う対人業務に新たに就きますか',
-    en: 'Are you newly taking up work that mainly uses languages with people, such as interpreting?',
-    vi: 'Bạn có mới chuyển sang công việc chủ yếu dùng ngôn ngữ để giao tiếp, như phiên dịch không?',
-    zh: '是否新从事口译等主要运用语言的对人业务？',
-    ne: 'तपाईं दोभाषे जस्तो मुख्यतः भाषा प्रयोग गर्ने काम नयाँ सुरु गर्दै हो?',
+    en: 'Are you moving into work that is mainly dealing with people through language skills, such as interpreting or serving customers?',
+    vi: 'Bạn có mới chuyển sang công việc chủ yếu dùng ngoại ngữ để giao tiếp, như phiên dịch hay tiếp khách không?',
+    zh: '是否新从事主要运用语言能力与人打交道的工作（如口译、接待顾客）？',
+    ne: 'दोभाषे वा ग्राहक सेवाजस्तो, मुख्यतः मानिससँग भाषा प्रयोग गर्ने नयाँ काम सुरु गर्दै हुनुहुन्छ?',
   },
 };
 

@@ -76,7 +76,7 @@ export const COURTSHIP_SECTION = {
       type: 'date',
       dateRule: 'notFuture',
       label: {
-        ja: '初めて会った時期',
+        ja: '初めて会った日',
         en: 'Day you first met in person',
         vi: 'Ngày gặp mặt lần đầu',
         zh: '初次见面的日期',

@@ -87,7 +87,7 @@ export const DEPORTATION_SECTION = {
           en: 'Nationality, name and birth date in the passport then, if different',
           vi: 'Quốc tịch, họ tên, ngày sinh trên hộ chiếu lúc đó, nếu khác',
           zh: '当时护照上的国籍、姓名、出生日期（如有不同）',
-          ne: 'त्यतिबेलाको राहदानीमा राष्ट्रियता, नाम र जन्ममिति, फरक भए',
+          ne: 'त्यतिबेलाको राहदानीमा राष्ट्रियता, नाम र जन्म मिति, फरक भए',
         },
       },
       {

@@ -65,7 +65,7 @@ const COMPREHENSION_OPTIONS = [
       en: 'Needs an interpreter',
       vi: 'Cần phiên dịch',
       zh: '需要翻译',
-      ne: 'दोभासे चाहिन्छ',
+      ne: 'दोभाषे चाहिन्छ',
     },
   },
 ];
@@ -281,7 +281,7 @@ export const LANGUAGES_SECTION = {
         en: 'Has someone interpreted for you?',
         vi: 'Đã có ai phiên dịch cho hai bạn chưa?',
         zh: '是否有人为你们翻译过？',
-        ne: 'कसैले दोभासेको काम गरिदिएको छ?',
+        ne: 'कसैले दोभाषेको काम गरिदिएको छ?',
       },
     },
     ...showFieldsWhen(hasValue('hadInterpreter', 'yes'), [
@@ -293,7 +293,7 @@ export const LANGUAGES_SECTION = {
           en: 'Interpreter’s name',
           vi: 'Họ tên người phiên dịch',
           zh: '翻译人姓名',
-          ne: 'दोभासेको नाम',
+          ne: 'दोभाषेको नाम',
         },
       },
       { ...MEMBER_FIELDS.nationality, key: 'interpreterNationality' },

@@ -65,7 +65,7 @@ export const WEDDING_SECTION = {
         en: 'If you married in Japan: the two who signed your marriage report.',
         vi: 'Nếu kết hôn tại Nhật: hai người đã ký vào đơn đăng ký.',
         zh: '在日本结婚时，在结婚申报书上签名的两人。',
-        ne: 'जापानमा विवाह गरेको भए: विवाह दर्ता फारममा सही गर्ने दुई जना।',
+        ne: 'जापानमा विवाह गरेको भए: विवाह दर्ता फारममा हस्ताक्षर गर्ने दुई जना।',
       },
       columns: [
         { key: 'witnessName', type: 'text', label: NAME_LABEL },

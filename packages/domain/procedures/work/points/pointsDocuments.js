@@ -88,7 +88,7 @@ export function createPointsDocuments(assessment) {
         ja: 'Sorottaが点数の内訳を作ります。入管庁のポイント計算表に書き写してください。',
         en: 'Sorotta lists your points. Copy them onto the agency’s points table.',
         vi: 'Sorotta liệt kê điểm của bạn. Hãy chép sang bảng tính điểm của Cục.',
-        zh: 'Sorotta会列出积分明细，请抄写到入管厅的积分计算表上。',
+        zh: 'Sorotta 会列出积分明细，请抄写到入管厅的积分计算表上。',
         ne: 'Sorotta ले अङ्कको सूची बनाउँछ। अध्यागमनको अङ्क तालिकामा सार्नुहोस्।',
       },
       officialFormUrl: 'https://www.moj.go.jp/isa/content/930001673.xls',

@@ -114,7 +114,7 @@ export const POINTS_ITEM_LABELS = {
     ne: 'लगानी व्यवस्थापनको काम',
   },
   ownInvestment: {
-    ja: '1億円以上の自己投資',
+    ja: '本人による1億円以上の投資',
     en: 'Own investment of ¥100 million or more',
     vi: 'Tự đầu tư từ 100 triệu yên',
     zh: '本人投资1亿日元以上',

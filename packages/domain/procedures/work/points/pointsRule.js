@@ -32,10 +32,10 @@ const MESSAGES = {
     },
     reason: {
       ja: 'ロとハは、点数にかかわらず年収300万円以上が必要です。',
-      en: 'Specialists and managers need at least that much, whatever their points.',
-      vi: 'Chuyên viên và nhà quản lý cần đạt mức này, bất kể số điểm.',
+      en: 'Engineers, specialists and managers need at least that much, whatever their points.',
+      vi: 'Kỹ sư, chuyên viên và nhà quản lý cần đạt mức này, bất kể số điểm.',
       zh: '专业技术和经营管理类无论积分多少都须达到该金额。',
-      ne: 'विशेषज्ञ र व्यवस्थापकलाई अङ्क जति भए पनि कम्तीमा यति चाहिन्छ।',
+      ne: 'इन्जिनियर, विशेषज्ञ र व्यवस्थापकलाई अङ्क जति भए पनि कम्तीमा यति चाहिन्छ।',
     },
     remedy: CONSULT_PROFESSIONAL_REMEDY,
     suggestsProfessional: true,
