@@ -110,19 +110,19 @@ export const DISTRICT_OFFICES = [
       en: 'Yokohama District Office',
       vi: 'Chi cục Yokohama',
       zh: '横滨支局',
-      ne: 'योकोहामा जिल्ला कार्यालय',
+      ne: 'योकोहामा शाखा कार्यालय',
     },
     address: '横浜市金沢区鳥浜町10-7',
   },
   {
     code: 'kobe',
     bureauCode: 'osaka',
-    name: { ja: '神戸支局', en: 'Kobe District Office', vi: 'Chi cục Kobe', zh: '神户支局', ne: 'कोबे जिल्ला कार्यालय' },
+    name: { ja: '神戸支局', en: 'Kobe District Office', vi: 'Chi cục Kobe', zh: '神户支局', ne: 'कोबे शाखा कार्यालय' },
     address: '神戸市中央区海岸通29 神戸地方合同庁舎',
   },
   {
     code: 'naha',
     bureauCode: 'fukuoka',
-    name: { ja: '那覇支局', en: 'Naha District Office', vi: 'Chi cục Naha', zh: '那霸支局', ne: 'नाहा जिल्ला कार्यालय' },
+    name: { ja: '那覇支局', en: 'Naha District Office', vi: 'Chi cục Naha', zh: '那霸支局', ne: 'नाहा शाखा कार्यालय' },
   },
 ];

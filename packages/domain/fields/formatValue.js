@@ -1,5 +1,5 @@
 import { formatDate } from '../dates/formatDate.js';
-import { createLocalizedText } from '../text/localizedText.js';
+import { createLocalizedText, joinList } from '../text/localizedText.js';
 import { romanizeName } from '../text/romanize.js';
 
 /**
@@ -69,9 +69,8 @@ export function getSelectedOptions({ options, value }) {
 export function getDisplayValue(resolvedField, language) {
   if (resolvedField.value === undefined) return resolvedField.rawValue;
   if (!resolvedField.options) return formatTypedValue(resolvedField, language);
-  return getSelectedOptions(resolvedField)
-    .map(({ label }) => label[language])
-    .join(', ');
+  const labels = getSelectedOptions(resolvedField).map(({ label }) => label[language]);
+  return joinList(labels, language);
 }
 
 /**

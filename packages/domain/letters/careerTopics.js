@@ -89,7 +89,7 @@ export const CAREER_TOPICS = [
       ja: '転職した理由',
       en: 'Why I changed jobs',
       vi: 'Lý do tôi chuyển việc',
-      zh: '我跳槽的原因',
+      zh: '我换工作的原因',
       ne: 'मैले काम बदलेको कारण',
     },
     fields: [
@@ -101,7 +101,7 @@ export const CAREER_TOPICS = [
           {
             value: 'expertise',
             label: {
-              ja: '自分の専門性をより生かすため',
+              ja: '自身の専門性をより生かすため',
               en: 'to make better use of my skills',
               vi: 'để phát huy chuyên môn tốt hơn',
               zh: '为了更好地发挥专长',

@@ -1,8 +1,8 @@
 export const EMPLOYER_PACKET_NAME = {
   ja: '勤務先への依頼書',
   en: 'Request to your employer',
-  vi: 'Thư nhờ gửi công ty',
-  zh: '给单位的委托函',
+  vi: 'Thư đề nghị gửi công ty',
+  zh: '给单位的请求函',
   ne: 'रोजगारदातालाई अनुरोध पत्र',
 };
 

@@ -93,7 +93,7 @@ export const EXPLANATION_TOPICS = [
     label: {
       ja: '税金・年金・保険を納めている',
       en: 'My tax, pension and insurance are paid',
-      vi: 'Tôi đã nộp đủ thuế, lương hưu, bảo hiểm',
+      vi: 'Tôi đã đóng đủ thuế, nenkin và bảo hiểm',
       zh: '我已缴清税款、年金和保险',
       ne: 'मैले कर, पेन्सन र बीमा तिरेको छु',
     },
@@ -101,7 +101,7 @@ export const EXPLANATION_TOPICS = [
       {
         ja: '税金、年金及び健康保険料に未納はございません。',
         en: 'I owe no tax, pension or health insurance.',
-        vi: 'Tôi không nợ thuế, lương hưu hay bảo hiểm y tế.',
+        vi: 'Tôi không nợ thuế, bảo hiểm lương hưu hay bảo hiểm y tế.',
         zh: '我没有欠缴税款、年金及健康保险费。',
         ne: 'मेरो कर, पेन्सन वा स्वास्थ्य बीमा तिर्न बाँकी छैन।',
       },
@@ -179,8 +179,8 @@ export const EXPLANATION_TOPICS = [
       {
         ja: '{arrearsSettlementMonth}までに完納する予定です。',
         en: 'I expect to have paid it all by {arrearsSettlementMonth}.',
-        vi: 'Tôi dự kiến nộp xong trước hết {arrearsSettlementMonth}.',
-        zh: '预计在{arrearsSettlementMonth}前缴清。',
+        vi: 'Tôi dự kiến nộp xong chậm nhất vào {arrearsSettlementMonth}.',
+        zh: '预计最迟于{arrearsSettlementMonth}缴清。',
         ne: '{arrearsSettlementMonth} सम्ममा सबै तिरिसक्ने योजना छ।',
       },
     ],
@@ -235,7 +235,7 @@ export const EXPLANATION_TOPICS = [
           {
             value: 'unaware',
             label: {
-              ja: '期限があることを知らなかったため',
+              ja: '期限があることを認識していなかったため',
               en: 'I did not know about the deadline',
               vi: 'tôi không biết có thời hạn',
               zh: '我不知道有期限',

@@ -4,7 +4,7 @@ import { KINSHIP_OPTIONS } from '../fields/options/kinships.js';
 import { getRows } from '../fields/rows.js';
 import { inferKinship } from '../members/kinship.js';
 import { getPrintedName } from '../members/memberNames.js';
-import { createLocalizedText, formatText } from '../text/localizedText.js';
+import { createLocalizedText, formatText, joinList, usesWordSpaces } from '../text/localizedText.js';
 
 /** @typedef {import('../text/localizedText.js').LocalizedText} LocalizedText */
 
@@ -15,8 +15,6 @@ const PERSON_WITH_KINSHIP = {
   zh: '{kinship}{name}',
   ne: '{name} ({kinship})',
 };
-
-const usesWordSpaces = (language) => language !== 'ja' && language !== 'zh';
 
 /** Returns an answer as it prints in Japanese and reads in the other languages, or undefined when it has no value. */
 function getAnswerText(resolvedCase, fieldKey) {
@@ -36,9 +34,10 @@ function describeHousehold(resolvedCase) {
     }));
   if (people.length === 0) return undefined;
   return createLocalizedText((language) =>
-    people
-      .map((person) => formatText(PERSON_WITH_KINSHIP, language, person))
-      .join(usesWordSpaces(language) ? ', ' : '、'),
+    joinList(
+      people.map((person) => formatText(PERSON_WITH_KINSHIP, language, person)),
+      language,
+    ),
   );
 }
 

@@ -11,7 +11,7 @@ export const LETTER_TOPICS = [...CAREER_TOPICS, ...FAMILY_TOPICS, ...EXPLANATION
 export const LETTER_OPENING = {
   ja: 'このたびの手続に当たり、事情を次のとおりご説明申し上げます。',
   en: 'For this application, I would like to explain my circumstances.',
-  vi: 'Nhân dịp làm thủ tục này, tôi xin trình bày hoàn cảnh của mình như sau.',
+  vi: 'Về thủ tục lần này, tôi xin trình bày hoàn cảnh của mình như sau.',
   zh: '就本次手续，谨将有关情况说明如下。',
   ne: 'यस आवेदनका सम्बन्धमा म आफ्नो अवस्था यसरी बताउन चाहन्छु।',
 };

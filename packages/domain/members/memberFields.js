@@ -35,11 +35,11 @@ const IDENTITY_FIELDS = [
     example: { ja: 'NGUYEN', en: 'NGUYEN', vi: 'NGUYEN', zh: 'WANG', ne: 'THAPA' },
     label: { ja: '姓', en: 'Family name', vi: 'Họ', zh: '姓（拼音）', ne: 'थर' },
     hint: {
-      ja: '旅券のとおりローマ字で入力します。名前が1語だけの方は、ここに入力します。',
+      ja: '旅券のとおりローマ字で入力します。姓と名の区別がない方は、氏名をここに入力します。',
       en: 'In Roman letters, as in the passport. If you have only one name, enter it here.',
-      vi: 'Viết bằng chữ Latinh như trong hộ chiếu. Nếu tên chỉ có một từ, hãy nhập vào đây.',
-      zh: '按护照上的拼音填写。只有单名的，请填在这里。',
-      ne: 'राहदानीमा जस्तै रोमन अक्षरमा लेख्नुहोस्। नाम एक शब्दको मात्र भए यहीँ लेख्नुहोस्।',
+      vi: 'Viết bằng chữ Latinh như trong hộ chiếu. Người không có họ thì nhập tên vào đây.',
+      zh: '按护照上的拼音填写。没有姓氏的，请把名字填在这里。',
+      ne: 'राहदानीमा जस्तै रोमन अक्षरमा लेख्नुहोस्। राहदानीमा थर नभए नाम यहीँ लेख्नुहोस्।',
     },
   },
   {
@@ -87,7 +87,7 @@ const IDENTITY_FIELDS = [
     key: 'nationality',
     type: 'choice',
     options: NATIONALITY_OPTIONS,
-    label: { ja: '国籍・地域', en: 'Nationality or region', vi: 'Quốc tịch', zh: '国籍・地区', ne: 'राष्ट्रियता' },
+    label: { ja: '国籍・地域', en: 'Nationality or region', vi: 'Quốc tịch', zh: '国籍或地区', ne: 'राष्ट्रियता' },
   },
   {
     key: 'occupation',

@@ -44,3 +44,22 @@ export function createLocalizedText(getText) {
 export function interpolateText(text, parameters) {
   return createLocalizedText((language) => formatText(text, language, parameters));
 }
+
+/**
+ * @param {Language} language
+ * @returns {boolean} False for Japanese and Chinese, which also use full-width punctuation.
+ */
+export function usesWordSpaces(language) {
+  return language !== 'ja' && language !== 'zh';
+}
+
+/**
+ * Joins `items` with the enumeration comma of `language`.
+ *
+ * @param {string[]} items
+ * @param {Language} language
+ * @returns {string}
+ */
+export function joinList(items, language) {
+  return items.join(usesWordSpaces(language) ? ', ' : '、');
+}

@@ -10,7 +10,7 @@ export const CERTIFICATE_ROLES = {
   child: COMMON_LABELS.child,
   father: COMMON_LABELS.father,
   mother: COMMON_LABELS.mother,
-  subject: { ja: '本人', en: 'Certificate holder', vi: 'Người được xác nhận', zh: '申请人', ne: 'प्रमाणपत्रवाला' },
+  subject: { ja: '本人', en: 'Certificate holder', vi: 'Người được xác nhận', zh: '申请人', ne: 'प्रमाणपत्र वाहक' },
   relative: { ja: '関係者', en: 'Relative', vi: 'Người thân', zh: '关系人', ne: 'नातेदार' },
 };
 

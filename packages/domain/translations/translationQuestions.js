@@ -325,7 +325,7 @@ export const TRANSLATION_QUESTIONS = [
       en: 'Does the translation show the translator’s name and the date?',
       vi: 'Bản dịch có ghi tên người dịch và ngày dịch không?',
       zh: '译文上有译者姓名和日期吗？',
-      ne: 'अनुवादमा अनुवादकको नाम र मिति लेखिएको हो?',
+      ne: 'अनुवादमा अनुवादकको नाम र मिति लेखिएको छ?',
     },
     isVisible: hasScopeValue('translationMethod', 'attached'),
   },

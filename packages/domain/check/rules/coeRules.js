@@ -20,7 +20,7 @@ const TB_CERTIFICATE_AGE_RULE = {
   check: checkTbCertificateAge,
   hasInput: hasAnswer('xrayDate'),
   title: {
-    ja: '結核非発病証明書は有効期間内です',
+    ja: '結核非発病証明書は有効期間内',
     en: 'The TB certificate is still valid',
     vi: 'Giấy chứng nhận không mắc lao còn hiệu lực',
     zh: '结核未发病证明书在有效期内',
@@ -60,7 +60,7 @@ const ENTRY_DATE_RULE = createCaseRule({
   severity: 'warning',
   isTriggered: ({ values, filingDate }) => values.plannedEntryDate < addMonths(filingDate, MIN_PROCESSING_MONTHS),
   title: {
-    ja: '入国予定日まで審査の時間があります',
+    ja: '入国予定日まで審査の時間がある',
     en: 'The planned entry leaves time for a decision',
     vi: 'Ngày dự định nhập cảnh đủ thời gian xét duyệt',
     zh: '预定入境日期留有审查时间',
@@ -98,7 +98,7 @@ const REFUSAL_COUNT_RULE = createCaseRule({
   severity: 'error',
   isTriggered: ({ values }) => Number(values.coeRefusalCount) > Number(values.pastCoeApplicationCount),
   title: {
-    ja: '過去の申請の回数に矛盾はありません',
+    ja: '過去の申請の回数に矛盾はない',
     en: 'The counts of past applications agree',
     vi: 'Số lần xin trước đây khớp nhau',
     zh: '过去的申请次数没有矛盾',
@@ -136,7 +136,7 @@ export const DEPORTATION_RULE = createAnswerRule({
   triggerValue: 'yes',
   severity: 'warning',
   title: {
-    ja: '退去強制・出国命令の経歴はありません',
+    ja: '退去強制・出国命令の経歴はない',
     en: 'No deportation or departure order',
     vi: 'Chưa từng bị trục xuất hay nhận lệnh xuất cảnh',
     zh: '没有被遣返或命令出境的记录',

@@ -82,7 +82,7 @@ export const REQUIRED_FIELDS_RULE = {
         en: 'Add each person in Family.',
         vi: 'Hãy thêm từng người trong mục Gia đình.',
         zh: '请在“家人”中添加。',
-        ne: 'परिवारमा गएर हरेक व्यक्ति थप्नुहोस्।',
+        ne: '“परिवार” मा गएर हरेक व्यक्ति थप्नुहोस्।',
       },
     },
   },
@@ -162,18 +162,18 @@ export const REQUIRED_DOCUMENTS_RULE = {
     },
     document_waived: {
       title: {
-        ja: '理由書で代えます：{name}',
+        ja: '説明書で代えます：{name}',
         en: 'Replaced by a letter: {name}',
         vi: 'Thay bằng bản giải trình: {name}',
         zh: '以说明书代替：{name}',
-        ne: 'पत्रले प्रतिस्थापन: {name}',
+        ne: 'सट्टामा पत्र बुझाइन्छ: {name}',
       },
       reason: {
         ja: '入管から、改めて提出を求められることがあります。',
         en: 'The bureau may still ask for the paper itself.',
         vi: 'Cục vẫn có thể yêu cầu nộp giấy tờ này.',
         zh: '入管局仍可能要求提交该材料。',
-        ne: 'कार्यालयले अझै यही कागजात माग्न सक्छ।',
+        ne: 'अध्यागमनले अझै यही कागजात माग्न सक्छ।',
       },
       remedy: {
         ja: '提出までに入手できたら追加してください。',
@@ -210,7 +210,7 @@ export const HOME_COUNTRY_ADDRESS_RULE = {
     home_address_blank: {
       title: {
         ja: '本国の住所が空欄です',
-        en: 'Home address is blank',
+        en: 'The home-country address is blank',
         vi: 'Địa chỉ ở quê nhà còn trống',
         zh: '本国住址为空',
         ne: 'आफ्नो देशको ठेगाना खाली छ',
@@ -223,7 +223,7 @@ export const HOME_COUNTRY_ADDRESS_RULE = {
         ne: 'फारममा यसको कोठा छ र कर्मचारीले भर्न लगाउन सक्छ।',
       },
       remedy: {
-        ja: '実家など、本国の住所を入力してください。',
+        ja: '実家か、来日前に住んでいた住所を入力してください。',
         en: 'Enter your family’s address, or your last one there.',
         vi: 'Hãy nhập địa chỉ gia đình hoặc nơi ở cuối cùng tại quê nhà.',
         zh: '请填写老家或来日前的住址。',

@@ -29,7 +29,7 @@ export const REGISTRATION_DATES_RULE = {
   check: checkRegistrationDates,
   hasInput: (resolvedCase) => listRegistrationDates(resolvedCase).length > 0,
   title: {
-    ja: '届出日は生年月日と矛盾しません',
+    ja: '届出日は生年月日と矛盾しない',
     en: 'Registration dates fit the date of birth',
     vi: 'Ngày đăng ký phù hợp với ngày sinh',
     zh: '登记日期与出生日期不矛盾',
@@ -69,9 +69,9 @@ export const SEPARATE_ADDRESS_RULE = createCaseRule({
   severity: 'warning',
   isTriggered: ({ values, sponsor }) => Boolean(sponsor?.address) && !isSameAddress(values.address, sponsor.address),
   title: {
-    ja: '扶養者と別居していません',
+    ja: '扶養者と別居していない',
     en: 'You do not live apart from your sponsor',
-    vi: 'Bạn không sống riêng với người bảo lãnh',
+    vi: 'Bạn không sống khác nơi với người bảo lãnh',
     zh: '未与扶养人分居',
     ne: 'तपाईं प्रायोजकबाट छुट्टै बस्नुहुन्न',
   },

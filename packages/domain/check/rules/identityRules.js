@@ -255,7 +255,7 @@ export const OTHER_CASES_RULE = {
   check: checkOtherCases,
   hasInput: (resolvedCase) => listOpenCases(resolvedCase).length > 0,
   title: {
-    ja: '家族の他の手続きと一致',
+    ja: '家族の他の案件と一致',
     en: 'Answers agree with the family’s other cases',
     vi: 'Khớp với các hồ sơ khác của gia đình',
     zh: '与家人的其他申请一致',
@@ -264,18 +264,18 @@ export const OTHER_CASES_RULE = {
   messages: {
     other_case_mismatch: {
       title: {
-        ja: '他の手続きと違います：{name}',
+        ja: '他の案件と違います：{name}',
         en: 'Differs from another case: {name}',
         vi: 'Khác với hồ sơ khác: {name}',
         zh: '与其他申请不一致：{name}',
         ne: 'अर्को आवेदनभन्दा फरक: {name}',
       },
       reason: {
-        ja: '同じ人について、他の手続きでは「{otherValue}」となっています。',
+        ja: '同じ人について、他の案件では「{otherValue}」となっています。',
         en: 'Another open case says “{otherValue}” for the same person.',
         vi: 'Một hồ sơ khác ghi “{otherValue}” cho cùng người này.',
         zh: '另一项申请中同一人填写的是“{otherValue}”。',
-        ne: 'अर्को आवेदनमा यही व्यक्तिको “{otherValue}” लेखिएको छ।',
+        ne: 'अर्को आवेदनमा यही व्यक्तिबारे “{otherValue}” लेखिएको छ।',
       },
       remedy: CORRECT_EITHER_REMEDY,
     },

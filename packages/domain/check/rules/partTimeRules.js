@@ -30,7 +30,7 @@ const WEEKLY_HOURS_RULE = {
   check: checkWeeklyHours,
   hasInput: hasAnswer('weeklyHours'),
   title: {
-    ja: 'アルバイトは週28時間以内です',
+    ja: 'アルバイトは週28時間以内',
     en: 'Part-time work is within 28 hours a week',
     vi: 'Làm thêm không quá 28 giờ mỗi tuần',
     zh: '打工时间在每周28小时以内',
@@ -47,10 +47,10 @@ const WEEKLY_HOURS_RULE = {
       },
       reason: {
         ja: '上限はすべての仕事の合計で週28時間です。留学生は、学校の長期休業中に限り1日8時間まで働けます。',
-        en: 'The limit is 28 hours for all jobs together. Students may work 8 hours a day only in official long holidays.',
-        vi: 'Giới hạn là 28 giờ cho tất cả các việc. Du học sinh chỉ được làm 8 giờ mỗi ngày trong kỳ nghỉ dài.',
-        zh: '上限为所有工作合计28小时。留学生仅在学校长假期间可每天工作8小时。',
-        ne: 'सबै काम जोडेर सीमा 28 घण्टा हो। विद्यार्थीले लामो बिदामा मात्र दिनको 8 घण्टा काम गर्न पाउँछन्।',
+        en: 'The limit is 28 hours a week for all jobs together. Students may work up to 8 hours a day only in their school’s long holidays.',
+        vi: 'Giới hạn là 28 giờ mỗi tuần, tính gộp mọi công việc. Riêng trong kỳ nghỉ dài của trường, du học sinh được làm tối đa 8 giờ mỗi ngày.',
+        zh: '上限为所有工作合计每周28小时。留学生仅在学校长假期间每天最多可工作8小时。',
+        ne: 'सबै काम जोडेर सीमा हप्तामा 28 घण्टा हो। विद्यार्थीले विद्यालयको लामो बिदामा मात्र दिनको 8 घण्टासम्म काम गर्न पाउँछन्।',
       },
       remedy: CONSULT_PROFESSIONAL_REMEDY,
       suggestsProfessional: true,
@@ -65,7 +65,7 @@ const PERMISSION_RULE = createAnswerRule({
   triggerValue: 'no',
   severity: 'warning',
   title: {
-    ja: 'アルバイトの許可を受けています',
+    ja: 'アルバイトの許可を受けている',
     en: 'You hold permission for your part-time work',
     vi: 'Bạn có giấy phép làm thêm',
     zh: '已取得打工许可',
@@ -98,10 +98,10 @@ const PERMISSION_REQUEST_RULE = createCaseRule({
   severity: 'warning',
   isTriggered: ({ values }) => values.hasPartTimeJob === 'yes' && values.isPartTimePermissionRequested === 'no',
   title: {
-    ja: '資格外活動許可の申請漏れはありません',
+    ja: '資格外活動許可の申請漏れはない',
     en: 'No part-time permission is left out',
     vi: 'Không bỏ sót việc xin phép làm thêm',
-    zh: '没有漏报资格外活动许可',
+    zh: '没有遗漏资格外活动许可申请',
     ne: 'पार्ट-टाइम अनुमति माग्न छुटेको छैन',
   },
   message: {
@@ -124,7 +124,7 @@ const PERMISSION_REQUEST_RULE = createCaseRule({
       en: 'Turn this on if you will keep working.',
       vi: 'Hãy bật mục này nếu bạn tiếp tục làm thêm.',
       zh: '如要继续打工，请开启此项。',
-      ne: 'काम जारी राख्ने भए यो खोल्नुहोस्।',
+      ne: 'काम जारी राख्ने भए यो अन गर्नुहोस्।',
     },
   },
 });

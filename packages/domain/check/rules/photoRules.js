@@ -1,5 +1,5 @@
 import { addMonths } from '../../dates/calendarDates.js';
-import { createLocalizedText } from '../../text/localizedText.js';
+import { createLocalizedText, joinList } from '../../text/localizedText.js';
 import { createAnswerRule } from '../ruleFactories.js';
 import { COMMON_DEFECTS_URL, PHOTO_PAGE_URL } from '../sources.js';
 
@@ -71,7 +71,7 @@ export const PHOTO_AGE_RULE = {
         en: 'It must be taken within {monthCount} months before you file.',
         vi: 'Ảnh phải chụp trong vòng {monthCount} tháng trước ngày nộp.',
         zh: '须为提交前{monthCount}个月内拍摄。',
-        ne: 'बुझाउनुभन्दा {monthCount} महिनाभित्र खिचेको हुनुपर्छ।',
+        ne: 'बुझाउनुअघिको {monthCount} महिनाभित्र खिचेको हुनुपर्छ।',
       },
       remedy: NEW_PHOTO_REMEDY,
     },
@@ -165,7 +165,10 @@ function checkScanQuality({ documentSlots }) {
     const qualityIssues = [...new Set(files.flatMap((file) => file.qualityIssues ?? []))];
     if (qualityIssues.length === 0) return [];
     const issueNames = createLocalizedText((language) =>
-      qualityIssues.map((issue) => QUALITY_ISSUE_NAMES[issue][language]).join(', '),
+      joinList(
+        qualityIssues.map((issue) => QUALITY_ISSUE_NAMES[issue][language]),
+        language,
+      ),
     );
     return [{ severity: 'warning', code: 'scan_quality_low', docCode, parameters: { issueNames } }];
   });

@@ -21,7 +21,7 @@ export const APPLICANT_STATUS_RULE = {
     en: 'Your status can use this procedure',
     vi: 'Tư cách của bạn phù hợp với thủ tục này',
     zh: '您的在留资格适用本手续',
-    ne: 'तपाईंको योग्यताले यो प्रक्रिया प्रयोग गर्न मिल्छ',
+    ne: 'यो प्रक्रिया तपाईंको बसोबास योग्यतालाई मिल्छ',
   },
   messages: {
     status_not_eligible: {
@@ -30,7 +30,7 @@ export const APPLICANT_STATUS_RULE = {
         en: 'This procedure is for a different status',
         vi: 'Thủ tục này dành cho tư cách khác',
         zh: '本手续适用于其他在留资格',
-        ne: 'यो प्रक्रिया अर्कै योग्यताका लागि हो',
+        ne: 'यो प्रक्रिया अर्कै बसोबास योग्यताका लागि हो',
       },
       reason: {
         ja: '在留資格ごとに申請書と書類が違います。',
@@ -44,7 +44,7 @@ export const APPLICANT_STATUS_RULE = {
         en: 'Check the status on your card. Then pick the matching procedure, or ask a professional.',
         vi: 'Hãy xem tư cách trên thẻ, rồi chọn thủ tục phù hợp hoặc hỏi chuyên gia.',
         zh: '请核对卡上的在留资格，选择相应手续或咨询专业人士。',
-        ne: 'कार्डको योग्यता हेर्नुहोस्। अनि मिल्ने प्रक्रिया छान्नुहोस् वा विशेषज्ञलाई सोध्नुहोस्।',
+        ne: 'कार्डमा बसोबास योग्यता (STATUS) हेर्नुहोस्। अनि मिल्ने प्रक्रिया छान्नुहोस् वा विशेषज्ञलाई सोध्नुहोस्।',
       },
       suggestsProfessional: true,
     },
@@ -60,8 +60,8 @@ export const CRIMINAL_RECORD_RULE = createAnswerRule({
   title: {
     ja: '処分歴の申告はない',
     en: 'No penalty is declared',
-    vi: 'Không khai tiền án, xử phạt',
-    zh: '未申报处分记录',
+    vi: 'Bạn khai chưa từng bị xử phạt',
+    zh: '您填写了没有处分记录',
     ne: 'कुनै सजाय उल्लेख छैन',
   },
   message: {
@@ -77,7 +77,7 @@ export const CRIMINAL_RECORD_RULE = createAnswerRule({
       en: 'The bureau takes it into account. A false statement can itself count against you.',
       vi: 'Cục sẽ xem xét điều này. Khai sai sự thật có thể gây bất lợi cho bạn.',
       zh: '审查时会予以考虑。虚假填写本身也会带来不利。',
-      ne: 'कार्यालयले यसलाई विचार गर्छ। झुटो विवरण आफैँ हानिकारक हुन सक्छ।',
+      ne: 'निर्णय गर्दा अध्यागमनले यो पनि हेर्छ। झुटो विवरण दिए झन् नराम्रो असर पर्न सक्छ।',
     },
     remedy: CONSULT_PROFESSIONAL_REMEDY,
     suggestsProfessional: true,
@@ -93,7 +93,7 @@ export const ARREARS_RULE = createAnswerRule({
   title: {
     ja: '税・年金・保険に未納はない',
     en: 'Tax, pension and insurance are paid',
-    vi: 'Đã nộp đủ thuế, lương hưu, bảo hiểm',
+    vi: 'Đã đóng đủ thuế, nenkin và bảo hiểm',
     zh: '税款、年金、保险无欠缴',
     ne: 'कर, पेन्सन र बीमा तिरिएको छ',
   },
@@ -108,14 +108,14 @@ export const ARREARS_RULE = createAnswerRule({
     reason: {
       ja: '税金や保険料の未納は、審査で不利になることがあります。',
       en: 'Unpaid tax, pension or insurance can count against an application.',
-      vi: 'Nợ thuế, lương hưu hoặc bảo hiểm có thể gây bất lợi khi xét duyệt.',
+      vi: 'Nợ thuế, nenkin hoặc bảo hiểm có thể gây bất lợi khi xét duyệt.',
       zh: '欠缴税款、年金或保险可能对审查不利。',
       ne: 'नतिरेको कर, पेन्सन वा बीमाले आवेदनमा असर पार्न सक्छ।',
     },
     remedy: {
       ja: 'できれば提出前に納め、行政書士か弁護士に相談してください。',
       en: 'Pay before you file if you can, and talk to a scrivener or lawyer.',
-      vi: 'Hãy nộp đủ trước khi nộp đơn nếu có thể, và hỏi chuyên viên hành chính hoặc luật sư.',
+      vi: 'Nếu có thể, hãy đóng đủ trước khi nộp đơn và hỏi chuyên viên hành chính hoặc luật sư.',
       zh: '请尽量在提交前缴清，并咨询行政书士或律师。',
       ne: 'सके बुझाउनुअघि तिर्नुहोस् र ग्योसेइसोसी वा वकिलसँग सल्लाह गर्नुहोस्।',
     },
@@ -134,7 +134,7 @@ export const BASIS_RULE = createAnswerRule({
     en: 'The basis of your status continues',
     vi: 'Cơ sở của tư cách lưu trú vẫn còn',
     zh: '在留资格的基础仍然存在',
-    ne: 'योग्यताको आधार कायम छ',
+    ne: 'बसोबास योग्यताको आधार कायम छ',
   },
   message: {
     title: {
@@ -156,7 +156,7 @@ export const BASIS_RULE = createAnswerRule({
       en: 'See Change of status on Home, and talk to a scrivener or lawyer.',
       vi: 'Hãy xem mục Đổi tư cách ở Trang chủ và hỏi chuyên viên hành chính hoặc luật sư.',
       zh: '请查看首页的“变更资格”，并咨询行政书士或律师。',
-      ne: 'गृहपृष्ठमा योग्यता परिवर्तन हेर्नुहोस् र ग्योसेइसोसी वा वकिलसँग सल्लाह गर्नुहोस्।',
+      ne: 'होममा “योग्यता परिवर्तन” हेर्नुहोस् र ग्योसेइसोसी वा वकिलसँग सल्लाह गर्नुहोस्।',
     },
     suggestsProfessional: true,
   },
@@ -195,7 +195,7 @@ export const ADDRESS_ON_CARD_RULE = createAnswerRule({
       en: 'Take your card to the city office first and report the move.',
       vi: 'Hãy mang thẻ đến tòa thị chính khai báo trước.',
       zh: '请先带在留卡到市区町村役所申报。',
-      ne: 'पहिले कार्ड लिएर नगरपालिकामा जानकारी दिनुहोस्।',
+      ne: 'पहिले कार्ड लिएर नगर कार्यालयमा बसाइँ सरेको जानकारी दिनुहोस्।',
     },
   },
 });
@@ -211,7 +211,7 @@ export const TEMPORARY_VISITOR_RULE = createCaseRule({
     ja: '短期滞在からの変更ではない',
     en: 'You are not changing from a short stay',
     vi: 'Bạn không đổi từ tư cách lưu trú ngắn hạn',
-    zh: '不是从短期停留变更',
+    zh: '不是从短期滞在变更',
     ne: 'छोटो बसाइबाट परिवर्तन गर्न लागेको होइन',
   },
   message: {
@@ -219,7 +219,7 @@ export const TEMPORARY_VISITOR_RULE = createCaseRule({
       ja: '短期滞在からの変更は例外です',
       en: 'A change from a short stay is an exception',
       vi: 'Đổi từ lưu trú ngắn hạn là ngoại lệ',
-      zh: '从短期停留变更属于例外',
+      zh: '从短期滞在变更属于例外',
       ne: 'छोटो बसाइबाट परिवर्तन अपवादमा मात्र हुन्छ',
     },
     reason: {

@@ -94,7 +94,7 @@ export const FILING_PERIOD_RULE = {
       },
       reason: {
         ja: '不備があっても、直す日が残りません。',
-        en: 'No day is left to mend anything that the counter sends back.',
+        en: 'No day is left to fix anything that the counter sends back.',
         vi: 'Sẽ không còn ngày nào để sửa nếu hồ sơ bị trả lại.',
         zh: '如被退回，将没有时间补正。',
         ne: 'काउन्टरले फिर्ता गरे सच्याउने दिन बाँकी रहँदैन।',
@@ -127,7 +127,7 @@ export const FILING_PERIOD_RULE = {
         en: 'File from that day. For a reason such as childbirth or a long posting, ask the bureau first.',
         vi: 'Hãy nộp từ ngày đó. Nếu sinh con hoặc công tác dài, hãy hỏi Cục trước.',
         zh: '请在该日之后提交。如有生育、长期出差等情况，可先咨询入管局。',
-        ne: 'त्यस दिनदेखि बुझाउनुहोस्। सुत्केरी वा लामो यात्रा जस्तो कारण भए पहिले कार्यालयमा सोध्नुहोस्।',
+        ne: 'त्यस दिनदेखि बुझाउनुहोस्। सुत्केरी वा कामको लामो यात्रा जस्तो कारण भए पहिले अध्यागमनमा सोध्नुहोस्।',
       },
     },
   },
@@ -172,7 +172,7 @@ export const STAY_EXPIRY_RULE = {
         en: 'After the last day, an ordinary application may not be accepted.',
         vi: 'Sau ngày hết hạn, đơn thông thường có thể không được nhận.',
         zh: '届满后，一般申请可能不被受理。',
-        ne: 'अन्तिम दिनपछि सामान्य आवेदन नलिन सक्छ।',
+        ne: 'अन्तिम दिनपछि अध्यागमनले सामान्य आवेदन नलिन सक्छ।',
       },
       remedy: {
         ja: '日付を確認してください。正しければ、今日のうちに行政書士か弁護士に相談してください。',
@@ -262,7 +262,7 @@ export const ORGANIZATION_CHANGE_NOTICE_RULE = {
     ja: '遅れている転職・転校の届出はない',
     en: 'No report of a job or school change is overdue',
     vi: 'Không có khai báo chuyển việc, chuyển trường bị trễ',
-    zh: '没有逾期的转职、转学申报',
+    zh: '没有逾期的换工作、转学申报',
     ne: 'काम वा विद्यालय बदलेको सूचना ढिलो भएको छैन',
   },
   messages: {
@@ -271,14 +271,14 @@ export const ORGANIZATION_CHANGE_NOTICE_RULE = {
         ja: '転職・転校の届出が遅れています',
         en: 'The job or school change is not reported',
         vi: 'Chưa khai báo việc chuyển việc, chuyển trường',
-        zh: '转职或转学尚未申报',
+        zh: '换工作或转学后尚未申报',
         ne: 'काम वा विद्यालय बदलेको जानकारी दिइएको छैन',
       },
       reason: {
         ja: '14日以内（{deadline}まで）に入管へ届け出る義務があります。',
         en: 'It must be reported to immigration within 14 days, by {deadline}.',
-        vi: 'Phải khai báo với Cục trong 14 ngày, tức đến {deadline}.',
-        zh: '须在14天内（{deadline}前）向入管申报。',
+        vi: 'Phải khai báo với Cục trong vòng 14 ngày, chậm nhất là {deadline}.',
+        zh: '须在14天内（最迟{deadline}）向入管申报。',
         ne: '14 दिनभित्र ({deadline} सम्म) अध्यागमनलाई जानकारी दिनुपर्छ।',
       },
       remedy: {

@@ -108,7 +108,7 @@ const TRANSLATED_NAME_REASON = {
   en: 'Family has this person as {expectedName}.',
   vi: 'Trong mục Gia đình, người này là {expectedName}.',
   zh: '“家人”中此人为{expectedName}。',
-  ne: 'परिवारमा यो व्यक्ति {expectedName} हो।',
+  ne: '“परिवार” मा उहाँको नाम {expectedName} छ।',
 };
 const TRANSLATED_NAME_REMEDY = {
   ja: '原本と見比べて、旅券と同じつづりにしてください。',

@@ -150,7 +150,7 @@ export const INCOME_AGAINST_TAX_RULE = {
         ja: '金額を確認してください。転職や休職などの事情があれば、理由書で説明できます。',
         en: 'Check both amounts. If a job change or leave explains it, say so in a reason letter.',
         vi: 'Hãy kiểm tra cả hai số. Nếu do chuyển việc hoặc nghỉ phép, hãy nêu trong thư lý do.',
-        zh: '请核对两个金额。如因跳槽或休假，可在理由书中说明。',
+        zh: '请核对两个金额。如因换工作或休假，可在理由书中说明。',
         ne: 'दुवै रकम जाँच्नुहोस्। काम बदलेको वा बिदाका कारण भए कारण पत्रमा लेख्नुहोस्।',
       },
     },
@@ -176,7 +176,7 @@ export const DUTIES_RULE = createAnswerRule({
       en: 'Your work may not fit this status',
       vi: 'Công việc có thể không phù hợp với tư cách này',
       zh: '工作内容可能不符合该资格',
-      ne: 'काम यो योग्यतासँग नमिल्न सक्छ',
+      ne: 'काम यो बसोबास योग्यतासँग नमिल्न सक्छ',
     },
     reason: {
       ja: '学歴・職歴と関係のない仕事や単純作業は、よくある不許可の理由です。',
@@ -216,7 +216,7 @@ export const CONTRACT_RULE = createAnswerRule({
       en: 'The bureau compares the two.',
       vi: 'Cục sẽ đối chiếu hai giấy tờ này.',
       zh: '入管局会对照两者。',
-      ne: 'कार्यालयले दुवै तुलना गर्छ।',
+      ne: 'अध्यागमनले दुवै तुलना गर्छ।',
     },
     remedy: {
       ja: '回答を直すか、最新の契約書をもらってください。',
@@ -251,8 +251,8 @@ export const WORK_HISTORY_RULE = {
     ja: '職歴に転職が反映されている',
     en: 'Your work history shows the job change',
     vi: 'Quá trình làm việc đã ghi việc chuyển việc',
-    zh: '工作经历已反映转职',
-    ne: 'कामको इतिहासमा काम बदलेको देखिन्छ',
+    zh: '工作经历已体现换工作的情况',
+    ne: 'कामको अनुभवमा काम बदलेको देखिन्छ',
   },
   messages: {
     previous_job_not_ended: {

@@ -28,7 +28,7 @@ export const COE_SIGNATURE = {
   en: 'The relative who files in Japan signs and dates the last applicant’s sheet by hand.',
   vi: 'Người thân nộp hồ sơ tại Nhật ký tay và ghi ngày vào tờ cuối phần người nộp đơn.',
   zh: '由在日本递交申请的亲属在申请人用的最后一页亲笔签名并写日期。',
-  ne: 'जापानमा आवेदन दिने नातेदारले आवेदकको अन्तिम पानामा हातैले सही गरी मिति लेख्नुपर्छ।',
+  ne: 'जापानमा आवेदन दिने नातेदारले आवेदकको अन्तिम पानामा हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
 };
 
 /** @type {DocumentTemplate} */
@@ -108,10 +108,10 @@ export const RETURN_ENVELOPE = {
   sampleImage: 'envelope',
   name: { ja: '返信用封筒', en: 'Return envelope', vi: 'Phong bì hồi âm', zh: '回邮信封', ne: 'जवाफी खाम' },
   hint: {
-    ja: '定形封筒に宛名・宛先を書き、簡易書留分の切手を貼ります。',
+    ja: '定形封筒に自分の住所と氏名を書き、簡易書留分の切手を貼ります。',
     en: 'A standard envelope with your name and address. At the post office, ask for stamps for 簡易書留.',
     vi: 'Phong bì cỡ chuẩn ghi tên và địa chỉ của bạn. Ra bưu điện mua tem gửi 簡易書留.',
-    zh: '在标准信封上写好姓名和地址，贴上简易挂号（簡易書留）所需的邮票。',
+    zh: '在标准信封上写好您的姓名和地址，贴上简易挂号（簡易書留）所需的邮票。',
     ne: 'आफ्नो नाम र ठेगाना लेखेको साधारण खाम। हुलाकमा 簡易書留 को टिकट माग्नुहोस्।',
   },
 };

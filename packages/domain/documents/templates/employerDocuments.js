@@ -128,7 +128,7 @@ export const REPRESENTATIVE_DECLARATION = {
   },
   hint: {
     ja: '勤務先が、入管庁の参考様式に記入します。',
-    en: 'Your employer fills in the agency’s model form.',
+    en: 'Your employer fills in the immigration agency’s model form.',
     vi: 'Công ty điền theo mẫu của Cục Xuất nhập cảnh.',
     zh: '由单位按入管厅的参考格式填写。',
     ne: 'रोजगारदाताले अध्यागमनको नमुना फारम भर्छ।',
@@ -164,7 +164,7 @@ export const EMPLOYMENT_CONTRACT = {
         en: 'Are the company and pay the same as on your form?',
         vi: 'Tên công ty và mức lương có giống trên đơn không?',
         zh: '单位名称和工资与申请表一致吗？',
-        ne: 'कम्पनी र तलब फारममा लेखेकै हो?',
+        ne: 'कम्पनीको नाम र तलब फारमसँग मिल्छ?',
       },
     },
   ],

@@ -78,7 +78,7 @@ export const PASSPORT = {
         en: 'Is the name you entered spelled exactly as in this passport?',
         vi: 'Họ tên bạn nhập có giống hệt trong hộ chiếu không?',
         zh: '您填写的姓名拼写与护照完全一致吗？',
-        ne: 'तपाईंले लेखेको नामको हिज्जे राहदानीकै जस्तो हो?',
+        ne: 'तपाईंले लेखेको नामको हिज्जे राहदानीसँग ठ्याक्कै मिल्छ?',
       },
     },
   ],

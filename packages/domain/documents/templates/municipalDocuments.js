@@ -22,10 +22,10 @@ export const INCOME_AND_PAYMENT_QUESTION = {
   key: 'showsIncomeAndPayment',
   label: {
     ja: '総所得と納税状況の両方が書かれていますか',
-    en: 'Do these pages show both your income and the tax paid?',
+    en: 'Do these pages show both the income and the tax paid?',
     vi: 'Các trang này có ghi cả thu nhập và tình trạng nộp thuế không?',
     zh: '这些页面上是否同时载有收入和纳税情况？',
-    ne: 'यी पानामा आम्दानी र तिरेको कर दुवै देखिएको हो?',
+    ne: 'यी पानामा आम्दानी र तिरेको कर दुवै देखिएको छ?',
   },
   hint: {
     ja: '所得は課税証明書、納税状況は納税証明書に書かれています。',
@@ -43,9 +43,9 @@ export const BLACKED_OUT_QUESTION = {
   label: {
     ja: '基礎年金番号や保険の番号を黒塗りしましたか',
     en: 'Are the pension and insurance numbers blacked out?',
-    vi: 'Bạn đã bôi đen số lương hưu và số bảo hiểm chưa?',
+    vi: 'Bạn đã bôi đen mã số lương hưu (nenkin) và số bảo hiểm chưa?',
     zh: '年金号码和保险号码是否已涂黑？',
-    ne: 'पेन्सन र बीमा नम्बर कालो पारिएको हो?',
+    ne: 'पेन्सन र बीमा नम्बर कालो पारिएको छ?',
   },
 };
 
@@ -70,7 +70,7 @@ export const TAX_CERTIFICATES = {
     en: 'From the city office where you lived on 1 January. One paper is enough if it shows both income and payment.',
     vi: 'Xin tại tòa thị chính nơi bạn sống ngày 1/1. Chỉ cần một tờ nếu có ghi cả thu nhập và việc nộp thuế.',
     zh: '到1月1日所居住地的市区町村役所开具。如一份上同时载有收入和纳税情况，一份即可。',
-    ne: 'जनवरी 1 मा बसेको नगरपालिकाबाट लिनुहोस्। आम्दानी र भुक्तानी दुवै देखिए एउटै पुग्छ।',
+    ne: 'जनवरी 1 मा बसेको ठाउँको नगर कार्यालयबाट लिनुहोस्। आम्दानी र भुक्तानी दुवै देखिए एउटै पुग्छ।',
   },
   questions: [
     INCOME_AND_PAYMENT_QUESTION,
@@ -131,7 +131,7 @@ export const RESIDENT_RECORD = {
     en: 'From your city office. Ask for the whole household, with only My Number left off.',
     vi: 'Xin tại tòa thị chính. Yêu cầu bản có cả hộ, chỉ bỏ My Number.',
     zh: '到市区町村役所开具。需包含全体成员，仅省略个人编号（My Number）。',
-    ne: 'नगरपालिकाबाट लिनुहोस्। माई नम्बरबाहेक सबै विवरण भएको, पूरै घरपरिवारको माग्नुहोस्।',
+    ne: 'नगर कार्यालयबाट लिनुहोस्। माई नम्बरबाहेक सबै विवरण भएको, पूरै घरपरिवारको माग्नुहोस्।',
   },
   questions: [
     {
@@ -142,7 +142,7 @@ export const RESIDENT_RECORD = {
         en: 'Was it issued with a My Number (個人番号) printed on it?',
         vi: 'Giấy có in My Number (個人番号) không?',
         zh: '上面是否印有个人编号（個人番号）？',
-        ne: 'यसमा माई नम्बर (個人番号) छापिएको हो?',
+        ne: 'यसमा माई नम्बर (個人番号) छापिएको छ?',
       },
     },
     {
@@ -153,7 +153,7 @@ export const RESIDENT_RECORD = {
         en: 'Does it list everyone in the household?',
         vi: 'Giấy có ghi đủ mọi người trong hộ không?',
         zh: '是否载有全体家庭成员？',
-        ne: 'यसमा घरका सबै सदस्य लेखिएको हो?',
+        ne: 'यसमा घरका सबै सदस्यको नाम छ?',
       },
     },
   ],

@@ -70,7 +70,7 @@ export const PART_TIME_APPLICATION = {
       en: 'The applicant or legal representative signs and dates the official form by hand.',
       vi: 'Người nộp đơn hoặc người đại diện ký tay và ghi ngày vào mẫu chính thức.',
       zh: '由申请人或法定代理人在官方表格上亲笔签名并写日期。',
-      ne: 'आवेदक वा कानुनी प्रतिनिधिले आधिकारिक फारममा हातैले सही गरी मिति लेख्नुपर्छ।',
+      ne: 'आवेदक वा कानुनी प्रतिनिधिले आधिकारिक फारममा हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
     },
   ],
 };

@@ -75,7 +75,14 @@ const SPONSOR_TAX_CERTIFICATES = {
     en: 'The sponsor’s resident tax certificates',
     vi: 'Giấy chứng nhận thuế cư trú của người bảo lãnh',
     zh: '扶养人的住民税课税及纳税证明',
-    ne: 'प्रायोजकको बासिन्दा करका प्रमाणपत्र',
+    ne: 'प्रायोजकको निवासी कर प्रमाणपत्र',
+  },
+  hint: {
+    ja: '扶養者が1月1日に住んでいた市区町村の役所で取ります。所得と納税状況の両方が載っていれば1通で足ります。',
+    en: 'From the city office where the sponsor lived on 1 January. One paper is enough if it shows both income and payment.',
+    vi: 'Xin tại tòa thị chính nơi người bảo lãnh sống ngày 1/1. Chỉ cần một tờ nếu có ghi cả thu nhập và việc nộp thuế.',
+    zh: '到扶养人1月1日居住地的市区町村役所开具。如一份上同时载有收入和纳税情况，一份即可。',
+    ne: 'प्रायोजक जनवरी 1 मा बसेको ठाउँको नगर कार्यालयबाट लिनुहोस्। आम्दानी र भुक्तानी दुवै देखिए एउटै पुग्छ।',
   },
 };
 

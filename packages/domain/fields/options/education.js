@@ -155,8 +155,8 @@ export const VOCATIONAL_MAJOR_OPTIONS = [
     label: {
       ja: '文化・教養',
       en: 'Culture and liberal arts',
-      vi: 'Văn hóa, giáo dưỡng',
-      zh: '文化、教养',
+      vi: 'Văn hóa, kiến thức đại cương',
+      zh: '文化、通识',
       ne: 'संस्कृति र कला',
     },
   },

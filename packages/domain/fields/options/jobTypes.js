@@ -185,7 +185,7 @@ export const ENGINEER_JOB_TYPE_OPTIONS = [
     label: {
       ja: '接客（販売店）',
       en: 'Customer service: shop',
-      vi: 'Tiếp khách: cửa hàng',
+      vi: 'Phục vụ khách hàng: cửa hàng',
       zh: '接待：商店',
       ne: 'ग्राहक सेवा: पसल',
     },
@@ -195,7 +195,7 @@ export const ENGINEER_JOB_TYPE_OPTIONS = [
     label: {
       ja: '接客（飲食店）',
       en: 'Customer service: restaurant',
-      vi: 'Tiếp khách: nhà hàng',
+      vi: 'Phục vụ khách hàng: nhà hàng',
       zh: '接待：餐饮店',
       ne: 'ग्राहक सेवा: रेस्टुरेन्ट',
     },
@@ -205,7 +205,7 @@ export const ENGINEER_JOB_TYPE_OPTIONS = [
     label: {
       ja: '接客（その他）',
       en: 'Customer service: other',
-      vi: 'Tiếp khách: khác',
+      vi: 'Phục vụ khách hàng: khác',
       zh: '接待：其他',
       ne: 'ग्राहक सेवा: अन्य',
     },

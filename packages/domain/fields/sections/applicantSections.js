@@ -23,7 +23,7 @@ export const MARITAL_STATUS_FIELD = {
   label: { ja: '配偶者の有無', en: 'Marital status', vi: 'Tình trạng hôn nhân', zh: '婚姻状况', ne: 'वैवाहिक स्थिति' },
   options: [
     { value: 'married', label: { ja: '有', en: 'Married', vi: 'Đã kết hôn', zh: '已婚', ne: 'विवाहित' } },
-    { value: 'single', label: { ja: '無', en: 'Single', vi: 'Độc thân', zh: '单身', ne: 'एकल' } },
+    { value: 'single', label: { ja: '無', en: 'Single', vi: 'Độc thân', zh: '单身', ne: 'अविवाहित / एकल' } },
   ],
   getSuggestedValue: suggestMaritalStatus,
 };
@@ -91,9 +91,9 @@ export const CRIMINAL_RECORD_FIELDS = [
     label: {
       ja: '犯罪を理由とする処分を受けたことの有無',
       en: 'Have you ever been penalised for an offence?',
-      vi: 'Bạn đã từng bị xử phạt vì phạm tội chưa?',
+      vi: 'Bạn đã từng bị xử phạt vì phạm pháp chưa?',
       zh: '是否曾因犯罪受过处分？',
-      ne: 'तपाईंले कुनै कसुरमा सजाय पाउनुभएको हो?',
+      ne: 'तपाईंले कुनै कसुरमा सजाय पाउनुभएको छ?',
     },
     hint: {
       ja: '国外での処分や、交通違反による処分も含みます。',

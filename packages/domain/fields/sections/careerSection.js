@@ -26,7 +26,7 @@ export const EDUCATION_LEVEL_FIELD = {
 export const LAST_SCHOOL_NAME_FIELD = {
   key: 'lastSchoolName',
   type: 'text',
-  label: { ja: '学校名', en: 'Name of the school', vi: 'Tên trường', zh: '学校名称', ne: 'विद्यालयको नाम' },
+  label: { ja: '学校名', en: 'Name of the school', vi: 'Tên trường', zh: '学校名称', ne: 'विद्यालय वा कलेजको नाम' },
   hint: {
     ja: '卒業証書のとおりに入力します。',
     en: 'As on your diploma, in Roman letters or Japanese.',
@@ -74,7 +74,7 @@ export const EDUCATION_FIELDS = [
       en: 'Where is that school?',
       vi: 'Trường đó ở đâu?',
       zh: '该学校在哪里？',
-      ne: 'त्यो विद्यालय कहाँ छ?',
+      ne: 'त्यो विद्यालय वा कलेज कहाँ छ?',
     },
     options: [
       { value: 'japan', label: { ja: '本邦', en: 'In Japan', vi: 'Tại Nhật', zh: '日本', ne: 'जापानमा' } },
@@ -125,7 +125,7 @@ const IT_QUALIFICATION_FIELDS = [
       en: 'Do you hold an IT qualification?',
       vi: 'Bạn có chứng chỉ CNTT không?',
       zh: '是否持有信息处理技术资格？',
-      ne: 'तपाईंले आईटी योग्यता परीक्षा पास गर्नुभएको हो?',
+      ne: 'तपाईंले आईटी योग्यता परीक्षा पास गर्नुभएको छ?',
     },
     hint: {
       ja: '情報処理の仕事をする方だけ答えます。',

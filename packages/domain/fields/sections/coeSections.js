@@ -106,7 +106,7 @@ export const ENTRY_HISTORY_SECTION = {
   title: {
     ja: '申請人の経歴',
     en: 'The applicant’s history',
-    vi: 'Lịch sử của người được bảo lãnh',
+    vi: 'Lý lịch của người được bảo lãnh',
     zh: '申请人的经历',
     ne: 'आवेदकको विगत',
   },
@@ -138,7 +138,7 @@ export const ENTRY_HISTORY_SECTION = {
         ja: '旅券の上陸許可の証印を数えます。',
         en: 'Count the landing stickers in their passports.',
         vi: 'Đếm số tem nhập cảnh trong hộ chiếu.',
-        zh: '可数护照上的上陆许可贴纸。',
+        zh: '请数一数护照上“上陸許可”贴纸的张数。',
         ne: 'राहदानीमा टाँसिएका प्रवेश स्टिकर गन्नुहोस्।',
       },
     },

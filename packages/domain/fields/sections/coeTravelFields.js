@@ -62,7 +62,7 @@ export const COE_TRAVEL_FIELDS = [
       en: 'The city of the Japanese embassy or consulate for their home.',
       vi: 'Nơi có đại sứ quán hoặc lãnh sự quán Nhật phụ trách nơi ở.',
       zh: '管辖其住址的日本使领馆所在城市。',
-      ne: 'उहाँको ठेगाना हेर्ने जापानी दूतावास भएको सहर।',
+      ne: 'उहाँ बस्ने क्षेत्र हेर्ने जापानी दूतावास वा वाणिज्य दूतावास भएको सहर।',
     },
   },
   {

@@ -92,7 +92,7 @@ export const EMPLOYER_SECTION = {
             en: '2: withheld ¥10 million or more in payroll tax, or approved for online filing',
             vi: '2: khấu trừ thuế lương từ 10 triệu yên, hoặc được duyệt nộp trực tuyến',
             zh: '2：代扣工资税1,000万日元以上，或已获准在线申请',
-            ne: '2: तलब कर 1 करोड येन वा बढी कटाउने, वा अनलाइन स्वीकृति पाएको',
+            ne: '2: तलब कर 1 करोड येन वा बढी कटाउने, वा अनलाइन आवेदनको स्वीकृति पाएको',
           },
         },
         {
@@ -132,8 +132,8 @@ export const EMPLOYER_SECTION = {
       hint: {
         ja: '会社と仕事の質問を省き、勤務先に渡す用紙と依頼書を作ります。',
         en: 'Skips the company and job questions. You get their sheets and a request in Japanese to hand over.',
-        vi: 'Bỏ qua câu hỏi về công ty và công việc. Bạn sẽ nhận mẫu đơn và thư nhờ bằng tiếng Nhật để đưa cho công ty.',
-        zh: '跳过公司和工作的问题，并生成交给单位的表格和日文委托函。',
+        vi: 'Bỏ qua câu hỏi về công ty và công việc. Bạn sẽ nhận mẫu đơn và thư đề nghị bằng tiếng Nhật để đưa cho công ty.',
+        zh: '跳过公司和工作的问题，并生成交给单位的表格和日文请求函。',
         ne: 'कम्पनी र कामका प्रश्न हट्छन्। कम्पनीलाई दिने फारम र जापानी अनुरोध पत्र तयार हुन्छ।',
       },
     },

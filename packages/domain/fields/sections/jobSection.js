@@ -59,7 +59,7 @@ const CONTRACT_FIELDS = [
     type: 'choice',
     options: PERIOD_OPTIONS,
     isVisible: hasValue('workTerm', 'fixed'),
-    label: { ja: '期間', en: 'Length of the term', vi: 'Độ dài hợp đồng', zh: '期限长度', ne: 'कति अवधि' },
+    label: { ja: '期間', en: 'Length of the term', vi: 'Hợp đồng kéo dài bao lâu?', zh: '期限长度', ne: 'कति अवधि' },
   },
   {
     key: 'employmentStartTiming',
@@ -138,10 +138,10 @@ const PAY_FIELDS = [
   {
     key: 'salaryPeriod',
     type: 'choice',
-    label: { ja: '給与の単位', en: 'Pay is stated per', vi: 'Lương tính theo', zh: '工资单位', ne: 'तलबको आधार' },
+    label: { ja: '給与の単位', en: 'Pay is stated per', vi: 'Lương tính theo', zh: '工资计算单位', ne: 'तलबको आधार' },
     options: [
       { value: 'monthly', label: COMMON_LABELS.perMonth },
-      { value: 'annual', label: { ja: '年額', en: 'Year', vi: 'Năm', zh: '年薪', ne: 'वर्ष' } },
+      { value: 'annual', label: { ja: '年額', en: 'Year', vi: 'Năm', zh: '年', ne: 'वर्ष' } },
     ],
   },
   {
@@ -153,7 +153,7 @@ const PAY_FIELDS = [
       en: 'Pay before tax',
       vi: 'Lương trước thuế',
       zh: '税前工资',
-      ne: 'कर कट्टीअघिको तलब',
+      ne: 'कर कट्नुअघिको तलब',
     },
     hint: {
       ja: '通勤・住宅・扶養などの手当は除きます。契約書で確認できます。',
@@ -187,7 +187,7 @@ const POSITION_FIELDS = [
       en: 'Do you have a title, such as team leader?',
       vi: 'Bạn có chức vụ (ví dụ trưởng nhóm) không?',
       zh: '是否有职务（如主任）？',
-      ne: 'तपाईं टोली नेता जस्तो कुनै पदमा हो?',
+      ne: 'तपाईंको टिम लिडर जस्तो कुनै पद छ?',
     },
   },
   {

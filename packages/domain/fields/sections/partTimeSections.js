@@ -56,7 +56,7 @@ const HOURS_AND_PAY_FIELDS = [
     key: 'payPeriod',
     type: 'choice',
     options: PAY_PERIOD_OPTIONS,
-    label: { ja: '報酬の単位', en: 'Pay is stated per', vi: 'Lương tính theo', zh: '报酬单位', ne: 'तलबको एकाइ' },
+    label: { ja: '報酬の単位', en: 'Pay is stated per', vi: 'Lương tính theo', zh: '报酬计算单位', ne: 'तलबको आधार' },
   },
   {
     key: 'pay',
@@ -230,7 +230,7 @@ export const PART_TIME_PERMISSION_SECTION = {
         ne: 'अहिले जापानमा के गर्नुहुन्छ',
       },
       hint: {
-        ja: '就職活動中の方は「継続就職活動」と入力します。',
+        ja: '留学・家族滞在の方は自動で入ります。就職活動中の方は「継続就職活動」と入力します。',
         en: 'Filled in for students and dependents. If you are job hunting, write 継続就職活動 or “Job hunting”.',
         vi: 'Tự điền cho du học sinh và diện gia đình. Nếu đang tìm việc, ghi 継続就職活動 hoặc “Job hunting”.',
         zh: '留学和家族滞在会自动填写。正在求职的请填“継続就職活動”。',
@@ -263,8 +263,8 @@ export const PART_TIME_PERMISSION_SECTION = {
           ja: '雇用契約期間',
           en: 'Term of the contract',
           vi: 'Thời hạn hợp đồng',
-          zh: '雇佣合同期间',
-          ne: 'करारको अवधि',
+          zh: '合同期限',
+          ne: 'सम्झौताको अवधि',
         },
         options: [
           {

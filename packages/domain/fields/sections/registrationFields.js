@@ -170,7 +170,7 @@ export function createRegistrationFields(event, isVisible = () => true) {
         ja: '証明書を発行した機関を、ローマ字または漢字で入力します。',
         en: 'The office named on the certificate, in Roman letters or kanji.',
         vi: 'Cơ quan ghi trên giấy chứng nhận, viết bằng chữ Latinh hoặc chữ Hán.',
-        zh: '证书上的登记机关，用罗马字或汉字填写。',
+        zh: '证书上的登记机关，用拉丁字母或汉字填写。',
         ne: 'प्रमाणपत्रमा लेखिएको कार्यालय, रोमन अक्षर वा कान्जीमा।',
       },
     },

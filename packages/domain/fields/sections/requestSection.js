@@ -52,7 +52,7 @@ export function createRequestSection({ group, periodMonthCounts, reasonOptions }
           en: 'The bureau may grant a different period.',
           vi: 'Cục có thể cấp thời hạn khác.',
           zh: '审查后获批的期间可能不同。',
-          ne: 'कार्यालयले फरक अवधि दिन सक्छ।',
+          ne: 'अध्यागमनले फरक अवधि दिन सक्छ।',
         },
         getSuggestedValue: ({ applicant }) =>
           periodMonthCounts.map(String).find((value) => value === applicant.periodOfStay),

@@ -19,7 +19,7 @@ export const ADDRESS_ON_CARD_FIELD = {
     en: 'Is your present address on your residence card?',
     vi: 'Địa chỉ hiện tại có ghi trên thẻ cư trú không?',
     zh: '现住址是否已写在在留卡上？',
-    ne: 'अहिलेको ठेगाना रेसिडेन्स कार्डमा लेखिएको हो?',
+    ne: 'अहिलेको ठेगाना रेसिडेन्स कार्डमा लेखिएको छ?',
   },
   hint: {
     ja: '引っ越した後の住所は裏面に書かれます。',
@@ -37,9 +37,9 @@ export const ARREARS_FIELD = {
   label: {
     ja: '税金・年金・健康保険に未納がありますか',
     en: 'Is any tax, pension or health insurance unpaid?',
-    vi: 'Bạn có đang nợ thuế, lương hưu hoặc bảo hiểm y tế không?',
+    vi: 'Bạn có đang nợ thuế, bảo hiểm lương hưu (nenkin) hoặc bảo hiểm y tế không?',
     zh: '是否有未缴的税款、年金或健康保险费？',
-    ne: 'कर, पेन्सन वा स्वास्थ्य बीमा तिर्न बाँकी हो?',
+    ne: 'कर, पेन्सन वा स्वास्थ्य बीमा तिर्न बाँकी छ?',
   },
 };
 
@@ -86,7 +86,7 @@ export function createOrganizationChangeFields(label) {
         en: 'Have you reported it to immigration?',
         vi: 'Bạn đã khai báo với Cục Xuất nhập cảnh chưa?',
         zh: '是否已向入管局申报？',
-        ne: 'अध्यागमनलाई जानकारी दिइसक्नुभएको हो?',
+        ne: 'अध्यागमनलाई जानकारी दिइसक्नुभएको छ?',
       },
     },
   ];
