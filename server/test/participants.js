@@ -92,8 +92,8 @@ export async function createConsentedCase(server, scenarioOptions) {
   return { user, office, threadId, caseId: caseRecord.id, documents: caseRecord.documents };
 }
 
-export async function createSentCase(server) {
-  const fixture = await createConsentedCase(server);
+export async function createSentCase(server, scenarioOptions) {
+  const fixture = await createConsentedCase(server, scenarioOptions);
   const { status, body } = await fixture.user.submitCase(fixture.caseId, fixture.office);
   assert.equal(status, 200, JSON.stringify(body));
   return fixture;

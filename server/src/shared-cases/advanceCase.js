@@ -1,4 +1,5 @@
 import { canTransition } from '@sorotta/domain/cases/caseStates.js';
+import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
 import { ApiError } from '../http/ApiError.js';
 import { insertMessage } from '../messages/queries.js';
@@ -8,7 +9,7 @@ import { publishCaseProgress } from './publishCaseProgress.js';
 import { getSharedCase } from './queries.js';
 
 function assertMilestoneAllowed(sharedCase, { state, occurredOn }, today) {
-  if (!canTransition(sharedCase.state, state, 'staff')) {
+  if (isCaseFinished(sharedCase) || !canTransition(sharedCase.state, state, 'staff')) {
     throw new ApiError(409, 'invalid_transition', `state ${state} cannot follow state ${sharedCase.state}`);
   }
   const earliestDate = sharedCase.milestones.at(-1).occurredOn;

@@ -172,3 +172,13 @@ test('the inbox searches for wildcard characters literally', async () => {
     assert.deepEqual((await office.get(`/shared-cases?search=${encodeURIComponent(search)}`)).body.cases, []);
   }
 });
+
+test('an office records no decision for a notice', async () => {
+  const { office, caseId } = await createSentCase(server, { scenarioName: 'card-job-change' });
+  await recordMilestone(office, caseId, { state: 'received' });
+  assert.equal((await recordMilestone(office, caseId, { state: 'filed' })).state, 'filed');
+
+  const { error } = await recordMilestone(office, caseId, { state: 'decided', outcome: 'granted' });
+
+  assert.equal(error.code, 'invalid_transition');
+});

@@ -12,9 +12,9 @@ import { setUpTestServer } from '../../test/setUpTestServer.js';
 
 const server = setUpTestServer();
 
-async function createCompleteDraft() {
+async function createCompleteDraft(scenarioName) {
   const user = await server.signIn();
-  const { caseRecord } = await seedScenario(server.services, { accountId: user.accountId });
+  const { caseRecord } = await seedScenario(server.services, { accountId: user.accountId, scenarioName });
   return { user, device: createSyncClient(user), caseRecord };
 }
 
@@ -94,4 +94,15 @@ test('keeps the sent snapshot when a case is filed after its applicant was delet
   const { changes } = await user.synchronize({ type: 'deleteMember', memberId }, buildStateMutation(caseId, 'filed'));
 
   assert.deepEqual(changes.cases[0].snapshot, snapshot);
+});
+
+test('takes no decision for a notice', async () => {
+  const { device, caseRecord } = await createCompleteDraft('card-address-notice');
+
+  const outcomes = await device.pushMutations(
+    buildStateMutation(caseRecord.id, 'filed'),
+    buildStateMutation(caseRecord.id, 'decided', { outcome: 'granted' }),
+  );
+
+  assert.deepEqual(outcomes, ['applied', 'invalid_transition']);
 });

@@ -1,4 +1,5 @@
 import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
+import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
@@ -38,7 +39,7 @@ export async function changeCaseState(context, { caseId, state, occurredOn, outc
   if (caseRow.state === state || (state === 'ready' && caseRow.state !== 'draft')) {
     return;
   }
-  if (!canApplicantChangeState(caseRow, state)) {
+  if (isCaseFinished(caseRow) || !canApplicantChangeState(caseRow, state)) {
     throw new MutationRejection('invalid_transition');
   }
   if (state === 'ready') {

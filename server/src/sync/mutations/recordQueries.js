@@ -3,7 +3,8 @@ import { MutationRejection } from './MutationRejection.js';
 
 /**
  * @typedef {import('./types.js').MutationContext} MutationContext
- * @typedef {Pick<import('@sorotta/domain/sync/types.js').SyncedCase, 'state' | 'officeId' | 'milestones'>} CaseRow
+ * @typedef {Pick<import('@sorotta/domain/sync/types.js').SyncedCase, 'procedureCode' | 'state' | 'officeId' | 'milestones'>}
+ *   CaseRow
  */
 
 /**
@@ -12,7 +13,7 @@ import { MutationRejection } from './MutationRejection.js';
  * @returns {Promise<CaseRow | undefined>}
  */
 export function findCase({ transaction, accountId }, caseId) {
-  const sql = 'SELECT state, office_id, milestones FROM cases WHERE account_id = $1 AND id = $2';
+  const sql = 'SELECT procedure_code, state, office_id, milestones FROM cases WHERE account_id = $1 AND id = $2';
   return transaction.queryOne(sql, [accountId, caseId]);
 }
 
