@@ -30,9 +30,12 @@ export function Banner({ title, message, tone = 'info', icon = TONE_ICONS[tone],
   useAnnouncement(ANNOUNCED_ROLES.includes(role) && [title, message].filter(Boolean).join('\n'));
   const isActionInline = !message && !isLargeText;
   const action = actionLabel ? (
-    <Text variant="label" color={color} style={{ textDecorationLine: 'underline' }}>
-      {actionLabel}
-    </Text>
+    <XStack alignItems="center" gap={2}>
+      <Text variant="label" weight="bold" color={color}>
+        {actionLabel}
+      </Text>
+      {!isActionInline && <Icon name="chevron-right" size={16} strokeWidth={2.5} color={color} />}
+    </XStack>
   ) : null;
 
   return (

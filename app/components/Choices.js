@@ -11,7 +11,8 @@ import { Touchable } from './Touchable.js';
 const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 /**
- * @typedef {{ value: string, label: string, japaneseName?: string, hint?: string, searchText?: string }} ChoiceOption
+ * @typedef {{ value: string, label: string, japaneseName?: string, hint?: string, searchText?: string,
+ *   language?: string }} ChoiceOption `language` is that of `label`, where it is not the app's.
  */
 
 /**
@@ -51,10 +52,20 @@ export function SegmentedChoice({ label, options, value, onChange, isDisabled })
  * One radio or checkbox with its text.
  *
  * @param {Parameters<typeof Touchable>[0] & { label: string, japaneseName?: string, hint?: string,
- *   isSelected: boolean, role?: 'radio' | 'checkbox', hasBorder?: boolean }} props
+ *   language?: string, isSelected: boolean, role?: 'radio' | 'checkbox', hasBorder?: boolean }} props
  * @returns {import('react').ReactNode}
  */
-export function ChoiceRow({ label, japaneseName, hint, isSelected, role = 'radio', hasBorder, onPress, ...props }) {
+export function ChoiceRow({
+  label,
+  japaneseName,
+  hint,
+  language,
+  isSelected,
+  role = 'radio',
+  hasBorder,
+  onPress,
+  ...props
+}) {
   const { haptics } = useServices().platform;
   const borderProps = hasBorder && {
     paddingHorizontal: '$md',
@@ -91,8 +102,8 @@ export function ChoiceRow({ label, japaneseName, hint, isSelected, role = 'radio
         {isSelected && <Icon name="check" size={14} strokeWidth={3} color="$onPrimary" />}
       </YStack>
       <YStack flex={1}>
-        <Text>{label}</Text>
-        <JapaneseName>{japaneseName}</JapaneseName>
+        <Text language={language}>{label}</Text>
+        <JapaneseName translatedName={label}>{japaneseName}</JapaneseName>
         {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
       </YStack>
     </Touchable>
@@ -126,7 +137,7 @@ export function SelectButton({ label, valueLabel, japaneseName, hasError, ...pro
     >
       <XStack flex={1} flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="$sm">
         <Text color={valueLabel ? '$color' : '$placeholderText'}>{displayedText}</Text>
-        <JapaneseName>{japaneseName}</JapaneseName>
+        <JapaneseName translatedName={valueLabel}>{japaneseName}</JapaneseName>
       </XStack>
       <Icon name="chevron-down" color="$secondaryText" />
     </Touchable>

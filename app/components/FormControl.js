@@ -43,7 +43,9 @@ export function FormControl({ label, japaneseName, hint, error, isOptional, note
     <YStack gap={6} {...props}>
       <XStack flexWrap="wrap" alignItems="baseline" columnGap="$sm">
         <Text variant="label">{label}</Text>
-        <JapaneseName variant="caption">{japaneseName}</JapaneseName>
+        <JapaneseName variant="caption" translatedName={label}>
+          {japaneseName}
+        </JapaneseName>
         {(isOptional || Boolean(note)) && (
           <Text variant="caption" color={note ? '$info' : undefined} style={{ marginLeft: 'auto' }}>
             {note ?? t('optional')}

@@ -45,7 +45,7 @@ export function ListRow({
         <Text variant={titleVariant} color={titleColor}>
           {title}
         </Text>
-        <JapaneseName>{japaneseName}</JapaneseName>
+        <JapaneseName translatedName={title}>{japaneseName}</JapaneseName>
         {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
         {children}
         {isLargeText && action}

@@ -47,11 +47,11 @@ export function TopBar({ title, isNavy, hasBackButton, columnProps, accessory, c
               )}
               <Text
                 role={title ? 'heading' : undefined}
-
                 variant={hasBackButton ? 'heading' : 'display'}
                 weight={hasBackButton ? 'semibold' : 'bold'}
                 maxFontSizeMultiplier={MAX_TITLE_SCALE}
                 flex={1}
+                style={hasBackButton && { paddingVertical: SPACE.xs }}
               >
                 {title}
               </Text>

@@ -1,5 +1,6 @@
 import { loadAsync } from 'expo-font';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useLanguage } from '../i18n/useLanguage.js';
 import {
   DEVANAGARI_LINE_HEIGHT_RATIO,
@@ -8,6 +9,9 @@ import {
   SYSTEM_FONT_WEIGHTS,
   TEXT_VARIANTS,
 } from './typography.js';
+
+// A phone draws a missing glyph in its system font. A browser needs that font named in the family list.
+const FALLBACK_FAMILY_SUFFIX = Platform.OS === 'web' ? ', System' : '';
 
 const LoadedFamiliesContext = createContext(new Set());
 
@@ -53,7 +57,7 @@ export function useTextStyle({ variant = 'body', weight = TEXT_VARIANTS[variant]
 
   return {
     ...(loadedFamilies.has(fontFamily)
-      ? { fontFamily }
+      ? { fontFamily: fontFamily + FALLBACK_FAMILY_SUFFIX }
       : { fontFamily: 'System', fontWeight: SYSTEM_FONT_WEIGHTS[weight] }),
     fontSize,
     lineHeight: textLanguage === 'ne' ? Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO) : lineHeight,

@@ -40,6 +40,9 @@ export const SYSTEM_FONT_WEIGHTS = { regular: '400', semibold: '600', bold: '700
 /** Devanagari vowel signs extend above and below the line box of Latin text. */
 export const DEVANAGARI_LINE_HEIGHT_RATIO = 1.6;
 
+/** Devanagari letters sit above the centre of their line box by this fraction of the font size. */
+export const DEVANAGARI_OFFSET_RATIO = 0.1;
+
 export const TEXT_VARIANTS = {
   display: { fontSize: 28, lineHeight: 36, weight: 'bold', color: '$color' },
   title: { fontSize: 22, lineHeight: 29, weight: 'bold', color: '$color' },

@@ -82,13 +82,14 @@ export function PickerSheet({ options, selectedValues = [], isMultiple = false, 
     onSelect(value);
   }
 
-  const renderOption = ({ value, label, japaneseName, hint }, key) => (
+  const renderOption = ({ value, label, japaneseName, hint, language }, key) => (
     <ChoiceRow
       key={key}
       role={isMultiple ? 'checkbox' : 'radio'}
       label={label}
       japaneseName={japaneseName}
       hint={hint}
+      language={language}
       isSelected={selectedValues.includes(value)}
       onPress={() => selectOption(value)}
     />

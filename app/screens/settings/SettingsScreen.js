@@ -13,7 +13,7 @@ import { LANGUAGE_NAMES } from '../../i18n/languages.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useSignOut } from './useSignOut.js';
 
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value], language: value }));
 
 function RouteRow({ routeName, ...rowProps }) {
   const navigation = useNavigation();
