@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { describePlan } from '@sorotta/domain/itinerary/describePlan.js';
@@ -13,6 +13,7 @@ import { changeCase, loadScenario } from '../support/scenarios.js';
 
 const NO_BOX_LEFT = 190.4;
 const { caseInput } = await loadScenario('family-visit');
+const { caseInput: separateGuarantorCase } = await loadScenario('family-visit-separate-guarantor');
 
 async function layoutDocument(docCode, changes = {}, input = caseInput) {
   const resolvedCase = resolveCase(changeCase(input, changes));
@@ -100,4 +101,46 @@ test('six visitors take two sheets of the applicant list', async () => {
 
   assert.equal(pages.length, 2);
   assert.match(text, /DANGE/);
+});
+
+describe('with a separate guarantor', () => {
+  async function getText(docCode, answers) {
+    return (await layoutDocument(docCode, { answers }, separateGuarantorCase)).text;
+  }
+
+  test('the guarantee letter names the guarantor and the relationships from his side', async () => {
+    assert.match(
+      await getText('guarantor-letter:ram'),
+      /調理師THAPARAMBAHADUR.*GURUNGDILBAHADURは私の義父、GURUNGMAYAは私の義母です。$/,
+    );
+  });
+
+  test('the invitation letter names the inviter and the relationships from her side', async () => {
+    assert.match(await getText('invitation-letter'), /GURUNGSITA.*GURUNGDILBAHADURは私の父、GURUNGMAYAは私の母です。$/);
+  });
+
+  test('the applicant list gives both relationships', async () => {
+    assert.match(await getText('applicant-list'), /申請人は招へい人の父申請人は身元保証人の義父/);
+  });
+
+  test('the visa form describes the guarantor and then the inviter', async () => {
+    assert.match(
+      await getText('visa-application:dil'),
+      /THAPARAMBAHADUR.*SON-IN-LAWCOOKNEPAL,SKILLEDLABORGURUNGSITA.*DAUGHTER.*NEPAL,DEPENDENT/,
+    );
+  });
+
+  test('the visa form names an unrelated guarantor as an acquaintance', async () => {
+    assert.match(
+      await getText('visa-application:dil', { 'visitors.dil.kinshipToGuarantor': 'acquaintance' }),
+      /ACQUAINTANCECOOK/,
+    );
+  });
+
+  test('the visa form names only the inviter once the visitors pay', async () => {
+    const text = await getText('visa-application:dil', { visitCostPayer: 'visitors' });
+
+    assert.match(text, /DAUGHTER.*SAMEASABOVE/);
+    assert.doesNotMatch(text, /THAPA/);
+  });
 });

@@ -1,5 +1,6 @@
 import { hasValue } from '../../cases/conditions.js';
 import { COMMON_LABELS } from '../../text/commonLabels.js';
+import { ACQUAINTANCE_OPTION } from '../sharedTexts.js';
 
 const SUBMITTER_FIELDS = [
   {
@@ -36,10 +37,7 @@ const SUBMITTER_FIELDS = [
         value: 'relative',
         label: COMMON_LABELS.otherRelative,
       },
-      {
-        value: 'acquaintance',
-        label: { ja: '知人', en: 'Acquaintance', vi: 'Người quen', zh: '熟人', ne: 'चिनजानको व्यक्ति' },
-      },
+      ACQUAINTANCE_OPTION,
       {
         value: 'scrivener',
         label: {

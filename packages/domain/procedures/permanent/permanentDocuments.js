@@ -1,6 +1,7 @@
 import { createApplicationForm } from '../../documents/templates/applicationForm.js';
-import { GUARANTEE_LETTER_NAME, GUARANTOR_SIGNATURE } from '../spouse/answerSheets.js';
+import { GUARANTOR_SIGNATURE } from '../spouse/answerSheets.js';
 import { APPLICANT_ATTACHMENT, BANKBOOK_NAME } from '../spouse/incomeDocuments.js';
+import { GUARANTEE_LETTER_HINT, GUARANTEE_LETTER_NAME } from '../sharedTexts.js';
 import { RELATIVES_LIST_SECTION } from './formSections.js';
 
 /** @typedef {import('../../documents/types.js').DocumentTemplate} DocumentTemplate */
@@ -92,13 +93,7 @@ export const DECLARATION_DOCUMENTS = [
     code: 'guarantee-letter',
     owner: 'sponsor',
     sampleImage: 'signed-declaration',
-    hint: {
-      ja: 'Sorottaが記入します。印刷して、身元保証人に署名してもらいます。',
-      en: 'Sorotta fills it in. Print it and have your guarantor sign.',
-      vi: 'Sorotta sẽ điền. Hãy in ra và nhờ người bảo đảm nhân thân ký.',
-      zh: '由 Sorotta 填写。打印后请担保人签名。',
-      ne: 'Sorotta ले भर्छ। प्रिन्ट गरी जमानीकर्तालाई हस्ताक्षर गराउनुहोस्।',
-    },
+    hint: GUARANTEE_LETTER_HINT,
   },
   {
     code: 'guarantor-identification',

@@ -3,6 +3,7 @@ import { getPrintedValue } from '../../fields/formatValue.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { getPrintedName } from '../../members/memberNames.js';
 import { COMMON_LABELS } from '../../text/commonLabels.js';
+import { GUARANTEE_LETTER_NAME } from '../sharedTexts.js';
 import { COURTSHIP_SECTION } from './questionnaire/courtshipSection.js';
 import { DEPORTATION_SECTION } from './questionnaire/deportationSection.js';
 import { COUPLE_FAMILY_SECTIONS } from './questionnaire/familySections.js';
@@ -80,13 +81,6 @@ export const SPOUSE_QUESTIONNAIRE = {
   ],
 };
 
-export const GUARANTEE_LETTER_NAME = {
-  ja: '身元保証書',
-  en: 'Letter of guarantee',
-  vi: 'Giấy bảo lãnh nhân thân',
-  zh: '身份保证书',
-  ne: 'जमानी पत्र',
-};
 export const GUARANTOR_SIGNATURE = {
   ja: '身元保証人が、身元保証書に氏名と日付を手書きします。',
   en: 'The guarantor writes their name and the date on the letter of guarantee by hand.',

@@ -1,6 +1,8 @@
 import { BASIC_RULES } from '../../check/ruleSets.js';
 import { PLAN_KEY_PREFIX } from '../../itinerary/planAnswers.js';
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
+import { COSTS_SECTION } from './costsSection.js';
+import { GUARANTOR_DOCUMENTS } from './guarantorDocuments.js';
 import { FILING_STEPS, GUIDE_NOTES, VISA_FEES } from './guideText.js';
 import { INVITATION_SECTION } from './invitationSection.js';
 import { INVITER_DOCUMENTS } from './inviterDocuments.js';
@@ -56,12 +58,13 @@ export const FAMILY_VISIT = {
   unlistedAnswerPrefixes: [PLAN_KEY_PREFIX],
   sections: [
     ...INVITER_SECTIONS,
+    COSTS_SECTION,
     VISITORS_SECTION,
     ITINERARY_SECTION,
     TRAVEL_SECTION,
     INVITATION_SECTION,
     FILING_SECTION,
   ],
-  documents: [...VISITOR_DOCUMENTS, ...INVITER_DOCUMENTS],
+  documents: [...VISITOR_DOCUMENTS, ...INVITER_DOCUMENTS, ...GUARANTOR_DOCUMENTS],
   rules: [...BASIC_RULES, ...VISIT_RULES, PLAN_STATE_RULE, PLAN_DAYS_RULE, PLAN_AGREEMENT_RULE],
 };

@@ -53,6 +53,13 @@ export const GUIDE_NOTES = [
     ne: 'यो पति/पत्नी वा रगत वा विवाहको नाताले तीन तहसम्मका नातेदारका लागि हो। बढीमा 90 दिन बस्न पाइन्छ र तलबी काम गर्न पाइँदैन।',
   },
   {
+    ja: '身元保証人は、招へい人と別の人でも構いません。その場合は、その人が身元保証書に署名し、収入の証明を用意します。',
+    en: 'The guarantor can be someone other than the host. That person then signs the letter of guarantee and proves their own income.',
+    vi: 'Người bảo đảm nhân thân có thể không phải là người mời. Khi đó, người này ký giấy bảo lãnh nhân thân và chứng minh thu nhập của mình.',
+    zh: '担保人可以不是邀请人。此时由担保人在身份保证书上签名，并提供本人的收入证明。',
+    ne: 'बोलाउने व्यक्तिबाहेक अरू पनि जमानीकर्ता बन्न सक्नुहुन्छ। त्यसो भए उहाँले नै जमानी पत्रमा हस्ताक्षर गरी आफ्नो आयको प्रमाण दिनुपर्छ।',
+  },
+  {
     ja: 'ベトナム：親族関係の書類は原本を見せて写しを提出します。日本側の書類は写しで足ります。',
     en: 'Vietnam: show the original kinship papers and hand in copies. Copies of the papers from Japan are accepted.',
     vi: 'Việt Nam: xuất trình bản gốc giấy tờ chứng minh quan hệ và nộp bản sao. Giấy tờ phía Nhật được dùng bản sao.',

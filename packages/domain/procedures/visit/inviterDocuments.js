@@ -1,32 +1,18 @@
-import { hasValue } from '../../cases/conditions.js';
 import { createApplicationForm } from '../../documents/templates/applicationForm.js';
 import { PASSPORT, RESIDENCE_CARD } from '../../documents/templates/identityDocuments.js';
 import { CERTIFICATE_MAX_AGE_MONTHS, RESIDENT_RECORD } from '../../documents/templates/municipalDocuments.js';
 import { isJapanese } from '../../members/memberTraits.js';
 import { COMMON_LABELS } from '../../text/commonLabels.js';
+import { GUARANTEE_LETTER_NAME } from '../sharedTexts.js';
 import { DOCUMENTED_PURPOSES } from './invitationSection.js';
-import { getInviter, getInviterValue, listVisitors } from './participants.js';
+import { getInviter, getInviterValue, isInviterGuarantor, listVisitors } from './participants.js';
+import { INVITER_SIGNATURE } from './signatures.js';
 import { IN_CHINA } from './visitorDocuments.js';
 
 const INVITER_CERTIFICATE = { kind: 'attachment', owner: 'sponsor', maxAgeMonths: CERTIFICATE_MAX_AGE_MONTHS };
 
-const DATE_BY_HAND = {
-  ja: '招へい人が、右上の日付を手書きします。',
-  en: 'The host writes the date at the top right. 2027 is 令和9年.',
-  vi: 'Người mời viết tay ngày ở góc trên bên phải. Năm 2027 là 令和9年.',
-  zh: '邀请人在右上角手写日期。2027年是令和9年。',
-  ne: 'बोलाउने व्यक्तिले माथि दायाँ हातैले मिति लेख्नुपर्छ। 2027 भनेको 令和9年 हो।',
-};
-const SIGN_BY_HAND = {
-  ja: '招へい人が、氏名の横に署名します。',
-  en: 'The host signs beside their printed name.',
-  vi: 'Người mời ký bên cạnh họ tên đã in.',
-  zh: '邀请人在姓名旁签名。',
-  ne: 'बोलाउने व्यक्तिले छापिएको नामको छेउमा हस्ताक्षर गर्नुपर्छ।',
-};
-
 const WHEN_INVITER_PAYS = {
-  isVisible: hasValue('visitCostPayer', 'inviter'),
+  isVisible: isInviterGuarantor,
   conditionText: {
     ja: '招へい人が費用を負担する場合',
     en: 'When the host pays',
@@ -59,11 +45,124 @@ function createIdentityCopy(template) {
   };
 }
 
+export const INVITER_GUARANTEE_LETTER = {
+  ...createInviterForm({
+    code: 'visa-guarantee-letter',
+    signatures: [INVITER_SIGNATURE.date, INVITER_SIGNATURE.name],
+    name: GUARANTEE_LETTER_NAME,
+  }),
+  ...WHEN_INVITER_PAYS,
+};
+
+export const INVITER_INCOME_PROOF = {
+  ...INVITER_CERTIFICATE,
+  ...WHEN_INVITER_PAYS,
+  code: 'guarantor-funds',
+  preparedBy: 'municipality',
+  sampleImage: 'tax-certificate',
+  name: {
+    ja: '課税（所得）証明書',
+    en: 'Proof of the host’s income',
+    vi: 'Chứng minh thu nhập của người mời',
+    zh: '邀请人的收入证明',
+    ne: 'बोलाउने व्यक्तिको आयको प्रमाण',
+  },
+  hint: {
+    ja: '直近の総所得が分かるものです。源泉徴収票は使えません。',
+    en: 'It must show the latest total income. A withholding slip (源泉徴収票) is not accepted.',
+    vi: 'Phải ghi tổng thu nhập gần nhất. Không chấp nhận phiếu khấu trừ thuế (源泉徴収票).',
+    zh: '须载有最近的总收入。源泉征收票不可用。',
+    ne: 'पछिल्लो कुल आय देखिनुपर्छ। कर कट्टी पर्ची (源泉徴収票) मान्य हुँदैन।',
+  },
+  alternatives: [
+    {
+      ja: '課税（所得）証明書',
+      en: 'Income certificate from the city office',
+      vi: 'Giấy chứng nhận thu nhập của tòa thị chính',
+      zh: '市区町村的课税（所得）证明书',
+      ne: 'नगर कार्यालयको आय प्रमाणपत्र',
+    },
+    {
+      ja: '納税証明書（様式その2）',
+      en: 'Tax certificate No. 2 from the tax office',
+      vi: 'Giấy chứng nhận nộp thuế mẫu số 2 của sở thuế',
+      zh: '税务署的纳税证明书（样式2）',
+      ne: 'कर कार्यालयको कर प्रमाणपत्र नं. 2',
+    },
+    {
+      ja: '預金残高証明書',
+      en: 'Bank balance certificate',
+      vi: 'Giấy xác nhận số dư ngân hàng',
+      zh: '存款余额证明',
+      ne: 'बैंक मौज्दात प्रमाणपत्र',
+    },
+  ],
+};
+
+export const INVITER_RESIDENT_RECORD = {
+  ...RESIDENT_RECORD,
+  code: 'inviter-resident-record',
+  owner: 'sponsor',
+  isVisible: (context) => WHEN_INVITER_PAYS.isVisible(context) || IN_CHINA.isVisible(context),
+  conditionText: {
+    ja: '招へい人が費用を負担する場合、または中国で申請する場合',
+    en: 'When the host pays, or when applying in China',
+    vi: 'Khi người mời trả chi phí, hoặc nộp tại Trung Quốc',
+    zh: '邀请人承担费用或在中国申请时',
+    ne: 'बोलाउने व्यक्तिले खर्च बेहोर्दा वा चीनमा आवेदन दिँदा',
+  },
+  hint: {
+    ja: '世帯全員分で続柄があり、マイナンバーと住民票コードだけを省いたものです。',
+    en: 'For the whole household, with relationships. Leave off only My Number and the resident record code.',
+    vi: 'Của cả hộ, có ghi quan hệ. Chỉ bỏ My Number và mã phiếu cư dân.',
+    zh: '须为全户并载有亲属关系，仅省略个人编号和住民票代码。',
+    ne: 'नातासहित पूरै परिवारको। माइ नम्बर र बासिन्दा कोड मात्र हटाउनुहोस्।',
+  },
+};
+
+export const INVITER_CARD_COPY = createIdentityCopy({
+  ...RESIDENCE_CARD,
+  code: 'inviter-residence-card',
+  name: {
+    ja: '招へい人の在留カードの写し',
+    en: 'Host’s residence card',
+    vi: 'Thẻ cư trú của người mời',
+    zh: '邀请人的在留卡',
+    ne: 'बोलाउने व्यक्तिको रेसिडेन्स कार्ड',
+  },
+  hint: {
+    ja: '表と裏の両面の写しです。',
+    en: 'A copy of the front and the back.',
+    vi: 'Bản sao cả mặt trước và mặt sau.',
+    zh: '正反两面的复印件。',
+    ne: 'अगाडि र पछाडि दुवैतिरको प्रतिलिपि।',
+  },
+});
+
+export const INVITER_PASSPORT_COPY = createIdentityCopy({
+  ...PASSPORT,
+  code: 'inviter-passport',
+  name: {
+    ja: '招へい人の旅券の写し',
+    en: 'Host’s passport',
+    vi: 'Hộ chiếu của người mời',
+    zh: '邀请人的护照',
+    ne: 'बोलाउने व्यक्तिको राहदानी',
+  },
+  hint: {
+    ja: '顔写真のあるページの写しです。',
+    en: 'A copy of the page with the photo.',
+    vi: 'Bản sao trang có ảnh.',
+    zh: '有照片一页的复印件。',
+    ne: 'फोटो भएको पानाको प्रतिलिपि।',
+  },
+});
+
 /** @type {import('../../documents/types.js').DocumentTemplate[]} */
 export const INVITER_DOCUMENTS = [
   createInviterForm({
     code: 'invitation-letter',
-    signatures: [DATE_BY_HAND, SIGN_BY_HAND],
+    signatures: [INVITER_SIGNATURE.date, INVITER_SIGNATURE.name],
     name: { ja: '招へい理由書', en: 'Invitation letter', vi: 'Giấy lý do mời', zh: '邀请理由书', ne: 'निमन्त्रणा पत्र' },
   }),
   {
@@ -98,7 +197,7 @@ export const INVITER_DOCUMENTS = [
   {
     ...createInviterForm({
       code: 'applicant-list',
-      signatures: [DATE_BY_HAND],
+      signatures: [INVITER_SIGNATURE.date],
       name: {
         ja: '申請人名簿',
         en: 'List of applicants',
@@ -118,7 +217,7 @@ export const INVITER_DOCUMENTS = [
   },
   createInviterForm({
     code: 'schedule-of-stay',
-    signatures: [DATE_BY_HAND],
+    signatures: [INVITER_SIGNATURE.date],
     name: {
       ja: '滞在予定表',
       en: 'Schedule of stay',
@@ -127,78 +226,9 @@ export const INVITER_DOCUMENTS = [
       ne: 'बसाइको कार्यतालिका',
     },
   }),
-  {
-    ...createInviterForm({
-      code: 'visa-guarantee-letter',
-      signatures: [DATE_BY_HAND, SIGN_BY_HAND],
-      name: { ja: '身元保証書', en: 'Guarantee letter', vi: 'Giấy bảo lãnh', zh: '身份保证书', ne: 'जमानी पत्र' },
-    }),
-    ...WHEN_INVITER_PAYS,
-  },
-  {
-    ...INVITER_CERTIFICATE,
-    ...WHEN_INVITER_PAYS,
-    code: 'guarantor-funds',
-    preparedBy: 'municipality',
-    sampleImage: 'tax-certificate',
-    name: {
-      ja: '課税（所得）証明書',
-      en: 'Proof of the host’s income',
-      vi: 'Chứng minh thu nhập của người mời',
-      zh: '邀请人的收入证明',
-      ne: 'बोलाउने व्यक्तिको आयको प्रमाण',
-    },
-    hint: {
-      ja: '直近の総所得が分かるものです。源泉徴収票は使えません。',
-      en: 'It must show the latest total income. A withholding slip (源泉徴収票) is not accepted.',
-      vi: 'Phải ghi tổng thu nhập gần nhất. Không chấp nhận phiếu khấu trừ thuế (源泉徴収票).',
-      zh: '须载有最近的总收入。源泉征收票不可用。',
-      ne: 'पछिल्लो कुल आय देखिनुपर्छ। कर कट्टी पर्ची (源泉徴収票) मान्य हुँदैन।',
-    },
-    alternatives: [
-      {
-        ja: '課税（所得）証明書',
-        en: 'Income certificate from the city office',
-        vi: 'Giấy chứng nhận thu nhập của tòa thị chính',
-        zh: '市区町村的课税（所得）证明书',
-        ne: 'नगर कार्यालयको आय प्रमाणपत्र',
-      },
-      {
-        ja: '納税証明書（様式その2）',
-        en: 'Tax certificate No. 2 from the tax office',
-        vi: 'Giấy chứng nhận nộp thuế mẫu số 2 của sở thuế',
-        zh: '税务署的纳税证明书（样式2）',
-        ne: 'कर कार्यालयको कर प्रमाणपत्र नं. 2',
-      },
-      {
-        ja: '預金残高証明書',
-        en: 'Bank balance certificate',
-        vi: 'Giấy xác nhận số dư ngân hàng',
-        zh: '存款余额证明',
-        ne: 'बैंक मौज्दात प्रमाणपत्र',
-      },
-    ],
-  },
-  {
-    ...RESIDENT_RECORD,
-    code: 'inviter-resident-record',
-    owner: 'sponsor',
-    isVisible: (context) => WHEN_INVITER_PAYS.isVisible(context) || IN_CHINA.isVisible(context),
-    conditionText: {
-      ja: '招へい人が費用を負担する場合、または中国で申請する場合',
-      en: 'When the host pays, or when applying in China',
-      vi: 'Khi người mời trả chi phí, hoặc nộp tại Trung Quốc',
-      zh: '邀请人承担费用或在中国申请时',
-      ne: 'बोलाउने व्यक्तिले खर्च बेहोर्दा वा चीनमा आवेदन दिँदा',
-    },
-    hint: {
-      ja: '世帯全員分で続柄があり、マイナンバーと住民票コードだけを省いたものです。',
-      en: 'For the whole household, with relationships. Leave off only My Number and the resident record code.',
-      vi: 'Của cả hộ, có ghi quan hệ. Chỉ bỏ My Number và mã phiếu cư dân.',
-      zh: '须为全户并载有亲属关系，仅省略个人编号和住民票代码。',
-      ne: 'नातासहित पूरै परिवारको। माइ नम्बर र बासिन्दा कोड मात्र हटाउनुहोस्।',
-    },
-  },
+  INVITER_GUARANTEE_LETTER,
+  INVITER_INCOME_PROOF,
+  INVITER_RESIDENT_RECORD,
   {
     ...INVITER_CERTIFICATE,
     ...IN_CHINA,
@@ -242,40 +272,6 @@ export const INVITER_DOCUMENTS = [
       ne: 'स्थायी दर्ता भएको नगरपालिकाले दिने पूरा प्रतिलिपि।',
     },
   },
-  createIdentityCopy({
-    ...RESIDENCE_CARD,
-    code: 'inviter-residence-card',
-    name: {
-      ja: '招へい人の在留カードの写し',
-      en: 'Host’s residence card',
-      vi: 'Thẻ cư trú của người mời',
-      zh: '邀请人的在留卡',
-      ne: 'बोलाउने व्यक्तिको रेसिडेन्स कार्ड',
-    },
-    hint: {
-      ja: '表と裏の両面の写しです。',
-      en: 'A copy of the front and the back.',
-      vi: 'Bản sao cả mặt trước và mặt sau.',
-      zh: '正反两面的复印件。',
-      ne: 'अगाडि र पछाडि दुवैतिरको प्रतिलिपि।',
-    },
-  }),
-  createIdentityCopy({
-    ...PASSPORT,
-    code: 'inviter-passport',
-    name: {
-      ja: '招へい人の旅券の写し',
-      en: 'Host’s passport',
-      vi: 'Hộ chiếu của người mời',
-      zh: '邀请人的护照',
-      ne: 'बोलाउने व्यक्तिको राहदानी',
-    },
-    hint: {
-      ja: '顔写真のあるページの写しです。',
-      en: 'A copy of the page with the photo.',
-      vi: 'Bản sao trang có ảnh.',
-      zh: '有照片一页的复印件。',
-      ne: 'फोटो भएको पानाको प्रतिलिपि।',
-    },
-  }),
+  INVITER_CARD_COPY,
+  INVITER_PASSPORT_COPY,
 ];

@@ -9,6 +9,14 @@ import { isInviter } from './participants.js';
 const isApplicantInviter = ({ applicant }) => isInviter(applicant);
 const isSponsorInviter = ({ applicant }) => !isInviter(applicant);
 
+export const INVITER_LABEL = {
+  ja: '招へい人',
+  en: 'The host in Japan',
+  vi: 'Người mời tại Nhật',
+  zh: '在日邀请人',
+  ne: 'जापानमा बोलाउने व्यक्ति',
+};
+
 const JAPANESE_SPOUSE_FIELD = {
   ...CHECK_QUESTION,
   key: 'hasJapaneseSpouse',
@@ -23,15 +31,23 @@ const JAPANESE_SPOUSE_FIELD = {
   getSuggestedValue: ({ person, family }) => (isJapanese(findSpouse(person, family)) ? 'yes' : 'no'),
 };
 
+/** What the forms ask about both the inviter and the guarantor. */
+export const RESIDENT_FIELDS = [
+  MEMBER_FIELDS.familyName,
+  MEMBER_FIELDS.givenName,
+  MEMBER_FIELDS.nameKanji,
+  MEMBER_FIELDS.birthDate,
+  MEMBER_FIELDS.sex,
+  MEMBER_FIELDS.nationality,
+  MEMBER_FIELDS.status,
+  MEMBER_FIELDS.occupation,
+  ...HOME_ADDRESS_FIELDS,
+  MEMBER_FIELDS.phone,
+];
+
 const INVITER_DETAILS = {
   icon: 'home',
-  title: {
-    ja: '招へい人',
-    en: 'The host in Japan',
-    vi: 'Người mời tại Nhật',
-    zh: '在日邀请人',
-    ne: 'जापानमा बोलाउने व्यक्ति',
-  },
+  title: INVITER_LABEL,
   summary: {
     ja: '氏名・住所・在留資格',
     en: 'Name, address, status',
@@ -39,19 +55,7 @@ const INVITER_DETAILS = {
     zh: '姓名、住址、在留资格',
     ne: 'नाम, ठेगाना, बसोबास योग्यता',
   },
-  fields: [
-    MEMBER_FIELDS.familyName,
-    MEMBER_FIELDS.givenName,
-    MEMBER_FIELDS.nameKanji,
-    MEMBER_FIELDS.birthDate,
-    MEMBER_FIELDS.sex,
-    MEMBER_FIELDS.nationality,
-    MEMBER_FIELDS.status,
-    MEMBER_FIELDS.occupation,
-    ...HOME_ADDRESS_FIELDS,
-    MEMBER_FIELDS.phone,
-    JAPANESE_SPOUSE_FIELD,
-  ],
+  fields: [...RESIDENT_FIELDS, JAPANESE_SPOUSE_FIELD],
 };
 
 /** @type {import('../../fields/types.js').Section[]} */

@@ -1,4 +1,6 @@
 // A visit case belongs either to the resident who invites, or to a relative, with that resident as the sponsor.
+// The guarantor is the inviter, unless the case names a separate one.
+import { hasValue } from '../../cases/conditions.js';
 import { SPONSOR_PREFIX } from '../../cases/knownFacts.js';
 import { isJapanese, livesInJapan } from '../../members/memberTraits.js';
 
@@ -8,6 +10,10 @@ import { isJapanese, livesInJapan } from '../../members/memberTraits.js';
  */
 
 export const VISITORS_KEY = 'visitors';
+export const GUARANTORS_KEY = 'guarantors';
+
+export const isInviterGuarantor = hasValue('visitCostPayer', 'inviter');
+export const hasSeparateGuarantor = hasValue('visitCostPayer', 'separateGuarantor');
 
 /**
  * @param {Member} applicant The member whom the case belongs to.
@@ -44,12 +50,30 @@ export function getInviterValue(context, key) {
 
 /**
  * @param {CaseContext} context
+ * @returns {Member | undefined} The guarantor who is not the inviter, once one is chosen.
+ */
+export function findSeparateGuarantor({ family, values }) {
+  return family.find(({ id }) => id === values.guarantorMemberId);
+}
+
+/**
+ * @param {CaseContext} context
+ * @returns {string} The prefix of the guarantor's fieldKeys. It matches no field until a separate guarantor is chosen.
+ */
+export function getGuarantorPrefix(context) {
+  return hasSeparateGuarantor(context)
+    ? `${GUARANTORS_KEY}.${context.values.guarantorMemberId ?? ''}.`
+    : getInviterPrefix(context);
+}
+
+/**
+ * @param {CaseContext} context
  * @returns {Member[]} The members who could need a visa: foreign nationals who live abroad or have no status.
  */
 export function listVisitorCandidates(context) {
-  const inviter = getInviter(context);
+  const residentIds = [getInviter(context)?.id, context.values.guarantorMemberId];
   return [context.applicant, ...context.family].filter(
-    (member) => member.id !== inviter?.id && !isJapanese(member) && (!livesInJapan(member) || !member.status),
+    (member) => !residentIds.includes(member.id) && !isJapanese(member) && (!livesInJapan(member) || !member.status),
   );
 }
 

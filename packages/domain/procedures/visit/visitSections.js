@@ -89,11 +89,11 @@ export const TRAVEL_SECTION = {
   icon: 'plane-landing',
   title: { ja: '渡航の予定', en: 'The journey', vi: 'Chuyến đi', zh: '行程信息', ne: 'यात्रा' },
   summary: {
-    ja: '申請先・日程・費用',
-    en: 'Where they apply, dates, costs',
-    vi: 'Nơi nộp, ngày đi, chi phí',
-    zh: '申请地点、日期、费用',
-    ne: 'आवेदन दिने ठाउँ, मिति, खर्च',
+    ja: '申請先・日程・航空会社',
+    en: 'Where they apply, dates, airline',
+    vi: 'Nơi nộp, ngày đi, hãng bay',
+    zh: '申请地点、日期、航空公司',
+    ne: 'आवेदन दिने ठाउँ, मिति, एयरलाइन्स',
   },
   fields: [
     {
@@ -166,49 +166,6 @@ export const TRAVEL_SECTION = {
         zh: '预定乘坐的航空公司',
         ne: 'चढ्ने योजना भएको एयरलाइन्स',
       },
-    },
-    {
-      key: 'visitCostPayer',
-      type: 'choice',
-      isPrinted: false,
-      isCaseSpecific: true,
-      getSuggestedValue: () => 'inviter',
-      label: {
-        ja: '渡航費用を負担する人',
-        en: 'Who pays for the visit?',
-        vi: 'Ai trả chi phí chuyến đi?',
-        zh: '由谁承担费用？',
-        ne: 'भ्रमणको खर्च कसले बेहोर्छ?',
-      },
-      options: [
-        {
-          value: 'inviter',
-          label: {
-            ja: '招へい人',
-            en: 'The host in Japan',
-            vi: 'Người mời tại Nhật',
-            zh: '在日邀请人',
-            ne: 'जापानमा बोलाउने व्यक्ति',
-          },
-          hint: {
-            ja: '身元保証人として、滞在費、帰国旅費、法令の遵守を保証します。',
-            en: 'As guarantor, they vouch for living costs, the return fare and obedience to the law.',
-            vi: 'Là người bảo lãnh chi phí lưu trú, vé về nước và việc tuân thủ pháp luật.',
-            zh: '作为担保人，保证停留费用、回国旅费及遵守法律。',
-            ne: 'जमानी भएर बसाइ खर्च, फिर्ती भाडा र कानुन पालनाको जिम्मा लिनुहुन्छ।',
-          },
-        },
-        {
-          value: 'visitors',
-          label: {
-            ja: '申請人本人',
-            en: 'The visitors themselves',
-            vi: 'Người sang thăm tự trả',
-            zh: '来访者本人',
-            ne: 'पाहुना आफैँ',
-          },
-        },
-      ],
     },
   ],
 };

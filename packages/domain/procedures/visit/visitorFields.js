@@ -2,7 +2,8 @@ import { KINSHIP_OPTIONS } from '../../fields/options/kinships.js';
 import { BIRTHPLACE_FIELD, MARITAL_STATUS_FIELD } from '../../fields/sections/applicantSections.js';
 import { inferKinship } from '../../members/kinship.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
-import { getInviter } from './participants.js';
+import { ACQUAINTANCE_OPTION } from '../sharedTexts.js';
+import { findSeparateGuarantor, getInviter } from './participants.js';
 
 const OCCUPATIONS_WITHOUT_EMPLOYER = ['housewife', 'househusband', 'pensioner', 'preschooler', 'unemployed'];
 const OCCUPATIONS_WITH_OPTIONAL_EMPLOYER = ['selfEmployed', 'farmer', 'fisher', 'student'];
@@ -19,6 +20,12 @@ const EMPLOYER_CONDITIONS = {
   isVisible: ({ scopeValues: { occupation } }) => Boolean(occupation) && isWorkingOccupation(occupation),
   isRequired: ({ scopeValues: { occupation } }) => !OCCUPATIONS_WITH_OPTIONAL_EMPLOYER.includes(occupation),
 };
+
+/** A guarantor, unlike an inviter, need not be related to the visitors. */
+const GUARANTOR_KINSHIP_OPTIONS = [
+  ...KINSHIP_OPTIONS.filter(({ value }) => value !== 'cohabitant'),
+  ACQUAINTANCE_OPTION,
+];
 
 const IDENTITY_FIELDS = [
   MEMBER_FIELDS.familyName,
@@ -49,6 +56,21 @@ const IDENTITY_FIELDS = [
     },
     getSuggestedValue: (context) =>
       getInviter(context) ? inferKinship(getInviter(context), context.person) : undefined,
+  },
+  {
+    key: 'kinshipToGuarantor',
+    type: 'choice',
+    options: GUARANTOR_KINSHIP_OPTIONS,
+    isCaseSpecific: true,
+    label: {
+      ja: '身元保証人との続柄',
+      en: 'Relationship to the guarantor',
+      vi: 'Quan hệ với người bảo đảm nhân thân',
+      zh: '与担保人的关系',
+      ne: 'जमानीकर्तासँगको नाता',
+    },
+    isVisible: (context) => Boolean(findSeparateGuarantor(context)),
+    getSuggestedValue: (context) => inferKinship(findSeparateGuarantor(context), context.person),
   },
   MEMBER_FIELDS.sex,
   MEMBER_FIELDS.birthDate,

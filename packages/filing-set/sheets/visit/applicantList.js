@@ -1,3 +1,5 @@
+import { isInviterGuarantor } from '@sorotta/domain/procedures/visit/participants.js';
+
 import { AGE, PASSPORT_NAME } from './personSources.js';
 
 function getInviterKinshipText(visitor) {
@@ -6,7 +8,11 @@ function getInviterKinshipText(visitor) {
 }
 
 function getGuarantorKinshipText(visitor) {
-  return visitor.createScopedReader('').getValue('visitCostPayer') === 'inviter' ? '同上' : '';
+  if (isInviterGuarantor(visitor.resolvedCase)) {
+    return '同上';
+  }
+  const kinship = visitor.getText('kinshipToGuarantor');
+  return kinship && `申請人は身元保証人の${kinship}`;
 }
 
 const VISITOR_ITEMS = [

@@ -1,13 +1,9 @@
 // The visa application is an English form, so its choices and dates do not print in Japanese.
 import { getSelectedOptions } from '@sorotta/domain/fields/formatValue.js';
-import { getInviterPrefix } from '@sorotta/domain/procedures/visit/participants.js';
 
-/**
- * @typedef {import('../../layout/createAnswerReader.js').AnswerReader} AnswerReader
- * @typedef {import('../types.js').ItemSource} ItemSource
- */
+/** @typedef {import('../types.js').ItemSource} ItemSource */
 
-/** What the inviter is to a visitor, by what the visitor is to the inviter. */
+/** What the inviter or guarantor is to a visitor, by what the visitor is to them. */
 const INVERSE_KINSHIPS = [
   { kinships: ['father', 'mother'], male: 'SON', female: 'DAUGHTER' },
   { kinships: ['child'], male: 'FATHER', female: 'MOTHER' },
@@ -23,6 +19,7 @@ const INVERSE_KINSHIPS = [
   { kinships: ['cousin'], male: 'COUSIN', female: 'COUSIN' },
   { kinships: ['otherRelative'], male: 'RELATIVE', female: 'RELATIVE' },
   { kinships: ['cohabitant'], male: 'HOUSEMATE', female: 'HOUSEMATE' },
+  { kinships: ['acquaintance'], male: 'ACQUAINTANCE', female: 'ACQUAINTANCE' },
 ];
 
 function getEnglishLabel(answers, key) {
@@ -54,11 +51,10 @@ export function selectDayFirstDate(fieldKey) {
 }
 
 /**
- * @param {AnswerReader} visitor
- * @returns {string | undefined}
+ * @param {string | undefined} kinship What a visitor is to the inviter or guarantor.
+ * @param {string | undefined} residentSex The sex of that inviter or guarantor.
+ * @returns {string | undefined} What they are to the visitor.
  */
-export function getInviterRelationship(visitor) {
-  const kinship = visitor.getValue('kinshipToInviter');
-  const inviterSex = visitor.createScopedReader(getInviterPrefix(visitor.resolvedCase)).getValue('sex');
-  return INVERSE_KINSHIPS.find(({ kinships }) => kinships.includes(kinship))?.[inviterSex];
+export function getInverseKinshipText(kinship, residentSex) {
+  return INVERSE_KINSHIPS.find(({ kinships }) => kinships.includes(kinship))?.[residentSex];
 }

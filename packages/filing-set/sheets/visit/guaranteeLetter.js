@@ -2,11 +2,12 @@ import { selectDatePart } from '../answerTexts.js';
 import {
   AGE,
   FULL_NAME,
+  getGuarantorKinshipKey,
   getRelationshipText,
   MISSION_LOCATION,
   MISSION_TYPE,
   OF_FIRST_VISITOR,
-  OF_INVITER,
+  OF_GUARANTOR,
   OTHER_VISITOR_COUNT,
   PASSPORT_NAME,
   POSTAL_CODE_END,
@@ -228,7 +229,7 @@ const GUARANTOR_ITEMS = [
     ja: { text: 'Ｆ Ａ Ｘ 番 号', x: 28.5, y: 196.8, right: 55.5 },
     line: { left: 62.5, right: 171.1, y: 198.6 },
   },
-].map((item) => ({ ...item, ...OF_INVITER }));
+].map((item) => ({ ...item, ...OF_GUARANTOR }));
 
 /** @type {import('../types.js').Sheet} */
 export const GUARANTEE_LETTER = {
@@ -270,7 +271,7 @@ export const GUARANTEE_LETTER = {
       type: 'textLine',
       fieldKey: 'visitors',
       label: '申請人との関係',
-      getText: getRelationshipText,
+      getText: (answers) => getRelationshipText(answers, getGuarantorKinshipKey(answers)),
       ja: { text: '申請人との関係', x: 28.5, y: 203, right: 57.6 },
       line: { left: 62.5, right: 171.1, y: 204.8 },
       height: 6,

@@ -259,7 +259,7 @@ const REASON_ITEMS = [
     type: 'textLine',
     fieldKey: 'visitors',
     label: '申請人との関係',
-    getText: getRelationshipText,
+    getText: (answers) => getRelationshipText(answers, 'kinshipToInviter'),
     ja: { text: '3 申 請 人 と の 関 係', x: 31.2, y: 253, right: 73.5 },
     line: { left: 38.1, right: 177.5, y: 268.1 },
     height: 14.2,

@@ -1,6 +1,12 @@
-// The shared forms describe the inviter and the first visitor, whose fieldKeys depend on the case.
+// The shared forms describe the inviter, the guarantor and the first visitor, whose fieldKeys depend on the case.
 import { getAge } from '@sorotta/domain/dates/calendarDates.js';
-import { getInviterPrefix, getVisitorPrefix, listVisitors } from '@sorotta/domain/procedures/visit/participants.js';
+import {
+  getGuarantorPrefix,
+  getInviterPrefix,
+  getVisitorPrefix,
+  hasSeparateGuarantor,
+  listVisitors,
+} from '@sorotta/domain/procedures/visit/participants.js';
 
 import { getFullNameText, joinAnswers } from '../answerTexts.js';
 
@@ -34,6 +40,9 @@ export const POSTAL_CODE_END = {
 /** Makes an item's keys relative to the inviter. */
 export const OF_INVITER = { getKeyPrefix: getInviterPrefix };
 
+/** Makes an item's keys relative to the guarantor. */
+export const OF_GUARANTOR = { getKeyPrefix: getGuarantorPrefix };
+
 /** Makes an item's keys relative to the visitor who represents the group. */
 export const OF_FIRST_VISITOR = {
   getKeyPrefix: (resolvedCase) => getVisitorPrefix(listVisitors(resolvedCase)[0] ?? { id: '' }),
@@ -65,15 +74,24 @@ export const MISSION_TYPE = {
 };
 
 /**
- * States each visitor's relationship from the inviter's side, such as "NGUYEN VAN BINHは私の父".
+ * @param {AnswerReader} answers
+ * @returns {string} The key of the answer that says what a visitor is to the guarantor.
+ */
+export function getGuarantorKinshipKey({ resolvedCase }) {
+  return hasSeparateGuarantor(resolvedCase) ? 'kinshipToGuarantor' : 'kinshipToInviter';
+}
+
+/**
+ * States each visitor's relationship from the signer's side, such as "NGUYEN VAN BINHは私の父".
  *
  * @param {AnswerReader} answers
+ * @param {string} kinshipKey The key of the answer that says what a visitor is to the signer.
  * @returns {string}
  */
-export function getRelationshipText(answers) {
+export function getRelationshipText(answers, kinshipKey) {
   const phrases = listVisitors(answers.resolvedCase)
     .map((visitor) => answers.createScopedReader(getVisitorPrefix(visitor)))
-    .filter((visitor) => visitor.getValue('kinshipToInviter'))
-    .map((visitor) => `${PASSPORT_NAME.getText(visitor)}は私の${visitor.getText('kinshipToInviter')}`);
+    .filter((visitor) => visitor.getValue(kinshipKey))
+    .map((visitor) => `${PASSPORT_NAME.getText(visitor)}は私の${visitor.getText(kinshipKey)}`);
   return phrases.length > 0 ? `${phrases.join('、')}です。` : '';
 }

@@ -1,28 +1,29 @@
+import { hasSeparateGuarantor } from '@sorotta/domain/procedures/visit/participants.js';
+
 import { transformItems } from '../transformItems.js';
-import { getInviterRelationship, selectDayFirstDate, selectEnglishChoices } from './englishSources.js';
+import { getInverseKinshipText, selectDayFirstDate, selectEnglishChoices } from './englishSources.js';
 import { indentAnswers } from './indentAnswers.js';
-import { OF_INVITER, PASSPORT_NAME } from './personSources.js';
+import { getGuarantorKinshipKey, OF_GUARANTOR, OF_INVITER, PASSPORT_NAME } from './personSources.js';
 import { DECLARATION_ITEMS, SIGNATURE_ITEMS } from './visaDeclarationItems.js';
 
-const GUARANTOR_ITEMS = [
+const INVITER_OFFSET_Y = 51.1;
+
+const IDENTITY_ITEMS = [
   {
     type: 'textLine',
     ...PASSPORT_NAME,
-    ...OF_INVITER,
     en: { text: 'Name', x: 33, y: 34.7, right: 42.6 },
     line: { left: 42.5, right: 143.1, y: 35.7 },
   },
   {
     type: 'textLine',
     fieldKey: 'phone',
-    ...OF_INVITER,
     en: { text: 'Tel.', x: 148, y: 34.7, right: 153.6 },
     line: { left: 153.5, right: 194.1, y: 35.7 },
   },
   {
     type: 'textLine',
     fieldKey: 'address',
-    ...OF_INVITER,
     en: { text: 'Address', x: 33, y: 45.7, right: 46 },
     line: { left: 45.9, right: 194.1, y: 46.6 },
     height: 10,
@@ -30,7 +31,6 @@ const GUARANTOR_ITEMS = [
   {
     type: 'textLine',
     ...selectDayFirstDate('birthDate'),
-    ...OF_INVITER,
     en: { text: 'Date of birth', x: 33, y: 52.3, right: 53.4 },
     captions: [{ text: '(Day)/(Month)/(Year)', x: 55.8, y: 55.6, right: 80.3, size: 8 }],
     line: { left: 53.3, right: 81.1, y: 53.3 },
@@ -38,7 +38,6 @@ const GUARANTOR_ITEMS = [
   {
     type: 'checkBoxes',
     fieldKey: 'sex',
-    ...OF_INVITER,
     en: { text: 'Sex:', x: 97.8, y: 52.4, right: 104.3 },
     choices: [
       {
@@ -53,35 +52,63 @@ const GUARANTOR_ITEMS = [
       },
     ],
   },
-  {
-    type: 'textLine',
-    fieldKey: 'kinshipToInviter',
-    getText: getInviterRelationship,
-    en: { text: 'Relationship to applicant', x: 33, y: 59, right: 73.3 },
-    line: { left: 73.2, right: 194.1, y: 60 },
-    height: 4,
-    size: 8.5,
-  },
+];
+
+const RELATIONSHIP_ITEM = {
+  type: 'textLine',
+  en: { text: 'Relationship to applicant', x: 33, y: 59, right: 73.3 },
+  line: { left: 73.2, right: 194.1, y: 60 },
+  height: 4,
+  size: 8.5,
+};
+
+const STATUS_ITEMS = [
   {
     type: 'textLine',
     ...selectEnglishChoices('occupation'),
-    ...OF_INVITER,
     en: { text: 'Profession or occupation and position', x: 33, y: 65.7, right: 94.3 },
     line: { left: 94.2, right: 194.1, y: 66.6 },
   },
   {
     type: 'textLine',
     ...selectEnglishChoices('nationality', 'status'),
-    ...OF_INVITER,
     en: { text: 'Nationality and immigration status', x: 33, y: 72.4, right: 89.1 },
     line: { left: 89, right: 194.1, y: 73.3 },
   },
 ];
 
-// The inviter is the guarantor or reference, and the form asks for "same as above" in that case.
-const INVITER_ITEMS = transformItems(GUARANTOR_ITEMS, { offsetY: 51.1 }).map((item, index) =>
-  index === 0 ? { ...item, getText: () => 'SAME AS ABOVE' } : { ...item, isPrinted: () => false },
+/** Builds the block about the inviter or the guarantor. Only its relationship is read from the visitor's answers. */
+function createResidentItems({ getKeyPrefix }, getKinshipKey) {
+  const scopeToResident = (item) => ({ ...item, getKeyPrefix });
+  function getRelationship(visitor) {
+    const resident = visitor.createScopedReader(getKeyPrefix(visitor.resolvedCase));
+    return getInverseKinshipText(visitor.getValue(getKinshipKey(visitor)), resident.getValue('sex'));
+  }
+  return [
+    ...IDENTITY_ITEMS.map(scopeToResident),
+    { ...RELATIONSHIP_ITEM, fieldKey: 'kinshipToInviter', getText: getRelationship },
+    ...STATUS_ITEMS.map(scopeToResident),
+  ];
+}
+
+const isInviterSeparate = ({ resolvedCase }) => hasSeparateGuarantor(resolvedCase);
+
+// When the visitors pay, the inviter is the reference.
+const GUARANTOR_ITEMS = createResidentItems(OF_GUARANTOR, getGuarantorKinshipKey);
+
+const [INVITER_NAME_ITEM, ...INVITER_DETAIL_ITEMS] = transformItems(
+  createResidentItems(OF_INVITER, () => 'kinshipToInviter'),
+  { offsetY: INVITER_OFFSET_Y },
 );
+
+// The form asks for "same as above" when the inviter is the guarantor or reference.
+const INVITER_ITEMS = [
+  {
+    ...INVITER_NAME_ITEM,
+    getText: (inviter) => (isInviterSeparate(inviter) ? PASSPORT_NAME.getText(inviter) : 'SAME AS ABOVE'),
+  },
+  ...INVITER_DETAIL_ITEMS.map((item) => ({ ...item, isPrinted: isInviterSeparate })),
+];
 
 /** @type {import('../types.js').Sheet} */
 export const VISA_APPLICATION_2 = {
