@@ -50,7 +50,7 @@ export function Banner({ title, message, tone = 'info', icon = TONE_ICONS[tone],
       backgroundColor={`$${tone}Tint`}
       {...props}
     >
-      <Icon name={icon} color={color} />
+      {!isLargeText && <Icon name={icon} color={color} />}
       <YStack flex={1} gap="$xs">
         {Boolean(title) && (
           <Text variant="label" color={color}>

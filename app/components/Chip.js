@@ -32,12 +32,26 @@ export function Chip({ label, tone = 'neutral', icon, ...props }) {
 }
 
 /**
+ * @param {{ isSelected?: boolean, isDisabled?: boolean }} state
+ * @returns {{ accentColor: string, borderColor: string, backgroundColor: string }} The theme tokens of an option.
+ */
+export function getChoiceColors({ isSelected, isDisabled }) {
+  const tone = isDisabled ? 'neutral' : 'primary';
+  return {
+    accentColor: `$${tone}`,
+    borderColor: isSelected ? `$${tone}` : '$inputBorder',
+    backgroundColor: isSelected || isDisabled ? `$${tone}Tint` : '$card',
+  };
+}
+
+/**
  * A pressable pill: a radio when `isSelected` is a boolean, and otherwise a button.
  *
  * @param {Parameters<typeof Touchable>[0] & { label: string, isSelected?: boolean, language?: string }} props
  * @returns {import('react').ReactNode}
  */
 export function ChoiceChip({ label, isSelected, language, ...props }) {
+  const { accentColor, ...surfaceColors } = getChoiceColors({ isSelected, isDisabled: props.isDisabled });
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -48,11 +62,15 @@ export function ChoiceChip({ label, isSelected, language, ...props }) {
       paddingVertical="$sm"
       borderRadius="$sheet"
       borderWidth={1}
-      borderColor={isSelected ? '$primary' : '$inputBorder'}
-      backgroundColor={isSelected ? '$primaryTint' : '$card'}
+      {...surfaceColors}
       {...props}
     >
-      <Text variant="label" language={language} color={isSelected ? '$primary' : '$color'} textAlign="center">
+      <Text
+        variant="label"
+        language={language}
+        color={isSelected || props.isDisabled ? accentColor : '$color'}
+        textAlign="center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../hooks/useServices.js';
 import { CONTROL_HEIGHT } from '../theme/tokens.js';
 import { useLayout } from '../theme/useLayout.js';
-import { ChoiceChip } from './Chip.js';
+import { ChoiceChip, getChoiceColors } from './Chip.js';
 import { Icon } from './Icon.js';
 import { XStack, YStack } from './Stacks.js';
 import { JapaneseName, Text } from './Text.js';
@@ -67,12 +67,12 @@ export function ChoiceRow({
   ...props
 }) {
   const { haptics } = useServices().platform;
+  const { accentColor, ...surfaceColors } = getChoiceColors({ isSelected, isDisabled: props.isDisabled });
   const borderProps = hasBorder && {
     paddingHorizontal: '$md',
     borderRadius: '$input',
     borderWidth: 1,
-    borderColor: isSelected ? '$primary' : '$inputBorder',
-    backgroundColor: isSelected ? '$primaryTint' : '$card',
+    ...surfaceColors,
   };
   return (
     <Touchable
@@ -97,13 +97,15 @@ export function ChoiceRow({
         borderRadius={role === 'radio' ? '$full' : 6}
         borderWidth={isSelected ? 0 : 1.5}
         borderColor="$placeholderText"
-        backgroundColor={isSelected ? '$primary' : 'transparent'}
+        backgroundColor={isSelected ? accentColor : 'transparent'}
       >
         {isSelected && <Icon name="check" size={14} strokeWidth={3} color="$onPrimary" />}
       </YStack>
       <YStack flex={1}>
         <Text language={language}>{label}</Text>
-        <JapaneseName translatedName={label}>{japaneseName}</JapaneseName>
+        <JapaneseName variant="caption" translatedName={label}>
+          {japaneseName}
+        </JapaneseName>
         {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
       </YStack>
     </Touchable>

@@ -57,7 +57,7 @@ export function ErrorState({ title, message, onRetry }) {
     <EmptyState
       role="alert"
       illustration="error"
-      title={title ?? t('error.title')}
+      title={title ?? t('error.loadTitle')}
       message={message ?? t('error.message')}
       actionLabel={t('retry')}
       onAction={onRetry}

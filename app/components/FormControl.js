@@ -5,6 +5,8 @@ import { XStack, YStack } from './Stacks.js';
 import { JapaneseName, Text } from './Text.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
+const LABEL_ROW_PROPS = { flexWrap: 'wrap', alignItems: 'baseline', columnGap: '$sm' };
+
 /**
  * @typedef {{ label: string, japaneseName?: string, hint?: string, error?: string, isOptional?: boolean,
  *   note?: string }} ControlText `note` replaces the word "Optional" at the end of the label's line.
@@ -41,18 +43,22 @@ export function FormControl({ label, japaneseName, hint, error, isOptional, note
   const { t } = useTranslation();
   return (
     <YStack gap={6} {...props}>
-      <XStack flexWrap="wrap" alignItems="baseline" columnGap="$sm">
-        <Text variant="label">{label}</Text>
-        <JapaneseName variant="caption" translatedName={label}>
-          {japaneseName}
-        </JapaneseName>
-        {(isOptional || Boolean(note)) && (
-          <Text variant="caption" color={note ? '$info' : undefined} style={{ marginLeft: 'auto' }}>
-            {note ?? t('optional')}
-          </Text>
-        )}
-      </XStack>
-      {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
+      <YStack gap={2}>
+        <XStack {...LABEL_ROW_PROPS}>
+          <Text variant="label">{label}</Text>
+          <XStack {...LABEL_ROW_PROPS} flexGrow={1} flexShrink={1}>
+            <JapaneseName variant="caption" translatedName={label}>
+              {japaneseName}
+            </JapaneseName>
+            {(isOptional || Boolean(note)) && (
+              <Text variant="caption" color={note ? '$info' : undefined} style={{ marginLeft: 'auto' }}>
+                {note ?? t('optional')}
+              </Text>
+            )}
+          </XStack>
+        </XStack>
+        {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
+      </YStack>
       {children}
       <InlineError message={error} />
     </YStack>

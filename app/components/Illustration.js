@@ -71,6 +71,23 @@ function MessagesDrawing({ colors }) {
   );
 }
 
+function ReminderDrawing({ colors }) {
+  return (
+    <>
+      <Rect x={52} y={40} width={92} height={86} rx={10} fill={colors.card} stroke={colors.info} />
+      <Path d="M52 64V50a10 10 0 0 1 10-10h72a10 10 0 0 1 10 10v14z" fill={colors.infoTint} stroke={colors.info} />
+      <Path d="M76 32v16M120 32v16" stroke={colors.info} strokeWidth={5} />
+      <Path
+        d="M68 80h8M94 80h8M120 80h8M68 95h8M120 95h8M68 110h8M94 110h8"
+        stroke={colors.inputBorder}
+        strokeWidth={5}
+      />
+      <Circle cx={98} cy={95} r={7} fill={colors.warningTint} stroke={colors.warning} />
+      <Badge colors={colors} tone="primary" symbolPath="M-8 4H8L6 1v-4a6 6 0 0 0-12 0v4zM-1 9h2" />
+    </>
+  );
+}
+
 function createPageDrawing(tone, symbolPath) {
   return function PageDrawing({ colors }) {
     return (
@@ -85,6 +102,9 @@ function createPageDrawing(tone, symbolPath) {
 const DRAWINGS = {
   family: FamilyDrawing,
   messages: MessagesDrawing,
+  reminder: ReminderDrawing,
+  download: createPageDrawing('primary', 'M0-8V7M-6 2l6 6 6-6'),
+  search: createPageDrawing('info', 'M3 3a6.4 6.4 0 1 0-.1.1L8 8'),
   documents: createPageDrawing('primary', 'M-7 0H7M0-7V7'),
   success: createPageDrawing('primary', 'M-7 1l5 5 9-11'),
   error: createPageDrawing('error', 'M0-8V1M0 8v.1'),

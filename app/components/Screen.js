@@ -74,6 +74,7 @@ export function Screen({
     maxWidth: isWide ? WIDE_CONTENT_MAX_WIDTH : CONTENT_MAX_WIDTH,
     paddingHorizontal: layout.isWide ? '$xl' : '$lg',
   };
+  const rowProps = { alignSelf: 'center', width: '100%', maxWidth: sidebar ? WIDE_CONTENT_MAX_WIDTH : '100%' };
   const gradientHeader = isNavy && headerContent && (
     <GradientHeader columnProps={columnProps}>{headerContent}</GradientHeader>
   );
@@ -90,7 +91,7 @@ export function Screen({
       >
         {!isNavy && headerContent}
       </TopBar>
-      <XStack flex={1} alignSelf="center" width="100%" maxWidth={sidebar ? WIDE_CONTENT_MAX_WIDTH : '100%'}>
+      <XStack {...rowProps} flex={1}>
         {sidebar && (
           <ScrollView
             style={SIDEBAR_STYLE}
@@ -129,15 +130,20 @@ export function Screen({
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
           <YStack paddingBottom={bottomInset} borderTopWidth={1} borderColor="$divider" backgroundColor="$card">
-            <YStack
-              {...columnProps}
-              maxWidth={CONTENT_MAX_WIDTH}
-              gap="$sm"
-              paddingVertical="$md"
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            >
-              {footer}
-            </YStack>
+            <XStack {...rowProps}>
+              {sidebar && <YStack style={SIDEBAR_STYLE} />}
+              <YStack flex={1}>
+                <YStack
+                  {...columnProps}
+                  maxWidth={sidebar ? columnProps.maxWidth : CONTENT_MAX_WIDTH}
+                  gap="$sm"
+                  paddingVertical="$md"
+                  onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                >
+                  {footer}
+                </YStack>
+              </YStack>
+            </XStack>
           </YStack>
         </KeyboardStickyView>
       )}

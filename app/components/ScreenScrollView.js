@@ -1,36 +1,10 @@
-import { useCallback, useImperativeHandle, useRef, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { useCallback, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SPACE } from '../theme/tokens.js';
-import { useColors } from '../theme/useColors.js';
+import { useRefreshControl } from './useRefreshControl.js';
 import { ScrollToViewContext } from './useScrollIntoView.js';
-
-function useRefreshControl(onRefresh) {
-  const colors = useColors();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshContent() {
-    setIsRefreshing(true);
-    try {
-      await onRefresh();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
-
-  return (
-    onRefresh && (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refreshContent}
-        colors={[colors.primary]}
-        tintColor={colors.placeholderText}
-        style={{ zIndex: 1 }}
-      />
-    )
-  );
-}
 
 /**
  * A screen's scrolling area. It keeps the focused input `bottomOffset` above the keyboard.

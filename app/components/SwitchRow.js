@@ -8,14 +8,20 @@ import { YStack } from './Stacks.js';
 const THUMB_STYLE = { width: 24, height: 24, borderRadius: 12 };
 const THUMB_OFFSET = 20;
 
-function SwitchIndicator({ isOn }) {
+function SwitchIndicator({ isOn, isDisabled }) {
   const colors = useColors();
   const positionStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: ANIMATION_DURATION_MS }) }] }),
     [isOn],
   );
   return (
-    <YStack width={50} padding={3} borderRadius="$full" backgroundColor={isOn ? '$primary' : '$inputBorder'}>
+    <YStack
+      width={50}
+      padding={3}
+      opacity={isDisabled ? 0.45 : 1}
+      borderRadius="$full"
+      backgroundColor={isOn ? '$primary' : '$inputBorder'}
+    >
       <Animated.View style={[THUMB_STYLE, { backgroundColor: colors.switchThumb }, positionStyle]} />
     </YStack>
   );
@@ -38,7 +44,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       role="switch"
       aria-checked={value}
       onPress={toggleValue}
-      trailing={<SwitchIndicator isOn={value} />}
+      trailing={<SwitchIndicator isOn={value} isDisabled={rowProps.isDisabled} />}
       {...rowProps}
     />
   );

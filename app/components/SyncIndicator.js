@@ -40,7 +40,7 @@ export function SyncIndicator() {
       paddingLeft="$sm"
       onPress={() => navigation.navigate('Sync')}
     >
-      <Icon name={icon} size={16} color={color} />
+      <Icon name={icon} size={isLargeText ? 26 : 16} color={color} />
       {!isLargeText && (
         <Text variant="secondary" color={color}>
           {label}

@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
 export function Text({ variant = 'body', weight, color, language, textAlign, flex, style, ...textProps }) {
   const textStyle = useTextStyle({ variant, weight, language });
   const textColor = useColor(color ?? TEXT_VARIANTS[variant].color);
+  const maxFontScale = textProps.maxFontSizeMultiplier ?? TEXT_VARIANTS[variant].maxFontScale;
   const appLanguage = useLanguage();
   const offsetStyle = (language ?? appLanguage) === 'ne' && {
     transform: [{ translateY: Math.round(textStyle.fontSize * DEVANAGARI_OFFSET_RATIO) }],
@@ -29,8 +30,9 @@ export function Text({ variant = 'body', weight, color, language, textAlign, fle
       lang={language}
       accessibilityLanguage={language}
       lineBreakStrategyIOS="standard"
+      maxFontSizeMultiplier={maxFontScale}
       // A browser ignores these limits, so they are exposed for the screenshots' large-text mode.
-      dataSet={{ maxFontScale: textProps.allowFontScaling === false ? 1 : textProps.maxFontSizeMultiplier }}
+      dataSet={{ maxFontScale: textProps.allowFontScaling === false ? 1 : maxFontScale }}
       style={[styles.text, textStyle, { color: textColor, textAlign, flex }, offsetStyle, style]}
       {...textProps}
     />

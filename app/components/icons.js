@@ -2,6 +2,8 @@ import { ArrowDown } from '@tamagui/lucide-icons/icons/ArrowDown';
 import { ArrowLeftRight } from '@tamagui/lucide-icons/icons/ArrowLeftRight';
 import { ArrowRight } from '@tamagui/lucide-icons/icons/ArrowRight';
 import { ArrowUp } from '@tamagui/lucide-icons/icons/ArrowUp';
+import { Award } from '@tamagui/lucide-icons/icons/Award';
+import { Baby } from '@tamagui/lucide-icons/icons/Baby';
 import { BadgeCheck } from '@tamagui/lucide-icons/icons/BadgeCheck';
 import { BedDouble } from '@tamagui/lucide-icons/icons/BedDouble';
 import { Bell } from '@tamagui/lucide-icons/icons/Bell';
@@ -17,6 +19,7 @@ import { Calendar } from '@tamagui/lucide-icons/icons/Calendar';
 import { CalendarClock } from '@tamagui/lucide-icons/icons/CalendarClock';
 import { Camera } from '@tamagui/lucide-icons/icons/Camera';
 import { Check } from '@tamagui/lucide-icons/icons/Check';
+import { ChefHat } from '@tamagui/lucide-icons/icons/ChefHat';
 import { ChevronDown } from '@tamagui/lucide-icons/icons/ChevronDown';
 import { ChevronLeft } from '@tamagui/lucide-icons/icons/ChevronLeft';
 import { ChevronRight } from '@tamagui/lucide-icons/icons/ChevronRight';
@@ -44,6 +47,7 @@ import { FolderArchive } from '@tamagui/lucide-icons/icons/FolderArchive';
 import { Globe } from '@tamagui/lucide-icons/icons/Globe';
 import { GraduationCap } from '@tamagui/lucide-icons/icons/GraduationCap';
 import { Handshake } from '@tamagui/lucide-icons/icons/Handshake';
+import { HardHat } from '@tamagui/lucide-icons/icons/HardHat';
 import { Headset } from '@tamagui/lucide-icons/icons/Headset';
 import { Heart } from '@tamagui/lucide-icons/icons/Heart';
 import { History } from '@tamagui/lucide-icons/icons/History';
@@ -103,6 +107,8 @@ export const ICONS = {
   'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
+  award: Award,
+  baby: Baby,
   'badge-check': BadgeCheck,
   'bed-double': BedDouble,
   bell: Bell,
@@ -118,6 +124,7 @@ export const ICONS = {
   'calendar-clock': CalendarClock,
   camera: Camera,
   check: Check,
+  'chef-hat': ChefHat,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
@@ -145,6 +152,7 @@ export const ICONS = {
   globe: Globe,
   'graduation-cap': GraduationCap,
   handshake: Handshake,
+  'hard-hat': HardHat,
   headset: Headset,
   heart: Heart,
   history: History,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useDismissalOnUnmount } from '../components/overlay/overlayStore.js';
 import { useServices } from '../hooks/useServices.js';
 import { routes as signInRoutes } from '../screens/sign-in/routes.js';
 import { APP_ROUTES } from './routes.js';
@@ -33,6 +34,8 @@ function TabNavigator() {
  * @returns {import('react').ReactNode}
  */
 export function AppNavigator() {
+  // A dialog or toast may name a member, so neither outlives the session.
+  useDismissalOnUnmount();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -22,8 +22,8 @@ async function loadFamilies(families) {
 }
 
 /**
- * Renders `children` once the current language's fonts have loaded. The Japanese font, which every language needs for
- * official names, loads after that.
+ * Renders `children` once the current language's fonts have loaded. The Japanese and Latin fonts, which every language
+ * needs for official names and the app's own, load after that.
  *
  * @param {{ children: import('react').ReactNode }} props
  * @returns {import('react').ReactNode}
@@ -36,7 +36,7 @@ export function FontProvider({ children }) {
     const addFamilies = (families) => setLoadedFamilies((previous) => new Set([...(previous ?? []), ...families]));
     async function loadFonts() {
       addFamilies(await loadFamilies(Object.values(FONT_FAMILIES[language])));
-      addFamilies(await loadFamilies([FONT_FAMILIES.ja.regular]));
+      addFamilies(await loadFamilies([FONT_FAMILIES.ja.regular, ...Object.values(FONT_FAMILIES.en)]));
     }
     loadFonts();
   }, [language]);

@@ -43,9 +43,10 @@ export const DEVANAGARI_LINE_HEIGHT_RATIO = 1.6;
 /** Devanagari letters sit above the centre of their line box by this fraction of the font size. */
 export const DEVANAGARI_OFFSET_RATIO = 0.1;
 
+/** As in the system's text styles, the largest variants grow less than body text. */
 export const TEXT_VARIANTS = {
-  display: { fontSize: 28, lineHeight: 36, weight: 'bold', color: '$color' },
-  title: { fontSize: 22, lineHeight: 29, weight: 'bold', color: '$color' },
+  display: { fontSize: 28, lineHeight: 36, weight: 'bold', color: '$color', maxFontScale: 1.5 },
+  title: { fontSize: 22, lineHeight: 29, weight: 'bold', color: '$color', maxFontScale: 1.75 },
   heading: { fontSize: 18, lineHeight: 25, weight: 'bold', color: '$color' },
   strong: { fontSize: 16, lineHeight: 22, weight: 'semibold', color: '$color' },
   body: { fontSize: 16, lineHeight: 24, weight: 'regular', color: '$color' },

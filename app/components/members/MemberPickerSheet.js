@@ -50,7 +50,8 @@ export function MemberPickerSheet({ procedure, onSelect, onReadGuide, onClose })
             subtitle={[localize(getRelationLabel(member)), localize(getOptionLabel(member, 'status'))]
               .filter(Boolean)
               .join(' · ')}
-            paddingVertical="$sm"
+            borderBottomWidth={1}
+            borderColor="$divider"
             onPress={() => onSelect(member.id)}
           >
             {canHostVisit(procedure, member) && <Chip tone="info" label={t('memberPicker.host')} marginTop="$xs" />}
@@ -61,7 +62,7 @@ export function MemberPickerSheet({ procedure, onSelect, onReadGuide, onClose })
           leading={<IconTile icon="user-plus" size={44} />}
           title={t(members.length === 0 && !isAbroad ? 'family:addSelf' : 'family:addMember')}
           titleColor="$primary"
-          paddingVertical="$sm"
+          paddingBottom={0}
           onPress={() =>
             navigation.navigate('MemberEdit', isAbroad ? { initialValues: { livesAbroad: 'yes' } } : undefined)
           }

@@ -68,7 +68,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
               height={4}
               marginTop="$sm"
               borderRadius="$full"
-              backgroundColor="$inputBorder"
+              backgroundColor={isWide ? 'transparent' : '$inputBorder'}
             />
             <XStack alignItems="flex-start" paddingLeft="$lg" paddingRight="$xs" paddingBottom="$xs">
               <YStack flex={1} paddingVertical={10}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { SPACE } from '../../theme/tokens.js';
 import { ChoiceRow } from '../Choices.js';
+import { IconTile } from '../Icon.js';
 import { Input } from '../Input.js';
 import { Divider, YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
@@ -47,7 +48,8 @@ function SearchableList({ options, renderOption }) {
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={OptionSeparator}
         ListEmptyComponent={
-          <YStack padding="$xl">
+          <YStack alignItems="center" gap="$md" paddingVertical="$xxl">
+            <IconTile icon="search" tone="neutral" size={56} />
             <Text variant="secondary" textAlign="center">
               {t('noSearchResults')}
             </Text>

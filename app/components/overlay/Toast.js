@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ANIMATION_DURATION_MS, SPACE } from '../../theme/tokens.js';
+import { ANIMATION_DURATION_MS, CONTENT_MAX_WIDTH, CONTROL_HEIGHT, SPACE } from '../../theme/tokens.js';
 import { Icon } from '../Icon.js';
 import { XStack } from '../Stacks.js';
 import { Text } from '../Text.js';
@@ -14,8 +14,8 @@ const TONE_ICONS = { primary: 'circle-check', error: 'circle-alert' };
 // At the top, a toast stays clear of the keyboard, the tab bar and the screen's main action.
 const POSITION_STYLE = {
   position: 'absolute',
-  left: SPACE.lg,
-  right: SPACE.lg,
+  left: SPACE.md,
+  right: SPACE.md,
   alignItems: 'center',
   pointerEvents: 'none',
 };
@@ -53,7 +53,9 @@ export function Toast() {
         pointerEvents="none"
         alignItems="center"
         gap="$sm"
-        maxWidth="100%"
+        width="100%"
+        maxWidth={CONTENT_MAX_WIDTH}
+        minHeight={CONTROL_HEIGHT}
         paddingHorizontal="$lg"
         paddingVertical="$md"
         borderRadius="$large"

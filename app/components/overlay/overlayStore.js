@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 
 /**
@@ -57,4 +57,17 @@ export function useConfirm() {
  */
 export function useToast() {
   return useOverlayStore((state) => state.showToast);
+}
+
+/**
+ * Cancels the pending confirmation and hides the toast when the calling component unmounts.
+ */
+export function useDismissalOnUnmount() {
+  const store = useContext(OverlayStoreContext);
+  useEffect(() => {
+    return () => {
+      store.getState().resolveConfirmation(false);
+      store.getState().hideToast();
+    };
+  }, [store]);
 }
