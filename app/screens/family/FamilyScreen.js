@@ -1,11 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_MEMBER_COUNT } from '@sorotta/domain/limits.js';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Grid, OfflineNotice, Screen, Text } from '../../components/index.js';
+import { Banner, Button, EmptyState, OfflineNotice, Screen, Text } from '../../components/index.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { useExpiringMembers } from '../../hooks/useExpiringMembers.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useLayout } from '../../theme/useLayout.js';
 import { MemberCard } from './MemberCard.js';
+
+function FirstMemberPrompt() {
+  const { t } = useTranslation('family');
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="family"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      actionLabel={t('addSelf')}
+      onAction={() => navigation.navigate('MemberEdit')}
+    >
+      <Button
+        label={t('capture:scanMember')}
+        icon="scan-line"
+        variant="text"
+        onPress={() => navigation.navigate('ScanMember')}
+      />
+    </EmptyState>
+  );
+}
 
 /**
  * @param {import('../../navigation/routes.js').ScreenProps} props
@@ -14,52 +37,52 @@ import { MemberCard } from './MemberCard.js';
 export function FamilyScreen({ navigation }) {
   const { t } = useTranslation('family');
   const { sync } = useServices();
-  const { isWide } = useLayout();
-  const isOnline = useIsOnline();
+  const offlineNotice = !useIsOnline() && <OfflineNotice />;
   const members = useMembers();
   const expiringMemberIds = useExpiringMembers().map(({ member }) => member.id);
-  const addMember = () => navigation.navigate('MemberEdit');
+  const isAtLimit = members.length >= MAX_MEMBER_COUNT;
+  const screenProps = { testID: 'family-screen', title: t('title'), isWide: true };
 
+  if (members.length === 0) {
+    return (
+      <Screen {...screenProps} onRefresh={sync.synchronize}>
+        {offlineNotice}
+        <FirstMemberPrompt />
+      </Screen>
+    );
+  }
   return (
-    <Screen testID="family-screen" title={t('title')} isWide onRefresh={sync.synchronize}>
-      {!isOnline && <OfflineNotice />}
-      {members.length === 0 ? (
-        <EmptyState
-          illustration="family"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          actionLabel={t('addSelf')}
-          onAction={addMember}
-        >
-          <Button
-            label={t('capture:scanMember')}
-            icon="scan-line"
-            variant="text"
-            onPress={() => navigation.navigate('ScanMember')}
+    <Screen
+      {...screenProps}
+      isScrollable={false}
+      footer={
+        <Button
+          label={t('addMember')}
+          icon="user-plus"
+          isDisabled={isAtLimit}
+          onPress={() => navigation.navigate('MemberEdit')}
+        />
+      }
+    >
+      <ScreenList
+        items={members}
+        header={
+          <>
+            {offlineNotice}
+            {isAtLimit && <Banner message={t('form.limit', { limit: MAX_MEMBER_COUNT })} />}
+            <Text variant="secondary">{t('description')}</Text>
+          </>
+        }
+        renderItem={(member) => (
+          <MemberCard
+            member={member}
+            isExpiring={expiringMemberIds.includes(member.id)}
+            onPress={() => navigation.navigate('ProcedurePicker', { memberId: member.id })}
+            onEdit={() => navigation.navigate('MemberEdit', { memberId: member.id })}
           />
-        </EmptyState>
-      ) : (
-        <>
-          <Text variant="secondary">{t('description')}</Text>
-          <Grid columnCount={isWide ? 2 : 1}>
-            {members.map((member) => (
-              <MemberCard
-                key={member.id}
-                member={member}
-                isExpiring={expiringMemberIds.includes(member.id)}
-                onPress={() => navigation.navigate('ProcedurePicker', { memberId: member.id })}
-                onEdit={() => navigation.navigate('MemberEdit', { memberId: member.id })}
-              />
-            ))}
-          </Grid>
-          <Button
-            label={t('addMember')}
-            icon="user-plus"
-            alignSelf={isWide ? 'flex-start' : 'stretch'}
-            onPress={addMember}
-          />
-        </>
-      )}
+        )}
+        onRefresh={sync.synchronize}
+      />
     </Screen>
   );
 }

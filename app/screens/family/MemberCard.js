@@ -9,7 +9,7 @@ import { getOptionLabel, getRelationLabel } from '../../components/members/membe
 import { useToday } from '../../hooks/useToday.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
-import { useLayout } from '../../theme/useLayout.js';
+import { SPACE } from '../../theme/tokens.js';
 
 function ResidenceChip({ member, isExpiring }) {
   const { t } = useTranslation('family');
@@ -44,17 +44,18 @@ function ResidenceChip({ member, isExpiring }) {
 export function MemberCard({ member, isExpiring, onPress, onEdit }) {
   const { t } = useTranslation('family');
   const localize = useLocalizedText();
-  const { isLargeText } = useLayout();
   const name = getFullName(member);
   const statusLabel = isForeignResident(member) ? getOptionLabel(member, 'status') : undefined;
 
   return (
     <YStack flexGrow={1}>
       <Card testID="member-card" flexGrow={1} flexDirection="row" gap="$md" onPress={onPress}>
-        {!isLargeText && <MemberAvatar member={member} size={48} />}
+        <MemberAvatar member={member} />
         <YStack flex={1} gap="$sm">
-          <YStack gap={1} paddingRight="$xxl">
-            <Text variant="strong">{name}</Text>
+          <YStack gap={1}>
+            <Text variant="strong" style={{ paddingRight: SPACE.xxl, paddingBottom: 2 }}>
+              {name}
+            </Text>
             <Text variant="secondary">
               {[localize(getRelationLabel(member)), localize(statusLabel)].filter(Boolean).join(' · ')}
             </Text>
@@ -65,11 +66,11 @@ export function MemberCard({ member, isExpiring, onPress, onEdit }) {
       </Card>
       <IconButton
         icon="pencil"
-        size={20}
+        size={18}
         label={t('editMember', { name })}
         position="absolute"
-        top={6}
-        right={6}
+        top={4}
+        right={4}
         onPress={onEdit}
       />
     </YStack>
