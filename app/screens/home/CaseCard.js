@@ -30,6 +30,7 @@ export function CaseCard({ caseId, isProminent = false }) {
   if (!summary) {
     return null;
   }
+  const indicatorSize = isProminent ? 70 : 54;
 
   return (
     <Card
@@ -41,7 +42,9 @@ export function CaseCard({ caseId, isProminent = false }) {
       padding={14}
       onPress={() => navigation.navigate('Case', { caseId })}
     >
-      <CaseProgressIndicator caseId={caseId} size={isProminent ? 70 : 54} />
+      <YStack width={indicatorSize} alignItems="center">
+        <CaseProgressIndicator caseId={caseId} size={indicatorSize} />
+      </YStack>
       <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap={1}>
         <Text variant="caption">{summary.applicantName}</Text>
         <Text variant="strong">{localize(summary.title)}</Text>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, YStack } from '../../components/index.js';
+import { Banner } from '../../components/index.js';
 import { getShortName } from '../../components/members/memberText.js';
 import { useExpiringMembers } from '../../hooks/useExpiringMembers.js';
 import { ExpandableList } from './ExpandableList.js';
@@ -24,6 +24,9 @@ function ExpiryBanner({ member, dayCount, route }) {
       icon="calendar-clock"
       title={t(getTitleKey(dayCount), { name: getShortName(member), count: dayCount })}
       actionLabel={t(route.name === 'Case' ? 'expiry.view' : 'expiry.renew')}
+      paddingHorizontal={14}
+      paddingVertical="$md"
+      borderRadius={0}
       onPress={() => navigation.navigate(route.name, route.params)}
     />
   );
@@ -38,12 +41,10 @@ export function ExpiryBanners() {
     return null;
   }
   return (
-    <YStack gap="$sm">
-      <ExpandableList>
-        {expiringMembers.map((expiry) => (
-          <ExpiryBanner key={expiry.member.id} {...expiry} />
-        ))}
-      </ExpandableList>
-    </YStack>
+    <ExpandableList gap={2} borderRadius="$input" overflow="hidden">
+      {expiringMembers.map((expiry) => (
+        <ExpiryBanner key={expiry.member.id} {...expiry} />
+      ))}
+    </ExpandableList>
   );
 }

@@ -1,14 +1,8 @@
 import { PROCEDURE_GROUPS } from '@sorotta/domain/procedures/groups.js';
 import { Card, Grid, IconTile, JapaneseName, ListRow, Text, YStack } from '../../components/index.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
-
-const GROUP_ICONS = {
-  renewal: { icon: 'refresh-cw', tone: 'primary' },
-  change: { icon: 'arrow-left-right', tone: 'info' },
-  sponsor: { icon: 'users', tone: 'warning' },
-  visit: { icon: 'plane-landing', tone: 'accent' },
-  permanent: { icon: 'landmark', tone: 'error' },
-};
+import { useLayout } from '../../theme/useLayout.js';
+import { GROUP_ICONS } from './procedureIcons.js';
 
 /**
  * The five procedure groups: four in a grid, and the last across its width.
@@ -18,6 +12,7 @@ const GROUP_ICONS = {
  */
 export function GroupTiles({ selectedCode, onSelect }) {
   const localize = useLocalizedText();
+  const { isLargeText } = useLayout();
   const lastGroup = PROCEDURE_GROUPS.at(-1);
 
   return (
@@ -34,7 +29,7 @@ export function GroupTiles({ selectedCode, onSelect }) {
             paddingRight="$sm"
             onPress={() => onSelect(code)}
           >
-            <IconTile {...GROUP_ICONS[code]} />
+            {!isLargeText && <IconTile {...GROUP_ICONS[code]} />}
             <YStack gap={1}>
               <Text variant="strong">{localize(title)}</Text>
               <JapaneseName>{officialName}</JapaneseName>
@@ -48,6 +43,7 @@ export function GroupTiles({ selectedCode, onSelect }) {
           {...GROUP_ICONS[lastGroup.code]}
           title={localize(lastGroup.title)}
           japaneseName={lastGroup.officialName}
+          trailing={isLargeText ? null : undefined}
           paddingHorizontal={14}
           paddingVertical={14}
           onPress={() => onSelect(lastGroup.code)}

@@ -35,25 +35,26 @@ function partitionCaseIds(cases) {
 
 function HomeHeader({ caseId }) {
   const { t } = useTranslation('home');
+  const { isWide } = useLayout();
   const date = formatDate(useToday(), useLanguage());
   const self = useMembers().find(({ relation }) => relation === 'self');
   const greeting = (
-    <YStack>
-      <XStack alignItems="center" justifyContent="space-between" marginBottom={-6}>
-        <Text variant="secondary">{date}</Text>
-        <SyncIndicator />
-      </XStack>
+    <YStack gap={6}>
       <Text variant="display" role="heading">
         {self ? t('greeting', { name: getShortName(self) }) : t('greetingWithoutName')}
       </Text>
-      {!caseId && (
-        <Text color="$secondaryText" style={{ marginTop: 6 }}>
-          {t('introduction')}
-        </Text>
-      )}
+      {(!caseId || isWide) && <Text color="$secondaryText">{t('introduction')}</Text>}
     </YStack>
   );
-  return caseId ? <TwoColumns left={greeting} right={<CaseCard caseId={caseId} isProminent />} /> : greeting;
+  return (
+    <YStack>
+      <XStack alignItems="center" justifyContent="space-between" marginBottom={-4}>
+        <Text variant="secondary">{date}</Text>
+        <SyncIndicator />
+      </XStack>
+      {caseId ? <TwoColumns left={greeting} right={<CaseCard caseId={caseId} isProminent />} /> : greeting}
+    </YStack>
+  );
 }
 
 function CaseList({ title, caseIds }) {
@@ -62,7 +63,7 @@ function CaseList({ title, caseIds }) {
   }
   return (
     <Section title={title}>
-      <ExpandableList>
+      <ExpandableList gap="$md">
         {caseIds.map((caseId) => (
           <CaseCard key={caseId} caseId={caseId} />
         ))}
@@ -84,10 +85,14 @@ export function HomeScreen({ navigation }) {
   const { currentId, otherIds, pastIds } = useCases(partitionCaseIds);
   const [groupCode, setGroupCode] = useState(PROCEDURE_GROUPS[0].code);
   const groupTitle = localize(PROCEDURE_GROUPS.find(({ code }) => code === groupCode).title);
+  const otherCases = <CaseList title={t('otherCases')} caseIds={otherIds} />;
 
+  // On a tablet, the groups stay near the top, beside their procedures.
   const mainColumn = (
     <>
-      <CaseList title={t('otherCases')} caseIds={otherIds} />
+      {!isOnline && <OfflineNotice />}
+      <ExpiryBanners />
+      {!isWide && otherCases}
       <Section title={t('question')}>
         {isWide ? (
           <GroupTiles selectedCode={groupCode} onSelect={setGroupCode} />
@@ -95,6 +100,7 @@ export function HomeScreen({ navigation }) {
           <GroupTiles onSelect={(group) => navigation.navigate('ProcedurePicker', { group })} />
         )}
       </Section>
+      {isWide && otherCases}
       <CaseList title={t('pastCases')} caseIds={pastIds} />
     </>
   );
@@ -107,8 +113,6 @@ export function HomeScreen({ navigation }) {
       headerContent={<HomeHeader caseId={currentId} />}
       onRefresh={sync.synchronize}
     >
-      {!isOnline && <OfflineNotice />}
-      <ExpiryBanners />
       {isWide ? (
         <TwoColumns left={mainColumn} right={<GroupProcedures groupCode={groupCode} title={groupTitle} />} />
       ) : (

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, Section } from '../../components/index.js';
+import { Card, ListRow, Section, Text } from '../../components/index.js';
 import { MemberPickerSheet } from '../../components/members/MemberPickerSheet.js';
 import { useActions } from '../../hooks/useActions.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { getProcedureIcon } from './procedureIcons.js';
 
 /** @typedef {import('@sorotta/domain/procedures/types.js').Procedure} Procedure */
 
@@ -16,18 +17,23 @@ function ProcedureSection({ title, procedures, onSelect }) {
   }
   return (
     <Section title={title}>
-      <ListCard>
-        {procedures.map((procedure) => (
+      {procedures.map((procedure) => (
+        <Card
+          key={procedure.code}
+          testID={`procedure-${procedure.code}`}
+          gap="$sm"
+          padding={14}
+          onPress={() => onSelect(procedure)}
+        >
           <ListRow
-            key={procedure.code}
-            testID={`procedure-${procedure.code}`}
+            {...getProcedureIcon(procedure)}
             title={localize(procedure.title)}
             japaneseName={procedure.officialName}
-            subtitle={localize(procedure.summary)}
-            onPress={() => onSelect(procedure)}
+            paddingVertical={0}
           />
-        ))}
-      </ListCard>
+          <Text variant="secondary">{localize(procedure.summary)}</Text>
+        </Card>
+      ))}
     </Section>
   );
 }

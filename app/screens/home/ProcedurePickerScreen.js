@@ -3,7 +3,7 @@ import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
 import { isProcedureSuitable } from '@sorotta/domain/procedures/suitability.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Screen } from '../../components/index.js';
+import { Button, EmptyState, Screen } from '../../components/index.js';
 import { getShortName } from '../../components/members/memberText.js';
 import { useMember } from '../../hooks/useMembers.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
@@ -15,9 +15,19 @@ function MemberProcedures({ member, groups, onSelect }) {
   const [isShowingAll, setIsShowingAll] = useState(false);
   const procedures = PROCEDURES.filter((procedure) => isShowingAll || isProcedureSuitable(procedure, member));
 
+  if (procedures.length === 0) {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t('procedures.noneSuitableTitle')}
+        message={t('procedures.noneSuitable')}
+        actionLabel={t('procedures.showAll')}
+        onAction={() => setIsShowingAll(true)}
+      />
+    );
+  }
   return (
     <>
-      {procedures.length === 0 && <Banner message={t('procedures.noneSuitable')} />}
       {groups.map(({ code, title }) => (
         <ProcedureList
           key={code}
