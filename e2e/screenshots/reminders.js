@@ -8,12 +8,20 @@ export const scenes = [
   { name: 'empty', prepare: openReminders },
   { name: 'scheduled', account, prepare: openReminders },
   { name: 'prompt', account, prepare: (device) => setNotificationPermission(device, 'undetermined') },
+  ...['undetermined', 'denied'].map((permission) => ({
+    name: permission,
+    account: { members: [TEST_MEMBERS[0], { ...TEST_MEMBERS[2], cardExpiry: '2026-12-30' }] },
+    async prepare(device) {
+      await openReminders(device);
+      await setNotificationPermission(device, permission);
+    },
+  })),
   {
-    name: 'denied',
+    name: 'disabled',
     account,
     async prepare(device) {
-      await setNotificationPermission(device, 'denied');
       await openReminders(device);
+      await device.page.getByRole('switch').click();
     },
   },
 ];

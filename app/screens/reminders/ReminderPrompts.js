@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { Illustration } from '../../components/Illustration.js';
 import { BottomSheet, Button, Text, YStack } from '../../components/index.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToday } from '../../hooks/useToday.js';
 import { getRenewalRoute } from '../../services/reminders/getRenewalRoute.js';
 import { listCards } from '../../services/reminders/listCards.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 function useReminderTaps() {
   const { platform, accountStore } = useServices();
@@ -40,6 +42,7 @@ function useIsOnTabs() {
 export function ReminderPrompts() {
   const { t } = useTranslation('reminders');
   const { reminders, preferences, accountStore, appLock } = useServices();
+  const { isLargeText } = useLayout();
   const today = useToday();
   const canAsk = useStore(reminders.store, ({ permission }) => permission === 'undetermined');
   const isPromptDue =
@@ -63,6 +66,11 @@ export function ReminderPrompts() {
       onClose={closePrompt}
     >
       <YStack gap="$sm">
+        {!isLargeText && (
+          <YStack alignItems="center" marginBottom="$sm">
+            <Illustration name="reminder" width={160} />
+          </YStack>
+        )}
         <Text color="$secondaryText">{t('prompt.message')}</Text>
         <Button label={t('prompt.allow')} icon="bell" marginTop="$md" onPress={allowReminders} />
         <Button label={t('prompt.decline')} variant="text" onPress={closePrompt} />

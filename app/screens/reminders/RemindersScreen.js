@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@sorotta/domain/dates/calendarDates.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
@@ -15,6 +16,7 @@ import {
   XStack,
   YStack,
 } from '../../components/index.js';
+import { MemberAvatar } from '../../components/members/MemberAvatar.js';
 import { useMembers } from '../../hooks/useMembers.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -32,10 +34,11 @@ function ReminderDatesCard({ card: { member, cardExpiry } }) {
   return (
     <ListCard>
       <ListRow
-        icon="id-card"
-        tone="info"
+        leading={<MemberAvatar member={member} />}
         title={getFullName(member)}
-        subtitle={t('cardExpiry', { date: formatDate(cardExpiry, language) })}
+        subtitle={t(cardExpiry < today ? 'family:card.expiredOn' : 'family:card.validUntil', {
+          date: formatDate(cardExpiry, language),
+        })}
       />
       <YStack gap="$sm" paddingVertical="$md">
         {reminders.map(({ dayCount, date }) => (
@@ -50,6 +53,27 @@ function ReminderDatesCard({ card: { member, cardExpiry } }) {
         ))}
       </YStack>
     </ListCard>
+  );
+}
+
+function ReminderDates() {
+  const { t } = useTranslation('reminders');
+  const navigation = useNavigation();
+  const cards = listCards(useMembers(), useToday());
+  return cards.length > 0 ? (
+    <Section title={t('datesTitle')}>
+      {cards.map((card) => (
+        <ReminderDatesCard key={card.member.id} card={card} />
+      ))}
+    </Section>
+  ) : (
+    <EmptyState
+      illustration="reminder"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      actionLabel={t('empty.action')}
+      onAction={() => navigation.popTo('Tabs', { screen: 'Family' })}
+    />
   );
 }
 
@@ -76,14 +100,12 @@ function PermissionBanner() {
 }
 
 /**
- * @param {import('../../navigation/routes.js').ScreenProps} props
  * @returns {import('react').ReactNode}
  */
-export function RemindersScreen({ navigation }) {
+export function RemindersScreen() {
   const { t } = useTranslation('reminders');
   const { preferences } = useServices();
   const isEnabled = usePreferences((state) => state.areRemindersEnabled);
-  const cards = listCards(useMembers(), useToday());
 
   return (
     <Screen testID="reminders-screen" title={t('title')}>
@@ -98,20 +120,10 @@ export function RemindersScreen({ navigation }) {
         />
       </ListCard>
       {isEnabled && <PermissionBanner />}
-      {cards.length > 0 ? (
-        <Section title={t('datesTitle')}>
-          {cards.map((card) => (
-            <ReminderDatesCard key={card.member.id} card={card} />
-          ))}
-        </Section>
+      {isEnabled ? (
+        <ReminderDates />
       ) : (
-        <EmptyState
-          illustration="family"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          actionLabel={t('empty.action')}
-          onAction={() => navigation.popTo('Tabs', { screen: 'Family' })}
-        />
+        <EmptyState illustration="reminder" title={t('disabled.title')} message={t('disabled.message')} />
       )}
     </Screen>
   );
