@@ -13,6 +13,30 @@ function createPaidScene(name, vipUntil) {
   };
 }
 
+function createPurchaseScene(name, choice) {
+  return {
+    name,
+    async prepare(device) {
+      await openPlan(device);
+      await purchasePlan(device, choice);
+      await device.page.getByTestId('toast').waitFor();
+    },
+  };
+}
+
+/** Opens Plan on a device that has not stored the account yet. `handleRoute` answers the request for it. */
+function createFirstLoadScene(name, handleRoute) {
+  return {
+    name,
+    async prepare(device) {
+      await device.waitForRequests();
+      await device.page.route('**/account', handleRoute);
+      await device.page.evaluate(() => globalThis.sorotta.services.accountStore.setState({ account: null }));
+      await openPlan(device);
+    },
+  };
+}
+
 export const scenes = [
   { name: 'free', prepare: openPlan },
   createPaidScene('paid', '2028-01-07'),
@@ -27,11 +51,16 @@ export const scenes = [
       await openPlan(device);
     },
   },
+  createPurchaseScene('purchased', 'pay'),
+  createPurchaseScene('refused', 'refuse'),
+  createFirstLoadScene('loading', () => {}),
+  createFirstLoadScene('error', (route) => route.abort()),
   {
-    name: 'refused',
+    name: 'purchase-unavailable',
+    isIsolated: true,
     async prepare(device) {
+      await device.page.evaluate(() => (globalThis.sorotta.services.billing.isPurchaseAvailable = false));
       await openPlan(device);
-      await purchasePlan(device, 'refuse');
     },
   },
   {

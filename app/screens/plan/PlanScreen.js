@@ -12,8 +12,10 @@ import {
   OfflineNotice,
   Screen,
   Section,
+  Skeleton,
   SkeletonList,
   Text,
+  TwoColumns,
   XStack,
   YStack,
 } from '../../components/index.js';
@@ -21,6 +23,7 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { RADIUS } from '../../theme/tokens.js';
 import { useLayout } from '../../theme/useLayout.js';
 import { BillingButton } from './BillingButton.js';
 import { QuotaMeter } from './QuotaMeter.js';
@@ -56,45 +59,59 @@ function TierSummary({ account: { tier, vipUntil } }) {
   );
 }
 
-function PlanDetails({ account: { tier, vipUntil, quotas }, isPurchaseAvailable }) {
-  const { t } = useTranslation('plan');
-  const language = useLanguage();
+function TierSkeleton() {
   return (
-    <>
-      {tier === 'free' && vipUntil && <Banner message={t('lapsed', { date: formatDate(vipUntil, language) })} />}
-      <Section title={t('usage.title')} description={t('usage.description')}>
-        <ListCard>
-          <QuotaMeter kind="ai" quota={quotas.ai} />
-          <QuotaMeter kind="photoRead" quota={quotas.photoRead} />
-        </ListCard>
-      </Section>
-      <Section title={t('benefits.title', { context: tier })}>
-        {tier === 'free' && !isPurchaseAvailable && <Banner message={t('outcome.unavailable')} />}
-        <ListCard>
-          {BENEFITS.map(({ key, icon, tone }) => (
-            <ListRow
-              key={key}
-              icon={icon}
-              tone={tone}
-              title={t(`benefits.${key}.title`)}
-              subtitle={t(`benefits.${key}.subtitle`)}
-            />
-          ))}
-        </ListCard>
-      </Section>
-      <Text variant="caption">{t('samePapers')}</Text>
-      {isPurchaseAvailable && <BillingButton methodName="restore" label={t('restore')} variant="outline" />}
-    </>
+    <XStack alignItems="center" gap="$lg">
+      <Skeleton width={56} height={56} borderRadius={RADIUS.large} />
+      <YStack flex={1} gap="$md">
+        <Skeleton width="45%" height={20} />
+        <Skeleton width="80%" />
+      </YStack>
+    </XStack>
   );
 }
 
-function PurchaseFooter() {
+function PlanBenefits({ tier }) {
   const { t } = useTranslation('plan');
+  const { isPurchaseAvailable } = useServices().billing;
+  return (
+    <Section title={t('benefits.title', { context: tier })}>
+      {tier === 'free' && !isPurchaseAvailable && <Banner message={t('outcome.unavailable')} />}
+      <ListCard>
+        {BENEFITS.map(({ key, icon, tone }) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            tone={tone}
+            title={t(`benefits.${key}.title`)}
+            subtitle={t(`benefits.${key}.subtitle`)}
+          />
+        ))}
+      </ListCard>
+      <Text variant="caption">{t('samePapers')}</Text>
+      {isPurchaseAvailable && <BillingButton methodName="restore" label={t('restore')} variant="outline" />}
+    </Section>
+  );
+}
+
+function PlanDetails({ account: { tier, vipUntil, quotas } }) {
+  const { t } = useTranslation('plan');
+  const language = useLanguage();
   const isOnline = useIsOnline();
+  const usage = (
+    <Section title={t('usage.title')}>
+      <ListCard>
+        <QuotaMeter kind="ai" quota={quotas.ai} />
+        <QuotaMeter kind="photoRead" quota={quotas.photoRead} />
+      </ListCard>
+      <Text variant="caption">{t('usage.description')}</Text>
+    </Section>
+  );
   return (
     <>
       {!isOnline && <OfflineNotice message={t('offline')} />}
-      <BillingButton methodName="purchaseYearly" label={t('purchase')} />
+      {tier === 'free' && vipUntil && <Banner message={t('lapsed', { date: formatDate(vipUntil, language) })} />}
+      <TwoColumns left={usage} right={<PlanBenefits tier={tier} />} />
     </>
   );
 }
@@ -103,7 +120,7 @@ function PurchaseFooter() {
  * @returns {import('react').ReactNode}
  */
 export function PlanScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('plan');
   const { billing } = useServices();
   // `getPlan` stores the account that it fetches, and the stored account is also there offline.
   const account = useAccount();
@@ -113,18 +130,23 @@ export function PlanScreen() {
       refetch();
     }, [refetch]),
   );
-  const placeholder = isError ? <ErrorState onRetry={refetch} /> : <SkeletonList rowCount={4} />;
+  const hasFailed = isError && !account;
+  const placeholder = hasFailed ? <ErrorState onRetry={refetch} /> : <SkeletonList rowCount={4} />;
 
   return (
     <Screen
       testID="plan-screen"
-      title={t('tabs.Plan')}
-      variant="navy"
-      headerContent={account && <TierSummary account={account} />}
-      footer={account?.tier === 'free' && billing.isPurchaseAvailable && <PurchaseFooter />}
+      title={t('common:tabs.Plan')}
+      variant={hasFailed ? 'plain' : 'navy'}
+      isWide
+      headerContent={account ? <TierSummary account={account} /> : !hasFailed && <TierSkeleton />}
+      footer={
+        account?.tier === 'free' &&
+        billing.isPurchaseAvailable && <BillingButton methodName="purchaseYearly" label={t('purchase')} />
+      }
       onRefresh={refetch}
     >
-      {account ? <PlanDetails account={account} isPurchaseAvailable={billing.isPurchaseAvailable} /> : placeholder}
+      {account ? <PlanDetails account={account} /> : placeholder}
     </Screen>
   );
 }

@@ -54,7 +54,11 @@ export function DataExportScreen() {
         <Banner tone="error" title={t('common:error.title')} message={t('common:error.message')} />
       )}
       {dataExport.isSuccess && <Banner role="status" tone="primary" message={t('export.done')} />}
-      <EmptyState illustration="documents" title={t('export.heading')} message={t('export.message')} />
+      <EmptyState
+        illustration={dataExport.isSuccess ? 'success' : 'download'}
+        title={t('export.heading')}
+        message={t('export.message')}
+      />
     </Screen>
   );
 }

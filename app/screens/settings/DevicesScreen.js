@@ -3,9 +3,8 @@ import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
-  Chip,
   ErrorState,
+  IconButton,
   ListCard,
   ListRow,
   OfflineNotice,
@@ -19,7 +18,6 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRequestErrorToast } from '../../hooks/useRequestErrorToast.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
-import { useLayout } from '../../theme/useLayout.js';
 
 const QUERY_KEY = ['sessions'];
 
@@ -44,12 +42,12 @@ function RevokeSessionButton({ session: { id, deviceName } }) {
   }
 
   return (
-    <Button
-      label={t('signOut.action')}
-      variant="destructiveText"
-      isCompact
-      isDisabled={!isOnline}
-      isLoading={revocation.isPending}
+    <IconButton
+      icon="log-out"
+      color="$error"
+      label={t('devices.signOut', { deviceName })}
+      marginRight={-10}
+      isDisabled={!isOnline || revocation.isPending}
       onPress={confirmRevocation}
     />
   );
@@ -58,13 +56,8 @@ function RevokeSessionButton({ session: { id, deviceName } }) {
 function SessionRow({ session }) {
   const { t } = useTranslation('settings');
   const language = useLanguage();
-  const { isLargeText } = useLayout();
   const { deviceName, isCurrent, lastSeenAt } = session;
-  const accessory = isCurrent ? (
-    <Chip tone="primary" label={t('devices.current')} />
-  ) : (
-    <RevokeSessionButton session={session} />
-  );
+  const date = formatDate(getTokyoDate(new Date(lastSeenAt)), language);
 
   return (
     <ListRow
@@ -72,15 +65,9 @@ function SessionRow({ session }) {
       icon="smartphone"
       tone={isCurrent ? 'primary' : 'neutral'}
       title={deviceName}
-      subtitle={
-        isCurrent
-          ? undefined
-          : t('devices.lastUsed', { date: formatDate(getTokyoDate(new Date(lastSeenAt)), language) })
-      }
-      trailing={isLargeText ? undefined : accessory}
-    >
-      {isLargeText && accessory}
-    </ListRow>
+      subtitle={isCurrent ? t('devices.current') : t('devices.lastUsed', { date })}
+      trailing={!isCurrent && <RevokeSessionButton session={session} />}
+    />
   );
 }
 
@@ -98,7 +85,7 @@ export function DevicesScreen() {
       {!isOnline && <OfflineNotice message={t('offline')} />}
       <Text color="$secondaryText">{t('devices.description')}</Text>
       {isPending && <SkeletonList rowCount={2} />}
-      {!isPending && !sessions && isOnline && <ErrorState onRetry={refetch} />}
+      {!isPending && !sessions && <ErrorState onRetry={refetch} />}
       {sessions && (
         <ListCard>
           {sessions.map((session) => (

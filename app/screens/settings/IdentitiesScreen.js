@@ -15,8 +15,7 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRequestErrorToast } from '../../hooks/useRequestErrorToast.js';
 import { useServices } from '../../hooks/useServices.js';
-
-const CHANNEL_ICONS = { email: 'mail', phone: 'phone' };
+import { CHANNEL_ICONS } from '../sign-in/channelIcons.js';
 
 function RemoveIdentityButton({ identity: { id, recipient } }) {
   const { t } = useTranslation('settings');
@@ -35,6 +34,7 @@ function RemoveIdentityButton({ identity: { id, recipient } }) {
   return (
     <IconButton
       icon="trash-2"
+      marginRight={-10}
       label={t('identities.remove', { recipient })}
       isDisabled={!isOnline || removal.isPending}
       onPress={confirmRemoval}

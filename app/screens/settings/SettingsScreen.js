@@ -4,7 +4,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ListCard, ListRow, PickerSheet, Screen, Section, SwitchRow, Text } from '../../components/index.js';
+import {
+  ListCard,
+  ListRow,
+  PickerSheet,
+  Screen,
+  Section,
+  SwitchRow,
+  Text,
+  TwoColumns,
+} from '../../components/index.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
@@ -93,13 +102,15 @@ export function SettingsScreen() {
   const recipients = useAccount()?.identities.map(({ recipient }) => recipient);
   const signOut = useSignOut();
 
-  return (
-    <Screen testID="settings-screen" title={t('common:tabs.Settings')} headerAccessory={<SyncIndicator />}>
-      <ListCard>
-        <LanguageRow />
-        <RemindersRow />
-        <AppLockRow />
-      </ListCard>
+  const leftColumn = (
+    <>
+      <Section title={t('sections.general')}>
+        <ListCard>
+          <LanguageRow />
+          <RemindersRow />
+          <AppLockRow />
+        </ListCard>
+      </Section>
       <Section title={t('sections.account')}>
         <ListCard>
           <RouteRow
@@ -113,6 +124,10 @@ export function SettingsScreen() {
           <RouteRow routeName="DataExport" icon="download" tone="primary" title={t('export.title')} />
         </ListCard>
       </Section>
+    </>
+  );
+  const rightColumn = (
+    <>
       <Section title={t('sections.about')}>
         <ListCard>
           <RouteRow routeName="Disclaimer" icon="landmark" title={t('disclaimer.title')} />
@@ -137,6 +152,12 @@ export function SettingsScreen() {
           title={t('deletion.title')}
         />
       </ListCard>
+    </>
+  );
+
+  return (
+    <Screen testID="settings-screen" title={t('common:tabs.Settings')} headerAccessory={<SyncIndicator />} isWide>
+      <TwoColumns left={leftColumn} right={rightColumn} />
       <Text variant="caption" textAlign="center">
         {t('version', { version: platform.device.appVersion })}
       </Text>

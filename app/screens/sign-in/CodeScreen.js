@@ -2,12 +2,40 @@ import { normalizeValue } from '@sorotta/domain/fields/normalizeValue.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, OfflineNotice, Screen, Text, TextField, useToast } from '../../components/index.js';
+import {
+  Button,
+  Card,
+  IconTile,
+  OfflineNotice,
+  Screen,
+  Text,
+  TextField,
+  useToast,
+  YStack,
+} from '../../components/index.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { CHANNEL_ICONS } from './channelIcons.js';
 import { useSignInErrorText } from './useSignInErrorText.js';
 
 const CODE_FIELD = { type: 'digits', digitCount: 6 };
 const CODE_STYLE = { fontSize: 28, letterSpacing: 8, textAlign: 'center' };
+
+function RecipientSummary({ identity: { channel, recipient } }) {
+  const { t } = useTranslation('sign-in');
+  return (
+    <YStack alignItems="center" gap="$md" paddingTop="$sm">
+      <IconTile icon={CHANNEL_ICONS[channel]} size={56} />
+      <YStack alignSelf="stretch" gap={2}>
+        <Text variant="heading" textAlign="center">
+          {recipient}
+        </Text>
+        <Text variant="secondary" textAlign="center">
+          {t('code.description')}
+        </Text>
+      </YStack>
+    </YStack>
+  );
+}
 
 /**
  * Takes the code sent to `identity`, and submits it as soon as it has six digits.
@@ -56,25 +84,33 @@ export function CodeScreen({ identity, submitLabel, requestCode, verifyCode }) {
     >
       {!isOnline && <OfflineNotice message={t('offline')} />}
       <Card gap="$lg">
-        <Text>{t('code.description', { recipient: identity.recipient })}</Text>
+        <RecipientSummary identity={identity} />
         <TextField
           label={t('code.label')}
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
+          placeholder={'•'.repeat(CODE_FIELD.digitCount)}
           style={CODE_STYLE}
           value={codeText}
           error={errorText}
           onChangeText={changeCodeText}
         />
       </Card>
-      <Button
-        label={t('code.resend')}
-        variant="text"
-        isDisabled={!isOnline}
-        isLoading={resendRequest.isPending}
-        onPress={() => resendRequest.mutate()}
-      />
+      <YStack>
+        {identity.channel === 'email' && (
+          <Text variant="secondary" textAlign="center">
+            {t('code.spamHint')}
+          </Text>
+        )}
+        <Button
+          label={t('code.resend')}
+          variant="text"
+          isDisabled={!isOnline}
+          isLoading={resendRequest.isPending}
+          onPress={() => resendRequest.mutate()}
+        />
+      </YStack>
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export const CHANNEL_ICONS = { email: 'mail', phone: 'phone' };
