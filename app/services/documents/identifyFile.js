@@ -1,4 +1,5 @@
 import { MAX_PIXEL_COUNT } from '@sorotta/domain/limits.js';
+import { findSignature, hasSignature } from '@sorotta/filing-set/bytes.js';
 import { ImportError } from './ImportError.js';
 import { readSegments } from './jpeg/readSegments.js';
 
@@ -6,17 +7,6 @@ import { readSegments } from './jpeg/readSegments.js';
 const PDF_HEADER_BYTES = 1024;
 const HEIF_HEADER_BYTES = 65_536;
 const HEIF_BRANDS = ['heic', 'heix', 'hevc', 'mif1', 'msf1', 'avif'];
-
-const hasSignature = (bytes, offset, signature) =>
-  [...signature].every((character, index) => bytes[offset + index] === character.charCodeAt(0));
-
-function findSignature(bytes, signature, startOffset = 0) {
-  let offset = bytes.indexOf(signature.charCodeAt(0), startOffset);
-  while (offset >= 0 && !hasSignature(bytes, offset, signature)) {
-    offset = bytes.indexOf(signature.charCodeAt(0), offset + 1);
-  }
-  return offset;
-}
 
 function inspectJpeg(bytes) {
   const { width, height, scanBytes } = readSegments(bytes);

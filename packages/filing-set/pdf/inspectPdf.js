@@ -1,6 +1,8 @@
 import { ParseSpeeds, PDFArray, PDFDocument, PDFName, PDFStream } from '@cantoo/pdf-lib';
 import { MAX_FILE_BYTES, MAX_PAGE_COUNT } from '@sorotta/domain/limits.js';
-import { strFromU8 } from 'fflate';
+
+import { findSignature } from '../bytes.js';
+import { inlineStreamLengths, removeStreamContents } from './rewriteStreams.js';
 
 const END_MARKER = '%%EOF';
 // Some scanners pad a file after its end marker.
@@ -34,18 +36,11 @@ function assertReadablePages(pdfDocument) {
   }
 }
 
-/**
- * Parses a PDF, decrypting one that has only an owner password.
- *
- * @param {Uint8Array} bytes
- * @returns {Promise<PDFDocument>}
- * @throws {PdfError}
- */
-export async function loadPdf(bytes) {
+async function parsePdf(bytes) {
   try {
     const pdfDocument = await PDFDocument.load(bytes, {
       password: '',
-      parseSpeed: ParseSpeeds.Fast,
+      parseSpeed: ParseSpeeds.Medium,
       updateMetadata: false,
     });
     assertReadablePages(pdfDocument);
@@ -55,6 +50,17 @@ export async function loadPdf(bytes) {
     const code = /password/i.test(cause.message) ? 'password_required' : 'unreadable_file';
     throw new PdfError(code, `The PDF cannot be opened: ${cause.message}`, { cause });
   }
+}
+
+/**
+ * Parses a PDF, decrypting one that has only an owner password.
+ *
+ * @param {Uint8Array} bytes
+ * @returns {Promise<PDFDocument>}
+ * @throws {PdfError}
+ */
+export async function loadPdf(bytes) {
+  return parsePdf(await inlineStreamLengths(bytes));
 }
 
 /**
@@ -71,10 +77,10 @@ export async function inspectPdf(bytes) {
   if (bytes.length > MAX_FILE_BYTES) {
     throw new PdfError('file_too_large', `byteCount ${bytes.length} exceeds MAX_FILE_BYTES ${MAX_FILE_BYTES}`);
   }
-  if (!strFromU8(bytes.subarray(-END_MARKER_SEARCH_BYTES), true).includes(END_MARKER)) {
+  if (findSignature(bytes.subarray(-END_MARKER_SEARCH_BYTES), END_MARKER) < 0) {
     throw new PdfError('unreadable_file', `The PDF is truncated: it has no ${END_MARKER} marker`);
   }
-  const pageCount = (await loadPdf(bytes)).getPageCount();
+  const pageCount = (await parsePdf(await removeStreamContents(bytes))).getPageCount();
   if (pageCount > MAX_PAGE_COUNT) {
     throw new PdfError('too_many_pages', `pageCount ${pageCount} exceeds MAX_PAGE_COUNT ${MAX_PAGE_COUNT}`);
   }
