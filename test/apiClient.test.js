@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
@@ -20,6 +21,21 @@ async function connectClient(context) {
   return { api, session, receiveRequest: () => once(server, 'request') };
 }
 
+/** Starts a download whose first bytes arrive after 14 seconds. */
+async function startSlowDownload(context) {
+  const { api, receiveRequest } = await connectClient(context);
+  context.mock.timers.enable({ apis: ['setTimeout'] });
+  let onDownloadProgress;
+  const progressPromise = new Promise((resolve) => (onDownloadProgress = resolve));
+  const call = api.get('/files/1', { responseType: 'arraybuffer', onDownloadProgress });
+  const [, response] = await receiveRequest();
+
+  context.mock.timers.tick(14_000);
+  response.write('first ');
+  await progressPromise;
+  return { call, response };
+}
+
 function respondWithError(response, status, code) {
   response
     .writeHead(status, { 'Content-Type': 'application/json' })
@@ -38,20 +54,12 @@ test('times out after 15 seconds without a response', async (context) => {
 });
 
 test('lets a transfer pass 15 seconds while bytes keep arriving', async (context) => {
-  const { api, receiveRequest } = await connectClient(context);
-  context.mock.timers.enable({ apis: ['setTimeout'] });
-  let onDownloadProgress;
-  const progressPromise = new Promise((resolve) => (onDownloadProgress = resolve));
-  const call = api.get('/files/1', { onDownloadProgress });
-  const [, response] = await receiveRequest();
+  const { call, response } = await startSlowDownload(context);
 
-  context.mock.timers.tick(14_000);
-  response.write('first ');
-  await progressPromise;
   context.mock.timers.tick(14_000);
   response.end('second');
 
-  assert.equal((await call).data, 'first second');
+  assert.equal(new TextDecoder().decode((await call).data), 'first second');
 });
 
 test("sends the bearer token and only a view's own bytes", async (context) => {
@@ -76,6 +84,36 @@ test("reads the server's error code from a failed download", async (context) => 
 
   await assert.rejects(call, { code: 'session_revoked', isRetryable: false });
   assert.deepEqual(session.unauthorizedCodes, ['session_revoked']);
+});
+
+test('downloads the bytes of a response that arrives in parts', async (context) => {
+  const { api, receiveRequest } = await connectClient(context);
+  const fileBytes = new Uint8Array(randomBytes(1_000_000));
+  const call = downloadBytes(api, '/files/1');
+
+  const [request, response] = await receiveRequest();
+  response.end(fileBytes);
+
+  assert.equal(request.headers.authorization, 'Bearer first');
+  assert.deepEqual(await call, fileBytes);
+});
+
+test('rejects a download whose connection closes before the last byte', async (context) => {
+  const { api, receiveRequest } = await connectClient(context);
+  const call = downloadBytes(api, '/files/1');
+
+  const [, response] = await receiveRequest();
+  response.writeHead(200, { 'Content-Length': 100 }).write('first', () => response.destroy());
+
+  await assert.rejects(call, { code: 'network_unavailable', isRetryable: true });
+});
+
+test('times out 15 seconds after a download stalls', async (context) => {
+  const { call } = await startSlowDownload(context);
+
+  context.mock.timers.tick(15_000);
+
+  await assert.rejects(call, { code: 'timeout', isRetryable: true });
 });
 
 test('ignores a 401 for a token that has since been replaced', async (context) => {

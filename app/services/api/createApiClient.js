@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { ApiError } from './ApiError.js';
+import { fetchBytes } from './fetchBytes.js';
 
 const TIMEOUT_MILLISECONDS = 15_000;
 
@@ -44,9 +45,9 @@ function addInactivityTimeout(adapter) {
   };
 }
 
-function readErrorBody({ config, data, headers }) {
-  const isEncodedJson = config.responseType === 'arraybuffer' && headers['content-type']?.includes('json');
-  return isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
+function sendRequest(config) {
+  const adapter = config.responseType === 'arraybuffer' ? fetchBytes : axios.getAdapter(axios.defaults.adapter);
+  return adapter(config);
 }
 
 function toApiError(error) {
@@ -56,7 +57,7 @@ function toApiError(error) {
   if (!error.response || error.response.status < 300) {
     return new ApiError({ code: axios.isCancel(error) ? 'cancelled' : 'network_unavailable', message: error.message });
   }
-  const { code = 'server_error', message = error.message, details } = readErrorBody(error.response)?.error ?? {};
+  const { code = 'server_error', message = error.message, details } = error.response.data?.error ?? {};
   return new ApiError({ code, message, details, status: error.response.status });
 }
 
@@ -74,7 +75,7 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized }) {
     baseURL: apiUrl,
     // An absolute URL would carry the bearer token to another host.
     allowAbsoluteUrls: false,
-    adapter: addInactivityTimeout((config) => axios.getAdapter(axios.defaults.adapter)(config)),
+    adapter: addInactivityTimeout(sendRequest),
     transformRequest: [extractViewBytes, ...axios.defaults.transformRequest],
   });
 
