@@ -10,10 +10,6 @@ import { useServices } from './useServices.js';
  * @typedef {import('../services/export/createExporter.js').ExportTarget & { destination?: 'share' | 'print' }} ExportRequest
  */
 
-function waitForRender() {
-  return new Promise((resolve) => setTimeout(resolve));
-}
-
 /**
  * Builds a file on the device and hands it to the share sheet or the printer. A failure shows a toast.
  *
@@ -31,10 +27,7 @@ export function useCaseExport(resolvedCase) {
   const { mutate, isPending } = useMutation({
     async mutationFn({ destination, ...target }) {
       const exporter = await loadExporter(services);
-      const file = await exporter.buildFile(resolvedCase, target, (nextProgress) => {
-        setProgress(nextProgress);
-        return waitForRender();
-      });
+      const file = await exporter.buildFile(resolvedCase, target, setProgress);
       setProgress(null);
       await (destination === 'print' ? printing.printPdf(file.bytes) : sharing.shareFile(file));
     },

@@ -68,6 +68,13 @@
  */
 
 /**
+ * @typedef {object} SharedFile
+ * @property {string} fileName
+ * @property {string} mime
+ * @property {Uint8Array | Uint8Array[]} bytes A ZIP is in chunks, since joining them would double its memory.
+ */
+
+/**
  * Everything that differs between a phone and a browser. A `subscribe` function returns its unsubscribe function.
  *
  * @typedef {object} Platform
@@ -79,7 +86,7 @@
  * @property {PickerAdapter} pickers
  * @property {ImageAdapter} images
  * @property {{ readBytes(assetModule: number | string): Promise<Uint8Array> }} assets
- * @property {{ shareFile(file: { fileName: string, mime: string, bytes: Uint8Array }): Promise<void> }} sharing
+ * @property {{ shareFile(file: SharedFile): Promise<void> }} sharing
  * @property {{ printPdf(bytes: Uint8Array): Promise<void> }} printing
  * @property {{ savePhoto(photo: { fileName: string, bytes: Uint8Array }): Promise<'saved' | 'denied'> }} photoLibrary
  * @property {NotificationAdapter} notifications

@@ -33,12 +33,12 @@ async function mergeAttachments(attachments) {
     mime: 'application/pdf',
   }));
   const readDocumentBytes = async ({ fileId }) => attachments[fileId];
-  const zipBytes = await buildOfficeCopy(resolveCase({ ...caseInput, documents }), {
+  const zipChunks = await buildOfficeCopy(resolveCase({ ...caseInput, documents }), {
     fontSet,
     readDocumentBytes,
     municipalities: [],
   });
-  return openPdf(listFilesOfType(await readZip(zipBytes), 'pdf')[0]);
+  return openPdf(listFilesOfType(await readZip(zipChunks), 'pdf')[0]);
 }
 
 async function readVisibleText(pdf, attachedPageIndex = 0) {

@@ -147,7 +147,7 @@ test('an answer sheet lists the printed answers of its sections in the given ord
 test('does not name the CSV of a notice for online application', async () => {
   const notice = await loadScenario('card-job-change');
 
-  const zipBytes = await buildOfficeCopy(resolveCase(notice.caseInput), await createExportResources(notice.fileBytes));
+  const zipChunks = await buildOfficeCopy(resolveCase(notice.caseInput), await createExportResources(notice.fileBytes));
 
-  assert.ok((await readZip(zipBytes)).has('基本情報 NGUYEN VAN AN.csv'));
+  assert.ok((await readZip(zipChunks)).has('基本情報 NGUYEN VAN AN.csv'));
 });

@@ -56,9 +56,9 @@ export function isInsideBox(inner, outer) {
   return margins.every((margin) => margin >= -TOLERANCE_MILLIMETERS);
 }
 
-/** Returns the files of a ZIP by name, in order. */
+/** Returns the files of a ZIP, given whole or in chunks, by name, in order. */
 export async function readZip(bytes) {
-  const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
+  const zip = await JSZip.loadAsync(Buffer.concat([bytes].flat()), { checkCRC32: true });
   return new Map(
     await Promise.all(Object.values(zip.files).map(async (file) => [file.name, await file.async('uint8array')])),
   );

@@ -19,7 +19,7 @@ async function exportAccount() {
   const { user, documents } = await createEngagedCase(server);
   const phone = await createDevice(user.email);
   phone.actions.saveMember({ relation: 'child', familyName: 'Unsent' });
-  const zip = await JSZip.loadAsync((await buildDataExport(phone.services, { names: NAMES })).bytes);
+  const zip = await JSZip.loadAsync(Buffer.concat((await buildDataExport(phone.services, { names: NAMES })).bytes));
   const readText = async (pattern) => (await Promise.all(zip.file(pattern).map((file) => file.async('string')))).join();
   return { zip, readText, documents };
 }

@@ -9,7 +9,7 @@ const OBJECT_URL_LIFETIME_MILLISECONDS = 60_000;
 function doNothing() {}
 
 function createTemporaryUrl(bytes, mime) {
-  const objectUrl = URL.createObjectURL(new Blob([bytes], { type: mime }));
+  const objectUrl = URL.createObjectURL(new Blob([bytes].flat(), { type: mime }));
   setTimeout(() => URL.revokeObjectURL(objectUrl), OBJECT_URL_LIFETIME_MILLISECONDS);
   return objectUrl;
 }

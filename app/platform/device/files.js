@@ -1,5 +1,6 @@
+import { yieldToEventLoop } from '@sorotta/filing-set/timeSlices.js';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 const TEMPORARY_DIRECTORY = 'temporary';
 // expo-camera, expo-image-picker, expo-image-manipulator and expo-document-picker leave their results in these.
@@ -16,18 +17,30 @@ function deleteEntries(directory, names) {
     .forEach((entry) => entry.delete());
 }
 
+async function writeChunks(file, chunks) {
+  const fileHandle = file.open(FileMode.WriteOnly);
+  try {
+    for (const [index, chunk] of chunks.entries()) {
+      if (index > 0) await yieldToEventLoop();
+      fileHandle.writeBytes(chunk);
+    }
+  } finally {
+    fileHandle.close();
+  }
+}
+
 /**
  * Writes `bytes` to the cache, where the system may reclaim them.
  *
  * @param {string} fileName
- * @param {Uint8Array} bytes
- * @returns {File}
+ * @param {Uint8Array | Uint8Array[]} bytes
+ * @returns {Promise<File>}
  */
-export function writeTemporaryFile(fileName, bytes) {
+export async function writeTemporaryFile(fileName, bytes) {
   const file = new File(Paths.cache, TEMPORARY_DIRECTORY, fileName);
   file.create({ intermediates: true, overwrite: true });
   try {
-    file.write(bytes);
+    await writeChunks(file, [bytes].flat());
   } catch (error) {
     // On a full disk, the partial file would take the space that the outbox needs.
     file.delete();
@@ -41,7 +54,8 @@ export const files = {
   async write(path, bytes) {
     const destination = new File(Paths.document, path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await writeTemporaryFile(randomUUID(), bytes).move(destination, { overwrite: true });
+    const temporaryFile = await writeTemporaryFile(randomUUID(), bytes);
+    await temporaryFile.move(destination, { overwrite: true });
   },
   read: async (path) => new File(Paths.document, path).bytes(),
   exists: async (path) => new File(Paths.document, path).exists,

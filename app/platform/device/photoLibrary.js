@@ -10,7 +10,8 @@ export const photoLibrary = {
     if (!granted) {
       return 'denied';
     }
-    await Asset.create(writeTemporaryFile(fileName, bytes).uri);
+    const { uri } = await writeTemporaryFile(fileName, bytes);
+    await Asset.create(uri);
     return 'saved';
   },
 };

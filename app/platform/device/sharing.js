@@ -4,6 +4,7 @@ import { writeTemporaryFile } from './files.js';
 /** @type {import('../types.js').Platform['sharing']} */
 export const sharing = {
   async shareFile({ fileName, mime, bytes }) {
-    await shareAsync(writeTemporaryFile(fileName, bytes).uri, { mimeType: mime, dialogTitle: fileName });
+    const { uri } = await writeTemporaryFile(fileName, bytes);
+    await shareAsync(uri, { mimeType: mime, dialogTitle: fileName });
   },
 };

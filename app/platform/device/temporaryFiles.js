@@ -6,8 +6,8 @@ import { writeTemporaryFile } from './files.js';
 export const temporaryFiles = {
   getByteCount: async (uri) => new File(uri).size,
   read: async (uri) => new File(uri).bytes(),
-  writeJpeg: async (bytes) => writeTemporaryFile(`${randomUUID()}.jpg`, bytes).uri,
-  writeBmp: async (bytes) => writeTemporaryFile(`${randomUUID()}.bmp`, bytes).uri,
+  writeJpeg: async (bytes) => (await writeTemporaryFile(`${randomUUID()}.jpg`, bytes)).uri,
+  writeBmp: async (bytes) => (await writeTemporaryFile(`${randomUUID()}.bmp`, bytes)).uri,
 
   async remove(uri) {
     // A URI outside the cache would be the user's own file.

@@ -7,6 +7,7 @@ import { normalizeMember } from '@sorotta/domain/members/normalizeMember.js';
 import { isReadFromSnapshot } from '@sorotta/domain/sync/caseRules.js';
 import { createFileName, createNumberedFileName } from '@sorotta/filing-set/archive/fileNames.js';
 import { writeZip } from '@sorotta/filing-set/archive/writeZip.js';
+import { yieldToEventLoop } from '@sorotta/filing-set/timeSlices.js';
 import dayjs from 'dayjs';
 import { downloadBytes } from '../api/downloadBytes.js';
 import { EXTENSIONS_BY_MIME, getStoredFileName } from '../storage/accountPaths.js';
@@ -63,8 +64,13 @@ function listCaseEntries(caseRecord, directory, { members, cases }, { today, lan
   return [createTextEntry(`${directory}/${createFileName(title, 'txt')}`, [title, ...paragraphs]), ...documentEntries];
 }
 
-function listEntries(data, context) {
+async function listEntries(data, context) {
   const { api, names } = context;
+  const caseEntries = [];
+  for (const [index, caseRecord] of data.cases.entries()) {
+    await yieldToEventLoop();
+    caseEntries.push(...listCaseEntries(caseRecord, `${names.cases}/${index + 1}`, data, context));
+  }
   const attachedFileIds = new Set(data.cases.flatMap(({ documents }) => documents.map(({ fileId }) => fileId)));
   const threadEntries = data.threads.map(({ kind, office, messages }, index) =>
     createTextEntry(
@@ -87,9 +93,7 @@ function listEntries(data, context) {
       createFileName(names.family, 'txt'),
       data.members.flatMap((member) => formatMember(member, context)),
     ),
-    ...data.cases.flatMap((caseRecord, index) =>
-      listCaseEntries(caseRecord, `${names.cases}/${index + 1}`, data, context),
-    ),
+    ...caseEntries,
     ...threadEntries,
     ...otherFileEntries,
     createTextEntry('data.json', [JSON.stringify(data, null, 2)]),
@@ -101,14 +105,20 @@ function listEntries(data, context) {
  *
  * @param {Pick<import('../createServices.js').Services, 'api' | 'sync' | 'actions' | 'preferences' | 'environment'>} services
  * @param {{ names: ExportNames, onProgress?(progress: { doneCount: number, totalCount: number }): void }} options
- * @returns {Promise<{ fileName: string, mime: string, bytes: Uint8Array }>}
+ * @returns {Promise<import('../../platform/types.js').SharedFile>}
  */
 export async function buildDataExport({ api, sync, actions, preferences, environment }, { names, onProgress }) {
   await sync.drainOutbox();
   const { data } = await api.get('/account/export');
   const { language } = preferences.store.getState();
   const { today } = environment.store.getState();
-  const entries = listEntries(data, { api, names, language, today, readDocumentBytes: actions.readDocumentBytes });
+  const entries = await listEntries(data, {
+    api,
+    names,
+    language,
+    today,
+    readDocumentBytes: actions.readDocumentBytes,
+  });
 
   const files = [];
   for (const { name, readBytes } of entries) {

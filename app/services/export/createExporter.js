@@ -16,7 +16,7 @@ import { PDF_FONTS } from './pdfFonts.js';
 /**
  * @typedef {import('@sorotta/domain/cases/types.js').ResolvedCase} ResolvedCase
  * @typedef {import('@sorotta/filing-set/archive/buildPdf.js').ExportOptions['onProgress']} ProgressListener
- * @typedef {{ fileName: string, mime: string, bytes: Uint8Array }} ExportedFile
+ * @typedef {import('../../platform/types.js').SharedFile} SharedFile
  * @typedef {{ copy: 'self' | 'office' | 'employer' }
  *   | { entries: import('@sorotta/filing-set/archive/buildManifest.js').ManifestEntry[] }} ExportTarget
  *   One of the two ZIPs, the packet for the employer, or some documents as one PDF.
@@ -25,7 +25,7 @@ import { PDF_FONTS } from './pdfFonts.js';
 /**
  * @typedef {object} Exporter
  * @property {(resolvedCase: ResolvedCase) => ReturnType<typeof layoutManifest>} layoutSet
- * @property {(resolvedCase: ResolvedCase, target: ExportTarget, onProgress?: ProgressListener) => Promise<ExportedFile>} buildFile
+ * @property {(resolvedCase: ResolvedCase, target: ExportTarget, onProgress?: ProgressListener) => Promise<SharedFile>} buildFile
  */
 
 const PHOTO_QUALITY = 0.75;

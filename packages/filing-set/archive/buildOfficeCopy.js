@@ -74,7 +74,7 @@ async function buildFiles(resolvedCase, options) {
  *
  * @param {import('@sorotta/domain/cases/types.js').ResolvedCase} resolvedCase
  * @param {OfficeCopyOptions} options
- * @returns {Promise<Uint8Array>}
+ * @returns {Promise<Uint8Array[]>} The ZIP in chunks.
  */
 export async function buildOfficeCopy(resolvedCase, options) {
   return writeZip(await buildFiles(resolvedCase, options));

@@ -5,8 +5,8 @@ import { createPdfWriter } from '../pdf/createPdfWriter.js';
  * @typedef {import('./buildManifest.js').ManifestEntry} ManifestEntry
  * @typedef {import('@sorotta/domain/cases/types.js').ResolvedCase} ResolvedCase
  * @typedef {import('../pdf/createPdfWriter.js').ExportResources & {
- *   onProgress?: (progress: { completedCount: number, totalCount: number }) => void | Promise<void> }} ExportOptions
- *   `onProgress` is awaited before each document, so that it can let the screen update.
+ *   onProgress?: (progress: { completedCount: number, totalCount: number }) => void }} ExportOptions
+ *   `onProgress` is called before each document.
  */
 
 /**
@@ -21,7 +21,7 @@ export async function addEntries(writer, entries, options) {
   const { resolvedCase, fontSet, blanks = new Map(), onProgress } = options;
   const firstPageIndexes = [];
   for (const entry of entries) {
-    await onProgress?.({ completedCount: firstPageIndexes.length, totalCount: entries.length });
+    onProgress?.({ completedCount: firstPageIndexes.length, totalCount: entries.length });
     firstPageIndexes.push(writer.pdfDocument.getPageCount());
     if (entry.buildLayout) {
       const { pages } = await fontSet.runLayout(() =>

@@ -8,13 +8,13 @@ import { writeZip } from './writeZip.js';
  *
  * @param {import('@sorotta/domain/cases/types.js').ResolvedCase} resolvedCase
  * @param {import('./buildPdf.js').ExportOptions} options
- * @returns {Promise<Uint8Array>}
+ * @returns {Promise<Uint8Array[]>} The ZIP in chunks.
  */
 export async function buildSelfCopy(resolvedCase, { onProgress, ...resources }) {
   const entries = buildManifest(resolvedCase);
   const files = [];
   for (const [index, entry] of entries.entries()) {
-    await onProgress?.({ completedCount: index, totalCount: entries.length });
+    onProgress?.({ completedCount: index, totalCount: entries.length });
     const facePhoto = findFacePhoto(entry);
     files.push({
       name: createNumberedFileName(index, entry.name[resolvedCase.language], facePhoto ? 'jpg' : 'pdf'),

@@ -1,5 +1,6 @@
 import { create as createFont } from '@cantoo/fontkit';
 
+import { yieldToEventLoop } from '../timeSlices.js';
 import { readOutlines } from './trueTypeOutlines.js';
 import { TYPEFACE_FONT_NAMES } from './typefaces.js';
 
@@ -98,6 +99,7 @@ export function createFontSet(readFontBytes) {
   }
 
   async function runLayout(buildLayout) {
+    await yieldToEventLoop();
     try {
       return buildLayout();
     } catch (error) {

@@ -1,7 +1,7 @@
 // pdf-lib's own text drawing shapes every string twice. This module embeds the glyphs that the layout already chose.
 import { PDFString } from '@cantoo/pdf-lib';
 
-import { encodeHexCode, encodeHexText, registerFontStream, registerStream } from './streams.js';
+import { encodeHexCode, encodeHexText, registerStream } from './streams.js';
 
 const GLYPH_UNITS_PER_EM = 1000;
 const SYMBOLIC_FONT_FLAG = 4;
@@ -45,7 +45,8 @@ function registerDescriptor(context, { font, fontName, fontBytes }) {
       Descent: font.descent * scale,
       CapHeight: font.capHeight * scale,
       StemV: 0,
-      FontFile2: registerFontStream(context, fontBytes),
+      // Outlines shrink by only a quarter and are the slowest bytes to compress, so they are stored as they are.
+      FontFile2: context.register(context.stream(fontBytes, { Length1: fontBytes.length })),
     }),
   );
 }

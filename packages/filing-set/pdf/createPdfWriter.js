@@ -1,10 +1,13 @@
-import { ParseSpeeds, PDFDocument, PDFName, PrintScaling } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFName, PrintScaling } from '@cantoo/pdf-lib';
 
 import { listPageOperations } from '../layout/drawOperations.js';
 import { MILLIMETERS_PER_POINT } from '../layout/geometry.js';
+import { yieldToEventLoop } from '../timeSlices.js';
 import { createFontEmbedder } from './createFontEmbedder.js';
 import { encodeOperations } from './encodeOperations.js';
 import { getPageViewport } from './getPageViewport.js';
+import { loadPdf } from './inspectPdf.js';
+import { serializePdf } from './serializePdf.js';
 import { appendPageContents } from './streams.js';
 
 /**
@@ -29,7 +32,7 @@ import { appendPageContents } from './streams.js';
 
 /** Copies all the pages of one blank in one call, so that they share its fonts. */
 async function copyBlankPages(pdfDocument, blankBytes, pageNumbers) {
-  const blank = await PDFDocument.load(blankBytes, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
+  const blank = await loadPdf(blankBytes);
   // Some blanks have empty form fields and a print button, which would cover the answers.
   blank.getPages().forEach((page) => page.node.delete(PDFName.of('Annots')));
   return pdfDocument.copyPages(
@@ -53,6 +56,7 @@ export async function createPdfWriter(title, { fontSet, readDocumentBytes, blank
 
   async function embedImage(document) {
     if (!images.has(document.fileId)) {
+      await yieldToEventLoop();
       images.set(document.fileId, await pdfDocument.embedJpg(await readDocumentBytes(document)));
     }
     return images.get(document.fileId);
@@ -86,6 +90,7 @@ export async function createPdfWriter(title, { fontSet, readDocumentBytes, blank
     for (const operation of operations.filter(({ type }) => type === 'image')) {
       await embedImage(operation.document);
     }
+    await yieldToEventLoop();
     const contents = encodeOperations(operations, getPageViewport(pdfPage).matrix, createPageResources(pdfPage));
     appendPageContents(pdfPage, contents);
   }
@@ -106,9 +111,12 @@ export async function createPdfWriter(title, { fontSet, readDocumentBytes, blank
     }
   }
 
-  function save() {
-    fontEmbedders.forEach((embedder) => embedder.embedSubset());
-    return pdfDocument.save({ useObjectStreams: false, objectsPerTick: Infinity, updateFieldAppearances: false });
+  async function save() {
+    for (const embedder of fontEmbedders.values()) {
+      embedder.embedSubset();
+      await yieldToEventLoop();
+    }
+    return serializePdf(pdfDocument);
   }
 
   return { pdfDocument, addPages, drawOperations, embedImage, save };

@@ -30,24 +30,26 @@ function encodeBox(box) {
 
 /** Encodes runs in a text space of ems, whose origin is the start of the baseline. */
 function encodeRuns(runs, resources) {
-  let position = { x: 0, y: 0 };
+  const position = { x: 0, y: 0 };
 
   function encodeGlyphs(codes, x, y) {
-    const move = `${roundNumber(x - position.x)} ${roundNumber(y - position.y)} Td`;
-    position = { x, y };
-    return `${move}<${codes}>Tj`;
+    const command = `${roundNumber(x - position.x)} ${roundNumber(y - position.y)} Td<${codes}>Tj`;
+    position.x = x;
+    position.y = y;
+    return command;
   }
 
   const commands = runs.map((run, runIndex) => {
     const { name, encodeCluster } = resources.getFont(run.fontName);
     const fontSelection = run.fontName === runs[runIndex - 1]?.fontName ? '' : `${name} 1 Tf `;
-    const [{ isShaped, glyphs }] = run.clusters;
-    const codes = run.clusters.flatMap(encodeCluster);
-    if (!isShaped) {
+    const firstCluster = run.clusters[0];
+    if (!firstCluster.isShaped) {
+      const codes = run.clusters.map((cluster) => encodeCluster(cluster)[0]);
       return fontSelection + encodeGlyphs(codes.join(''), run.offset, 0);
     }
-    const shapedGlyphs = glyphs.map((glyph, index) => encodeGlyphs(codes[index], run.offset + glyph.x, glyph.y));
-    return `${fontSelection}/Span<</ActualText<feff${encodeHexText(getRunText(run))}>>>BDC ${shapedGlyphs.join(' ')} EMC`;
+    const codes = encodeCluster(firstCluster);
+    const glyphs = firstCluster.glyphs.map(({ x, y }, index) => encodeGlyphs(codes[index], run.offset + x, y));
+    return `${fontSelection}/Span<</ActualText<feff${encodeHexText(getRunText(run))}>>>BDC ${glyphs.join(' ')} EMC`;
   });
   return commands.join(' ');
 }

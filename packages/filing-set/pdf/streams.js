@@ -3,40 +3,22 @@ import { strToU8, zlibSync } from 'fflate';
 
 // Higher levels cost several times the time on an engine with no JIT, and save only a few percent.
 const DEFLATE_LEVEL = 1;
-// Outlines shrink by only a quarter and are the slowest bytes to compress, so a small font subset is stored as it is.
-const MIN_COMPRESSED_FONT_BYTES = 64_000;
 // Each deflate call allocates about 170 KB, which a page number or a photo's placement does not repay.
-const MIN_COMPRESSED_TEXT_BYTES = 1000;
-
-function registerBytes(context, bytes, minCompressedBytes, dictionary) {
-  if (bytes.length < minCompressedBytes) {
-    return context.register(context.stream(bytes, dictionary));
-  }
-  const compressedBytes = zlibSync(bytes, { level: DEFLATE_LEVEL });
-  return context.register(context.stream(compressedBytes, { ...dictionary, Filter: 'FlateDecode' }));
-}
+const MIN_COMPRESSED_BYTES = 1000;
 
 /**
  * Adds a stream of PDF operators to a PDF.
  *
  * @param {import('@cantoo/pdf-lib').PDFContext} context
  * @param {string} contents ASCII.
- * @param {object} [dictionary] Further entries of the stream's dictionary.
  * @returns {import('@cantoo/pdf-lib').PDFRef}
  */
-export function registerStream(context, contents, dictionary = {}) {
-  return registerBytes(context, strToU8(contents), MIN_COMPRESSED_TEXT_BYTES, dictionary);
-}
-
-/**
- * Adds a font program to a PDF.
- *
- * @param {import('@cantoo/pdf-lib').PDFContext} context
- * @param {Uint8Array} fontBytes
- * @returns {import('@cantoo/pdf-lib').PDFRef}
- */
-export function registerFontStream(context, fontBytes) {
-  return registerBytes(context, fontBytes, MIN_COMPRESSED_FONT_BYTES, { Length1: fontBytes.length });
+export function registerStream(context, contents) {
+  const bytes = strToU8(contents);
+  if (bytes.length < MIN_COMPRESSED_BYTES) {
+    return context.register(context.stream(bytes));
+  }
+  return context.register(context.stream(zlibSync(bytes, { level: DEFLATE_LEVEL }), { Filter: 'FlateDecode' }));
 }
 
 /**
@@ -64,8 +46,9 @@ export function encodeHexCode(code) {
  * @returns {string} The hex digits of `text` in UTF-16BE.
  */
 export function encodeHexText(text) {
-  return text
-    .split('')
-    .map((codeUnit) => encodeHexCode(codeUnit.charCodeAt(0)))
-    .join('');
+  let hexText = '';
+  for (let index = 0; index < text.length; index += 1) {
+    hexText += encodeHexCode(text.charCodeAt(index));
+  }
+  return hexText;
 }
