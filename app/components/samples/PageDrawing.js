@@ -59,6 +59,9 @@ function TableBlock({ headers, rowCount, isHighlighted, width }) {
   const columnWidth = width / headers.length;
   return (
     <>
+      {isHighlighted && (
+        <Highlight x={width - columnWidth} y={-3} width={columnWidth + 3} height={(rowCount + 1) * ROW_HEIGHT + 6} />
+      )}
       {headers.map((header, columnIndex) => (
         <G key={header} transform={`translate(${columnIndex * columnWidth} 0)`}>
           <Cell x={0} y={0} width={columnWidth} isHeader />
@@ -73,9 +76,6 @@ function TableBlock({ headers, rowCount, isHighlighted, width }) {
           ))}
         </G>
       ))}
-      {isHighlighted && (
-        <Highlight x={width - columnWidth} y={-3} width={columnWidth + 3} height={(rowCount + 1) * ROW_HEIGHT + 6} />
-      )}
     </>
   );
 }

@@ -33,7 +33,8 @@ const DRAWINGS = { ...PAGE_DRAWINGS, ...IDENTITY_DRAWINGS, ...OBJECT_DRAWINGS };
  * A drawing of a document on a transparent square. Without a `label`, screen readers skip it.
  *
  * @type {import('react').ComponentType<{
- *   name: import('@sorotta/domain/documents/types.js').SampleImage, size: number, label?: string }>}
+ *   name: import('@sorotta/domain/documents/types.js').SampleImage | 'residence-card-back',
+ *   size: number, label?: string }>}
  */
 export const SampleImage = memo(function SampleImage({ name, size, label }) {
   const { Component, ...drawing } = DRAWINGS[name];

@@ -16,7 +16,7 @@ function LabelledValue({ x, y, label, value }) {
   );
 }
 
-function FacePhoto({ width, height }) {
+function FacePhoto({ width, height, sizeMm }) {
   return (
     <>
       <Surface width={width} height={height} />
@@ -29,10 +29,10 @@ function FacePhoto({ width, height }) {
         stroke={COLORS.mutedInk}
       />
       <Caption x={105} y={20} size={12} anchor="middle" isBold>
-        30 mm
+        {`${sizeMm.width} mm`}
       </Caption>
       <Caption x={214} y={151} size={12} anchor="middle" isBold>
-        40
+        {String(sizeMm.height)}
       </Caption>
       <Caption x={214} y={163} size={11} anchor="middle" isBold>
         mm
@@ -73,6 +73,49 @@ function ResidenceCard({ width, height }) {
         このカードは20XX年XX月XX日まで有効です
       </Caption>
       <Seal x={276} y={166} />
+    </>
+  );
+}
+
+function ResidenceCardBack({ width, height }) {
+  return (
+    <>
+      <Surface width={width} height={height} radius={12} color={COLORS.paleBlue} />
+      <Rect x={12} y={26} width={276} height={90} fill={COLORS.white} />
+      <Path
+        d="M12 26H288V116H12ZM12 44H288M12 68H288M12 92H288M82 26V116M242 26V116M12 124H288V176H12ZM190 124V176"
+        fill="none"
+        stroke={COLORS.mutedInk}
+        strokeWidth={0.8}
+      />
+      <Caption x={width / 2} y={19} size={11} anchor="middle" isBold>
+        住居地記載欄
+      </Caption>
+      <Caption x={47} y={38} anchor="middle">
+        届出年月日
+      </Caption>
+      <Caption x={162} y={38} anchor="middle">
+        住居地
+      </Caption>
+      <Caption x={265} y={38} anchor="middle">
+        記載者印
+      </Caption>
+      <Highlight x={8} y={44} width={284} height={24} />
+      <Caption x={47} y={59.5} size={9} anchor="middle" isBold>
+        20XX.XX.XX
+      </Caption>
+      <Caption x={90} y={60} size={11} isBold>
+        東京都○○区○○4-5-6
+      </Caption>
+      <Caption x={265} y={59.5} size={9} color={COLORS.red} anchor="middle" isBold>
+        ○○区長
+      </Caption>
+      <Caption x={18} y={137}>
+        資格外活動許可欄
+      </Caption>
+      <Caption x={239} y={137} size={7.5} anchor="middle">
+        在留期間更新等許可申請欄
+      </Caption>
     </>
   );
 }
@@ -139,8 +182,10 @@ function HealthInsuranceCard({ width, height }) {
 
 /** @type {Record<string, import('./SampleImage.js').Drawing>} */
 export const IDENTITY_DRAWINGS = {
-  'face-photo': { Component: FacePhoto, width: 230, height: 288 },
+  'face-photo': { Component: FacePhoto, width: 230, height: 288, sizeMm: { width: 30, height: 40 } },
+  'visa-photo': { Component: FacePhoto, width: 230, height: 288, sizeMm: { width: 35, height: 45 } },
   'residence-card': { Component: ResidenceCard, width: 300, height: 189 },
+  'residence-card-back': { Component: ResidenceCardBack, width: 300, height: 189 },
   passport: { Component: Passport, width: 210, height: 294 },
   'health-insurance': { Component: HealthInsuranceCard, width: 300, height: 189 },
 };

@@ -44,7 +44,7 @@ function Snapshot({ transform, skyColor, groundColor }) {
       <Rect x={8} y={8} width={180} height={130} fill={skyColor} />
       <Circle cx={164} cy={30} r={12} fill={COLORS.white} />
       <Path d="M8 138V88L48 42L96 92L140 62L188 100V138Z" fill={groundColor} />
-      <Highlight x={36} y={58} width={124} height={78} />
+      <Highlight x={36} y={58} width={124} height={78} fill="none" />
       <Portrait x={42} y={61} width={58} backgroundColor="none" />
       <Portrait x={98} y={66} width={54} backgroundColor="none" clothingColor={COLORS.red} hasLongHair />
     </G>
@@ -54,8 +54,12 @@ function Snapshot({ transform, skyColor, groundColor }) {
 function Snapshots() {
   return (
     <>
-      <Snapshot transform="translate(92 0) rotate(7)" skyColor={COLORS.palePink} groundColor={COLORS.blue} />
-      <Snapshot transform="translate(0 128) rotate(-6)" skyColor={COLORS.sky} groundColor={COLORS.green} />
+      <Snapshot
+        transform="translate(112 0) rotate(7) scale(0.9)"
+        skyColor={COLORS.palePink}
+        groundColor={COLORS.blue}
+      />
+      <Snapshot transform="translate(4 148) rotate(-6) scale(0.9)" skyColor={COLORS.sky} groundColor={COLORS.green} />
     </>
   );
 }

@@ -34,13 +34,13 @@ export function TextBar({ x, y, width, color = COLORS.filler }) {
 }
 
 /**
- * Marks the part of a document to look at.
+ * Marks the part of a document to look at. Its fill is nearly opaque, so it is drawn before that part.
  *
- * @param {Box} props
+ * @param {Box & { fill?: string }} props
  * @returns {import('react').ReactElement}
  */
 export function Highlight(props) {
-  return <Rect {...props} rx={4} fill={COLORS.highlightFill} stroke={COLORS.highlightStroke} strokeWidth={2} />;
+  return <Rect rx={4} fill={COLORS.highlightFill} stroke={COLORS.highlightStroke} strokeWidth={2} {...props} />;
 }
 
 /**

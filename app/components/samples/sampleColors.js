@@ -7,7 +7,7 @@ export const SAMPLE_COLORS = {
   outline: '#B4BDC9',
   headerCell: '#27303D14',
   shadow: '#0F224422',
-  highlightFill: '#FFD43B47',
+  highlightFill: '#FFF1B8E6',
   highlightStroke: '#F0A500',
   red: '#D23B32',
   navy: '#1D3C74',
