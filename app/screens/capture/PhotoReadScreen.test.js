@@ -46,7 +46,7 @@ test('stores what was read with the file, for the check', async () => {
 
 test.each([
   ['network_unavailable', 'Reading needs a connection'],
-  ['quota_exceeded', 'No photo reads left this month'],
+  ['quota_exceeded', 'No reads left this month'],
   ['nothing_read', 'Nothing could be read'],
 ])('offers typing after %s', async (code, expectedTitle) => {
   await renderRead(() => Promise.reject(new ApiError({ code, message: code })));

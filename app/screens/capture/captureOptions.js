@@ -56,3 +56,12 @@ export function getExpectedPageCount(shape) {
 export function getPageLabelKey(shape, pageIndex) {
   return `capture:pages.${PAGE_NAMES_BY_SHAPE[shape][pageIndex] ?? 'numbered'}`;
 }
+
+/**
+ * @param {CaptureOptions} options
+ * @param {number} pageIndex
+ * @returns {string | undefined} The name of the drawing that shows this page of the document.
+ */
+export function getPageSampleImage({ sampleImage }, pageIndex) {
+  return sampleImage === 'residence-card' && pageIndex === 1 ? 'residence-card-back' : sampleImage;
+}

@@ -10,7 +10,7 @@ import { Banner, IconButton, Text, Touchable, XStack, YStack } from '../../../co
 import { SampleImage } from '../../../components/samples/SampleImage.js';
 import { SPACE } from '../../../theme/tokens.js';
 import { useLayout } from '../../../theme/useLayout.js';
-import { getPageLabelKey } from '../captureOptions.js';
+import { getPageLabelKey, getPageSampleImage } from '../captureOptions.js';
 import { ImportStatus } from '../import/ImportStatus.js';
 import { NoticeArea } from '../stage/NoticeArea.js';
 import { Stage } from '../stage/Stage.js';
@@ -87,6 +87,7 @@ export function Viewfinder({
   const [isFrontFacing, setIsFrontFacing] = useState(isFace);
   const { pickPhotos, pickFiles, isImporting, failures } = fileImport;
   const isWorking = isBusy || isImporting;
+  const sampleImage = getPageSampleImage(options, pageIndex);
   const sensorSize = windowSize.width > windowSize.height ? { width: 4, height: 3 } : { width: 3, height: 4 };
 
   return (
@@ -98,7 +99,7 @@ export function Viewfinder({
         paddingHorizontal="$lg"
         backgroundColor={STAGE_COLORS.background}
       >
-        {options.sampleImage && !isLargeText && <SampleImage name={options.sampleImage} size={60} />}
+        {sampleImage && !isLargeText && <SampleImage name={sampleImage} size={60} />}
         <YStack flex={1} aria-live="polite">
           <Text variant="strong" color={STAGE_COLORS.color}>
             {t(getPageLabelKey(options.shape, pageIndex), { number: pageIndex + 1 })}

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Banner, Button, ListCard, Screen, SkeletonList, Text, XStack } from '../../../components/index.js';
 import { compareReadFields } from '../../../services/documents/photoReads.js';
+import { SPACE } from '../../../theme/tokens.js';
 import { useLayout } from '../../../theme/useLayout.js';
 import { ZoomablePhoto } from '../stage/ZoomablePhoto.js';
 import { BackAddressQuestion } from './BackAddressQuestion.js';
@@ -22,8 +24,7 @@ import { useReadAvailability } from './useReadAvailability.js';
  * @property {() => void} onType
  */
 
-const PHOTO_HEIGHT = 230;
-// A photo fills the width, so a wider window would cut off the top and bottom of a card.
+const CARD_ASPECT_RATIO = 85.6 / 54;
 const MAX_PHOTO_WIDTH = 364;
 
 /** The address on the front is out of date when the back has one, even if the back cannot be read. */
@@ -49,6 +50,7 @@ export function ReadConfirmation({
   const { t } = useTranslation('capture');
   const { quotaText } = useReadAvailability();
   const { isLargeText } = useLayout();
+  const photoWidth = Math.min(useWindowDimensions().width - 2 * SPACE.lg, MAX_PHOTO_WIDTH);
   const [backAnswer, setBackAnswer] = useState(initialBackAnswer);
   const [nameSplit, setNameSplit] = useState();
   const [selections, setSelections] = useState({});
@@ -72,9 +74,14 @@ export function ReadConfirmation({
 
   const shownPhotos = hasBackAddress && backPhoto ? [frontPhoto, backPhoto] : [frontPhoto];
   const photoHeader = (
-    <XStack alignSelf="center" width="100%" maxWidth={MAX_PHOTO_WIDTH} gap="$sm">
+    <XStack alignSelf="center" width={photoWidth} gap="$sm">
       {shownPhotos.map(({ id, uri, size }) => (
-        <ZoomablePhoto key={id} uri={uri} imageSize={size} height={PHOTO_HEIGHT / shownPhotos.length} />
+        <ZoomablePhoto
+          key={id}
+          uri={uri}
+          imageSize={size}
+          height={photoWidth / CARD_ASPECT_RATIO / shownPhotos.length}
+        />
       ))}
     </XStack>
   );

@@ -47,7 +47,7 @@ export function ReadRowChoice({ row, isSelected, onToggle, onSplit }) {
     return getDisplayValue({ field, options: field?.options, rawValue, value }, language);
   }
 
-  const postalPrefix = row.values?.postalCode ? `〒${formatPostalCode(row.values.postalCode)} ` : '';
+  const postalPrefix = row.values?.postalCode ? `〒${formatPostalCode(row.values.postalCode)}\n` : '';
   if (row.status === 'same') {
     return (
       <XStack alignItems="center" gap="$md" paddingVertical="$md">
