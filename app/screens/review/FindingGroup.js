@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, Icon, ListRow, Text, Touchable, YStack } from '../../components/index.js';
-
-const SEVERITY_STYLES = {
-  error: { icon: 'circle-alert', tone: 'error' },
-  warning: { icon: 'triangle-alert', tone: 'warning' },
-  notice: { icon: 'info', tone: 'info' },
-};
+import { SEVERITY_STYLES } from './severityStyles.js';
 
 function getTestId({ fieldKey, docCode }) {
   return `finding-${fieldKey ?? docCode}`;
@@ -20,22 +15,20 @@ function FindingRow({ finding, onOpen }) {
   const { t } = useTranslation('review');
   const { severity, title, reason, remedy } = finding;
   return (
-    <ListRow
-      testID={getTestId(finding)}
-      {...SEVERITY_STYLES[severity]}
-      alignItems="flex-start"
-      title={title}
-      actionLabel={t(`findings.action.${severity}`)}
-      onPress={() => onOpen(finding)}
-    >
-      <Location finding={finding} label={title} />
-      <YStack gap={2} paddingTop="$xs">
-        <Text variant="secondary">{reason}</Text>
-        <Text variant="secondary" color="$color">
-          {remedy}
-        </Text>
-      </YStack>
-    </ListRow>
+    <Touchable testID={getTestId(finding)} gap="$xs" paddingBottom="$md" onPress={() => onOpen(finding)}>
+      <ListRow
+        {...SEVERITY_STYLES[severity]}
+        title={title}
+        actionLabel={t(`findings.action.${severity}`)}
+        paddingBottom="$xs"
+      >
+        <Location finding={finding} label={title} />
+      </ListRow>
+      <Text variant="secondary">{reason}</Text>
+      <Text variant="secondary" color="$color">
+        {remedy}
+      </Text>
+    </Touchable>
   );
 }
 

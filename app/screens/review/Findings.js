@@ -28,7 +28,9 @@ function PassedRulesRow({ rules }) {
         <YStack gap="$md">
           {rules.map((rule) => (
             <XStack key={rule.code} gap="$md">
-              <Icon name="circle-check" color="$primary" />
+              <YStack paddingTop={2}>
+                <Icon name="circle-check" color="$primary" />
+              </YStack>
               <Text flex={1}>{localize(rule.title)}</Text>
             </XStack>
           ))}

@@ -27,6 +27,7 @@ export function OfficialFormLinks({ documentSlots }) {
             icon="pen-line"
             tone="warning"
             title={localize(name)}
+            japaneseName={name.ja}
             subtitle={t('open')}
             trailing={<Icon name="external-link" size={18} color="$info" />}
             onPress={() => links.openUrl(template.officialFormUrl)}

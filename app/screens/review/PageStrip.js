@@ -1,17 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, IconTile, Skeleton, Text, Touchable, XStack, YStack } from '../../components/index.js';
+import { Banner, Chip, IconTile, Skeleton, Text, Touchable, XStack, YStack } from '../../components/index.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { getContainedSize } from '../../services/documents/rectangles.js';
 import { SPACE } from '../../theme/tokens.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { PageDrawing } from './pages/PageDrawing.js';
+import { SEVERITY_STYLES } from './severityStyles.js';
 
-const THUMBNAIL_SIZE = { width: 128, height: 181 };
-const SKELETON_COUNT = 3;
+const THUMBNAIL_SIZE = { width: 136, height: 192 };
+const SKELETON_COUNT = 7;
+const MAX_CAPTION_SCALE = 1.3;
+
+function findPageSeverity(page, tones) {
+  const pageTones = page.answers.map(({ fieldKey, docCode }) => tones.get(fieldKey ?? docCode));
+  return ['error', 'warning'].find((severity) => pageTones.includes(severity));
+}
 
 const Thumbnail = memo(function Thumbnail({ item: { page, pdfDocument }, tones }) {
   const { t } = useTranslation('review');
+  const severity = page && findPageSeverity(page, tones);
   return (
     <YStack
       {...THUMBNAIL_SIZE}
@@ -34,9 +43,42 @@ const Thumbnail = memo(function Thumbnail({ item: { page, pdfDocument }, tones }
           </Text>
         </>
       )}
+      {severity && (
+        <Chip
+          {...SEVERITY_STYLES[severity]}
+          label={t(`findings.action.${severity}`)}
+          position="absolute"
+          right={SPACE.xs}
+          bottom={SPACE.xs}
+          borderWidth={1}
+          borderColor={`$${severity}`}
+        />
+      )}
     </YStack>
   );
 });
+
+/** The first page of a document carries its name, and each later page its number. */
+function PageButton({ item, tones, ...props }) {
+  const { t } = useTranslation('capture');
+  const localize = useLocalizedText();
+  const name = localize(item.entry.name);
+  const isFirstPage = item.pageIndex === 0;
+  const pageLabel = item.pdfDocument?.fileName ?? t('pages.numbered', { number: item.pageIndex + 1 });
+  return (
+    <Touchable width={THUMBNAIL_SIZE.width} gap="$xs" marginRight="$md" {...props}>
+      <Thumbnail item={item} tones={tones} />
+      <Text
+        variant="caption"
+        color={isFirstPage ? '$color' : undefined}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+      >
+        {isFirstPage ? name : pageLabel}
+      </Text>
+    </Touchable>
+  );
+}
 
 /**
  * The pages of the set, side by side.
@@ -46,14 +88,14 @@ const Thumbnail = memo(function Thumbnail({ item: { page, pdfDocument }, tones }
  */
 export function PageStrip({ preview: { items, tones, hasFailed, retry }, onOpen }) {
   const { t } = useTranslation('review');
-  const localize = useLocalizedText();
+  const gutter = useLayout().isWide ? 0 : SPACE.lg;
 
   if (hasFailed) {
     return <Banner tone="error" title={t('preview.failed')} actionLabel={t('common:retry')} onPress={retry} />;
   }
   if (!items) {
     return (
-      <XStack role="progressbar" aria-label={t('common:loading')} gap="$md" marginRight={-SPACE.lg} overflow="hidden">
+      <XStack role="progressbar" aria-label={t('common:loading')} gap="$md" marginRight={-gutter} overflow="hidden">
         {Array.from({ length: SKELETON_COUNT }, (_, index) => (
           <YStack key={index} gap="$sm">
             <Skeleton {...THUMBNAIL_SIZE} />
@@ -64,27 +106,16 @@ export function PageStrip({ preview: { items, tones, hasFailed, retry }, onOpen 
     );
   }
   return (
-    <YStack marginHorizontal={-SPACE.lg}>
+    <YStack marginHorizontal={-gutter}>
       <FlashList
         horizontal
         data={items}
         extraData={tones}
         drawDistance={THUMBNAIL_SIZE.width}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingLeft: SPACE.lg, paddingRight: SPACE.xs }}
+        contentContainerStyle={{ paddingLeft: gutter, paddingRight: SPACE.xs }}
         renderItem={({ item, index }) => (
-          <Touchable
-            testID={`thumbnail-${index}`}
-            width={THUMBNAIL_SIZE.width}
-            gap="$xs"
-            marginRight="$md"
-            onPress={() => onOpen(index)}
-          >
-            <Thumbnail item={item} tones={tones} />
-            <Text variant="caption" numberOfLines={2}>
-              {localize(item.entry.name)}
-            </Text>
-          </Touchable>
+          <PageButton testID={`thumbnail-${index}`} item={item} tones={tones} onPress={() => onOpen(index)} />
         )}
       />
     </YStack>

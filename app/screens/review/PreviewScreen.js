@@ -7,7 +7,6 @@ import {
   IconButton,
   JapaneseName,
   Screen,
-  Skeleton,
   Text,
   XStack,
   YStack,
@@ -17,6 +16,8 @@ import { useCaseExport } from '../../hooks/useCaseExport.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useOpenFinding } from '../../hooks/useOpenFinding.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { SPACE } from '../../theme/tokens.js';
+import { PageSkeleton } from './pages/PageSkeleton.js';
 import { ZoomablePage } from './pages/ZoomablePage.js';
 import { useSetPreview } from './useSetPreview.js';
 
@@ -63,7 +64,7 @@ function PageControls({ name, itemIndex, itemCount, onStep }) {
   const { t } = useTranslation('review');
   const localize = useLocalizedText();
   return (
-    <XStack alignItems="center" gap="$sm">
+    <XStack alignItems="center" marginHorizontal={-SPACE.sm}>
       <IconButton
         icon="chevron-left"
         label={t('preview.previous')}
@@ -92,18 +93,16 @@ function SetPages({ caseId, resolvedCase, entryId, itemIndex: initialIndex }) {
   const openFinding = useOpenFinding(caseId);
   const { items, tones, hasFailed, retry } = useSetPreview(resolvedCase);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
-  const screenProps = { testID: 'preview-screen', title: t('preview.title'), isScrollable: false, isWide: true };
+  const screenProps = { testID: 'preview-screen', title: t('preview.title'), isWide: true };
 
   if (!items) {
     return (
       <Screen {...screenProps}>
-        <YStack flex={1} padding="$lg">
-          {hasFailed ? (
-            <ErrorState title={t('preview.failed')} message={t('export.failed')} onRetry={retry} />
-          ) : (
-            <Skeleton height="100%" />
-          )}
-        </YStack>
+        {hasFailed ? (
+          <ErrorState title={t('preview.failed')} message={t('preview.failedMessage')} onRetry={retry} />
+        ) : (
+          <PageSkeleton />
+        )}
       </Screen>
     );
   }

@@ -13,6 +13,7 @@ import {
   ProgressBar,
   Screen,
   Text,
+  TwoColumns,
   useConfirm,
 } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
@@ -102,6 +103,7 @@ function CaseReview({ caseId, resolvedCase, onOpenPreview }) {
     <Screen
       testID="review-screen"
       title={t('title')}
+      isWide
       footer={
         <DownloadFooter
           documentCount={manifest.length}
@@ -114,23 +116,33 @@ function CaseReview({ caseId, resolvedCase, onOpenPreview }) {
     >
       <PageStrip preview={preview} onOpen={onOpenPreview} />
       <BackgroundNote resolvedCase={resolvedCase} />
-      {errorCount === 0 && <ReadyCard caseId={caseId} isFiledAbroad={procedure.venue === 'missionAbroad'} />}
-      <Findings caseId={caseId} resolvedCase={resolvedCase} checkResult={preview.checkResult} />
-      <OfficialFormLinks documentSlots={resolvedCase.documentSlots} />
-      {sections
-        .filter(({ section }) => section.screen === 'review')
-        .map(({ section }) => (
-          <CaseSection key={section.key} caseId={caseId} sectionKey={section.key} />
-        ))}
-      <CopyChoice
-        selectedCopy={copy}
-        byteCount={byteCount}
-        hasOnlineRoute={Boolean(procedure.onlineApplication)}
-        onSelect={setCopy}
+      <TwoColumns
+        left={
+          <>
+            {errorCount === 0 && <ReadyCard caseId={caseId} isFiledAbroad={procedure.venue === 'missionAbroad'} />}
+            <Findings caseId={caseId} resolvedCase={resolvedCase} checkResult={preview.checkResult} />
+            <OfficialFormLinks documentSlots={resolvedCase.documentSlots} />
+            {sections
+              .filter(({ section }) => section.screen === 'review')
+              .map(({ section }) => (
+                <CaseSection key={section.key} caseId={caseId} sectionKey={section.key} />
+              ))}
+          </>
+        }
+        right={
+          <>
+            <CopyChoice
+              selectedCopy={copy}
+              byteCount={byteCount}
+              hasOnlineRoute={Boolean(procedure.onlineApplication)}
+              onSelect={setCopy}
+            />
+            <SingleDocuments manifest={manifest} isDisabled={isExporting} onExport={confirmAndExport} />
+            <SendLink caseId={caseId} />
+            <Disclaimer procedure={procedure} />
+          </>
+        }
       />
-      <SingleDocuments manifest={manifest} isDisabled={isExporting} onExport={confirmAndExport} />
-      <SendLink caseId={caseId} />
-      <Disclaimer procedure={procedure} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Divider, IconButton, ListCard, ListRow, XStack, YStack } from '../../components/index.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { SPACE } from '../../theme/tokens.js';
 
 function ExportRow({ title, entries, isDisabled, onExport, ...rowProps }) {
   const { t } = useTranslation('review');
@@ -11,7 +12,7 @@ function ExportRow({ title, entries, isDisabled, onExport, ...rowProps }) {
     <ListRow
       title={title}
       trailing={
-        <XStack>
+        <XStack marginRight={-SPACE.md}>
           <IconButton
             {...buttonProps}
             icon="printer"

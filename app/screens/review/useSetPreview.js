@@ -16,6 +16,7 @@ import { PDF_FONTS } from '../../services/export/pdfFonts.js';
  *
  * @typedef {object} PreviewItem
  * @property {import('@sorotta/filing-set/archive/buildManifest.js').ManifestEntry} entry
+ * @property {number} pageIndex The index among the items of `entry`.
  * @property {import('@sorotta/filing-set/layout/types.js').Page} [page]
  * @property {import('@sorotta/domain/cases/types.js').CaseDocument} [pdfDocument]
  */
@@ -41,6 +42,11 @@ function createFileItem(entry, document) {
   return { entry, page };
 }
 
+function listEntryItems(entry) {
+  const items = entry.pages?.map((page) => ({ entry, page })) ?? entry.files.map((file) => createFileItem(entry, file));
+  return items.map((item, pageIndex) => ({ ...item, pageIndex }));
+}
+
 function loadPreviewFonts(pages) {
   const runs = pages.flatMap(listPageOperations).flatMap((operation) => operation.runs ?? []);
   const fonts = new Set(runs.map((run) => PDF_FONTS[run.fontName]));
@@ -51,10 +57,7 @@ async function layoutPreview(services, resolvedCase) {
   const exporter = await loadExporter(services);
   const { entries, addendumFieldKeys } = await exporter.layoutSet(resolvedCase);
   await loadPreviewFonts(entries.flatMap((entry) => entry.pages ?? []));
-  const items = entries.flatMap(
-    (entry) => entry.pages?.map((page) => ({ entry, page })) ?? entry.files.map((file) => createFileItem(entry, file)),
-  );
-  return { items, addendumFieldKeys };
+  return { items: entries.flatMap(listEntryItems), addendumFieldKeys };
 }
 
 function getTones({ fields, groups, documentSlots }, { errors, warnings }) {
