@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { countEditedDays, regeneratePlan } from '@sorotta/domain/itinerary/editPlan.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Disclaimer, IconButton, Screen, Text, useConfirm, useToast } from '../../components/index.js';
+import { Banner, Button, Disclaimer, IconButton, Screen, Text, useConfirm, useToast } from '../../components/index.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useServices } from '../../hooks/useServices.js';
 import { DaySheet } from './DaySheet.js';
@@ -80,7 +80,7 @@ export function PlanView({ caseId, visit, isEditable, initialDate }) {
       }
       footer={isEditable && footer}
     >
-      {isEditable && (
+      {isEditable ? (
         <PlanNotices
           caseId={caseId}
           visit={visit}
@@ -88,6 +88,8 @@ export function PlanView({ caseId, visit, isEditable, initialDate }) {
           onUpdateForm={() => savePlanAndForm(plan)}
           onSelectDays={setSelectedIndexes}
         />
+      ) : (
+        <Banner tone="neutral" icon="lock" title={t('readOnly')} />
       )}
       <Timeline days={visit.days} findings={visit.dayFindings} onSelect={isEditable ? setSelectedIndexes : undefined} />
       <Text variant="caption">{t('distanceNote')}</Text>

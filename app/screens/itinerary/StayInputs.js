@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedChoice } from '../../components/index.js';
 import { PlanInput } from './PlanInput.js';
 
-const COMMON_DAY_COUNTS = [15, 30, 60, 90];
+const COMMON_DAY_COUNTS = ['15', '30', '60', '90'];
 
 /**
  * The dates and pace of the stay.
@@ -21,7 +21,7 @@ export function StayInputs({ form: { control, setValue, setFocus } }) {
       <PlanInput control={control} field={SETTING_FIELDS.dayCount}>
         <SegmentedChoice
           label={t('setup.commonLengths')}
-          options={COMMON_DAY_COUNTS.map((count) => ({ value: String(count), label: t('dayCount', { count }) }))}
+          options={COMMON_DAY_COUNTS.map((count) => ({ value: count, label: count }))}
           value={dayCount}
           onChange={(value) => setValue('dayCount', value, { shouldDirty: true, shouldValidate: true })}
         />

@@ -2,7 +2,7 @@ import { splitDate } from '@sorotta/domain/dates/calendarDates.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { groupDays } from '@sorotta/domain/itinerary/describePlan.js';
 import { capitalizeText } from '@sorotta/domain/text/capitalizeText.js';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Icon, ListCard, Section, Text, Touchable, XStack, YStack } from '../../components/index.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -11,6 +11,7 @@ import { TRIP_TONES } from './tripTones.js';
 import { usePlanText } from './usePlanText.js';
 
 const DATE_COLUMN_WIDTH = 58;
+const INITIAL_DAY_COUNT = 14;
 const TRANSPORT_ICONS = { rail: 'train-front', ferry: 'ship', flight: 'plane', flightAndFerry: 'plane' };
 
 function formatRange(group, formatEndpoint) {
@@ -34,17 +35,20 @@ function DetailLine({ icon, color = '$secondaryText', children }) {
 function DayChips({ day: { range, distanceKm, overnight } }) {
   const { t } = useTranslation('itinerary');
   const { formatDistance } = usePlanText();
+  const distanceLabel = [range && t(`tripKinds.${range}`), distanceKm > 0 && formatDistance(distanceKm)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <XStack flexWrap="wrap" gap={6} marginTop={6}>
-      {range && <Chip tone={TRIP_TONES[range]} label={t(`tripKinds.${range}`)} />}
+      {Boolean(distanceLabel) && <Chip tone={TRIP_TONES[range]} label={distanceLabel} />}
       {overnight && <Chip tone={TRIP_TONES.overnight} icon="moon" label={t('tripKinds.overnight')} />}
-      {distanceKm > 0 && <Chip label={formatDistance(distanceKm)} />}
     </XStack>
   );
 }
 
 function TimelineRow({ group, findings, onSelect }) {
   const [day] = group;
+  const { t } = useTranslation('itinerary');
   const language = useLanguage();
   const { isLargeText } = useLayout();
   const { formatTitle, formatWeekday } = usePlanText();
@@ -57,7 +61,7 @@ function TimelineRow({ group, findings, onSelect }) {
       testID={`day-${day.date}`}
       flexDirection="row"
       flexWrap="wrap"
-      columnGap={10}
+      columnGap="$sm"
       paddingVertical={14}
       {...pressProps}
     >
@@ -70,7 +74,12 @@ function TimelineRow({ group, findings, onSelect }) {
         </Text>
       </YStack>
       <YStack flex={1} gap={1}>
-        <Text variant="strong">{title}</Text>
+        <XStack gap="$sm">
+          <Text variant="strong" flex={1}>
+            {title}
+          </Text>
+          {onSelect && <Icon name="pencil" size={18} color="$secondaryText" />}
+        </XStack>
         {Boolean(day.printedActivity) && day.printedActivity !== title && (
           <Text variant="secondary" language="ja">
             {day.printedActivity}
@@ -81,26 +90,27 @@ function TimelineRow({ group, findings, onSelect }) {
         )}
         {day.lodging && <DetailLine icon="bed-double">{day.lodging[language]}</DetailLine>}
         {Boolean(day.contact) && <DetailLine icon="phone">{day.contact}</DetailLine>}
-        {findings.map(({ code, severity, title: message }) => (
+        {findings.map(({ code, severity }) => (
           <DetailLine key={code} icon={severity === 'error' ? 'circle-alert' : 'triangle-alert'} color={`$${severity}`}>
-            {message}
+            {t(`dayFindings.${code}`)}
           </DetailLine>
         ))}
         {Boolean(day.range || day.overnight || day.distanceKm) && <DayChips day={day} />}
       </YStack>
-      {onSelect && <Icon name="pencil" size={18} color="$secondaryText" />}
     </Container>
   );
 }
 
 function MonthSections({ days, findings, onSelect }) {
   const language = useLanguage();
-  const months = [...new Set(days.map(({ date }) => date.slice(0, 7)))];
+  // The first render fills one screen, and a background render adds the rest of a long stay.
+  const shownDays = days.slice(0, useDeferredValue(Infinity, INITIAL_DAY_COUNT));
+  const months = [...new Set(shownDays.map(({ date }) => date.slice(0, 7)))];
 
   return months.map((month) => (
     <Section key={month} title={capitalizeText(formatDate(month, language))}>
       <ListCard>
-        {groupDays(days.filter(({ date }) => date.startsWith(month))).map((group) => (
+        {groupDays(shownDays.filter(({ date }) => date.startsWith(month))).map((group) => (
           <TimelineRow
             key={group[0].date}
             group={group}

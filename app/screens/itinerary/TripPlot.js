@@ -4,11 +4,13 @@ import Svg, { Circle, Line, Text as SvgText } from 'react-native-svg';
 import { Text, XStack, YStack } from '../../components/index.js';
 import { useTextStyle } from '../../theme/FontProvider.js';
 import { useColors } from '../../theme/useColors.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { LABEL_FONT_SIZE, layoutTripPlot } from './layoutTripPlot.js';
 import { TRIP_TONES } from './tripTones.js';
 import { usePlanText } from './usePlanText.js';
 
 const PLOT_HEIGHT = 184;
+const WIDE_PLOT_HEIGHT = 240;
 
 function getTripKind({ overnight, range }) {
   return overnight ? 'overnight' : range;
@@ -33,8 +35,10 @@ function LegendItem({ color, label }) {
 export function TripPlot({ origin, days }) {
   const { t } = useTranslation('itinerary');
   const colors = useColors();
-  const { fontFamily } = useTextStyle({ variant: 'caption' });
+  const ringStyle = useTextStyle({ variant: 'caption' });
+  const tripStyle = useTextStyle({ variant: 'caption', weight: 'semibold' });
   const { formatShortName } = usePlanText();
+  const height = useLayout().isWide ? WIDE_PLOT_HEIGHT : PLOT_HEIGHT;
   const [width, setWidth] = useState(PLOT_HEIGHT);
 
   const trips = days
@@ -43,7 +47,8 @@ export function TripPlot({ origin, days }) {
   if (trips.length === 0) {
     return null;
   }
-  const { home, rings, markers, labels } = layoutTripPlot(origin, trips, { width, height: PLOT_HEIGHT });
+  const formatRingLabel = (distance) => t('plot.ring', { distance });
+  const { home, rings, markers, labels } = layoutTripPlot(origin, trips, { width, height }, formatRingLabel);
   const getColor = (trip) => colors[TRIP_TONES[getTripKind(trip)]];
   const tripKinds = Object.keys(TRIP_TONES).filter((kind) => trips.some((trip) => getTripKind(trip) === kind));
 
@@ -55,7 +60,7 @@ export function TripPlot({ origin, days }) {
       marginTop="$xs"
       onLayout={(event) => setWidth(Math.max(event.nativeEvent.layout.width, PLOT_HEIGHT))}
     >
-      <Svg width={width} height={PLOT_HEIGHT}>
+      <Svg width={width} height={height}>
         {rings.map(({ distanceKm, radius }, index) => (
           <Circle
             key={distanceKm}
@@ -96,22 +101,19 @@ export function TripPlot({ origin, days }) {
             x={label.x + label.width / 2}
             y={label.y + LABEL_FONT_SIZE}
             textAnchor="middle"
-            fontFamily={fontFamily}
+            fontFamily={label.isRingLabel ? ringStyle.fontFamily : tripStyle.fontFamily}
             fontSize={LABEL_FONT_SIZE}
-            fill={colors.color}
+            fill={label.isRingLabel ? colors.secondaryText : colors.color}
           >
             {label.text}
           </SvgText>
         ))}
       </Svg>
-      <XStack flexWrap="wrap" justifyContent="center" columnGap="$md">
+      <XStack flexWrap="wrap" justifyContent="center" columnGap="$lg">
         <LegendItem color={colors.color} label={t('plot.home')} />
         {tripKinds.map((kind) => (
           <LegendItem key={kind} color={colors[TRIP_TONES[kind]]} label={t(`tripKinds.${kind}`)} />
         ))}
-        <Text variant="caption">
-          {t('plot.rings', { distances: rings.map((ring) => ring.distanceKm).join(' / ') })}
-        </Text>
       </XStack>
     </YStack>
   );

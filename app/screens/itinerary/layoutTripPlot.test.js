@@ -9,6 +9,7 @@ function layoutDestinations(destinationIds) {
     SHINJUKU,
     destinationIds.map((id) => ({ destination: findDestination(id), text: id })),
     SIZE,
+    (distanceKm) => `${distanceKm} km`,
   );
 }
 
@@ -25,4 +26,17 @@ test('fits both ends of Japan', () => {
   const { markers } = layoutDestinations(['宗谷岬', '与那国島西崎']);
 
   expect(markers.filter(({ x, y }) => x > 0 && x < SIZE.width && y > 0 && y < SIZE.height)).toHaveLength(2);
+});
+
+test('puts the name of a trip to the south below its marker, clear of its line', () => {
+  const { markers, labels } = layoutDestinations(['清水寺', '鎌倉大仏']);
+  const [marker, label] = [markers, labels].map((items) => items.find(({ text }) => text === '鎌倉大仏'));
+
+  expect(label.y).toBeGreaterThan(marker.y);
+});
+
+test('labels each ring with its distance', () => {
+  const { labels } = layoutDestinations(['清水寺', '鎌倉大仏']);
+
+  expect(labels.filter(({ isRingLabel }) => isRingLabel).map(({ text }) => text)).toEqual(['30 km', '120 km']);
 });
