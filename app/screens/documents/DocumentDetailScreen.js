@@ -111,8 +111,8 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
       <SlotQuestions caseId={caseId} slot={slot} focusedFieldKey={fieldKey} />
       {isFace && firstPhoto && <PrintSheetCard key={firstPhoto.id} file={firstPhoto} />}
       {canAttach && hasFiles && <Section title={t(getAddTitleKey(options.shape, files))}>{addButtons}</Section>}
-      {hasFiles && guideCard}
-      {canAttach && (
+      {hasFiles && <Section title={t('about')}>{guideCard}</Section>}
+      {canAttach && !slot.isWaived && (
         <Button variant="text" icon="lightbulb" label={t('capture:guide.title')} onPress={() => setIsGuideOpen(true)} />
       )}
       <Disclaimer procedure={resolvedCase.procedure} />

@@ -12,6 +12,10 @@ const FRONT = {
 };
 const BACK = { ...FRONT, id: 'back', fileId: 'back', position: 1 };
 const CARD_CASE = { ...BLANK_CASE, documents: [FRONT, BACK] };
+const LONG_CASE = {
+  ...BLANK_CASE,
+  documents: Array.from({ length: 13 }, (_, position) => ({ ...FRONT, id: `page-${position}`, position })),
+};
 const EARLIER_CASE = { ...CARD_CASE, id: 'earlier-case' };
 
 async function renderCardSlot(cases, options) {
@@ -35,6 +39,24 @@ test('moves a page up', async () => {
   await pressButton('Move up: Back of the card');
 
   expect(getFileIds()).toEqual(['back', 'front']);
+});
+
+test('lists the last page of a long document at once, and the middle on request', async () => {
+  await renderCardSlot([LONG_CASE]);
+  expect(screen.getByText('Page 13')).toBeOnTheScreen();
+  expect(screen.queryByText('Page 7')).toBeNull();
+
+  await pressButton('Show all 13 files');
+
+  expect(screen.getByText('Page 7')).toBeOnTheScreen();
+});
+
+test('expands a long document when a page moves into its hidden middle', async () => {
+  await renderCardSlot([LONG_CASE]);
+
+  await pressButton('Move down: Page 4');
+
+  expect(screen.getByText('Page 5')).toBeOnTheScreen();
 });
 
 test('deletes a page only after a confirmation', async () => {

@@ -107,7 +107,7 @@ export function DocumentGuideCard({ slot, checkResult }) {
         subtitle={t('sample.note')}
         onClose={() => setIsSampleOpen(false)}
       >
-        <YStack alignItems="center">
+        <YStack alignItems="center" borderRadius="$large" backgroundColor="$neutralTint">
           <SampleImage
             name={sampleImage}
             size={Math.min(width - 2 * SPACE.lg, MAX_SAMPLE_SIZE)}

@@ -24,6 +24,7 @@ import { useCaseProgress, useCheckResult, useResolvedCase } from '../../hooks/us
 import { useServices } from '../../hooks/useServices.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { listOpenSlots } from '../../services/documents/slotStates.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { SlotStateChip } from './SlotStateChip.js';
 
 const GROUPS = ['applicant', 'sponsor', 'thirdParty', 'physical', 'generated'];
@@ -41,25 +42,44 @@ function listOwners(group, slots, resolvedCase) {
   return [applicant, ...family].filter(({ id }) => slots.some(({ instance }) => instance?.memberId === id));
 }
 
-function SlotRow({ slot, checkResult, onOpen, onPreview }) {
+/** A visitor's slot holds the visitor in its name. A row shows that person on a line of their own instead. */
+function splitSlotName({ name, template, instance }, { applicant, family }) {
+  const visitor = [applicant, ...family].find(({ id }) => id === instance?.id);
+  return visitor ? { name: template.name, visitorName: getFullName(visitor) } : { name };
+}
+
+function SlotRow({ slot, resolvedCase, checkResult, onOpen, onPreview }) {
   const { t } = useTranslation('documents');
   const localize = useLocalizedText();
+  const { isLargeText } = useLayout();
   const { kind, sampleImage, preparedBy, hint } = slot.template;
+  const { name, visitorName } = splitSlotName(slot, resolvedCase);
   const rowProps = {
     testID: `slot-${slot.docCode}`,
-    title: localize(slot.name),
-    japaneseName: slot.name.ja,
-    leading: <SampleImage name={sampleImage} size={64} />,
+    title: localize(name),
+    japaneseName: name.ja,
+    leading: !isLargeText && <SampleImage name={sampleImage} size={64} />,
   };
+  const visitorLine = Boolean(visitorName) && (
+    <Text variant="secondary" color="$color">
+      {visitorName}
+    </Text>
+  );
 
   if (kind === 'physical') return <ListRow {...rowProps} subtitle={localize(hint)} />;
-  if (kind !== 'attachment') return <ListRow {...rowProps} onPress={() => onPreview(slot)} />;
+  if (kind !== 'attachment') {
+    return (
+      <ListRow {...rowProps} onPress={() => onPreview(slot)}>
+        {visitorLine}
+      </ListRow>
+    );
+  }
   return (
-    <ListRow
-      {...rowProps}
-      subtitle={slot.files.length === 0 && preparedBy !== 'applicant' ? t(`sources.${preparedBy}`) : undefined}
-      onPress={() => onOpen(slot)}
-    >
+    <ListRow {...rowProps} onPress={() => onOpen(slot)}>
+      {visitorLine}
+      {slot.files.length === 0 && preparedBy !== 'applicant' && (
+        <Text variant="caption">{t(`sources.${preparedBy}`)}</Text>
+      )}
       <SlotStateChip slot={slot} checkResult={checkResult} />
     </ListRow>
   );
@@ -127,6 +147,7 @@ export function DocumentsScreen({ navigation, route }) {
                     <SlotRow
                       key={slot.docCode}
                       slot={slot}
+                      resolvedCase={resolvedCase}
                       checkResult={checkResult}
                       onOpen={openSlot}
                       onPreview={previewSlot}

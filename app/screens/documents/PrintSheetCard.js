@@ -29,6 +29,7 @@ export function PrintSheetCard({ file }) {
         tone="accent"
         title={t('printSheet.title')}
         subtitle={t('printSheet.message')}
+        alignItems="flex-start"
         paddingVertical={0}
       />
       {result === 'saved' && <Banner role="alert" tone="primary" title={t('printSheet.saved')} />}

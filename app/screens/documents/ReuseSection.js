@@ -48,11 +48,12 @@ export function ReuseSection({ caseId, slot: targetSlot }) {
           <ListRow
             key={files[0].id}
             title={name[language]}
-            subtitle={`${getFullName(applicant)} · ${procedure.title[language]}`}
+            subtitle={getFullName(applicant)}
             leading={<FileThumbnail file={files[0]} />}
             actionLabel={t('reuse.use')}
             onPress={() => reuseFiles(files)}
           >
+            <Text variant="caption">{procedure.title[language]}</Text>
             {values.issuedOn && (
               <Text variant="caption">{t('reuse.dated', { date: formatDate(values.issuedOn, language) })}</Text>
             )}
