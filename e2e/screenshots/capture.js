@@ -1,8 +1,10 @@
 import { drawPhoto, drawPortrait, SURFACES } from '../../test/support/drawPhoto.js';
 import {
+  answerFileChooser,
   CASE_WITHOUT_DOCUMENTS,
   createFakeCamera,
   dragOverPhoto,
+  exhaustPhotoReads,
   pressButton,
   pressShutter,
   waitForPreview,
@@ -74,6 +76,10 @@ export const scenes = [
   defineCameraScene('camera-passport', 'passport', drawCard),
   defineCameraScene('camera-page', 'tax-certificates', () => drawPhoto({ scale: 1.15 })),
   defineCameraScene('camera-face', 'face-photo', drawPortrait),
+  defineCameraScene('camera-refused-file', 'passport', drawCard, async (device) => {
+    await answerFileChooser(device.page, { 'scan.pdf': [] }, () => pressButton(device, 'capture:pdf'));
+    await device.page.getByRole('alert').waitFor();
+  }),
   defineCameraScene('guide', 'passport', drawCard, (device) => pressButton(device, 'capture:guide.title')),
   defineCameraScene('guide-face', 'face-photo', drawPortrait, (device) => pressButton(device, 'capture:guide.title')),
   defineCameraScene('face-crop', 'face-photo', drawPortrait, ({ page }) => pressShutter(page)),
@@ -86,11 +92,30 @@ export const scenes = [
       await page.getByText(t('capture:camera.denied.title')).waitFor();
     },
   },
+  {
+    name: 'camera-failed',
+    account: CASE_WITHOUT_DOCUMENTS,
+    device: { permissions: ['camera'] },
+    isIsolated: true,
+    async prepare({ page, t, navigate, account }) {
+      // The first request is for the permission, and the later ones are for the preview.
+      await page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = async () => {
+          navigator.mediaDevices.getUserMedia = () =>
+            Promise.reject(new DOMException('camera is in use', 'NotReadableError'));
+          return new MediaStream();
+        };
+      });
+      await navigate('Capture', { caseId: account.caseId, docCode: 'passport' });
+      await page.getByText(t('capture:camera.failed.title')).waitFor();
+    },
+  },
   defineCameraScene('review-card', 'residence-card', drawCard, ({ page }) => pressShutter(page)),
   defineReviewScene('review-clean', {}),
   defineReviewScene('review-tilt', { rotationDegrees: 20 }),
   defineReviewScene('review-finger', { fingerColor: '#D9A08A' }),
   defineReviewScene('review-dark-corner', { brightness: 0.5, offsetX: 260 }),
+  defineReviewScene('discard', {}, (device) => pressButton(device, 'common:back')),
   defineReviewScene('crop', {}, (device) => pressButton(device, 'capture:crop.title')),
   defineReviewScene('black-out', {}, async (device) => {
     await pressButton(device, 'capture:redact.title');
@@ -104,6 +129,16 @@ export const scenes = [
   defineReadScene('read-name-split', cardResponse, ({ page }) => page.getByRole('checkbox').first().click()),
   defineReadScene('read-unreadable', createErrorResponse(422, 'nothing_read')),
   defineReadScene('read-quota', createErrorResponse(429, 'quota_exceeded')),
+  defineReadScene('read-failed', createErrorResponse(503, 'service_unavailable'), ({ page, t }) =>
+    page.getByText(t('capture:read.failed.title')).waitFor(),
+  ),
+  {
+    name: 'scan-member-quota',
+    async prepare(device, harness) {
+      await exhaustPhotoReads(device, harness);
+      await device.navigate('ScanMember');
+    },
+  },
   {
     name: 'scan-member-offline',
     async prepare({ navigate, synchronize, setOffline }) {

@@ -1,7 +1,16 @@
 import { readFile } from 'node:fs/promises';
-import { CASE_WITHOUT_DOCUMENTS, openDocument, pickFiles, pressButton } from '../support/capture.js';
+import { CASE_WITHOUT_DOCUMENTS, exhaustPhotoReads, openDocument, pickFiles, pressButton } from '../support/capture.js';
+import { cancelCase, replaceDocument } from '../support/caseChanges.js';
 
 const COMPLETE_CASE = { scenarioName: 'renewal-engineer' };
+const CASE_WITH_OLD_CERTIFICATE = {
+  ...COMPLETE_CASE,
+  changeCase: replaceDocument('tax-certificates', [{ issuedOn: '2026-06-15' }]),
+};
+const CASE_WITH_MANY_PHOTOS = {
+  ...COMPLETE_CASE,
+  changeCase: replaceDocument('passport', [{}, { qualityIssues: ['dark', 'corner'] }, ...Array(18).fill({})]),
+};
 const PDF_URL = new URL('../../test/scenarios/files/tax-certificates.pdf', import.meta.url);
 
 const openList = ({ navigate, account }) => navigate('Documents', { caseId: account.caseId });
@@ -10,16 +19,38 @@ function defineDetailScene(name, account, docCode, interact) {
   return {
     name,
     account,
-    async prepare(device) {
+    async prepare(device, harness) {
       await openDocument(device, docCode);
-      await interact?.(device);
+      await interact?.(device, harness);
     },
   };
+}
+
+function definePrintSheetScene(result) {
+  const scene = defineDetailScene(`print-sheet-${result}`, COMPLETE_CASE, 'face-photo', async (device) => {
+    await device.page.evaluate((value) => {
+      globalThis.sorotta.services.platform.photoLibrary.savePhoto = async () => value;
+    }, result);
+    await pressButton(device, 'documents:printSheet.save');
+    await device.page.getByText(device.t(`documents:printSheet.${result}`)).waitFor();
+  });
+  return { ...scene, isIsolated: true };
 }
 
 export const scenes = [
   { name: 'list-empty', account: CASE_WITHOUT_DOCUMENTS, prepare: openList },
   { name: 'list-complete', account: COMPLETE_CASE, prepare: openList },
+  { name: 'list-to-bring', account: { scenarioName: 'card-reissue' }, prepare: openList },
+  {
+    name: 'list-offline',
+    account: CASE_WITH_OLD_CERTIFICATE,
+    prepare: (device) => openList(device).then(() => device.setOffline(true)),
+  },
+  {
+    name: 'list-read-only',
+    account: COMPLETE_CASE,
+    prepare: (device) => cancelCase(device).then(() => openList(device)),
+  },
   defineDetailScene('missing', CASE_WITHOUT_DOCUMENTS, 'tax-certificates'),
   defineDetailScene('waived', CASE_WITHOUT_DOCUMENTS, 'tax-certificates', ({ page }) =>
     page.getByRole('switch').click(),
@@ -42,7 +73,30 @@ export const scenes = [
   defineDetailScene('file', COMPLETE_CASE, 'residence-card', (device) =>
     pressButton(device, 'capture:pages.cardFront'),
   ),
+  defineDetailScene('file-pdf', COMPLETE_CASE, 'tax-certificates', ({ page }) =>
+    page.getByTestId('file-list').getByRole('button').click(),
+  ),
+  defineDetailScene('file-delete', COMPLETE_CASE, 'residence-card', async (device) => {
+    await pressButton(device, 'capture:pages.cardFront');
+    await pressButton(device, 'common:delete');
+  }),
+  {
+    name: 'file-not-downloaded',
+    account: COMPLETE_CASE,
+    async prepare(device) {
+      await device.page.route('**/files/*', (route) => route.abort());
+      await openDocument(device, 'residence-card');
+      await pressButton(device, 'capture:pages.cardFront');
+      await device.page.getByText(device.t('documents:file.notDownloaded')).waitFor();
+    },
+  },
+  defineDetailScene('many-photos', CASE_WITH_MANY_PHOTOS, 'passport'),
+  defineDetailScene('expired', CASE_WITH_OLD_CERTIFICATE, 'tax-certificates'),
+  defineDetailScene('quota-used-up', COMPLETE_CASE, 'residence-card', exhaustPhotoReads),
+  defineDetailScene('read-only', COMPLETE_CASE, 'passport', cancelCase),
   defineDetailScene('face-photo', COMPLETE_CASE, 'face-photo'),
+  definePrintSheetScene('saved'),
+  definePrintSheetScene('denied'),
   {
     name: 'reuse',
     account: COMPLETE_CASE,

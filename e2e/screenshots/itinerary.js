@@ -1,3 +1,6 @@
+import { pressButton } from '../support/capture.js';
+import { cancelCase } from '../support/caseChanges.js';
+
 const COMPLETE_VISIT = { scenarioName: 'family-visit' };
 const NEW_VISIT = { ...COMPLETE_VISIT, changeCase: (record) => ({ ...record, answers: {} }) };
 
@@ -25,6 +28,28 @@ async function openDay(device, date) {
   await device.page.getByTestId(`day-${date}`).click();
 }
 
+async function openSettings(device) {
+  await openItinerary(device);
+  await pressButton(device, 'itinerary:settings.title');
+}
+
+async function openCancelledVisit(device) {
+  await cancelCase(device);
+  await openItinerary(device);
+}
+
+/** The screen joins a load of the postal table that ends only when the page calls `rejectPostalTable`. */
+async function openWithPendingPostalTable({ page, navigate, account }) {
+  await page.evaluate(() => {
+    const { queryClient } = globalThis.sorotta.services;
+    const { promise, reject } = Promise.withResolvers();
+    globalThis.rejectPostalTable = reject;
+    queryClient.removeQueries({ queryKey: ['postalTable'] });
+    queryClient.prefetchQuery({ queryKey: ['postalTable'], queryFn: () => promise, retry: false });
+  });
+  await navigate('Itinerary', { caseId: account.caseId });
+}
+
 export const scenes = [
   {
     name: 'guide',
@@ -46,7 +71,26 @@ export const scenes = [
     account: COMPLETE_VISIT,
     prepare: ({ navigate, account }) => navigate('Documents', { caseId: account.caseId }),
   },
+  { name: 'loading', account: COMPLETE_VISIT, prepare: openWithPendingPostalTable },
+  {
+    name: 'load-failed',
+    account: COMPLETE_VISIT,
+    async prepare(device) {
+      await openWithPendingPostalTable(device);
+      await device.page.getByRole('progressbar', { name: device.t('common:loading') }).waitFor();
+      await device.page.evaluate(() => globalThis.rejectPostalTable(new Error('load failed')));
+    },
+  },
   { name: 'setup', account: NEW_VISIT, prepare: openItinerary },
+  {
+    name: 'setup-errors',
+    account: NEW_VISIT,
+    async prepare(device) {
+      await openItinerary(device);
+      await device.page.getByTestId('field-dayCount').getByRole('textbox').fill('120');
+      await pressButton(device, 'itinerary:setup.submit');
+    },
+  },
   {
     name: 'draft',
     account: NEW_VISIT,
@@ -68,6 +112,27 @@ export const scenes = [
     account: changeAnswers({ stayDayCount: '45', 'itinerary.day2.activity': '' }),
     prepare: openItinerary,
   },
+  {
+    name: 'moved',
+    account: COMPLETE_VISIT,
+    async prepare(device) {
+      const host = { id: device.account.members[1].id, postalCode: '5300001' };
+      await device.page.evaluate((member) => globalThis.sorotta.services.actions.saveMember(member), host);
+      await openItinerary(device);
+    },
+  },
+  { name: 'blank-day', account: changeAnswers({ 'itinerary.day2.activity': '' }), prepare: openItinerary },
+  { name: 'read-only', account: COMPLETE_VISIT, prepare: openCancelledVisit },
+  { name: 'no-plan', account: NEW_VISIT, prepare: openCancelledVisit },
+  { name: 'day-at-home', account: COMPLETE_VISIT, prepare: (device) => openDay(device, '2027-02-08') },
+  {
+    name: 'swap',
+    account: COMPLETE_VISIT,
+    async prepare(device) {
+      await openDay(device, '2027-02-10');
+      await pressButton(device, 'itinerary:day.swap');
+    },
+  },
   { name: 'day', account: COMPLETE_VISIT, prepare: (device) => openDay(device, '2027-02-20') },
   {
     name: 'destinations',
@@ -77,12 +142,15 @@ export const scenes = [
       await device.page.getByTestId('destination-button').click();
     },
   },
+  { name: 'settings', account: COMPLETE_VISIT, prepare: openSettings },
   {
-    name: 'settings',
+    name: 'lost-days',
     account: COMPLETE_VISIT,
     async prepare(device) {
-      await openItinerary(device);
-      await device.page.getByRole('button', { name: device.t('itinerary:settings.title') }).click();
+      await openSettings(device);
+      await device.page.getByTestId('field-dayCount').getByRole('textbox').fill('5');
+      await pressButton(device, 'itinerary:settings.submit');
+      await device.page.getByTestId('confirm-button').waitFor();
     },
   },
 ];

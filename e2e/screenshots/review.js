@@ -1,4 +1,7 @@
+import { pressButton } from '../support/capture.js';
+
 const COMPLETE_ACCOUNT = { scenarioName: 'renewal-engineer' };
+const NEW_ACCOUNT = { ...COMPLETE_ACCOUNT, changeCase: (record) => ({ ...record, answers: {}, documents: [] }) };
 const INCOMPLETE_ACCOUNT = {
   scenarioName: 'renewal-engineer',
   changeCase: (record) => ({
@@ -32,16 +35,60 @@ function createPreviewScene(name, account, { entryId, zoomCount = 0 } = {}) {
   return { name, account, prepare };
 }
 
+/** Opens `routeName` with an exporter whose layout fails or never ends. Signing out removes it from the query cache. */
+function createLayoutScene(name, routeName, { shouldFail }) {
+  async function prepare({ page, t, navigate, account, errors }) {
+    await page.evaluate((isRejected) => {
+      const layoutSet = () => (isRejected ? Promise.reject(new Error('layout failed')) : new Promise(() => {}));
+      globalThis.sorotta.services.queryClient.setQueryData(['exporter'], { layoutSet });
+    }, shouldFail);
+    await navigate(routeName, { caseId: account.caseId });
+    if (shouldFail) {
+      await page.getByText(t('review:preview.failed')).waitFor();
+      // The app reports the injected error.
+      errors.pop();
+    }
+  }
+  return { name, account: COMPLETE_ACCOUNT, prepare };
+}
+
+function createDownloadScene(name, handleFileRequest, getLocator) {
+  async function prepare(device) {
+    await openReview(device);
+    await device.page.route('**/files/*', handleFileRequest);
+    await pressButton(device, 'review:export.download');
+    await getLocator(device).waitFor();
+  }
+  return { name, account: COMPLETE_ACCOUNT, prepare };
+}
+
 export const scenes = [
+  createLayoutScene('loading', 'Review', { shouldFail: false }),
+  createLayoutScene('layout-failed', 'Review', { shouldFail: true }),
   { name: 'ready', account: COMPLETE_ACCOUNT, prepare: openReview },
   { name: 'errors', account: INCOMPLETE_ACCOUNT, prepare: openReview },
+  { name: 'new-case', account: NEW_ACCOUNT, prepare: openReview },
+  { name: 'official-forms', account: { scenarioName: 'change-spouse' }, prepare: openReview },
+  createDownloadScene(
+    'downloading',
+    () => {},
+    ({ page }) => page.getByTestId('review-screen').getByRole('progressbar'),
+  ),
+  createDownloadScene(
+    'download-failed',
+    (route) => route.abort(),
+    ({ page, t }) => page.getByText(t('review:export.fileUnavailable')),
+  ),
   createReviewScene('confirm', INCOMPLETE_ACCOUNT, ({ page, t }) =>
     page.getByRole('button', { name: t('review:export.download') }),
   ),
   createReviewScene('passed', COMPLETE_ACCOUNT, ({ page }) => page.getByTestId('passed-rules')),
   createReviewScene('single-documents', COMPLETE_ACCOUNT, ({ page }) => page.getByTestId('single-documents')),
+  createLayoutScene('preview-loading', 'Preview', { shouldFail: false }),
+  createLayoutScene('preview-failed', 'Preview', { shouldFail: true }),
   createPreviewScene('preview', INCOMPLETE_ACCOUNT),
   createPreviewScene('preview-zoomed', COMPLETE_ACCOUNT, { zoomCount: 1 }),
   createPreviewScene('preview-checklist', COMPLETE_ACCOUNT, { entryId: 'checklist' }),
+  createPreviewScene('preview-photo', COMPLETE_ACCOUNT, { entryId: 'residence-card' }),
   createPreviewScene('preview-pdf', COMPLETE_ACCOUNT, { entryId: 'tax-certificates' }),
 ];

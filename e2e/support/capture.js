@@ -2,6 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { consumeQuota } from '../../server/src/account/quotas.js';
+
+const FREE_PHOTO_READ_COUNT = 10;
 
 export const CASE_WITHOUT_DOCUMENTS = {
   scenarioName: 'renewal-engineer',
@@ -35,6 +38,15 @@ export function pressButton({ page, t }, textKey, parameters) {
 
 export function openDocument({ navigate, account }, docCode) {
   return navigate('DocumentDetail', { caseId: account.caseId, docCode });
+}
+
+/** Consumes the photo reads that the device's account has left this month. */
+export async function exhaustPhotoReads({ page, account: { accountId } }, { server }) {
+  const { database, clock } = server.services;
+  for (let count = 0; count < FREE_PHOTO_READ_COUNT; count += 1) {
+    await consumeQuota(database, { accountId, kind: 'photoRead', now: clock.now() });
+  }
+  await page.evaluate(() => globalThis.sorotta.services.account.refresh());
 }
 
 /** Picks files on DocumentDetail, through the button with `testID`. */
