@@ -13,6 +13,16 @@ const translatedVisit = {
   changeCase: (record) => ({ ...record, answers: { ...record.answers, ...TRANSLATION_ANSWERS } }),
 };
 
+const dispatchedAccount = { scenarioName: 'renewal-engineer-dispatched' };
+
+async function editParagraph(device) {
+  await openRoute('ReasonLetter')(device);
+  await device.page
+    .getByRole('button', { name: device.t('letters:reason.edit') })
+    .first()
+    .click();
+}
+
 export const scenes = [
   {
     name: 'list',
@@ -26,10 +36,23 @@ export const scenes = [
     },
     prepare: openRoute('Letters'),
   },
-  { name: 'resume', account: { scenarioName: 'renewal-engineer-dispatched' }, prepare: openRoute('Letters') },
+  { name: 'empty', account: { scenarioName: 'card-address-notice' }, prepare: openRoute('Letters') },
+  { name: 'resume', account: dispatchedAccount, prepare: openRoute('Letters') },
   { name: 'translations', account: translatedVisit, prepare: openRoute('Letters') },
   { name: 'reason-empty', account: { scenarioName: 'renewal-engineer' }, prepare: openRoute('ReasonLetter') },
-  { name: 'reason', account: { scenarioName: 'renewal-engineer-dispatched' }, prepare: openRoute('ReasonLetter') },
+  { name: 'reason', account: dispatchedAccount, prepare: openRoute('ReasonLetter') },
+  { name: 'reason-edited', account: dispatchedAccount, prepare: editParagraph },
+  {
+    name: 'confirm-restore',
+    account: dispatchedAccount,
+    async prepare(device) {
+      await editParagraph(device);
+      await device.page
+        .getByRole('button', { name: device.t('letters:reason.restore.action') })
+        .first()
+        .click();
+    },
+  },
   {
     name: 'translation',
     account: translatedVisit,

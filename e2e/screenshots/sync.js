@@ -11,8 +11,24 @@ async function editOffline(device) {
   await editApplicant(device, { address: '東京都中野区中野4-8-1', passportExpiry: '2031-08-02' });
 }
 
+async function addUnreadableFile({ page, navigate, synchronize, account: { caseId } }) {
+  await navigate('Sync');
+  await page.evaluate((id) => {
+    const document = { docCode: 'passport', fileName: 'IMG_2041.jpg', mime: 'image/jpeg', pages: 1 };
+    return globalThis.sorotta.services.actions.addDocument(id, { ...document, bytes: Uint8Array.of(1, 2, 3) });
+  }, caseId);
+  await synchronize();
+}
+
 export const scenes = [
   { name: 'saved', prepare: (device) => device.navigate('Sync') },
+  {
+    name: 'offline',
+    async prepare(device) {
+      await device.navigate('Sync');
+      await device.setOffline(true);
+    },
+  },
   { name: 'waiting', account, prepare: editOffline },
   {
     name: 'conflicts',
@@ -31,16 +47,13 @@ export const scenes = [
       await device.page.getByTestId('conflict-card').first().waitFor();
     },
   },
+  { name: 'rejected', account, prepare: addUnreadableFile },
   {
-    name: 'rejected',
+    name: 'confirm-discard',
     account,
-    async prepare({ page, navigate, synchronize, account: { caseId } }) {
-      await navigate('Sync');
-      await page.evaluate((id) => {
-        const document = { docCode: 'passport', fileName: 'IMG_2041.jpg', mime: 'image/jpeg', pages: 1 };
-        return globalThis.sorotta.services.actions.addDocument(id, { ...document, bytes: Uint8Array.of(1, 2, 3) });
-      }, caseId);
-      await synchronize();
+    async prepare(device) {
+      await addUnreadableFile(device);
+      await device.page.getByRole('button', { name: device.t('sync:rejected.discard'), exact: true }).click();
     },
   },
   {
