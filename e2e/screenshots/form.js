@@ -11,7 +11,8 @@ const blankAccount = createAccount({ answers: {} });
 const siblings = FAMILY_NAMES.flatMap((familyName) =>
   GIVEN_NAMES.map((givenName, index) => ({
     ...TEST_MEMBERS[1],
-    relation: 'youngerSibling',
+    relation: 'other',
+    kinship: 'youngerSister',
     familyName,
     givenName,
     ...(index === 1 && { address: '', cardNumber: '' }),

@@ -1,3 +1,5 @@
+import { cancelCase } from '../support/cancelCase.js';
+
 const TRANSLATION_ANSWERS = {
   'documents.kinship-certificate.translationMethod': 'inApp',
   'documents.kinship-certificate.certificateType': 'birth',
@@ -36,7 +38,7 @@ export const scenes = [
     },
     prepare: openRoute('Letters'),
   },
-  { name: 'empty', account: { scenarioName: 'card-address-notice' }, prepare: openRoute('Letters') },
+  { name: 'reason-only', account: { scenarioName: 'card-address-notice' }, prepare: openRoute('Letters') },
   { name: 'resume', account: dispatchedAccount, prepare: openRoute('Letters') },
   { name: 'translations', account: translatedVisit, prepare: openRoute('Letters') },
   { name: 'reason-empty', account: { scenarioName: 'renewal-engineer' }, prepare: openRoute('ReasonLetter') },
@@ -51,6 +53,14 @@ export const scenes = [
         .getByRole('button', { name: device.t('letters:reason.restore.action') })
         .first()
         .click();
+    },
+  },
+  {
+    name: 'read-only',
+    account: dispatchedAccount,
+    async prepare(device) {
+      await cancelCase(device);
+      await openRoute('ReasonLetter')(device);
     },
   },
   {

@@ -41,9 +41,13 @@ export function CaseStateSteps({ state, finalState = 'decided', isFiledAlone = f
       style={{ flexDirection: 'row', gap: SPACE.xs }}
     >
       {steps.map((step, index) => (
-        <YStack key={step} flexGrow={1} flexShrink={1} gap={6}>
+        <YStack key={step} flexGrow={1} flexShrink={1} minWidth="14%" gap={6}>
           <YStack height={5} borderRadius="$full" backgroundColor={index <= currentIndex ? '$primary' : '$divider'} />
-          <Text variant="caption" color={step === state ? '$color' : undefined} allowFontScaling={false}>
+          <Text
+            variant="caption"
+            {...(step === state && { color: '$color', weight: 'semibold' })}
+            allowFontScaling={false}
+          >
             {t(`states.${step}`)}
           </Text>
         </YStack>

@@ -20,12 +20,7 @@ const VENUE_JAPANESE_NAMES = { municipality: '市区町村の窓口', missionAbr
 function OfficeRow({ office: { name, address }, isDetailed }) {
   const localize = useLocalizedText();
   return (
-    <ListRow
-      icon="map-pin"
-      tone="info"
-      title={localize(name)}
-      japaneseName={localize(name) === name.ja ? undefined : name.ja}
-    >
+    <ListRow icon="map-pin" tone="info" title={localize(name)} japaneseName={name.ja}>
       {isDetailed && address && (
         <Text variant="secondary" language="ja" selectable>
           {address}

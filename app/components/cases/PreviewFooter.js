@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button.js';
+import { useLayout } from '../../theme/useLayout.js';
+import { Button, IconButton } from '../Button.js';
 import { XStack } from '../Stacks.js';
 
 /**
@@ -12,18 +13,29 @@ import { XStack } from '../Stacks.js';
 export function PreviewFooter({ caseId, entryId, action }) {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
+  const { isLargeText } = useLayout();
+  const previewProps = {
+    label: t('preview.title'),
+    icon: 'eye',
+    onPress: () => navigation.navigate('Preview', { caseId, entryId }),
+  };
+  const previewButton = isLargeText ? (
+    <IconButton
+      {...previewProps}
+      size={28}
+      width={56}
+      borderRadius="$input"
+      borderWidth={1}
+      borderColor="$inputBorder"
+    />
+  ) : (
+    <Button {...previewProps} variant="outline" />
+  );
+
   return (
-    <XStack flexWrap="wrap" gap="$sm">
-      {entryId && (
-        <Button
-          label={t('preview.title')}
-          icon="eye"
-          variant="outline"
-          flexGrow={1}
-          onPress={() => navigation.navigate('Preview', { caseId, entryId })}
-        />
-      )}
-      <Button label={t('common:done')} flexGrow={8} onPress={() => navigation.goBack()} {...action} />
+    <XStack gap="$sm">
+      {entryId && previewButton}
+      <Button label={t('common:done')} flex={1} onPress={() => navigation.goBack()} {...action} />
     </XStack>
   );
 }

@@ -33,7 +33,7 @@ export function AddSponsorButton({ options, onSelect }) {
       testID="add-sponsor"
       label={t('addMember')}
       icon="user-plus"
-      variant="secondary"
+      variant="outline"
       isCompact
       onPress={openMemberForm}
     />

@@ -49,7 +49,7 @@ export const CaseField = memo(function CaseField({ form, fieldKey, nextFieldKey,
       onNext={nextFieldKey && (() => form.setFocus(toControlName(nextFieldKey)))}
     >
       {finding?.severity === 'warning' && (
-        <Banner tone="warning" title={finding.title} message={`${finding.reason} ${finding.remedy}`} />
+        <Banner tone="warning" title={finding.title} message={`${finding.reason}\n${finding.remedy}`} />
       )}
       {isEdited && field.addressKey && (
         <CaseAddressLookup

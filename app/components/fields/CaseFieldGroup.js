@@ -16,6 +16,7 @@ import { GroupRow } from './GroupRow.js';
 import { MemberRows } from './MemberRows.js';
 import { outlineItems } from './outlineItems.js';
 import { useFinding } from './useCaseField.js';
+import { useRowExpansion } from './useRowExpansion.js';
 
 /** Selects the group's structure without its values, so that typing in a cell does not re-render the group. */
 function selectGroupOutline(resolvedCase, groupKey) {
@@ -71,11 +72,12 @@ function RepeatingRows({ form, groupKey, group, rows: storedRows, blankColumns, 
   const rows = [...new Set([...storedRowIds, ...retainedRowIds])]
     .sort()
     .map((id) => storedRows.find((row) => row.id === id) ?? createBlankRow(groupKey, id, blankColumns));
+  const getExpansion = useRowExpansion(form, rows);
 
-  async function removeRow({ id, isBlank }, title) {
+  async function removeRow({ id, isBlank }, number) {
     if (!isBlank) {
       const isConfirmed = await confirm({
-        title,
+        title: t('rows.removeTitle', { number }),
         message: t('rows.removeMessage'),
         confirmLabel: t('common:delete'),
         isDestructive: true,
@@ -94,15 +96,21 @@ function RepeatingRows({ form, groupKey, group, rows: storedRows, blankColumns, 
   return (
     <>
       {rows.map((row, index) => {
-        const removeLabel = t('rows.remove', { number: index + 1 });
+        const number = index + 1;
         const removeButton = (
-          <IconButton icon="trash-2" size={18} label={removeLabel} onPress={() => removeRow(row, removeLabel)} />
+          <IconButton
+            icon="trash-2"
+            size={18}
+            label={t('rows.remove', { number })}
+            onPress={() => removeRow(row, number)}
+          />
         );
         return (
           <GroupRow
             key={row.id}
+            {...getExpansion(row)}
             form={form}
-            title={t('rows.title', { number: index + 1 })}
+            title={t('rows.title', { number })}
             cells={row.cells}
             accessory={!form.isReadOnly && removeButton}
           />

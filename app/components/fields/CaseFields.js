@@ -26,7 +26,7 @@ export function CaseFields({ caseId, fieldKeys, focusedFieldKey }) {
   );
 
   return (
-    <YStack gap={20}>
+    <YStack gap="$xl">
       {items?.map(({ fieldKey, isGroup, nextFieldKey }) =>
         isGroup ? (
           <CaseFieldGroup key={fieldKey} form={form} groupKey={fieldKey} />

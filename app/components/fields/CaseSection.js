@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { Banner } from '../Banner.js';
 import { Card } from '../Card.js';
 import { Chip } from '../Chip.js';
@@ -28,13 +29,16 @@ function getTallyTone({ doneCount, isComplete }) {
  */
 export function SectionHeader({ caseId, sectionKey, ...rowProps }) {
   const localize = useLocalizedText();
+  const { isLargeText } = useLayout();
   const section = useResolvedCase(caseId, (resolvedCase) => findSection(resolvedCase, sectionKey)?.section);
   const tally = useCaseProgress(caseId, ({ sections }) => sections[sectionKey]);
   if (!section) {
     return null;
   }
-  const isOptional = tally.totalCount === 0;
   const tone = getTallyTone(tally);
+  const tallyChip = tally.totalCount > 0 && (
+    <Chip tone={tone} label={`${tally.doneCount}/${tally.totalCount}`} marginTop={isLargeText ? '$xs' : 0} />
+  );
 
   return (
     <ListRow
@@ -43,9 +47,11 @@ export function SectionHeader({ caseId, sectionKey, ...rowProps }) {
       tone={tone}
       title={localize(section.title)}
       subtitle={localize(section.summary)}
-      trailing={isOptional ? null : <Chip tone={tone} label={`${tally.doneCount}/${tally.totalCount}`} />}
+      trailing={!isLargeText && tallyChip}
       {...rowProps}
-    />
+    >
+      {isLargeText && tallyChip}
+    </ListRow>
   );
 }
 
@@ -88,7 +94,14 @@ export function CaseSection({
           {...(onToggle && { 'aria-expanded': isExpanded, onPress: onToggle })}
         />
         {isExpanded && (
-          <YStack gap="$lg" paddingTop="$sm" paddingBottom="$md">
+          <YStack
+            gap="$lg"
+            marginTop="$xs"
+            paddingTop="$lg"
+            paddingBottom="$md"
+            borderTopWidth={1}
+            borderColor="$divider"
+          >
             <CaseFields caseId={caseId} fieldKeys={fieldKeys} focusedFieldKey={focusedFieldKey} />
             <SectionNote caseId={caseId} sectionKey={sectionKey} />
           </YStack>

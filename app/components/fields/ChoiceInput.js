@@ -40,7 +40,7 @@ function PickerInput({ label, options, selectedValues, isMultiple, isRequired, o
     <>
       <SelectButton
         label={label}
-        valueLabel={selectedOptions.map((option) => option.label).join(', ')}
+        valueLabel={selectedOptions.map((option) => option.label).join(t('listSeparator'))}
         japaneseName={selectedOptions
           .map((option) => option.japaneseName)
           .filter(Boolean)

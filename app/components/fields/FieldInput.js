@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { SPACE } from '../../theme/tokens.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { Chip } from '../Chip.js';
 import { FormControl, InlineError } from '../FormControl.js';
 import { Input } from '../Input.js';
+import { YStack } from '../Stacks.js';
 import { SwitchRow } from '../SwitchRow.js';
+import { JapaneseName, Text } from '../Text.js';
 import { useScrollIntoView } from '../useScrollIntoView.js';
 import { ChoiceInput } from './ChoiceInput.js';
 import { DateInput } from './DateInput.js';
@@ -40,6 +43,7 @@ const SOURCE_ICONS = { photoRead: 'scan-line', otherCase: 'history', suggested: 
 function TypedInput({ field, label, onNext, ...inputProps }) {
   const { t } = useTranslation('fields');
   const localize = useLocalizedText();
+  const { isLargeText } = useLayout();
   const example = typeof field.example === 'string' ? field.example : localize(field.example);
   const sharedProps = {
     autoCorrect: false,
@@ -55,7 +59,7 @@ function TypedInput({ field, label, onNext, ...inputProps }) {
   return (
     <Input
       aria-label={label}
-      placeholder={field.example && t('example', { example })}
+      placeholder={field.example && (isLargeText ? example : t('example', { example }))}
       suffix={field.type === 'yen' ? t('yen') : undefined}
       {...sharedProps}
       {...INPUT_PROPS_BY_TYPE[field.type]}
@@ -111,30 +115,32 @@ export function FieldInput({
   const localize = useLocalizedText();
   const viewRef = useScrollIntoView(scrollRequest || autoFocus);
   const label = localize(field.label);
-  const japaneseName = label === field.label.ja ? undefined : field.label.ja;
   const hint = field.addressKey && !field.hint ? t('postalCodeHint') : localize(field.hint);
   const controlProps = { label, value, hasError: Boolean(error) };
 
   return (
     <View ref={viewRef} testID={testID} style={{ gap: SPACE.sm }}>
       {field.type === 'toggle' ? (
-        <>
+        <YStack gap="$xs">
           <SwitchRow
             title={label}
             titleVariant="label"
-            japaneseName={japaneseName}
-            subtitle={hint}
             paddingVertical={0}
             value={value === 'yes'}
             isDisabled={isDisabled}
             onChange={(isOn) => onChange(isOn ? 'yes' : 'no')}
-          />
+          >
+            <JapaneseName variant="caption" translatedName={label}>
+              {field.label.ja}
+            </JapaneseName>
+          </SwitchRow>
+          {Boolean(hint) && <Text variant="secondary">{hint}</Text>}
           <InlineError message={error} />
-        </>
+        </YStack>
       ) : (
         <FormControl
           label={label}
-          japaneseName={japaneseName}
+          japaneseName={field.label.ja}
           hint={hint}
           error={error}
           isOptional={hasOptionalLabel && !isRequired}

@@ -1,30 +1,91 @@
+import { getDisplayValue } from '@sorotta/domain/fields/formatValue.js';
+import { useTranslation } from 'react-i18next';
+import { useCheckResult, useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { Chip } from '../Chip.js';
+import { Icon } from '../Icon.js';
 import { XStack, YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
+import { Touchable } from '../Touchable.js';
 import { CaseField } from './CaseField.js';
 
+const TITLE_KEYS = ['familyName', 'givenName'];
+
 /**
- * One row of a group: its title, then `children`, then an input for each of `cells`.
+ * @param {import('@sorotta/domain/fields/types.js').ResolvedField | undefined} cell
+ * @returns {boolean} Whether `cell` has a value that its row's title does not show.
+ */
+export function hasSummaryValue(cell) {
+  return Boolean(cell?.rawValue) && !TITLE_KEYS.includes(cell.field.key);
+}
+
+/** The row's first value, and how many of its cells have a finding. */
+function CollapsedSummary({ caseId, fieldKeys }) {
+  const { t } = useTranslation('fields');
+  const firstValue = useResolvedCase(caseId, ({ fields, language }) => {
+    const cell = fieldKeys.map((fieldKey) => fields.get(fieldKey)).find(hasSummaryValue);
+    return cell && getDisplayValue(cell, language);
+  });
+  const findingCount = useCheckResult(caseId, ({ errors, warnings }) => {
+    const findingKeys = new Set([...errors, ...warnings].map(({ fieldKey }) => fieldKey));
+    return fieldKeys.filter((fieldKey) => findingKeys.has(fieldKey)).length;
+  });
+
+  return (
+    <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="$sm">
+      <Text variant="secondary">{firstValue}</Text>
+      {findingCount > 0 && <Chip tone="warning" label={t('rows.toCheck', { findingCount })} />}
+    </XStack>
+  );
+}
+
+/**
+ * One row of a group: its title, then `children`, then an input for each of `cells`. With `onToggle`, the title
+ * expands and collapses it, and a collapsed row summarises the cells of `fieldKeys`.
  *
- * @param {{ form: import('./useCaseField.js').CaseForm, title: string,
+ * @param {import('./useRowExpansion.js').RowExpansion & { form: import('./useCaseField.js').CaseForm, title: string,
  *   cells: { fieldKey: string, nextFieldKey?: string, blankCell?: import('@sorotta/domain/fields/types.js').ResolvedField }[],
  *   accessory?: import('react').ReactNode, children?: import('react').ReactNode }} props
  * @returns {import('react').ReactNode}
  */
-export function GroupRow({ form, title, cells, accessory, children }) {
+export function GroupRow({ form, title, cells, fieldKeys, isExpanded, onToggle, accessory, children }) {
+  const TitleContainer = onToggle ? Touchable : XStack;
   return (
     <YStack borderRadius="$input" borderWidth={1} borderColor="$divider" overflow="hidden">
-      <XStack alignItems="center" minHeight="$target" paddingLeft="$md" backgroundColor="$neutralTint">
-        <Text variant="label" role="heading" aria-level={3} flex={1}>
-          {title}
-        </Text>
-        {accessory}
+      <XStack alignItems="center" backgroundColor={isExpanded ? '$neutralTint' : '$card'}>
+        <TitleContainer
+          flex={1}
+          flexDirection="row"
+          alignItems="center"
+          gap="$sm"
+          minHeight="$target"
+          paddingHorizontal="$md"
+          paddingVertical="$sm"
+          {...(onToggle && { 'aria-expanded': isExpanded, onPress: onToggle })}
+        >
+          {onToggle && <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size={18} color="$secondaryText" />}
+          <YStack flex={1}>
+            <Text variant="label" {...(!onToggle && { role: 'heading', 'aria-level': 3 })}>
+              {title}
+            </Text>
+            {!isExpanded && <CollapsedSummary caseId={form.caseId} fieldKeys={fieldKeys} />}
+          </YStack>
+        </TitleContainer>
+        {isExpanded && accessory}
       </XStack>
-      <YStack gap="$lg" padding="$md">
-        {children}
-        {cells.map(({ fieldKey, nextFieldKey, blankCell }) => (
-          <CaseField key={fieldKey} form={form} fieldKey={fieldKey} nextFieldKey={nextFieldKey} blankCell={blankCell} />
-        ))}
-      </YStack>
+      {isExpanded && (
+        <YStack gap="$lg" padding="$md">
+          {children}
+          {cells.map(({ fieldKey, nextFieldKey, blankCell }) => (
+            <CaseField
+              key={fieldKey}
+              form={form}
+              fieldKey={fieldKey}
+              nextFieldKey={nextFieldKey}
+              blankCell={blankCell}
+            />
+          ))}
+        </YStack>
+      )}
     </YStack>
   );
 }

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { Button, IconButton } from '../Button.js';
 import { Chip } from '../Chip.js';
-import { XStack, YStack } from '../Stacks.js';
+import { YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
-import { GroupRow } from './GroupRow.js';
-
-const TITLE_KEYS = ['familyName', 'givenName'];
+import { GroupRow, hasSummaryValue } from './GroupRow.js';
+import { useRowExpansion } from './useRowExpansion.js';
 
 /** Lists the cells that need no input: valid values, and optional Member properties that are blank. */
 function listCompleteKeys(caseViews, { caseId, focusedFieldKey }, cells) {
@@ -24,12 +24,26 @@ function listCompleteKeys(caseViews, { caseId, focusedFieldKey }, cells) {
     .filter((fieldKey) => !openKeys.has(fieldKey));
 }
 
+function SummaryLine({ label, text }) {
+  const { isLargeText } = useLayout();
+  return (
+    <YStack flexDirection={isLargeText ? 'column' : 'row'} columnGap="$md">
+      <Text variant="secondary" flex={isLargeText ? undefined : 1}>
+        {label}
+      </Text>
+      <Text variant="label" style={!isLargeText && { maxWidth: '60%', textAlign: 'right' }}>
+        {text}
+      </Text>
+    </YStack>
+  );
+}
+
 function ValueSummary({ caseId, fieldKeys }) {
   const { t } = useTranslation('fields');
   const entries = useResolvedCase(caseId, ({ fields, language }) =>
     fieldKeys
       .map((fieldKey) => fields.get(fieldKey))
-      .filter((cell) => cell?.rawValue && !TITLE_KEYS.includes(cell.field.key))
+      .filter(hasSummaryValue)
       .map((cell) => ({
         label: cell.field.label[language],
         text: getDisplayValue(cell, language),
@@ -42,17 +56,14 @@ function ValueSummary({ caseId, fieldKeys }) {
   return (
     <YStack gap="$sm">
       {entries.map(({ label, text }) => (
-        <XStack key={label} flexWrap="wrap" justifyContent="space-between" columnGap="$md">
-          <Text variant="secondary">{label}</Text>
-          <Text variant="label">{text}</Text>
-        </XStack>
+        <SummaryLine key={label} label={label} text={text} />
       ))}
       {entries.some(({ isPrefilled }) => isPrefilled) && <Chip tone="info" icon="users" label={t('rows.prefilled')} />}
     </YStack>
   );
 }
 
-function MemberRow({ form, title, cells }) {
+function MemberRow({ form, title, cells, ...expansion }) {
   const { t } = useTranslation('family');
   const { caseViews } = useServices();
   // Read once, so that an input does not turn into summary text while the user types in it.
@@ -71,6 +82,7 @@ function MemberRow({ form, title, cells }) {
 
   return (
     <GroupRow
+      {...expansion}
       form={form}
       title={title}
       cells={inputCells}
@@ -91,10 +103,11 @@ function MemberRow({ form, title, cells }) {
 export function MemberRows({ form, rows, newMemberValues }) {
   const { t } = useTranslation('family');
   const navigation = useNavigation();
+  const getExpansion = useRowExpansion(form, rows);
   return (
     <>
-      {rows.map(({ id, title, cells }) => (
-        <MemberRow key={id} form={form} title={title} cells={cells} />
+      {rows.map((row) => (
+        <MemberRow key={row.id} {...getExpansion(row)} form={form} title={row.title} cells={row.cells} />
       ))}
       {!form.isReadOnly && (
         <Button

@@ -2,10 +2,13 @@ import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { getFinalState } from '@sorotta/domain/cases/finalState.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
+import { capitalizeText } from '@sorotta/domain/text/capitalizeText.js';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CaseProgressIndicator } from '../../components/cases/CaseProgressIndicator.js';
 import { CaseStateSteps, isCaseFiledAlone } from '../../components/cases/CaseStateSteps.js';
-import { Text, XStack, YStack } from '../../components/index.js';
+import { Icon, Text, XStack, YStack } from '../../components/index.js';
+import { useScrollIntoView } from '../../components/useScrollIntoView.js';
 import { useCase } from '../../hooks/useCases.js';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
@@ -43,19 +46,30 @@ export function CaseHeader({ caseId }) {
     applicantName: getFullName(resolvedCase.applicant),
     deadline: resolvedCase.procedure.getFilingPeriod(resolvedCase).deadline,
   }));
+  // The action that changes the state may be far below the header that reports it.
+  const indicatorRef = useScrollIntoView(state);
   const stateKey = outcome ? `send:milestones.${outcome}` : `headline.${state}`;
   const isPreparing = isInPreparation(state);
-  const deadlineText = isPreparing && deadline && t('fileBy', { date: formatDate(deadline, language) });
 
   return (
     <>
       <XStack flexWrap="wrap" alignItems="center" gap="$lg">
-        <CaseProgressIndicator caseId={caseId} size={72} />
+        <View ref={indicatorRef} collapsable={false}>
+          <CaseProgressIndicator caseId={caseId} size={72} />
+        </View>
         <YStack flexGrow={1} flexBasis={isLargeText ? '100%' : 0} gap={2}>
           <Text variant="title">
             {isPreparing ? t(`headline.${headline.key}`, { count: headline.count }) : t(stateKey)}
           </Text>
-          <Text variant="secondary">{[applicantName, deadlineText].filter(Boolean).join(' · ')}</Text>
+          <Text variant="secondary">{applicantName}</Text>
+          {isPreparing && Boolean(deadline) && (
+            <XStack alignItems="center" gap={6}>
+              <Icon name="calendar-clock" size={16} color="$secondaryText" />
+              <Text variant="secondary" color="$color">
+                {capitalizeText(t('fileBy', { date: formatDate(deadline, language) }))}
+              </Text>
+            </XStack>
+          )}
         </YStack>
       </XStack>
       {state !== 'cancelled' && <CaseStateSteps state={state} finalState={finalState} isFiledAlone={isFiledAlone} />}

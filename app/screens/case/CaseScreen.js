@@ -1,8 +1,18 @@
 import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
+import { canApplicantChangeState } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { FilingVenue } from '../../components/cases/FilingVenue.js';
-import { Button, Disclaimer, ListCard, ListRow, OfflineNotice, Screen, useConfirm } from '../../components/index.js';
+import {
+  Button,
+  Disclaimer,
+  ListCard,
+  ListRow,
+  OfflineNotice,
+  Screen,
+  TwoColumns,
+  useConfirm,
+} from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
 import { useCase } from '../../hooks/useCases.js';
@@ -14,7 +24,7 @@ import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { CaseHeader } from './CaseHeader.js';
 import { CaseSteps } from './CaseSteps.js';
 import { CaseMilestones } from './milestones/CaseMilestones.js';
-import { MarkFiledButton } from './milestones/MarkFiledButton.js';
+import { MarkFiledRow } from './milestones/MarkFiledRow.js';
 
 /**
  * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string }>} props
@@ -28,6 +38,7 @@ export function CaseScreen({ navigation, route }) {
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const state = useCase(caseId, (caseRecord) => caseRecord.state);
+  const canMarkFiled = useCase(caseId, (caseRecord) => canApplicantChangeState(caseRecord, 'filed'));
   const context = useResolvedCase(caseId, ({ procedure, applicant, sponsor }) => ({
     procedure,
     applicant: { postalCode: applicant.postalCode },
@@ -60,6 +71,7 @@ export function CaseScreen({ navigation, route }) {
     <Screen
       testID="case-screen"
       variant="navy"
+      isWide
       title={localize(procedure.title)}
       headerAccessory={<SyncIndicator />}
       headerContent={<CaseHeader caseId={caseId} />}
@@ -69,20 +81,30 @@ export function CaseScreen({ navigation, route }) {
       onRefresh={sync.synchronize}
     >
       {!isOnline && <OfflineNotice />}
-      <CaseMilestones caseId={caseId} />
-      <CaseSteps caseId={caseId} />
-      <FilingVenue context={context} />
-      <MarkFiledButton caseId={caseId} />
-      <ListCard>
-        <ListRow
-          icon="book-open"
-          tone="accent"
-          title={t('guide')}
-          subtitle={t('guideSummary')}
-          onPress={() => navigation.navigate('Guide', { procedureCode: procedure.code, caseId })}
-        />
-      </ListCard>
-      <Disclaimer procedure={procedure} />
+      <TwoColumns
+        left={
+          <>
+            <CaseMilestones caseId={caseId} />
+            <CaseSteps caseId={caseId} />
+          </>
+        }
+        right={
+          <>
+            <FilingVenue context={context} />
+            <ListCard>
+              <ListRow
+                icon="book-open"
+                tone="accent"
+                title={t('guide')}
+                subtitle={t('guideSummary')}
+                onPress={() => navigation.navigate('Guide', { procedureCode: procedure.code, caseId })}
+              />
+              {canMarkFiled && <MarkFiledRow caseId={caseId} />}
+            </ListCard>
+            <Disclaimer procedure={procedure} />
+          </>
+        }
+      />
       {isInPreparation(state) && <Button label={t('cancel.action')} variant="destructiveText" onPress={cancelCase} />}
       {isCaseFinished({ procedureCode: procedure.code, state }) && (
         <Button label={t('delete.action')} variant="destructiveText" onPress={deleteCase} />

@@ -1,11 +1,14 @@
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PreviewFooter } from '../../components/cases/PreviewFooter.js';
+import { ReadOnlyNote } from '../../components/cases/ReadOnlyNote.js';
 import { CaseSection } from '../../components/fields/CaseSection.js';
 import { Disclaimer, ProgressBar, Screen, Text } from '../../components/index.js';
 import { getShortName } from '../../components/members/memberText.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useCase } from '../../hooks/useCases.js';
 import { useCaseProgress, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useServices } from '../../hooks/useServices.js';
 import { isGeneratedSlot } from '../../services/documents/slotStates.js';
@@ -50,6 +53,7 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, previewEntryId }) 
   const { t } = useTranslation('form');
   const { caseViews } = useServices();
   const { isWide } = useLayout();
+  const isEditable = useCase(caseId, isCaseEditable);
   const [selection, setSelection] = useState(() => ({
     focusedFieldKey: fieldKey,
     sectionKey:
@@ -68,7 +72,7 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, previewEntryId }) 
       headerAccessory={<SyncIndicator />}
       headerContent={
         <>
-          <FormProgress caseId={caseId} sectionKeys={sectionKeys} />
+          {isEditable ? <FormProgress caseId={caseId} sectionKeys={sectionKeys} /> : <ReadOnlyNote />}
           <ApplicantNote caseId={caseId} />
         </>
       }

@@ -43,6 +43,44 @@ test('gives a relative’s known value an input when opened at that field', asyn
   expect(getInput('Residence card number')).toHaveDisplayValue('EF23456789GH');
 });
 
+describe('a long list of relatives', () => {
+  const siblings = ['Bình', 'Châu', 'Dũng'].map((givenName, index) => ({
+    ...TEST_MEMBERS[1],
+    id: `sibling${index}`,
+    relation: 'other',
+    kinship: 'youngerSister',
+    givenName,
+    ...(index > 0 && { cardNumber: '' }),
+  }));
+  const renderRelatives = (fieldKey) =>
+    renderScreen('Form', {
+      params: { caseId, fieldKey },
+      members: [...TEST_MEMBERS, ...siblings],
+      cases: [BLANK_CASE],
+    });
+  const getExpandedRow = () => getFieldQueries('relatives').getByRole('button', { expanded: true });
+
+  test('expands only the first row with an error', async () => {
+    await renderRelatives('relatives');
+
+    expect(getExpandedRow()).toHaveTextContent('Trần Châu');
+  });
+
+  test('expands only the row of the requested field', async () => {
+    await renderRelatives('relatives.mai.cardNumber');
+
+    expect(getExpandedRow()).toHaveTextContent('Trần Thị Mai');
+  });
+
+  test('counts the findings of a collapsed row, which expands on a press', async () => {
+    await renderRelatives('relatives');
+
+    fireEvent.press(screen.getByText('1 to check'));
+
+    expect(screen.getByTestId('field-relatives.sibling2.cardNumber')).toBeOnTheScreen();
+  });
+});
+
 test('selects the sponsor who is added from the form', async () => {
   const [sponsor, applicant] = TEST_MEMBERS;
   const { services, goBack } = await renderScreen('Form', {
@@ -217,6 +255,7 @@ test('removes a row after confirmation', async () => {
 test('a cancelled case is read-only', async () => {
   await renderForm('employerName', { ...COMPLETE_CASE, state: 'cancelled' });
 
+  expect(screen.getByText('This case can no longer be changed.')).toBeOnTheScreen();
   expect(getInput('Company name')).toHaveProp('readOnly', true);
   expect(screen.getByRole('radio', { name: 'Dispatched' })).toBeDisabled();
 });

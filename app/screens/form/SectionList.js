@@ -8,15 +8,28 @@ import { Card } from '../../components/index.js';
  * @returns {import('react').ReactNode}
  */
 export function SectionList({ caseId, sectionKeys, selectedKey, onSelect }) {
-  return sectionKeys.map((sectionKey) => (
-    <Card key={sectionKey} isSelected={sectionKey === selectedKey} paddingVertical={0}>
-      <SectionHeader
-        caseId={caseId}
-        sectionKey={sectionKey}
-        subtitle={undefined}
-        aria-expanded={sectionKey === selectedKey}
-        onPress={() => onSelect(sectionKey)}
-      />
+  return (
+    <Card padding="$sm">
+      {sectionKeys.map((sectionKey) => {
+        const isSelected = sectionKey === selectedKey;
+        return (
+          <SectionHeader
+            key={sectionKey}
+            caseId={caseId}
+            sectionKey={sectionKey}
+            titleVariant="label"
+            subtitle={undefined}
+            aria-expanded={isSelected}
+            paddingVertical={3}
+            paddingLeft={3}
+            paddingRight="$sm"
+            borderRadius="$large"
+            borderWidth={2}
+            borderColor={isSelected ? '$primary' : 'transparent'}
+            onPress={() => onSelect(sectionKey)}
+          />
+        );
+      })}
     </Card>
-  ));
+  );
 }

@@ -16,6 +16,7 @@ import {
 import { SampleImage } from '../../components/samples/SampleImage.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { partitionTemplates } from './partitionTemplates.js';
 
 function DocumentChips({ template }) {
@@ -44,6 +45,21 @@ function DocumentChips({ template }) {
   );
 }
 
+function Thumbnail({ children }) {
+  return (
+    <YStack
+      width={60}
+      height={60}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$input"
+      backgroundColor="$neutralTint"
+    >
+      {children}
+    </YStack>
+  );
+}
+
 function DocumentSheet({ template, onClose }) {
   const { t } = useTranslation('guide');
   const localize = useLocalizedText();
@@ -53,11 +69,11 @@ function DocumentSheet({ template, onClose }) {
     <BottomSheet isOpen title={name} onClose={onClose}>
       <YStack alignItems="center" padding="$sm" borderRadius="$large" backgroundColor="$neutralTint">
         <SampleImage name={template.sampleImage} size={290} label={t('documents.sample', { name })} />
-      </YStack>
-      <YStack gap="$xs">
-        <JapaneseName variant="body" selectable>
+        <JapaneseName variant="body" textAlign="center" selectable>
           {template.name.ja}
         </JapaneseName>
+      </YStack>
+      <YStack gap="$xs">
         <Text>{localize(template.hint)}</Text>
         {template.conditionText && <Text variant="secondary">{localize(template.conditionText)}</Text>}
         <DocumentChips template={template} />
@@ -98,6 +114,7 @@ function DocumentSheet({ template, onClose }) {
 export function GuideDocuments({ resolvedCase }) {
   const { t } = useTranslation('guide');
   const localize = useLocalizedText();
+  const { isLargeText } = useLayout();
   const [selectedTemplate, setSelectedTemplate] = useState(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const { listedTemplates, assumedTemplates, conditionalTemplates } = partitionTemplates(resolvedCase);
@@ -107,17 +124,21 @@ export function GuideDocuments({ resolvedCase }) {
       key={template.code}
       testID={`guide-document-${template.code}`}
       leading={
-        <YStack padding={2} borderRadius="$input" backgroundColor="$neutralTint">
-          <SampleImage name={template.sampleImage} size={56} />
-        </YStack>
+        !isLargeText && (
+          <Thumbnail>
+            <SampleImage name={template.sampleImage} size={56} />
+          </Thumbnail>
+        )
       }
       title={localize(template.name)}
-      japaneseName={template.name.ja}
-      subtitle={
-        [...assumedTemplates, ...conditionalTemplates].includes(template) ? localize(template.conditionText) : undefined
-      }
       onPress={() => setSelectedTemplate(template)}
     >
+      <JapaneseName variant="caption" translatedName={localize(template.name)}>
+        {template.name.ja}
+      </JapaneseName>
+      {[...assumedTemplates, ...conditionalTemplates].includes(template) && template.conditionText && (
+        <Text variant="secondary">{localize(template.conditionText)}</Text>
+      )}
       <DocumentChips template={template} />
     </ListRow>
   );
@@ -130,17 +151,18 @@ export function GuideDocuments({ resolvedCase }) {
           <ListRow
             testID="conditional-documents"
             aria-expanded={isExpanded}
+            leading={
+              !isLargeText && (
+                <Thumbnail>
+                  <Icon name="files" size={26} color="$secondaryText" />
+                </Thumbnail>
+              )
+            }
             title={t('documents.conditional', { documentCount: conditionalTemplates.length })}
             subtitle={t('documents.conditionalHint')}
             trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="$secondaryText" />}
             onPress={() => setIsExpanded(!isExpanded)}
-          >
-            {!isExpanded && (
-              <Text variant="secondary" color="$color" numberOfLines={3}>
-                {conditionalTemplates.map(({ name }) => localize(name)).join(' · ')}
-              </Text>
-            )}
-          </ListRow>
+          />
         )}
         {isExpanded && conditionalTemplates.map(renderRow)}
       </ListCard>

@@ -1,17 +1,16 @@
-import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilingVenue } from '../../components/cases/FilingVenue.js';
+import { ProcedureHeader } from '../../components/cases/ProcedureHeader.js';
 import {
   Button,
   Card,
-  Chip,
   Disclaimer,
   Icon,
-  JapaneseName,
   Screen,
   Section,
   Text,
+  TwoColumns,
   XStack,
   YStack,
 } from '../../components/index.js';
@@ -22,22 +21,6 @@ import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { GuideDocuments } from './GuideDocuments.js';
 import { GuideTerms } from './GuideTerms.js';
 import { useGuideCase } from './useGuideCase.js';
-
-function GuideHeader({ procedure, applicant }) {
-  const localize = useLocalizedText();
-  return (
-    <YStack gap="$sm">
-      <YStack>
-        <Text variant="title">{localize(procedure.title)}</Text>
-        <JapaneseName variant="body" selectable>
-          {procedure.officialName}
-        </JapaneseName>
-      </YStack>
-      <Text variant="secondary">{localize(procedure.summary)}</Text>
-      {applicant.id && <Chip icon="user" label={getFullName(applicant)} marginTop="$xs" />}
-    </YStack>
-  );
-}
 
 function TextList({ title, texts = [], isNumbered = false }) {
   const localize = useLocalizedText();
@@ -79,6 +62,7 @@ function TextList({ title, texts = [], isNumbered = false }) {
  */
 export function GuideScreen({ navigation, route }) {
   const { t } = useTranslation('guide');
+  const localize = useLocalizedText();
   const actions = useActions();
   const openCase = useOpenCase();
   const { resolvedCase, isStored } = useGuideCase(route.params);
@@ -102,8 +86,11 @@ export function GuideScreen({ navigation, route }) {
     <Screen
       testID="guide-screen"
       variant="navy"
+      isWide
       title={t('title')}
-      headerContent={<GuideHeader procedure={procedure} applicant={applicant} />}
+      headerContent={
+        <ProcedureHeader procedure={procedure} applicant={applicant} description={localize(procedure.summary)} />
+      }
       footer={
         isStored ? (
           <Button label={t('common:continue')} onPress={() => openCase(route.params.caseId)} />
@@ -112,12 +99,18 @@ export function GuideScreen({ navigation, route }) {
         )
       }
     >
-      <GuideDocuments resolvedCase={resolvedCase} />
-      <FilingVenue context={resolvedCase} isDetailed />
-      <GuideTerms resolvedCase={resolvedCase} />
-      <TextList title={t('steps')} texts={procedure.filingSteps} isNumbered />
-      <TextList title={t('notes')} texts={procedure.notes} />
-      <Disclaimer procedure={procedure} />
+      <TwoColumns
+        left={<GuideDocuments resolvedCase={resolvedCase} />}
+        right={
+          <>
+            <FilingVenue context={resolvedCase} isDetailed />
+            <GuideTerms resolvedCase={resolvedCase} />
+            <TextList title={t('steps')} texts={procedure.filingSteps} isNumbered />
+            <TextList title={t('notes')} texts={procedure.notes} />
+            <Disclaimer procedure={procedure} />
+          </>
+        }
+      />
       {isPickingMember && (
         <MemberPickerSheet procedure={procedure} onSelect={startCase} onClose={() => setIsPickingMember(false)} />
       )}

@@ -20,7 +20,7 @@ function FeeRow({ label, counterText, onlineText, variant }) {
       alignItems="center"
       columnGap="$sm"
       paddingVertical={10}
-      borderBottomWidth={1}
+      borderTopWidth={label ? 1 : 0}
       borderColor="$divider"
     >
       <YStack flexGrow={2} flexBasis={isLargeText ? '100%' : 0}>

@@ -67,7 +67,7 @@ export function TopicParagraph({ caseId, paragraph: { topicKey, composedText, is
   }
 
   return (
-    <YStack testID={`paragraph-${topicKey}`} gap="$xs" paddingTop="$md" paddingBottom="$xs">
+    <YStack testID={`paragraph-${topicKey}`} gap="$xs" paddingTop="$md" paddingBottom={isEditable ? '$xs' : '$md'}>
       {showsEditor ? (
         <>
           <CaseFields caseId={caseId} fieldKeys={[textKey]} focusedFieldKey={focusedFieldKey} />
@@ -81,6 +81,7 @@ export function TopicParagraph({ caseId, paragraph: { topicKey, composedText, is
           <Button
             variant="text"
             isCompact
+            paddingHorizontal={0}
             icon={showsEditor ? 'history' : 'pencil'}
             label={t(showsEditor ? 'reason.restore.action' : 'reason.edit')}
             onPress={showsEditor ? restoreWording : startEditing}

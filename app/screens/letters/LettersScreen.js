@@ -1,11 +1,14 @@
 import { composeReasonLetter, REASON_LETTER, REASON_LETTER_SECTION } from '@sorotta/domain/letters/reasonLetter.js';
 import { GENERATED_RESUME, hasGeneratedResume } from '@sorotta/domain/letters/resume.js';
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { EmployerPacketCard } from '../../components/cases/EmployerPacketCard.js';
+import { ReadOnlyNote } from '../../components/cases/ReadOnlyNote.js';
 import { CaseSection } from '../../components/fields/CaseSection.js';
 import { Button, Chip, Disclaimer, ListCard, ListRow, Screen, Text, XStack } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useCase } from '../../hooks/useCases.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { AutomaticLetterList, ExplanationList, TranslationList } from './SlotLists.js';
@@ -34,12 +37,19 @@ export function LettersScreen({ navigation, route }) {
   const { caseId, fieldKey } = route.params;
   const { t } = useTranslation('letters');
   const localize = useLocalizedText();
+  const isEditable = useCase(caseId, isCaseEditable);
   const letterState = useResolvedCase(caseId, selectLetterState);
   if (!letterState) return <MissingCaseScreen />;
   const { procedure, isReasonLetterWritten, hasResume } = letterState;
 
   return (
-    <Screen testID="letters-screen" title={t('title')} headerAccessory={<SyncIndicator />}>
+    <Screen
+      testID="letters-screen"
+      title={t('title')}
+      headerAccessory={<SyncIndicator />}
+      headerContent={!isEditable && <ReadOnlyNote />}
+      footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
+    >
       <Text variant="secondary">{t('intro')}</Text>
       {procedure.sections.includes(REASON_LETTER_SECTION) && (
         <ListCard>

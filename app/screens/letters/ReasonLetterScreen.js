@@ -5,17 +5,38 @@ import {
   LETTER_TOPICS,
   REASON_LETTER,
 } from '@sorotta/domain/letters/reasonLetter.js';
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { PreviewFooter } from '../../components/cases/PreviewFooter.js';
+import { ReadOnlyNote } from '../../components/cases/ReadOnlyNote.js';
 import { CaseFields } from '../../components/fields/CaseFields.js';
-import { Banner, Card, Disclaimer, ListCard, Screen, Section, TwoColumns } from '../../components/index.js';
+import { Banner, Disclaimer, ListCard, Screen, Section, TwoColumns, YStack } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useCase } from '../../hooks/useCases.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { FixedParagraph, TopicParagraph } from './LetterParagraphs.js';
 
-const CHOICE_FIELD_KEYS = LETTER_TOPICS.flatMap(({ key, fields = [] }) => [key, ...fields.map((field) => field.key)]);
+/** Lists the field keys of each visible topic: its switch, then its questions. */
+function selectTopicFieldKeys({ fields }) {
+  return LETTER_TOPICS.filter(({ key }) => fields.has(key)).map((topic) =>
+    [topic, ...(topic.fields ?? [])].map(({ key }) => key),
+  );
+}
+
+function TopicList({ caseId, focusedFieldKey }) {
+  const topicFieldKeys = useResolvedCase(caseId, selectTopicFieldKeys);
+  return (
+    <ListCard>
+      {topicFieldKeys?.map((fieldKeys) => (
+        <YStack key={fieldKeys[0]} paddingVertical="$md">
+          <CaseFields caseId={caseId} fieldKeys={fieldKeys} focusedFieldKey={focusedFieldKey} />
+        </YStack>
+      ))}
+    </ListCard>
+  );
+}
 
 function LetterText({ caseId, focusedFieldKey }) {
   const { t } = useTranslation('letters');
@@ -47,6 +68,7 @@ export function ReasonLetterScreen({ route }) {
   const { caseId, fieldKey } = route.params;
   const { t } = useTranslation('letters');
   const localize = useLocalizedText();
+  const isEditable = useCase(caseId, isCaseEditable);
   const procedure = useResolvedCase(caseId, (resolvedCase) => resolvedCase.procedure);
   const isInSet = useResolvedCase(caseId, REASON_LETTER.isVisible);
   if (!procedure) return <MissingCaseScreen />;
@@ -57,14 +79,13 @@ export function ReasonLetterScreen({ route }) {
       isWide
       title={localize(REASON_LETTER.name)}
       headerAccessory={<SyncIndicator />}
+      headerContent={!isEditable && <ReadOnlyNote />}
       footer={<PreviewFooter caseId={caseId} entryId={isInSet ? REASON_LETTER.code : undefined} />}
     >
       <TwoColumns
         left={
           <Section title={t('reason.topics')} description={t('reason.topicsHint')}>
-            <Card>
-              <CaseFields caseId={caseId} fieldKeys={CHOICE_FIELD_KEYS} focusedFieldKey={fieldKey} />
-            </Card>
+            <TopicList caseId={caseId} focusedFieldKey={fieldKey} />
           </Section>
         }
         right={

@@ -1,9 +1,12 @@
+import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
 import { PreviewFooter } from '../../components/cases/PreviewFooter.js';
+import { ReadOnlyNote } from '../../components/cases/ReadOnlyNote.js';
 import { CaseFields } from '../../components/fields/CaseFields.js';
 import { Banner, Card, Disclaimer, Screen, Section } from '../../components/index.js';
 import { MissingCaseScreen } from '../../components/MissingCaseScreen.js';
 import { SyncIndicator } from '../../components/SyncIndicator.js';
+import { useCase } from '../../hooks/useCases.js';
 import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 
@@ -23,6 +26,7 @@ export function TranslationScreen({ route }) {
   const { caseId, docCode, fieldKey } = route.params;
   const { t } = useTranslation('letters');
   const localize = useLocalizedText();
+  const isEditable = useCase(caseId, isCaseEditable);
   const translation = useResolvedCase(caseId, (resolvedCase) => selectTranslation(resolvedCase, docCode));
   if (!translation) return <MissingCaseScreen />;
 
@@ -31,6 +35,7 @@ export function TranslationScreen({ route }) {
       testID="translation-screen"
       title={t('translation.screenTitle')}
       headerAccessory={<SyncIndicator />}
+      headerContent={!isEditable && <ReadOnlyNote />}
       footer={<PreviewFooter caseId={caseId} entryId={`translation:${docCode}`} />}
     >
       <Banner icon="languages" message={t('translation.intro')} />

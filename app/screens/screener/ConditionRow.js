@@ -1,54 +1,43 @@
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
-import { REVISED_GUIDELINE_DATE } from '@sorotta/domain/procedures/permanent/conditions.js';
 import { useTranslation } from 'react-i18next';
-import { Chip, Text, YStack } from '../../components/index.js';
+import { ListRow, Text } from '../../components/index.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
-import { useLayout } from '../../theme/useLayout.js';
 
-const CHIP_PROPS_BY_STATE = {
-  met: { tone: 'primary', icon: 'circle-check' },
-  notMet: { tone: 'warning', icon: 'triangle-alert' },
-  unknown: { tone: 'neutral', icon: 'circle-help' },
+const STATE_APPEARANCES = {
+  met: { icon: 'check', tone: 'primary' },
+  notMet: { icon: 'triangle-alert', tone: 'warning' },
+  unknown: { icon: 'circle-help', tone: 'neutral' },
 };
 
-function ConditionResult({ result: { period, state, requirement, metOn } }) {
+/**
+ * @param {import('@sorotta/domain/procedures/permanent/screenConditions.js').ScreenedResult
+ *   & { code: string, title: import('@sorotta/domain/text/localizedText.js').LocalizedText }} props
+ * @returns {import('react').ReactNode}
+ */
+export function ConditionRow({ code, title, state, requirement, metOn }) {
   const { t } = useTranslation('screener');
   const language = useLanguage();
   const localize = useLocalizedText();
-  const { isLargeText } = useLayout();
+  const { icon, tone } = STATE_APPEARANCES[state];
 
   return (
-    <YStack flexDirection={isLargeText ? 'column' : 'row'} gap="$sm">
-      <YStack flex={isLargeText ? undefined : 1}>
-        {period !== 'any' && (
-          <Text variant="label">{t(`periods.${period}`, { date: formatDate(REVISED_GUIDELINE_DATE, language) })}</Text>
-        )}
-        <Text variant="secondary">{localize(requirement)}</Text>
-        {Boolean(metOn) && (
-          <Text variant="secondary" color="$info">
-            {t('metOn', { date: formatDate(metOn, language) })}
-          </Text>
-        )}
-      </YStack>
-      <Chip label={t(`states.${state}`)} {...CHIP_PROPS_BY_STATE[state]} />
-    </YStack>
-  );
-}
-
-/**
- * @param {{ condition: import('@sorotta/domain/procedures/permanent/screenConditions.js').ScreenedCondition }} props
- * @returns {import('react').ReactNode}
- */
-export function ConditionRow({ condition: { code, title, results } }) {
-  const localize = useLocalizedText();
-
-  return (
-    <YStack testID={`condition-${code}`} gap="$sm" paddingVertical="$md">
-      <Text variant="strong">{localize(title)}</Text>
-      {results.map((result) => (
-        <ConditionResult key={result.period} result={result} />
-      ))}
-    </YStack>
+    <ListRow
+      testID={`condition-${code}`}
+      icon={icon}
+      tone={tone}
+      title={localize(title)}
+      subtitle={localize(requirement)}
+      alignItems="flex-start"
+    >
+      <Text variant="label" color={`$${tone}`}>
+        {t(`states.${state}`)}
+      </Text>
+      {Boolean(metOn) && (
+        <Text variant="secondary" color="$info">
+          {t('metOn', { date: formatDate(metOn, language) })}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -10,7 +10,15 @@ function renderResults(answers) {
 test('shows when the years in Japan will be reached', async () => {
   await renderResults({ entryDate: '2020-03-25' });
 
-  expect(screen.getByTestId('condition-residence_years')).toHaveTextContent(/You meet this on .*2030.*Not met/);
+  expect(screen.getByTestId('condition-residence_years')).toHaveTextContent(/Not met.*You meet this on .*2030/);
+});
+
+test('lists a condition that the revision changes under both dates', async () => {
+  await renderResults({});
+
+  expect(screen.getByTestId('screener-results-screen')).toHaveTextContent(
+    /If you file today.*Period of stay you hold.*From 1 April 2027.*Period of stay you hold/,
+  );
 });
 
 test('starts the case when every question was skipped', async () => {

@@ -1,11 +1,10 @@
 import { describeValueError } from '@sorotta/domain/check/describeFinding.js';
-import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ProcedureHeader } from '../../components/cases/ProcedureHeader.js';
 import { FieldInput } from '../../components/fields/FieldInput.js';
-import { Button, Card, Chip, Disclaimer, Screen, Text, YStack } from '../../components/index.js';
+import { Button, Card, Disclaimer, Screen } from '../../components/index.js';
 import { useActions } from '../../hooks/useActions.js';
-import { useLocalizedText } from '../../i18n/useLocalizedText.js';
 import { useScreenedCase } from './useScreenedCase.js';
 
 /**
@@ -16,7 +15,6 @@ import { useScreenedCase } from './useScreenedCase.js';
  */
 export function ScreenerScreen({ navigation, route }) {
   const { t } = useTranslation('screener');
-  const localize = useLocalizedText();
   const actions = useActions();
   const [answers, setAnswers] = useState({});
   const [editedFieldKey, setEditedFieldKey] = useState(null);
@@ -47,14 +45,11 @@ export function ScreenerScreen({ navigation, route }) {
   return (
     <Screen
       testID="screener-screen"
+      variant="navy"
       title={t('title')}
+      headerContent={<ProcedureHeader procedure={procedure} applicant={applicant} description={t('intro')} />}
       footer={<Button label={t('showResults')} onPress={showResults} />}
     >
-      <YStack gap="$sm">
-        <Text variant="title">{localize(procedure.title)}</Text>
-        <Text variant="secondary">{t('intro')}</Text>
-        <Chip icon="user" label={getFullName(applicant)} />
-      </YStack>
       <Card gap="$xl">
         {questions.map((question) => {
           const { fieldKey, field, options, rawValue, source, errorCode } = question;

@@ -5,10 +5,11 @@ import {
   Button,
   Card,
   Grid,
-  JapaneseName,
+  ListRow,
   Text,
   Touchable,
   useConfirm,
+  XStack,
   YStack,
 } from '../../components/index.js';
 import { useActions } from '../../hooks/useActions.js';
@@ -18,36 +19,23 @@ import { getStoredFileName } from '../../services/storage/accountPaths.js';
 import { describeRejection } from './describeRejection.js';
 import { useMutationDescription } from './useMutationDescription.js';
 
-function IssueHeading({ title, japaneseName, subject }) {
-  return (
-    <YStack gap={1}>
-      <Text variant="strong">{title}</Text>
-      <JapaneseName>{japaneseName}</JapaneseName>
-      {Boolean(subject) && <Text variant="secondary">{subject}</Text>}
-    </YStack>
-  );
+function IssueHeading({ subject, ...rowProps }) {
+  return <ListRow tone="warning" subtitle={subject} alignItems="flex-start" paddingVertical={0} {...rowProps} />;
 }
 
 function ValueChoice({ origin, text, onPress }) {
   const { t } = useTranslation('sync');
   return (
-    <Touchable
-      flexDirection="row"
-      alignItems="center"
-      gap="$md"
-      padding="$md"
-      borderRadius="$input"
-      borderWidth={1}
-      borderColor="$inputBorder"
-      onPress={onPress}
-    >
-      <YStack flex={1} gap={2}>
-        <Text variant="caption">{origin}</Text>
-        <Text>{text}</Text>
-      </YStack>
-      <Text variant="label" color="$primary">
-        {t('conflicts.keep')}
-      </Text>
+    <Touchable gap={2} padding="$md" borderRadius="$input" borderWidth={1} borderColor="$inputBorder" onPress={onPress}>
+      <XStack alignItems="center" gap="$md">
+        <Text variant="caption" flex={1}>
+          {origin}
+        </Text>
+        <Text variant="label" color="$primary">
+          {t('conflicts.keep')}
+        </Text>
+      </XStack>
+      <Text>{text}</Text>
     </Touchable>
   );
 }
@@ -64,7 +52,7 @@ export function ConflictCard({ issue }) {
 
   return (
     <Card testID="conflict-card" gap="$md">
-      <IssueHeading {...heading} />
+      <IssueHeading icon="arrow-left-right" {...heading} />
       {Object.entries(valuesByOrigin).map(([origin, value]) => (
         <ValueChoice
           key={origin}
@@ -105,7 +93,7 @@ export function RejectedWriteCard({ issue }) {
 
   return (
     <Card testID="rejected-write-card" gap="$md">
-      <IssueHeading {...heading} />
+      <IssueHeading icon="cloud-off" {...heading} />
       {Boolean(content) && (
         <YStack padding="$md" borderRadius="$input" backgroundColor="$neutralTint">
           <Text selectable numberOfLines={8}>

@@ -23,8 +23,8 @@ export function SyncScreen() {
 
   const syncButton = outbox.length > 0 && (
     <Button
-      label={t('syncNow')}
-      icon="refresh-cw"
+      label={t(isOnline ? 'syncNow' : 'noConnection')}
+      icon={isOnline ? 'refresh-cw' : 'wifi-off'}
       isDisabled={!isOnline}
       isLoading={drain.isPending}
       onPress={() => drain.mutate()}

@@ -1,29 +1,26 @@
-import { canApplicantChangeState } from '@sorotta/domain/sync/caseRules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/index.js';
+import { ListRow } from '../../../components/index.js';
 import { useActions } from '../../../hooks/useActions.js';
-import { useCase } from '../../../hooks/useCases.js';
 import { MilestoneSheet } from './MilestoneSheet.js';
 
 /**
+ * Records that the applicant filed the case without an office.
+ *
  * @param {{ caseId: string }} props
- * @returns {import('react').ReactNode} Nothing unless the applicant can still file the case alone.
+ * @returns {import('react').ReactNode}
  */
-export function MarkFiledButton({ caseId }) {
-  const { t } = useTranslation('send');
+export function MarkFiledRow({ caseId }) {
+  const { t } = useTranslation('case');
   const { changeCaseState } = useActions();
   const [isOpen, setIsOpen] = useState(false);
-  if (!useCase(caseId, (caseRecord) => canApplicantChangeState(caseRecord, 'filed'))) {
-    return null;
-  }
   return (
     <>
-      <Button
+      <ListRow
         testID="mark-filed"
-        variant="outline"
         icon="flag"
-        label={t('mark.filed.action')}
+        title={t('send:mark.filed.action')}
+        subtitle={t('markFiledSummary')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
