@@ -126,11 +126,17 @@ describe('the journey from the airport', () => {
     { home: 'rural Kochi', postalCode: '7860004', expectedActivities: [/^羽田空港.*高知空港発着の国内線/] },
     { home: 'Naha', postalCode: '9000015', expectedActivities: [/^那覇空港に到着、招へい人宅へ移動$/] },
     { home: 'Ishigaki', postalCode: '9070004', expectedActivities: [/^那覇空港.*新石垣空港発着の国内線/] },
+    { home: 'Kakeroma', postalCode: '8942322', expectedActivities: [/奄美空港発着の国内線と船/] },
     { home: 'Sado', postalCode: '9520001', expectedActivities: [/^羽田空港に到着$/, /招へい人宅へ移動。船/] },
     {
       home: 'Ogasawara',
       postalCode: '1002101',
       expectedActivities: [/^羽田空港に到着$/, /定期船/, /招へい人宅へ移動/],
+    },
+    {
+      home: 'Tokara, whose ferry leaves from another city than the gateway',
+      postalCode: '8915101',
+      expectedActivities: [/^福岡空港に到着$/, /定期船.*鹿児島空港発着の国内線を利用$/, /^招へい人宅へ移動。船を利用$/],
     },
   ]) {
     test(`suits ${home}`, () => {
@@ -148,6 +154,53 @@ describe('the journey from the airport', () => {
       ['arrival', 'airportStay', 'departure'],
     );
   });
+
+  test('is left out when two domestic flights would leave no whole day at the home', () => {
+    const { days } = planVisit({ postalCode: '0870028', dayCount: 2 });
+
+    assert.deepEqual(
+      days.map((day) => day.printedActivity),
+      ['新千歳空港に到着', '新千歳空港から帰国'],
+    );
+  });
+});
+
+test('the only whole day of a stay is spent with the family', () => {
+  assert.equal(planVisit({ postalCode: '5308201', dayCount: 3 }).days[1].activity, 'home');
+});
+
+test('visitors do not leave a remote island just after reaching it', () => {
+  const { trips } = planVisit({ postalCode: '1000101', arrivalDate: '2027-03-03', dayCount: 14 });
+
+  assert.deepEqual(
+    trips.filter((day) => day.overnight),
+    [],
+  );
+});
+
+test('visitors make no overnight trip from Rebun in winter', () => {
+  const { trips } = planVisit({ postalCode: '0971201', arrivalDate: '2027-01-15', dayCount: 21 });
+
+  assert.deepEqual(
+    trips.filter((day) => day.overnight),
+    [],
+  );
+});
+
+test('day trips from Kushiro are shorter in winter than in summer', () => {
+  function getLongestDayTripKm(arrivalDate) {
+    const { dayTrips } = planVisit({ postalCode: '0850015', arrivalDate, dayCount: 30 });
+    return Math.max(...dayTrips.map((day) => day.distanceKm));
+  }
+
+  assert.ok(getLongestDayTripKm('2027-01-15') <= 65);
+  assert.ok(getLongestDayTripKm('2027-07-16') > 65);
+});
+
+test('a return day names the city that it starts from', () => {
+  const { days } = planVisit({ postalCode: '4718571', arrivalDate: '2027-04-27', dayCount: 14 });
+
+  assert.equal(days.find((day) => day.activity === 'return').printedActivity, '京都市から招へい人宅へ戻る');
 });
 
 describe('no day trip crosses', () => {

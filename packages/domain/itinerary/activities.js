@@ -81,6 +81,7 @@ export const ACTIVITIES = {
       zh: '乘坐夜航班轮',
       ne: 'रात्रिकालीन पानीजहाज चढ्ने',
     },
+    printedText: '港へ移動し、定期船に乗船',
   },
   home: {
     kind: 'local',

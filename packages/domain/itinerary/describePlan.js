@@ -82,6 +82,10 @@ function formatActivity(day, previousDay, { destination, parameters }) {
   if (destination) {
     return formatTrip(day, previousDay, destination);
   }
+  const previousDestination = findDestination(previousDay?.destinationId);
+  if (day.activity === 'return' && previousDestination) {
+    return `${previousDestination.city}から招へい人宅へ戻る`;
+  }
   const { title, printedText = title.ja } = ACTIVITIES[day.activity];
   const text = formatText({ ja: printedText }, 'ja', parameters);
   return day.activity === 'arrival' && !day.overnight ? `${text}、招へい人宅へ移動` : text;

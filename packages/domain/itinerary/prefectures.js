@@ -2,15 +2,20 @@
  * Where visitors to each prefecture enter Japan, and the Roman name that tells them where a destination is.
  * `localAirports` serve the homes that are too far from a gateway to go on by land.
  *
- * @type {Record<string, { romanName: string, gateways: string[], localAirports?: string[] }>}
+ * @type {Record<string, { romanName: string, gateways: string[], localAirports?: string[], hasHeavySnow?: boolean }>}
  */
 export const PREFECTURES = {
-  北海道: { romanName: 'Hokkaido', gateways: ['CTS'], localAirports: ['WKJ', 'MMB', 'KUH', 'SHB', 'HKD'] },
-  青森県: { romanName: 'Aomori', gateways: ['HND'], localAirports: ['AOJ', 'MSJ'] },
-  岩手県: { romanName: 'Iwate', gateways: ['HND'] },
+  北海道: {
+    romanName: 'Hokkaido',
+    gateways: ['CTS'],
+    localAirports: ['WKJ', 'MMB', 'KUH', 'SHB', 'HKD'],
+    hasHeavySnow: true,
+  },
+  青森県: { romanName: 'Aomori', gateways: ['HND'], localAirports: ['AOJ', 'MSJ'], hasHeavySnow: true },
+  岩手県: { romanName: 'Iwate', gateways: ['HND'], hasHeavySnow: true },
   宮城県: { romanName: 'Miyagi', gateways: ['HND'] },
-  秋田県: { romanName: 'Akita', gateways: ['HND'], localAirports: ['AXT'] },
-  山形県: { romanName: 'Yamagata', gateways: ['HND'], localAirports: ['GAJ', 'SYO'] },
+  秋田県: { romanName: 'Akita', gateways: ['HND'], localAirports: ['AXT'], hasHeavySnow: true },
+  山形県: { romanName: 'Yamagata', gateways: ['HND'], localAirports: ['GAJ', 'SYO'], hasHeavySnow: true },
   福島県: { romanName: 'Fukushima', gateways: ['NRT'] },
   茨城県: { romanName: 'Ibaraki', gateways: ['NRT'] },
   栃木県: { romanName: 'Tochigi', gateways: ['NRT'] },
@@ -19,10 +24,10 @@ export const PREFECTURES = {
   千葉県: { romanName: 'Chiba', gateways: ['NRT', 'HND'] },
   東京都: { romanName: 'Tokyo', gateways: ['HND'] },
   神奈川県: { romanName: 'Kanagawa', gateways: ['HND'] },
-  新潟県: { romanName: 'Niigata', gateways: ['HND'] },
-  富山県: { romanName: 'Toyama', gateways: ['HND'], localAirports: ['TOY'] },
-  石川県: { romanName: 'Ishikawa', gateways: ['HND'], localAirports: ['KMQ', 'NTQ'] },
-  福井県: { romanName: 'Fukui', gateways: ['NGO'] },
+  新潟県: { romanName: 'Niigata', gateways: ['HND'], hasHeavySnow: true },
+  富山県: { romanName: 'Toyama', gateways: ['HND'], localAirports: ['TOY'], hasHeavySnow: true },
+  石川県: { romanName: 'Ishikawa', gateways: ['HND'], localAirports: ['KMQ', 'NTQ'], hasHeavySnow: true },
+  福井県: { romanName: 'Fukui', gateways: ['NGO'], hasHeavySnow: true },
   山梨県: { romanName: 'Yamanashi', gateways: ['HND'] },
   長野県: { romanName: 'Nagano', gateways: ['HND', 'NGO'] },
   岐阜県: { romanName: 'Gifu', gateways: ['NGO'] },

@@ -12,7 +12,7 @@ export const HOKKAIDO_TABLES = {
     themePark, 白い恋人パーク, Shiroi Koibito Park, 白色恋人公园, 札幌市, 43.089, 141.272
     farm, ファーム富田, Tomita, 富田农场, 中富良野町, 43.418, 142.427, months=5-9
     lake, 阿寒湖, Akan, 阿寒湖, 釧路市, 43.452, 144.099
-    cape, 宗谷岬, Sōya, 宗谷岬, 稚内市, 45.523, 141.937
+    cape, 宗谷岬, Sōya, 宗谷岬, 稚内市, 45.523, 141.937, months=4-11
     hotSpring, 定山渓温泉, Jōzankei, 定山溪温泉, 札幌市, 42.966, 141.165
     zoo, 円山動物園, Maruyama, 圆山动物园, 札幌市, 43.051, 141.307
     park, モエレ沼公園, Moerenuma, 莫埃来沼公园, 札幌市, 43.122, 141.430
@@ -32,26 +32,26 @@ export const HOKKAIDO_TABLES = {
     market, 稚内副港市場, Wakkanai Fukukō, 稚内副港市场, 稚内市, 45.409, 141.677
     hotSpring, 豊富温泉, Toyotomi, 丰富温泉, 豊富町, 45.074, 141.840
     wetland, サロベツ湿原, Sarobetsu, 佐吕别湿原, 豊富町, 45.108, 141.704, months=5-10
-    lake, クッチャロ湖, Kutcharo (Hamatonbetsu), 屈茶路湖, 浜頓別町, 45.128, 142.342
+    lake, クッチャロ湖, Kutcharo (Hamatonbetsu), 屈茶路湖, 浜頓別町, 45.128, 142.342, months=4-11
     cape, 黄金岬, Ōgon, 黄金岬, 留萌市, 43.946, 141.631, months=4-10
     flowerPark, はぼろバラ園, Haboro, 羽幌玫瑰园, 羽幌町, 44.367, 141.706, months=6-9
     park, サンピラーパーク, Nayoro Sun Pillar, 名寄太阳柱公园, 名寄市, 44.377, 142.482
-    farm, 羊と雲の丘, Hitsuji-to-kumo-no-oka, 羊与云之丘, 士別市, 44.175, 142.345
+    farm, 羊と雲の丘, Hitsuji-to-kumo-no-oka, 羊与云之丘, 士別市, 44.175, 142.345, months=4-11
     tower, オホーツクタワー, Okhotsk, 鄂霍次克塔, 紋別市, 44.337, 143.382
     flowerPark, かみゆうべつチューリップ公園, Kamiyūbetsu, 上涌别郁金香公园, 湧別町, 44.155, 143.578, months=5-5
     aquarium, 北の大地の水族館, Kita-no-daichi, 北之大地水族馆, 北見市, 43.755, 143.501
     viewpoint, 美幌峠, Bihoro, 美幌岭, 美幌町, 43.648, 144.248, months=5-10
     viewpoint, 開陽台, Kaiyōdai, 开阳台, 中標津町, 43.614, 144.871, months=5-10
-    cape, 納沙布岬, Nosappu, 纳沙布岬, 根室市, 43.385, 145.817
+    cape, 納沙布岬, Nosappu, 纳沙布岬, 根室市, 43.385, 145.817, months=4-11
     lake, 風蓮湖, Fūren, 风莲湖, 根室市, 43.262, 145.438
     hotSpring, 十勝川温泉, Tokachigawa, 十胜川温泉, 音更町, 42.934, 143.299
     zoo, おびひろ動物園, Obihiro, 带广动物园, 帯広市, 42.904, 143.187, months=5-10
     lake, 然別湖, Shikaribetsu, 然别湖, 鹿追町, 43.276, 143.117
-    cape, 襟裳岬, Erimo, 襟裳岬, えりも町, 41.926, 143.244
+    cape, 襟裳岬, Erimo, 襟裳岬, えりも町, 41.926, 143.244, months=4-11
     farm, うらかわ優駿ビレッジ, Urakawa Yūshun, 浦河优骏村, 浦河町, 42.212, 142.905
     park, サラブレッド銀座公園, Niikappu Thoroughbred Ginza, 纯血马银座公园, 新冠町, 42.372, 142.311, months=4-11
     lake, ウトナイ湖, Utonai, 乌托内湖, 苫小牧市, 42.699, 141.711
-    cape, 地球岬, Chikyū, 地球岬, 室蘭市, 42.302, 141.002
+    cape, 地球岬, Chikyū, 地球岬, 室蘭市, 42.302, 141.002, months=4-11
     cape, 神威岬, Kamui, 神威岬, 積丹町, 43.333, 140.347, months=5-10
     farm, ニセコ高橋牧場, Niseko Takahashi, 二世谷高桥牧场, ニセコ町, 42.837, 140.681
     castle, 松前城, Matsumae, 松前城, 松前町, 41.430, 140.108, months=4-11
@@ -59,7 +59,7 @@ export const HOKKAIDO_TABLES = {
     flowerPark, 北竜町ひまわりの里, Hokuryū, 北龙町向日葵之乡, 北竜町, 43.740, 141.870, months=7-8
     park, 北海道子どもの国, Hokkaidō Kodomo-no-kuni, 北海道儿童王国, 砂川市, 43.520, 141.935, months=5-10
     lake, 姫沼, Himenuma, 姬沼, 利尻富士町, 45.227, 141.246, months=5-10, island=rishiri
-    park, 沓形岬公園, Kutsugata-misaki, 沓形岬公园, 利尻町, 45.186, 141.131, island=rishiri
+    park, 沓形岬公園, Kutsugata-misaki, 沓形岬公园, 利尻町, 45.186, 141.131, months=4-11, island=rishiri
     cape, スコトン岬, Sukoton, 须古顿岬, 礼文町, 45.463, 140.968, months=4-10, island=rebun
     coast, 鍋釣岩, Nabetsuru-iwa, 锅钓岩, 奥尻町, 42.163, 139.521, island=okushiri
   `,

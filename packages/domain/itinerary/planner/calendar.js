@@ -2,6 +2,7 @@ import { addDays, getWeekday } from '../../dates/calendarDates.js';
 import { getActivityKind } from '../activities.js';
 import { FACILITY_TYPES } from '../destinations/destinationTypes.js';
 import { findMinimum } from '../findMinimum.js';
+import { PREFECTURES } from '../prefectures.js';
 
 /**
  * One date of the stay. The planner fills in `day`.
@@ -17,6 +18,7 @@ import { findMinimum } from '../findMinimum.js';
 export const SATURDAY = 6;
 const SUNDAY = 0;
 export const MONDAY = 1;
+const SNOW_MONTHS = [12, 1, 2];
 
 /**
  * @param {string} arrivalDate
@@ -37,6 +39,15 @@ export function createSlots(arrivalDate, days) {
  */
 export function isWeekend({ weekday }) {
   return weekday === SATURDAY || weekday === SUNDAY;
+}
+
+/**
+ * @param {import('../types.js').Origin} origin
+ * @param {Slot} slot
+ * @returns {boolean}
+ */
+export function isSnowSeason({ prefecture }, { month }) {
+  return Boolean(PREFECTURES[prefecture].hasHeavySnow) && SNOW_MONTHS.includes(month);
 }
 
 /**

@@ -43,7 +43,7 @@ function applyEditedDays(slots, editedDays) {
 function scheduleFixedDays(slots) {
   const homeSlots = slots.filter((slot) => getActivityKind(slot.day) !== 'transfer');
   if (homeSlots.length > 0) {
-    homeSlots[0].day ??= { activity: 'rest' };
+    homeSlots[0].day ??= { activity: homeSlots.length > 1 ? 'rest' : 'home' };
   }
   if (homeSlots.length >= MIN_FREE_DAY_COUNT_FOR_PACKING) {
     homeSlots.at(-1).day ??= { activity: 'packing' };

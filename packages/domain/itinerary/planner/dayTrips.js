@@ -3,11 +3,20 @@ import { DESTINATIONS } from '../destinations/index.js';
 import { findMinimum } from '../findMinimum.js';
 import { ISLANDS } from '../islands.js';
 import { MAX_NEAR_TRIP_KM } from '../transport.js';
-import { countAdjacentTravelDays, findFreeSlot, getTargetIndexes, isOpen, isWeekend, MONDAY } from './calendar.js';
+import {
+  countAdjacentTravelDays,
+  findFreeSlot,
+  getTargetIndexes,
+  isOpen,
+  isSnowSeason,
+  isWeekend,
+  MONDAY,
+} from './calendar.js';
 import { countOutings } from './paces.js';
 
 /** Suggestions stay well inside the day-trip limit, because roads are longer than straight lines. */
 const MAX_SUGGESTED_ROUTE_KM = 100;
+const MAX_SNOW_ROUTE_KM = 65;
 const MAX_FERRY_TRIP_KM = 45;
 /** A short crossing takes about as long as this distance by road. */
 const FERRY_EQUIVALENT_KM = 20;
@@ -41,12 +50,16 @@ function measureDayTripKm({ origin, measureRouteKm }, destination) {
   return isReachable ? distanceKm + FERRY_EQUIVALENT_KM : Infinity;
 }
 
+function isTripFeasible({ origin }, { destination, routeKm }, slot) {
+  return isOpen(destination, slot) && (!isSnowSeason(origin, slot) || routeKm <= MAX_SNOW_ROUTE_KM);
+}
+
 function listCandidates(state) {
   return DESTINATIONS.map((destination) => ({ destination, routeKm: measureDayTripKm(state, destination) })).filter(
     ({ destination, routeKm }) =>
       routeKm <= MAX_SUGGESTED_ROUTE_KM &&
       !state.usedDestinationIds.has(destination.id) &&
-      state.slots.some((slot) => !slot.day && isOpen(destination, slot)),
+      state.slots.some((slot) => !slot.day && isTripFeasible(state, { destination, routeKm }, slot)),
   );
 }
 
@@ -65,7 +78,7 @@ function scheduleTrips(state, { range, candidates, count }) {
   for (const targetIndex of getTargetIndexes(slots, Math.min(count, candidates.length))) {
     const slot = findFreeSlot(slots, targetIndex, (freeSlot) => getSlotPenalty(state, freeSlot, range));
     const trip = findMinimum(slot ? candidates : [], ({ destination, routeKm }) => {
-      if (usedDestinationIds.has(destination.id) || !isOpen(destination, slot)) {
+      if (usedDestinationIds.has(destination.id) || !isTripFeasible(state, { destination, routeKm }, slot)) {
         return Infinity;
       }
       const repeatPenaltyKm = (typeCounts[destination.type] ?? 0) * REPEATED_TYPE_PENALTY_KM;

@@ -3,7 +3,7 @@ import { findDestination } from '../destinations/index.js';
 import { ISLANDS } from '../islands.js';
 import { TOURS } from '../tours.js';
 import { planTransfer, suggestGateway } from '../transport.js';
-import { findFreeSlot, getTargetIndexes, isOpen, SATURDAY } from './calendar.js';
+import { findFreeSlot, getTargetIndexes, isOpen, isSnowSeason, SATURDAY } from './calendar.js';
 import { PACES } from './paces.js';
 
 /** The route lengths that suit an overnight trip on each main landmass, and the tours that it flies to. */
@@ -20,6 +20,18 @@ const MAX_ONE_NIGHT_KM = 170;
 const TIER_PENALTY_KM = { 1: 0, 2: 270, 3: 380 };
 /** Longer trips follow trunk lines, so local detours no longer decide them. */
 const MAX_ROUTED_KM = 200;
+/** The days at home between an overnight trip and a transfer that takes a day of its own. */
+const TRANSFER_GAP_DAY_COUNT = 3;
+
+function isNearLongTransfer(slots, { index }) {
+  return slots
+    .slice(Math.max(0, index - TRANSFER_GAP_DAY_COUNT), index + TRANSFER_GAP_DAY_COUNT + 1)
+    .some(({ day }) => ['toHome', 'toAirport'].includes(day?.activity));
+}
+
+function isFerryUnreliable(origin, slot) {
+  return ISLANDS[origin.landmassId]?.isRemote && isSnowSeason(origin, slot);
+}
 
 function listTourCandidates({ origin, measureRouteKm }) {
   const island = ISLANDS[origin.landmassId];
@@ -47,7 +59,7 @@ function listTourCandidates({ origin, measureRouteKm }) {
   return [...surfaceTours, ...flightTours];
 }
 
-function scheduleTour({ slots, settings, usedDestinationIds }, tour, targetIndex) {
+function scheduleTour({ origin, slots, settings, usedDestinationIds }, tour, targetIndex) {
   const destinations = tour.destinationIds.slice(0, tour.nightCount).map(findDestination);
   if (destinations.some(({ id }) => usedDestinationIds.has(id))) {
     return false;
@@ -58,7 +70,7 @@ function scheduleTour({ slots, settings, usedDestinationIds }, tour, targetIndex
     }
     const tourSlots = slots.slice(index, index + tour.nightCount + 1);
     const isAvailable =
-      tourSlots.every((slot) => !slot.day) &&
+      tourSlots.every((slot) => !slot.day && !isNearLongTransfer(slots, slot) && !isFerryUnreliable(origin, slot)) &&
       destinations.every((destination, offset) => isOpen(destination, tourSlots[offset]));
     return isAvailable ? 0 : Infinity;
   });

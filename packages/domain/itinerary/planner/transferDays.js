@@ -4,8 +4,15 @@ function createTransferDay(activity, { transport, viaAirport }) {
   return { activity, ...(transport && { transport }), ...(viaAirport && { viaAirport }) };
 }
 
-function createVoyageDays({ nightCount }) {
-  return nightCount > 1 ? [{ activity: 'voyage', overnight: true }] : [];
+const hasOvernightFerry = ({ nightCount }) => nightCount > 1;
+const isLongTransfer = ({ viaAirport, nightCount }) => Boolean(viaAirport) || nightCount > 0;
+
+/** A domestic flight to the port precedes the night aboard. */
+function createInboundVoyageDays({ viaAirport }) {
+  return [
+    { ...createTransferDay('voyage', { transport: viaAirport && 'flight', viaAirport }), overnight: true },
+    createTransferDay('toHome', { transport: 'ferry' }),
+  ];
 }
 
 function createInboundDays(transfer) {
@@ -14,8 +21,7 @@ function createInboundDays(transfer) {
   }
   return [
     { activity: 'arrival', overnight: true },
-    ...createVoyageDays(transfer),
-    createTransferDay('toHome', transfer),
+    ...(hasOvernightFerry(transfer) ? createInboundVoyageDays(transfer) : [createTransferDay('toHome', transfer)]),
   ];
 }
 
@@ -24,7 +30,7 @@ function createOutboundDays(transfer) {
     return [createTransferDay('departure', transfer)];
   }
   return [
-    ...createVoyageDays(transfer),
+    ...(hasOvernightFerry(transfer) ? [{ activity: 'voyage', overnight: true }] : []),
     { ...createTransferDay('toAirport', transfer), overnight: true },
     { activity: 'departure' },
   ];
@@ -32,7 +38,7 @@ function createOutboundDays(transfer) {
 
 /**
  * Returns the days of a stay with the journeys in and out filled in, and undefined for each day between them.
- * A stay too short to reach a remote home is spent near the airport.
+ * A stay too short for one whole day at a remote home is spent near the airport.
  *
  * @param {{ dayCount: number, arrivalAirport: string, departureAirport: string }} settings
  * @param {import('../types.js').Origin | null} origin
@@ -42,10 +48,12 @@ export function createTransferDays({ dayCount, arrivalAirport, departureAirport 
   if (dayCount === 1) {
     return [{ activity: 'dayVisit' }];
   }
-  const inboundDays = createInboundDays(planTransfer(origin, arrivalAirport));
+  const inboundTransfer = planTransfer(origin, arrivalAirport);
+  const inboundDays = createInboundDays(inboundTransfer);
   const outboundDays = createOutboundDays(planTransfer(origin, departureAirport));
   const freeDayCount = dayCount - inboundDays.length - outboundDays.length;
-  if (freeDayCount < 0) {
+  const minFreeDayCount = isLongTransfer(inboundTransfer) ? 1 : 0;
+  if (freeDayCount < minFreeDayCount) {
     return [
       { activity: 'arrival', overnight: true },
       ...Array.from({ length: dayCount - 2 }, () => ({ activity: 'airportStay', overnight: true })),
