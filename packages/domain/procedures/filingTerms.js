@@ -23,7 +23,7 @@ export const COUNTER_STEP = {
   ne: 'आफ्नो ठेगाना हेर्ने अध्यागमन कार्यालयमा बुझाउनुहोस्। सक्कल राहदानी र रेसिडेन्स कार्ड लैजानुहोस्।',
 };
 
-const FEE_STEP = {
+export const FEE_STEP = {
   ja: '許可されたら手数料を納め、新しい在留カードを受け取ります。',
   en: 'If it is granted, pay the fee and collect your new residence card.',
   vi: 'Nếu được cấp phép, hãy nộp lệ phí và nhận thẻ cư trú mới.',

@@ -26,7 +26,7 @@ export const PERMANENT_FORM = createApplicationForm({
   ],
 });
 
-const FOOT_SIGNATURE = {
+const FOOTER_SIGNATURE = {
   ja: '申請人が、下部に署名と日付を手書きします。',
   en: 'The applicant signs and dates the foot of the page by hand.',
   vi: 'Người nộp đơn ký và ghi ngày bằng tay ở cuối trang.',
@@ -44,7 +44,7 @@ export const DECLARATION_DOCUMENTS = [
     ...createApplicationForm({
       name: RELATIVES_LIST_SECTION.title,
       sheetIds: ['permanent-relatives'],
-      signatures: [FOOT_SIGNATURE],
+      signatures: [FOOTER_SIGNATURE],
     }),
     code: 'relatives-list',
   },
@@ -52,7 +52,7 @@ export const DECLARATION_DOCUMENTS = [
     ...createApplicationForm({
       name: { ja: '了解書', en: 'Letter of understanding', vi: 'Bản cam kết đã hiểu', zh: '了解书', ne: 'सहमति पत्र' },
       sheetIds: ['permanent-acknowledgement'],
-      signatures: [FOOT_SIGNATURE],
+      signatures: [FOOTER_SIGNATURE],
     }),
     code: 'acknowledgement',
     sampleImage: 'signed-declaration',

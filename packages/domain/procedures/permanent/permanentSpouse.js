@@ -6,7 +6,7 @@ import { HOME_MARRIAGE_CERTIFICATE, SPOUSE_FAMILY_REGISTER } from '../spouse/spo
 import { createResidenceCondition, isGuidelineRevised, JAPANESE_CONDITION, MARRIAGE_CONDITION } from './conditions.js';
 import { createPermanentProcedure } from './createPermanentProcedure.js';
 
-const TAX_YEARS = 3;
+const TAX_YEAR_COUNT = 3;
 const EXCLUDED_STATUSES = ['permanentResident', 'specialPermanentResident', 'temporaryVisitor'];
 
 export const PERMANENT_SPOUSE = createPermanentProcedure({
@@ -43,7 +43,7 @@ export const PERMANENT_SPOUSE = createPermanentProcedure({
     zh: '审查夫妻双方最近3年的住民税及2年的年金和医疗保险。',
     ne: 'दुवै जनाको पछिल्लो 3 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेरिन्छ।',
   },
-  getTaxYearCount: () => TAX_YEARS,
+  getTaxYearCount: () => TAX_YEAR_COUNT,
   documents: [
     HOME_MARRIAGE_CERTIFICATE,
     {

@@ -1,5 +1,5 @@
 import { hasLimitedStay } from '../../members/memberTraits.js';
-import { CHANGE_TERMS, COUNTER_STEP, PRINT_STEP } from '../filingTerms.js';
+import { CHANGE_TERMS, COUNTER_STEP, FEE_STEP, PRINT_STEP } from '../filingTerms.js';
 import { GUARANTOR_SIGNATURE } from '../spouse/answerSheets.js';
 
 /** Source: https://www.moj.go.jp/isa/applications/procedures/16-4.html, checked 2026-10-05. */
@@ -49,7 +49,7 @@ export const PERMANENT_TERMS = {
       zh: '等待期间仍须更新在留期间，工作或家庭有变化时告知入管局。',
       ne: 'पर्खँदा पनि बसाइ नवीकरण गर्नुहोस्, र जागिर वा परिवार बदलिए कार्यालयलाई भन्नुहोस्।',
     },
-    CHANGE_TERMS.filingSteps.at(-1),
+    FEE_STEP,
   ],
   notes: [
     {

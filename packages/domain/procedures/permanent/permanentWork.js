@@ -5,7 +5,7 @@ import { ASSETS_PROOF } from './permanentDocuments.js';
 import { QUALIFYING_WORK_STATUSES } from './permanentTerms.js';
 
 const RESIDENCE_YEARS = 10;
-const TAX_YEARS = 5;
+const TAX_YEAR_COUNT = 5;
 
 export const PERMANENT_WORK = createPermanentProcedure({
   code: 'permanent-work',
@@ -37,6 +37,6 @@ export const PERMANENT_WORK = createPermanentProcedure({
     zh: '审查最近5年的住民税及2年的年金和医疗保险。',
     ne: 'कार्यालयले पछिल्लो 5 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेर्छ।',
   },
-  getTaxYearCount: () => TAX_YEARS,
+  getTaxYearCount: () => TAX_YEAR_COUNT,
   documents: [ASSETS_PROOF],
 });

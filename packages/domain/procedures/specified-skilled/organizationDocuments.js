@@ -31,7 +31,7 @@ const UNLESS_EXEMPT = {
   },
 };
 
-function describeModelForm(formNumber, hint = MODEL_FORM_HINT) {
+function createModelFormTemplate(formNumber, hint = MODEL_FORM_HINT) {
   return { ...EMPLOYER_ATTACHMENT, sampleImage: 'signed-declaration', hint: interpolateText(hint, { formNumber }) };
 }
 
@@ -93,7 +93,7 @@ const OPENING_DOCUMENTS = [
 /** @type {DocumentTemplate[]} */
 const CONTRACT_DOCUMENTS = [
   {
-    ...describeModelForm('1-5', SIGNED_FORM_HINT),
+    ...createModelFormTemplate('1-5', SIGNED_FORM_HINT),
     code: 'specified-skilled-contract',
     sampleImage: 'contract',
     name: {
@@ -105,7 +105,7 @@ const CONTRACT_DOCUMENTS = [
     },
   },
   {
-    ...describeModelForm('1-6', SIGNED_FORM_HINT),
+    ...createModelFormTemplate('1-6', SIGNED_FORM_HINT),
     code: 'employment-conditions',
     sampleImage: 'contract',
     name: {
@@ -144,7 +144,7 @@ export const RENEWAL_ORGANIZATION_DOCUMENTS = [...OPENING_DOCUMENTS, ...CONTRACT
 export const CHANGE_ORGANIZATION_DOCUMENTS = [
   ...OPENING_DOCUMENTS,
   {
-    ...describeModelForm('1-4'),
+    ...createModelFormTemplate('1-4'),
     ...UNLESS_EXEMPT,
     code: 'pay-statement',
     name: {
@@ -157,7 +157,7 @@ export const CHANGE_ORGANIZATION_DOCUMENTS = [
   },
   ...CONTRACT_DOCUMENTS,
   {
-    ...describeModelForm('1-16'),
+    ...createModelFormTemplate('1-16'),
     ...UNLESS_EXEMPT,
     code: 'hiring-statement',
     name: {
@@ -169,7 +169,7 @@ export const CHANGE_ORGANIZATION_DOCUMENTS = [
     },
   },
   {
-    ...describeModelForm('1-17'),
+    ...createModelFormTemplate('1-17'),
     code: 'support-plan',
     name: {
       ja: '1号特定技能外国人支援計画書',
@@ -188,7 +188,7 @@ export const CHANGE_ORGANIZATION_DOCUMENTS = [
     },
   },
   {
-    ...describeModelForm('1-25'),
+    ...createModelFormTemplate('1-25'),
     code: 'support-contract-statement',
     name: {
       ja: '支援委託契約に関する説明書',

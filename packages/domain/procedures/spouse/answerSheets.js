@@ -12,7 +12,6 @@ import { LANGUAGES_SECTION } from './questionnaire/languagesSection.js';
 import { SPOUSE_HOME_SECTION } from './questionnaire/spouseHomeSection.js';
 import { VISITS_SECTION } from './questionnaire/visitsSection.js';
 import { WEDDING_SECTION } from './questionnaire/weddingSection.js';
-import { NAME_LABEL } from './relativeGroups.js';
 
 /** @typedef {import('../../documents/types.js').DocumentTemplate} DocumentTemplate */
 
@@ -24,7 +23,7 @@ function summarizeApplicant(resolvedCase) {
     title: COMMON_LABELS.applicant,
     rows: [
       createRow('nationality'),
-      { label: NAME_LABEL, text: getPrintedName(resolvedCase.applicant) },
+      { label: COMMON_LABELS.name, text: getPrintedName(resolvedCase.applicant) },
       createRow('sex'),
     ],
   };

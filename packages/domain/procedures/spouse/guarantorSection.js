@@ -46,8 +46,8 @@ const hasWorkplace = ({ values }) => !NON_WORKING_OCCUPATIONS.includes(values.gu
 function suggestFromSponsor(getValue) {
   return (context) => {
     const { sponsor, values } = context;
-    const isSettled = getSpouseStatus(sponsor) || sponsor?.status === 'longTermResident';
-    const isGuarantor = isSettled && (!values.guarantorName || hasName(sponsor, values.guarantorName));
+    const hasGuarantorStatus = getSpouseStatus(sponsor) || sponsor?.status === 'longTermResident';
+    const isGuarantor = hasGuarantorStatus && (!values.guarantorName || hasName(sponsor, values.guarantorName));
     return isGuarantor ? getValue(context) : undefined;
   };
 }

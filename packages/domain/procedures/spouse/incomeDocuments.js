@@ -41,21 +41,18 @@ export const BANKBOOK_HINT = {
 };
 
 /**
- * @param {import('../../text/localizedText.js').LocalizedText} name
- * @returns {import('../../text/localizedText.js').LocalizedText}
- */
-function getSponsorDocumentName(name) {
-  return interpolateText(SPONSOR_DOCUMENT_NAME, { name });
-}
-
-/**
  * @param {DocumentTemplate} template An applicant's document.
  * @param {'applicant' | 'sponsor'} owner
  * @returns {DocumentTemplate} The same document for `owner`.
  */
 export function assignOwner(template, owner) {
   if (owner === 'applicant') return template;
-  return { ...template, owner, code: `sponsor-${template.code}`, name: getSponsorDocumentName(template.name) };
+  return {
+    ...template,
+    owner,
+    code: `sponsor-${template.code}`,
+    name: interpolateText(SPONSOR_DOCUMENT_NAME, { name: template.name }),
+  };
 }
 
 /**

@@ -7,7 +7,6 @@ import { interpolateText } from '../../text/localizedText.js';
 
 /** @typedef {import('../../fields/types.js').FieldGroup} FieldGroup */
 
-export const NAME_LABEL = { ja: '氏名', en: 'Full name', vi: 'Họ tên', zh: '姓名', ne: 'पूरा नाम' };
 const KINSHIP_LABEL = { ja: '続柄', en: 'Relationship', vi: 'Quan hệ', zh: '亲属关系', ne: 'नाता' };
 export const PARENT_AND_SIBLING_KINSHIPS = [
   'father',
@@ -128,7 +127,7 @@ export function createRelativeGroups({ role, kinships, memberColumns, rowColumns
         ne: '“परिवार” मा नभएका सबैलाई थप्नुहोस्, विदेशमा भएकालाई पनि।',
       },
       columns: [
-        { key: 'relativeName', type: 'text', label: NAME_LABEL },
+        { key: 'relativeName', type: 'text', label: COMMON_LABELS.name },
         kinshipColumn,
         {
           key: 'relativeAge',

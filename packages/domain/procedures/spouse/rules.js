@@ -29,11 +29,11 @@ function listAcceptedSpouseStatuses({ procedure, values }) {
 
 function isSponsorUnqualified(resolvedCase) {
   const { sponsor } = resolvedCase;
-  const isStandingKnown = isJapanese(sponsor) || Boolean(sponsor.status);
-  return isStandingKnown && !listAcceptedSpouseStatuses(resolvedCase).includes(getSpouseStatus(sponsor));
+  const isStatusKnown = isJapanese(sponsor) || Boolean(sponsor.status);
+  return isStatusKnown && !listAcceptedSpouseStatuses(resolvedCase).includes(getSpouseStatus(sponsor));
 }
 
-const SPONSOR_STANDING_RULE = restrictRule(
+const SPONSOR_STATUS_RULE = restrictRule(
   createCaseRule({
     code: 'spouse_not_japanese_or_permanent',
     source: IMMIGRATION_ACT_URL,
@@ -193,7 +193,7 @@ const SPOUSE_ADDRESSES_RULE = restrictRule(
 );
 
 /** The further rules for an application that may rest on a marriage. */
-export const MARRIAGE_RULES = [SPONSOR_STANDING_RULE, MARRIAGE_RULE, SPOUSE_ADDRESSES_RULE];
+export const MARRIAGE_RULES = [SPONSOR_STATUS_RULE, MARRIAGE_RULE, SPOUSE_ADDRESSES_RULE];
 
 /** The rules of every procedure that uses sheet T. */
 export const SHEET_T_RULES = [...MARRIAGE_RULES, ...RESIDENCE_APPLICATION_RULES, REGISTRATION_DATES_RULE];

@@ -7,7 +7,7 @@ import { createIdentitySection } from '../../fields/sections/applicantSections.j
 import { FILING_SECTION } from '../../fields/sections/filingSection.js';
 import { PART_TIME_PERMISSION_SECTION } from '../../fields/sections/partTimeSections.js';
 import { REPRESENTATIVE_SECTION } from '../../fields/sections/representativeSection.js';
-import { NO_FEE } from '../fees.js';
+import { CARD_TERMS } from '../card/sharedParts.js';
 import { COUNTER_STEP, PRINT_STEP } from '../filingTerms.js';
 import { SCHOOL_NAME_FIELD } from './schoolSections.js';
 
@@ -23,9 +23,8 @@ const PERMISSION_SECTION = {
 
 /** @type {import('../types.js').Procedure} */
 export const CARD_PART_TIME = {
+  ...CARD_TERMS,
   code: 'card-part-time',
-  group: 'renewal',
-  isCardProcedure: true,
   title: {
     ja: 'アルバイトの許可',
     en: 'Part-time work permission',
@@ -43,8 +42,6 @@ export const CARD_PART_TIME = {
   },
   sourceUrl: PART_TIME_APPLICATION.officialFormUrl,
   sourceCheckedAt: '2026-10-26',
-  venue: 'applicantBureau',
-  feeSchedule: NO_FEE,
   applicantStatuses: ['student', 'dependent', 'designatedActivities'],
   getFilingPeriod: () => ({}),
   filingWindow: {

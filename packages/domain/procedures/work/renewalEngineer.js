@@ -1,3 +1,4 @@
+import { ENGINEER_PAGE_URL } from '../../check/sources.js';
 import { DISPATCH_CONTRACT_DOCUMENTS, DISPATCH_RECORD_DOCUMENTS } from '../../documents/templates/dispatchDocuments.js';
 import {
   CATEGORY_PROOF,
@@ -47,7 +48,7 @@ export const RENEWAL_ENGINEER = {
     zh: '适用于继续工作的工程师、翻译、文职及销售人员',
     ne: 'काम जारी राख्ने इन्जिनियर, दोभाषे र कार्यालय कर्मचारीका लागि',
   },
-  sourceUrl: 'https://www.moj.go.jp/isa/applications/status/gijinkoku.html',
+  sourceUrl: ENGINEER_PAGE_URL,
   sourceCheckedAt: '2026-10-18',
   applicantStatuses: ['engineer'],
   onlineApplication: { workbook: 'extension', sheetLetter: 'N' },

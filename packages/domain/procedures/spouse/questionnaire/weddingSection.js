@@ -2,7 +2,6 @@ import { hasValue } from '../../../cases/conditions.js';
 import { showFieldsWhen } from '../../../fields/sections/showFieldsWhen.js';
 import { MEMBER_FIELDS } from '../../../members/memberFields.js';
 import { COMMON_LABELS } from '../../../text/commonLabels.js';
-import { NAME_LABEL } from '../relativeGroups.js';
 import { END_DATE_COLUMN, FAMILY_CHOICE, START_DATE_COLUMN } from './sharedFields.js';
 import { SPOUSE_HOME_SECTION } from './spouseHomeSection.js';
 
@@ -68,7 +67,7 @@ export const WEDDING_SECTION = {
         ne: 'जापानमा विवाह गरेको भए: विवाह दर्ता फारममा हस्ताक्षर गर्ने दुई जना।',
       },
       columns: [
-        { key: 'witnessName', type: 'text', label: NAME_LABEL },
+        { key: 'witnessName', type: 'text', label: COMMON_LABELS.name },
         { ...MEMBER_FIELDS.sex, key: 'witnessSex' },
         { key: 'witnessAddress', type: 'text', label: COMMON_LABELS.address },
         { key: 'witnessPhone', type: 'internationalPhone', isRequired: false, label: MEMBER_FIELDS.phone.label },
