@@ -7,6 +7,7 @@ import { Card } from '../Card.js';
 import { Chip } from '../Chip.js';
 import { ListRow } from '../ListRow.js';
 import { YStack } from '../Stacks.js';
+import { Text } from '../Text.js';
 import { useScrollIntoView } from '../useScrollIntoView.js';
 import { CaseFields } from './CaseFields.js';
 
@@ -55,12 +56,29 @@ export function SectionHeader({ caseId, sectionKey, ...rowProps }) {
   );
 }
 
+/** The first of several lines is the note's heading. */
 function SectionNote({ caseId, sectionKey }) {
   const localize = useLocalizedText();
   const note = useResolvedCase(caseId, (resolvedCase) =>
     findSection(resolvedCase, sectionKey)?.section.getNote?.(resolvedCase),
   );
-  return note ? <Banner message={localize(note)} /> : null;
+  if (!note) {
+    return null;
+  }
+  const [firstLine, ...otherLines] = localize(note).split('\n');
+  if (otherLines.length === 0) {
+    return <Banner message={firstLine} />;
+  }
+  return (
+    <YStack gap="$xs" padding="$md" borderRadius="$input" backgroundColor="$infoTint">
+      <Text variant="label" color="$info">
+        {firstLine}
+      </Text>
+      <Text variant="secondary" color="$color">
+        {otherLines.join('\n')}
+      </Text>
+    </YStack>
+  );
 }
 
 /**

@@ -12,8 +12,9 @@ const MAX_INLINE_OPTION_COUNT = 5;
 // About as many Latin characters as fit across a small phone in one row of segments.
 const SEGMENT_ROW_CHARACTER_COUNT = 33;
 
+/** A combining mark has no width, and a CJK character is as wide as two Latin ones. */
 function estimateCharacterWidth(text) {
-  return text.replace(/[\u3000-\u9fff]/g, '00').length;
+  return text.replace(/\p{Mn}/gu, '').replace(/[\u3000-\u9fff]/g, '00').length;
 }
 
 function canUseSegments(options) {

@@ -56,14 +56,19 @@ function TypedInput({ field, label, onNext, ...inputProps }) {
   if (field.type === 'date' || field.type === 'yearMonth') {
     return <DateInput type={field.type} label={label} {...sharedProps} />;
   }
+  const exampleText = field.example && t('example', { example });
+  // A placeholder does not wrap, so at a large text size the example goes under the input.
   return (
-    <Input
-      aria-label={label}
-      placeholder={field.example && (isLargeText ? example : t('example', { example }))}
-      suffix={field.type === 'yen' ? t('yen') : undefined}
-      {...sharedProps}
-      {...INPUT_PROPS_BY_TYPE[field.type]}
-    />
+    <>
+      <Input
+        aria-label={label}
+        placeholder={isLargeText ? undefined : exampleText}
+        suffix={field.type === 'yen' ? t('yen') : undefined}
+        {...sharedProps}
+        {...INPUT_PROPS_BY_TYPE[field.type]}
+      />
+      {isLargeText && exampleText && <Text variant="secondary">{exampleText}</Text>}
+    </>
   );
 }
 
