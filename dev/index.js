@@ -5,6 +5,7 @@ import { App } from '../App.js';
 import { createServices } from '../app/services/createServices.js';
 import { createFakeBilling } from './stand-ins/createFakeBilling.js';
 import { emulateFontScale } from './stand-ins/emulateFontScale.js';
+import { emulateSystemFonts } from './stand-ins/emulateSystemFonts.js';
 
 const DEFAULT_API_PORT = '3000';
 const isBrowser = Platform.OS === 'web';
@@ -24,6 +25,7 @@ const platform = isBrowser
 
 if (isBrowser) {
   emulateFontScale();
+  emulateSystemFonts();
 }
 
 // Browser tests share one build among servers on free ports, and name theirs in SOROTTA_API_URL.
