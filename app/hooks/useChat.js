@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from './useServices.js';
@@ -23,8 +24,10 @@ export function useChat(selector) {
  * @returns {Thread[]} The most recently active first.
  */
 export function useThreads() {
-  return useChat(({ threads }) =>
-    Object.values(threads).sort((first, second) => getActivityTime(second) - getActivityTime(first)),
+  const threads = useChat((state) => state.threads);
+  return useMemo(
+    () => Object.values(threads).sort((first, second) => getActivityTime(second) - getActivityTime(first)),
+    [threads],
   );
 }
 
