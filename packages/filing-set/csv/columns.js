@@ -24,7 +24,7 @@ function removeAccents(text) {
 
 function splitAddress(address, municipalities) {
   const [match] = municipalities
-    .filter(({ prefecture, city }) => address.startsWith(prefecture + city))
+    .filter(({ prefecture, city }) => address.startsWith(prefecture) && address.startsWith(city, prefecture.length))
     .sort((first, second) => second.city.length - first.city.length);
   const { prefecture = '', city = '' } = match ?? {};
   return [prefecture, city, convertToFullWidth(address.slice(prefecture.length + city.length).trim())];
