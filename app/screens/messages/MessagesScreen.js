@@ -3,28 +3,30 @@ import { useTranslation } from 'react-i18next';
 import {
   Chip,
   EmptyState,
-  ErrorState,
   ListCard,
   ListRow,
   OfflineNotice,
   Screen,
   Section,
   SkeletonList,
+  XStack,
   YStack,
 } from '../../components/index.js';
 import { useChat, useThreads } from '../../hooks/useChat.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLayout } from '../../theme/useLayout.js';
+import { ConversationSkeleton } from './conversation/ConversationSkeleton.js';
 import { useMessageText } from './conversation/useMessageText.js';
-import { LICENSE_STYLES } from './offices/OfficeCard.js';
+import { getThreadTile } from './getThreadTile.js';
+import { LoadFailure } from './LoadFailure.js';
 import { OfficeDetailsButton } from './offices/OfficeDetailsButton.js';
 import { PaneHeader } from './PaneHeader.js';
 import { ApplicantThread } from './thread/ApplicantThread.js';
+import { ThreadFrame } from './ThreadFrame.js';
 import { ThreadRow } from './ThreadRow.js';
 import { useThreadText } from './useThreadText.js';
 
-const KIND_STYLES = { ai: { icon: 'bot', tone: 'primary' }, advisor: { icon: 'headset', tone: 'accent' } };
 const LOCK_TONES = {
   consent_required: 'neutral',
   awaiting_quote: 'warning',
@@ -36,7 +38,7 @@ function ApplicantThreadRow({ thread, ...cardProps }) {
   const { t } = useTranslation('messages');
   const { summarizeMessage } = useMessageText();
   const { getTitle, getFreeCountText } = useThreadText();
-  const { kind, office, lastMessage, lockReason, openQuoteId, consentAt } = thread;
+  const { kind, lastMessage, lockReason, openQuoteId, consentAt } = thread;
 
   function getStatus() {
     if (openQuoteId && consentAt) {
@@ -51,7 +53,7 @@ function ApplicantThreadRow({ thread, ...cardProps }) {
   return (
     <ThreadRow
       testID={`thread-row-${kind}`}
-      {...(KIND_STYLES[kind] ?? LICENSE_STYLES[office.licenseType])}
+      {...getThreadTile(thread)}
       title={getTitle(thread)}
       preview={lastMessage ? summarizeMessage(lastMessage) : t(`${kind}.summary`)}
       updatedAt={lastMessage?.sentAt}
@@ -66,11 +68,26 @@ function ApplicantThreadRow({ thread, ...cardProps }) {
 function UnloadedList() {
   const { t } = useTranslation('messages');
   const { chat } = useServices();
+  const { isWide } = useLayout();
   const hasFailed = useChat(({ threadListStatus }) => threadListStatus === 'failed');
   if (!useIsOnline()) {
-    return <EmptyState illustration="offline" title={t('offlineTitle')} message={t('offline')} />;
+    return <EmptyState illustration="offline" title={t('offlineTitle')} message={t('offlineMessage')} />;
   }
-  return hasFailed ? <ErrorState onRetry={chat.refreshThreads} /> : <SkeletonList rowCount={3} />;
+  if (hasFailed) {
+    return <LoadFailure title={t('loadFailed.title')} onRetry={chat.refreshThreads} />;
+  }
+  return (
+    <XStack flexGrow={1} gap="$xl">
+      <YStack flex={3}>
+        <SkeletonList rowCount={3} />
+      </YStack>
+      {isWide && (
+        <ThreadFrame flex={5} marginVertical={0}>
+          <ConversationSkeleton />
+        </ThreadFrame>
+      )}
+    </XStack>
+  );
 }
 
 /**
@@ -89,7 +106,7 @@ export function MessagesScreen({ navigation }) {
   const selectedThread = threads.find(({ id }) => id === selectedId) ?? threads.find(({ kind }) => kind === 'ai');
   if (!selectedThread) {
     return (
-      <Screen {...screenProps}>
+      <Screen {...screenProps} isWide>
         <UnloadedList />
       </Screen>
     );
@@ -136,20 +153,12 @@ export function MessagesScreen({ navigation }) {
   }
   return (
     <Screen {...screenProps} isWide isScrollable={false} sidebar={threadList}>
-      <YStack
-        flex={1}
-        margin="$lg"
-        marginRight="$xl"
-        overflow="hidden"
-        borderRadius="$large"
-        borderWidth={1}
-        borderColor="$divider"
-      >
+      <ThreadFrame marginLeft="$lg" marginRight="$xl">
         <PaneHeader title={getTitle(selectedThread)}>
           <OfficeDetailsButton thread={selectedThread} />
         </PaneHeader>
         <ApplicantThread key={selectedThread.id} threadId={selectedThread.id} />
-      </YStack>
+      </ThreadFrame>
     </Screen>
   );
 }

@@ -14,8 +14,8 @@ export function ThreadRow({ icon, tone, title, preview, updatedAt, unreadCount, 
   const { formatShortTime } = useMessageText();
   const { isLargeText } = useLayout();
   return (
-    <Card flexDirection="row" gap="$md" padding={14} {...cardProps}>
-      {!isLargeText && <IconTile icon={icon} tone={tone} size={44} />}
+    <Card flexDirection="row" gap="$md" paddingVertical={14} {...cardProps}>
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <YStack flex={1} gap={2}>
         <XStack
           flexDirection={isLargeText ? 'column' : 'row'}
@@ -31,7 +31,12 @@ export function ThreadRow({ icon, tone, title, preview, updatedAt, unreadCount, 
           )}
         </XStack>
         <XStack alignItems="center" gap="$sm">
-          <Text variant="secondary" color={unreadCount > 0 ? '$color' : undefined} flex={1} numberOfLines={2}>
+          <Text
+            variant="secondary"
+            color={unreadCount > 0 ? '$color' : undefined}
+            flex={1}
+            numberOfLines={isLargeText ? 4 : 2}
+          >
             {preview}
           </Text>
           <UnreadBadge count={unreadCount} />

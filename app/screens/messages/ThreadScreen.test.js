@@ -123,3 +123,27 @@ test('leads from a declined question to the offices', async () => {
 
   expect(getCurrentRoute().name).toBe('Offices');
 });
+
+test("separates the source's date from the answer", async () => {
+  await renderThread(
+    { kind: 'ai', office: null },
+    {
+      sender: 'ai',
+      kind: 'answer',
+      text: 'It is free.\n\nSource checked: May 2026',
+      details: { sourceUrl: 'https://example.com/source', followUpQuestions: [] },
+    },
+  );
+
+  expect(screen.getByText('It is free.')).toBeOnTheScreen();
+  expect(screen.getByText('Source checked: May 2026')).toBeOnTheScreen();
+});
+
+test('does not re-render the message list on a keystroke', async () => {
+  await renderThread({}, { sender: 'office', kind: 'text' });
+  const expectedProps = screen.getByTestId('message-list').props;
+
+  await fireEventAsync.changeText(screen.getByTestId('message-input'), 'Hello');
+
+  expect(screen.getByTestId('message-list').props === expectedProps).toBe(true);
+});

@@ -1,15 +1,16 @@
-import { getDisplayValue } from '@sorotta/domain/fields/formatValue.js';
 import { useTranslation } from 'react-i18next';
 import { Chip, ListCard, ListRow, Text } from '../../components/index.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { useAnswerText } from './useAnswerText.js';
 
 function AnswerChangeRow({ resolvedField, previousValue, value }) {
   const { t } = useTranslation('send');
   const language = useLanguage();
+  const formatAnswer = useAnswerText();
 
   function formatValue(text) {
     const field = text === resolvedField.rawValue ? resolvedField : { ...resolvedField, value: text };
-    return text ? getDisplayValue(field, language) : t('changes.blank');
+    return text ? formatAnswer(field) : t('changes.blank');
   }
 
   return (
@@ -20,9 +21,7 @@ function AnswerChangeRow({ resolvedField, previousValue, value }) {
       title={resolvedField.field.label[language]}
     >
       <Text variant="secondary">{t('changes.before', { value: formatValue(previousValue) })}</Text>
-      <Text variant="secondary" color="$color">
-        {t('changes.after', { value: formatValue(value) })}
-      </Text>
+      <Text variant="label">{t('changes.after', { value: formatValue(value) })}</Text>
     </ListRow>
   );
 }

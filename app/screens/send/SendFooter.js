@@ -20,6 +20,11 @@ const EXPLAINED_ERROR_CODES = [
   'correction_required',
   'invalid_transition',
 ];
+const ERROR_LINKS = {
+  check_failed: { labelKey: 'errors.openReview', routeName: 'Review' },
+  needs_attention: { labelKey: 'errors.openSync', routeName: 'Sync' },
+  invalid_transition: { labelKey: 'openCase', routeName: 'Case' },
+};
 
 function describeMissingItems(t, errors, resolvedCase) {
   const descriptions = errors.map((finding) => describeFinding(finding, resolvedCase));
@@ -73,9 +78,10 @@ export function SendFooter({ request, resolvedCase, errors = [], label, disabled
   const isInterrupted = Boolean(error) && !EXPLAINED_ERROR_CODES.includes(error.code);
   const disabledLabel = errors.length > 0 ? describeMissingItems(t, errors, resolvedCase) : disabledReason;
   const idleLabel = disabledLabel || (isInterrupted ? t('resume') : label);
-  const syncLinkProps = error?.code === 'needs_attention' && {
-    actionLabel: t('errors.openSync'),
-    onPress: () => navigation.navigate('Sync'),
+  const errorLink = ERROR_LINKS[error?.code];
+  const errorLinkProps = errorLink && {
+    actionLabel: t(errorLink.labelKey),
+    onPress: () => navigation.navigate(errorLink.routeName, { caseId: request.caseId }, { pop: true }),
   };
 
   return (
@@ -85,7 +91,7 @@ export function SendFooter({ request, resolvedCase, errors = [], label, disabled
           testID="send-error"
           tone="error"
           message={t(`errors.${isInterrupted ? 'interrupted' : error.code}`)}
-          {...syncLinkProps}
+          {...errorLinkProps}
         />
       )}
       {progress?.totalCount > 0 && (

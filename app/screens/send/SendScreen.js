@@ -11,7 +11,7 @@ import { UnsentSetView } from './UnsentSetView.js';
  * @param {import('../../navigation/routes.js').ScreenProps<{ caseId: string }>} props
  * @returns {import('react').ReactNode}
  */
-export function SendScreen({ route }) {
+export function SendScreen({ navigation, route }) {
   const { caseId } = route.params;
   const { t } = useTranslation('send');
   const caseRecord = useCase(caseId);
@@ -22,7 +22,13 @@ export function SendScreen({ route }) {
   if (!isCaseEditable(caseRecord)) {
     return (
       <Screen testID="send-screen" title={t('title')}>
-        <EmptyState illustration="locked" title={t(`case:headline.${caseRecord.state}`)} message={t('locked')} />
+        <EmptyState
+          illustration="locked"
+          title={t(`case:headline.${caseRecord.state}`)}
+          message={t('locked')}
+          actionLabel={t('openCase')}
+          onAction={() => navigation.popTo('Case', { caseId })}
+        />
       </Screen>
     );
   }

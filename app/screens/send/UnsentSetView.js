@@ -2,7 +2,6 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
   BottomSheet,
   Button,
   Card,
@@ -11,15 +10,18 @@ import {
   OfflineNotice,
   Screen,
   Section,
+  Text,
 } from '../../components/index.js';
 import { useOffices, useOfficeThread } from '../../hooks/useChat.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useCheckResult } from '../../hooks/useResolvedCase.js';
+import { SPACE } from '../../theme/tokens.js';
 import { ConsentTerms } from '../messages/offices/ConsentTerms.js';
 import { OfficeCard } from '../messages/offices/OfficeCard.js';
 import { OfficesPlaceholder } from '../messages/offices/OfficesPlaceholder.js';
 import { MissingItems } from './MissingItems.js';
 import { SEND_MUTATION_KEY, SendFooter } from './SendFooter.js';
+import { SendHeader } from './SendHeader.js';
 
 function OfficeChoice({ offices, selectedOffice, isDisabled, onSelect }) {
   const { t } = useTranslation('send');
@@ -30,7 +32,7 @@ function OfficeChoice({ offices, selectedOffice, isDisabled, onSelect }) {
       isCompact
       variant="text"
       marginVertical={-10}
-      marginRight={-12}
+      marginHorizontal={-12}
       label={t('office.change')}
       onPress={() => setIsOpen(true)}
     />
@@ -43,7 +45,11 @@ function OfficeChoice({ offices, selectedOffice, isDisabled, onSelect }) {
 
   return (
     <Section title={t('office.title')} accessory={changeButton}>
-      <OfficeCard office={selectedOffice} />
+      <OfficeCard office={selectedOffice}>
+        <Text variant="caption" style={{ marginTop: -SPACE.xs }}>
+          {t('office.priceNote')}
+        </Text>
+      </OfficeCard>
       <BottomSheet
         isOpen={isOpen}
         title={t('office.choose')}
@@ -98,13 +104,15 @@ export function UnsentSetView({ caseRecord: { id: caseId }, resolvedCase }) {
     />
   );
   return (
-    <Screen testID="send-screen" title={t('title')} footer={footer}>
+    <Screen
+      testID="send-screen"
+      variant="navy"
+      title={t('title')}
+      headerContent={<SendHeader caseId={caseId} resolvedCase={resolvedCase} isComplete={errors.length === 0} />}
+      footer={footer}
+    >
       {!isOnline && <OfflineNotice message={t('offline')} />}
-      {errors.length > 0 ? (
-        <MissingItems caseId={caseId} resolvedCase={resolvedCase} errors={errors} />
-      ) : (
-        <Banner tone="primary" title={t('complete')} />
-      )}
+      {errors.length > 0 && <MissingItems caseId={caseId} resolvedCase={resolvedCase} errors={errors} />}
       {office ? (
         <>
           <OfficeChoice
@@ -127,7 +135,6 @@ export function UnsentSetView({ caseRecord: { id: caseId }, resolvedCase }) {
               />
             </Card>
           </Section>
-          <Banner message={t('office.priceNote')} />
         </>
       ) : (
         <OfficesPlaceholder query={officesQuery} />

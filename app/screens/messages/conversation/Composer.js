@@ -1,21 +1,32 @@
 import { MAX_MESSAGE_LENGTH } from '@sorotta/domain/limits.js';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  IconButton,
-  InlineError,
-  Input,
-  OfflineNotice,
-  Text,
-  XStack,
-  YStack,
-} from '../../../components/index.js';
+import { IconButton, InlineError, Input, Text, XStack, YStack } from '../../../components/index.js';
 import { useChat } from '../../../hooks/useChat.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { CONTROL_HEIGHT } from '../../../theme/tokens.js';
+import { useLayout } from '../../../theme/useLayout.js';
+import { ComposerNotice, MAX_BAR_FONT_SCALE } from './ComposerNotice.js';
 
 const INPUT_STYLE = { maxHeight: 140 };
+
+const getDraft = ({ drafts }, threadId) => drafts[threadId] ?? '';
+
+// The only component that a keystroke re-renders.
+function DraftInput({ threadId, ...inputProps }) {
+  const { chat } = useServices();
+  const draft = useChat((state) => getDraft(state, threadId));
+  return (
+    <Input
+      multiline
+      minHeight={0}
+      style={INPUT_STYLE}
+      value={draft}
+      onChangeText={(text) => chat.store.setDraft(threadId, text)}
+      {...inputProps}
+    />
+  );
+}
 
 /**
  * The message box. It is disabled, with a notice, while the device is offline, the socket is down, or `lockNotice` is
@@ -29,17 +40,19 @@ export function Composer({ threadId, placeholder, caption, lockNotice, onOpenMen
   const { t } = useTranslation('messages');
   const { chat } = useServices();
   const isOnline = useIsOnline();
+  const { isLargeText } = useLayout();
   const connectionStatus = useChat((state) => state.connectionStatus);
-  const draft = useChat(({ drafts }) => drafts[threadId] ?? '');
+  const { isEmpty, isTooLong } = useChat((state) => {
+    const text = getDraft(state, threadId).trim();
+    return { isEmpty: text === '', isTooLong: [...text].length > MAX_MESSAGE_LENGTH };
+  });
 
   const isDisabled = !isOnline || connectionStatus === 'reconnecting' || Boolean(lockNotice);
-  const text = draft.trim();
-  const isTooLong = [...text].length > MAX_MESSAGE_LENGTH;
-  const canSend = !isDisabled && !isTooLong && text !== '';
+  const canSend = !isDisabled && !isTooLong && !isEmpty;
 
   function sendDraft() {
     if (canSend) {
-      chat.sendMessage(threadId, { text });
+      chat.sendMessage(threadId, { text: getDraft(chat.store.getState(), threadId).trim() });
       chat.store.setDraft(threadId, '');
     }
   }
@@ -52,34 +65,33 @@ export function Composer({ threadId, placeholder, caption, lockNotice, onOpenMen
   }
 
   function renderNotice() {
+    const alertProps = { role: 'alert', tone: 'warning' };
     if (!isOnline) {
-      return <OfflineNotice message={t('offline')} />;
+      return <ComposerNotice testID="offline-notice" icon="wifi-off" message={t('offline')} {...alertProps} />;
     }
     if (connectionStatus === 'reconnecting') {
       return (
-        <Banner
-          testID="reconnecting-notice"
-          role="alert"
-          tone="warning"
-          icon="refresh-cw"
-          message={t('reconnecting')}
-        />
+        <ComposerNotice testID="reconnecting-notice" icon="refresh-cw" message={t('reconnecting')} {...alertProps} />
       );
     }
+    if (lockNotice) {
+      return lockNotice;
+    }
+    if (isTooLong) {
+      return <InlineError message={t('tooLong', { maxLength: MAX_MESSAGE_LENGTH })} />;
+    }
     return (
-      lockNotice ||
-      (caption && (
-        <Text testID="free-count" variant="caption" textAlign="center">
+      caption && (
+        <Text testID="free-count" variant="caption" textAlign="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {caption}
         </Text>
-      ))
+      )
     );
   }
 
   return (
     <YStack gap="$sm" paddingHorizontal="$md" paddingVertical={10} borderTopWidth={1} borderColor="$divider">
       {renderNotice()}
-      {isTooLong && <InlineError message={t('tooLong', { maxLength: MAX_MESSAGE_LENGTH })} />}
       <XStack alignItems="flex-end" gap="$sm">
         {onOpenMenu && (
           <IconButton
@@ -95,17 +107,13 @@ export function Composer({ threadId, placeholder, caption, lockNotice, onOpenMen
           />
         )}
         <YStack flex={1}>
-          <Input
+          <DraftInput
             testID="message-input"
+            threadId={threadId}
             aria-label={placeholder}
-            placeholder={placeholder}
-            multiline
-            minHeight={0}
-            style={INPUT_STYLE}
+            placeholder={isLargeText ? t('shortPlaceholder') : placeholder}
             readOnly={isDisabled}
             hasError={isTooLong}
-            value={draft}
-            onChangeText={(value) => chat.store.setDraft(threadId, value)}
             onKeyPress={handleKeyPress}
           />
         </YStack>

@@ -13,11 +13,10 @@ import { MessageList } from './MessageList.js';
 const PLACEHOLDER_STYLE = { flexGrow: 1, padding: SPACE.lg };
 
 function useMessages({ id: threadId, lastMessage }) {
-  return useChat(({ histories, outbox }) => {
-    const history = histories[threadId] ?? (lastMessage ? [lastMessage] : []);
-    const isOutgoing = (message) => message.threadId === threadId && !history.some(({ id }) => id === message.id);
-    return [...history, ...outbox.filter(isOutgoing)];
-  });
+  const [loadedHistory, outbox] = useChat((state) => [state.histories[threadId], state.outbox]);
+  const history = loadedHistory ?? (lastMessage ? [lastMessage] : []);
+  const isOutgoing = (message) => message.threadId === threadId && !history.some(({ id }) => id === message.id);
+  return { messages: [...history, ...outbox.filter(isOutgoing)], hasHistory: Boolean(loadedHistory) };
 }
 
 /**
@@ -25,14 +24,14 @@ function useMessages({ id: threadId, lastMessage }) {
  *
  * @param {Pick<Parameters<typeof MessageList>[0], 'side' | 'renderActions'> & {
  *   thread: import('../../../services/chat/createChatStore.js').Thread, emptyState: import('react').ReactNode,
- *   children: import('react').ReactNode }} props
+ *   isLoading: boolean, children: import('react').ReactNode }} props
  * @returns {import('react').ReactNode}
  */
-export function Conversation({ thread, emptyState, children, ...listProps }) {
+export function Conversation({ thread, isLoading, emptyState, children, ...listProps }) {
   const { chat } = useServices();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
-  const messages = useMessages(thread);
+  const { messages, hasHistory } = useMessages(thread);
   const isConnected = useChat(({ connectionStatus }) => connectionStatus === 'connected');
   const isFocused = useIsFocused();
 
@@ -48,6 +47,7 @@ export function Conversation({ thread, emptyState, children, ...listProps }) {
         <MessageList
           threadId={thread.id}
           messages={messages}
+          isHistoryLoading={isLoading && !hasHistory && messages[0].sequence > 1}
           canLoadOlder={isConnected && messages.length > 1 && messages[0].sequence > 1}
           {...listProps}
         />

@@ -28,7 +28,7 @@ export function DeliveryFailure({ message: { id, threadId, text, errorCode } }) 
       <Text role="alert" variant="caption" color="$error">
         {failureText}
       </Text>
-      <XStack flexWrap="wrap">
+      <XStack flexWrap="wrap" justifyContent="flex-end" maxWidth="100%" marginRight={-12}>
         <Button isCompact variant="text" label={t(text ? 'common:edit' : 'common:delete')} onPress={restoreDraft} />
         <Button isCompact variant="text" label={t('common:retry')} onPress={() => chat.retryMessages(threadId)} />
       </XStack>

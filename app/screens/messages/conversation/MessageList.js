@@ -3,12 +3,15 @@ import { useRequestErrorToast } from '../../../hooks/useRequestErrorToast.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useTextStyle } from '../../../theme/FontProvider.js';
 import { useColors } from '../../../theme/useColors.js';
+import { ConversationSkeleton } from './ConversationSkeleton.js';
 import { DeliveryFailure } from './DeliveryFailure.js';
 import { LIST_PROPS } from './listProps.js';
 import { MessageBubble } from './MessageBubble.js';
 import { useMessageText } from './useMessageText.js';
 
 /** @typedef {import('../../../services/chat/createChatStore.js').Message} Message */
+
+const LOADING_LIST_PROPS = { ...LIST_PROPS, ListFooterComponent: ConversationSkeleton };
 
 const renderBubble = ({ message: { metadata } }) => <MessageBubble message={metadata.message} isOwn={metadata.isOwn} />;
 const renderNothing = () => null;
@@ -31,11 +34,12 @@ function useChatTheme() {
  * @param {string} props.threadId
  * @param {'user' | 'staff'} props.side Whose messages go on the right.
  * @param {(Message | import('../../../services/chat/createChatStore.js').OutgoingMessage)[]} props.messages Oldest first.
+ * @param {boolean} props.isHistoryLoading Shows a skeleton above `messages`.
  * @param {boolean} props.canLoadOlder
  * @param {(message: Message) => import('react').ReactNode} [props.renderActions]
  * @returns {import('react').ReactNode}
  */
-export function MessageList({ threadId, side, messages, canLoadOlder, renderActions }) {
+export function MessageList({ threadId, side, messages, isHistoryLoading, canLoadOlder, renderActions }) {
   const { chat } = useServices();
   const { formatDateTime } = useMessageText();
   const showErrorToast = useRequestErrorToast();
@@ -60,7 +64,7 @@ export function MessageList({ threadId, side, messages, canLoadOlder, renderActi
       user={{ id: side }}
       messages={messages.map(createListItem).reverse()}
       theme={useChatTheme()}
-      flatListProps={LIST_PROPS}
+      flatListProps={isHistoryLoading ? LOADING_LIST_PROPS : LIST_PROPS}
       customDateHeaderText={formatDateTime}
       customBottomComponent={renderNothing}
       renderBubble={renderBubble}

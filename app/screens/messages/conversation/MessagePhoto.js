@@ -38,7 +38,19 @@ export function MessagePhoto({ message: { threadId, photoKey, sequence } }) {
   });
 
   if (isError) {
-    return <Button isCompact variant="text" icon="refresh-cw" label={t('photo.reload')} onPress={() => refetch()} />;
+    return (
+      <Button
+        isCompact
+        variant="text"
+        icon="refresh-cw"
+        label={t('photo.reload')}
+        flexDirection="column"
+        width={THUMBNAIL_SIZE.width}
+        minHeight={THUMBNAIL_SIZE.height}
+        backgroundColor="$background"
+        onPress={() => refetch()}
+      />
+    );
   }
   if (!uri) {
     return <Skeleton {...THUMBNAIL_SIZE} />;

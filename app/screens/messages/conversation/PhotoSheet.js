@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image, useWindowDimensions } from 'react-native';
-import { BottomSheet, Skeleton } from '../../../components/index.js';
+import { BottomSheet, Skeleton, YStack } from '../../../components/index.js';
 import { ZoomablePhoto } from '../../capture/stage/ZoomablePhoto.js';
 
 const WINDOW_HEIGHT_RATIO = 0.6;
+const MIN_WIDTH = 360;
 
 function measureImage(uri) {
   return new Promise((resolve, reject) => Image.getSize(uri, (width, height) => resolve({ width, height }), reject));
@@ -25,7 +26,17 @@ export function PhotoSheet({ uri, ...sheetProps }) {
   });
   return (
     <BottomSheet isOpen {...sheetProps}>
-      {imageSize ? <ZoomablePhoto uri={uri} imageSize={imageSize} height={height} /> : <Skeleton height={height} />}
+      {imageSize ? (
+        <YStack
+          alignSelf="center"
+          width="100%"
+          maxWidth={Math.max((height * imageSize.width) / imageSize.height, MIN_WIDTH)}
+        >
+          <ZoomablePhoto uri={uri} imageSize={imageSize} height={height} />
+        </YStack>
+      ) : (
+        <Skeleton height={height} />
+      )}
     </BottomSheet>
   );
 }

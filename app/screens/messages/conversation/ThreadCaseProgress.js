@@ -3,6 +3,7 @@ import { getProcedure } from '@sorotta/domain/procedures/index.js';
 import { CaseStateSteps, isCaseFiledAlone } from '../../../components/cases/CaseStateSteps.js';
 import { Icon, Text, Touchable, XStack, YStack } from '../../../components/index.js';
 import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
+import { MAX_BAR_FONT_SCALE } from './ComposerNotice.js';
 
 export const CASE_BAR_PROPS = {
   paddingHorizontal: '$lg',
@@ -25,7 +26,7 @@ export function ThreadCaseProgress({ caseProgress, applicantName, ...pressProps 
   return (
     <Container testID="thread-case-progress" gap="$sm" {...CASE_BAR_PROPS} {...pressProps}>
       <XStack alignItems="center" gap="$sm">
-        <Text variant="label" flex={1} numberOfLines={1}>
+        <Text variant="label" flex={1} numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {[localize(getProcedure(caseProgress.procedureCode).title), applicantName].filter(Boolean).join(' · ')}
         </Text>
         {pressProps.onPress && <Icon name="chevron-right" size={18} color="$secondaryText" />}

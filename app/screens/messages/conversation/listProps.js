@@ -69,5 +69,7 @@ export const LIST_PROPS = {
   CellRendererComponent: MessageCell,
   renderScrollComponent: (scrollProps) => <MessageScrollView {...scrollProps} />,
   contentContainerStyle: { flexGrow: 1 },
+  // The chat view re-renders every mounted bubble on each change, and the default mounts 21 viewports of them.
+  windowSize: 5,
   keyboardShouldPersistTaps: 'handled',
 };

@@ -1,18 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, ErrorState, SkeletonList, YStack } from '../../../components/index.js';
+import { Banner, EmptyState } from '../../../components/index.js';
 import { useChat } from '../../../hooks/useChat.js';
 import { useServices } from '../../../hooks/useServices.js';
+import { LoadFailure } from '../LoadFailure.js';
+import { ConversationSkeleton } from './ConversationSkeleton.js';
 
 function ThreadPlaceholder({ query: { isFetching, error, refetch } }) {
   const { t } = useTranslation('messages');
   if (isFetching) {
-    return <SkeletonList rowCount={3} />;
+    return <ConversationSkeleton />;
   }
   return error && error.status !== 404 ? (
-    <ErrorState onRetry={refetch} />
+    <LoadFailure title={t('loadFailed.title')} onRetry={refetch} />
   ) : (
-    <EmptyState illustration="messages" title={t('unavailable')} />
+    <EmptyState illustration="messages" title={t('unavailable')} message={t('unavailableMessage')} />
   );
 }
 
@@ -20,7 +22,7 @@ function ThreadPlaceholder({ query: { isFetching, error, refetch } }) {
  * Loads a thread and the messages that the device lacks.
  *
  * @param {string} threadId
- * @returns {{ thread: import('../../../services/chat/createChatStore.js').Thread | undefined,
+ * @returns {{ thread: import('../../../services/chat/createChatStore.js').Thread | undefined, isLoading: boolean,
  *   placeholder: import('react').ReactNode, failureNotice: import('react').ReactNode }} `placeholder` replaces a missing
  *   thread. `failureNotice` goes above a thread whose messages did not load.
  */
@@ -34,11 +36,7 @@ export function useLoadedThread(threadId) {
     queryKey: ['thread', threadId, thread?.consentAt],
     queryFn: () => chat.loadThread(threadId).then(() => threadId),
   });
-  const placeholder = (
-    <YStack flex={1} padding="$lg">
-      <ThreadPlaceholder query={query} />
-    </YStack>
-  );
+  const placeholder = <ThreadPlaceholder query={query} />;
   const failureNotice = isConnected && query.isError && (
     <Banner
       tone="warning"
@@ -48,5 +46,5 @@ export function useLoadedThread(threadId) {
       onPress={() => query.refetch()}
     />
   );
-  return { thread, placeholder, failureNotice };
+  return { thread, placeholder, failureNotice, isLoading: query.isFetching };
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Banner, BottomSheet, Button } from '../../../components/index.js';
+import { Banner, BottomSheet, Button, InlineError } from '../../../components/index.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { ConsentTerms } from './ConsentTerms.js';
 
@@ -24,18 +24,18 @@ export function ConsentSheet({ office, onClose, onConsent }) {
   return (
     <BottomSheet
       isOpen
-      title={t('consent.title', { office: office.name })}
+      title={t('consent.title')}
+      subtitle={office.name}
       footer={
-        <Button testID="grant-consent" label={t('consent.agree')} isLoading={isPending} onPress={() => mutate()} />
+        <>
+          {isError && <InlineError message={t('loadFailed.message')} />}
+          <Button testID="grant-consent" label={t('consent.agree')} isLoading={isPending} onPress={() => mutate()} />
+        </>
       }
       onClose={onClose}
     >
       <ConsentTerms />
-      {isError ? (
-        <Banner tone="error" message={t('common:error.message')} />
-      ) : (
-        <Banner message={t('office.emptyMessage')} />
-      )}
+      <Banner message={t('consent.freeMessages')} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, Text, XStack, YStack } from '../../../components/index.js';
+import { useLayout } from '../../../theme/useLayout.js';
 
 /**
  * What an office sees after consent. `caseText` describes the case that it receives, if any.
@@ -9,6 +10,7 @@ import { Icon, Text, XStack, YStack } from '../../../components/index.js';
  */
 export function ConsentTerms({ caseText }) {
   const { t } = useTranslation('messages');
+  const { isLargeText } = useLayout();
   const terms = [
     { icon: 'eye', text: t('consent.identity') },
     caseText ? { icon: 'files', text: caseText } : { icon: 'eye-off', text: t('consent.noCase') },
@@ -18,7 +20,7 @@ export function ConsentTerms({ caseText }) {
     <YStack gap="$md">
       {terms.map(({ icon, text }) => (
         <XStack key={icon} gap="$md">
-          <Icon name={icon} color="$secondaryText" />
+          {!isLargeText && <Icon name={icon} color="$secondaryText" />}
           <Text variant="secondary" color="$color" flex={1}>
             {text}
           </Text>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, SkeletonList } from '../../../components/index.js';
+import { EmptyState, SkeletonList } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
+import { LoadFailure } from '../LoadFailure.js';
 
 /**
  * The offline, loading, error or empty state of the list of offices.
@@ -11,13 +12,13 @@ import { useIsOnline } from '../../../hooks/useIsOnline.js';
 export function OfficesPlaceholder({ query: { isPending, isError, refetch } }) {
   const { t } = useTranslation('messages');
   if (!useIsOnline()) {
-    return <EmptyState illustration="offline" title={t('offlineTitle')} />;
+    return <EmptyState illustration="offline" title={t('offlineTitle')} message={t('offices.offline')} />;
   }
   if (isPending) {
     return <SkeletonList rowCount={3} />;
   }
   return isError ? (
-    <ErrorState onRetry={refetch} />
+    <LoadFailure title={t('offices.failed')} onRetry={refetch} />
   ) : (
     <EmptyState title={t('offices.emptyTitle')} message={t('offices.emptyMessage')} />
   );

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice, Screen, Section, Text } from '../../../components/index.js';
+import { Grid, OfflineNotice, Screen, Section, Text } from '../../../components/index.js';
 import { useOffices, useThreads } from '../../../hooks/useChat.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
+import { useLayout } from '../../../theme/useLayout.js';
 import { ConsentSheet } from './ConsentSheet.js';
+import { EngagementSteps } from './EngagementSteps.js';
 import { OfficeCard } from './OfficeCard.js';
 import { OfficesPlaceholder } from './OfficesPlaceholder.js';
 
@@ -21,6 +23,7 @@ const SECTIONS = [
 export function OfficesScreen({ navigation }) {
   const { t } = useTranslation('messages');
   const isOnline = useIsOnline();
+  const { isWide } = useLayout();
   const threads = useThreads();
   const officesQuery = useOffices();
   const offices = officesQuery.data ?? [];
@@ -42,9 +45,11 @@ export function OfficesScreen({ navigation }) {
     return (
       sectionOffices.length > 0 && (
         <Section key={key} title={t(`offices.${key}`)}>
-          {sectionOffices.map((office) => (
-            <OfficeCard key={office.id} office={office} onPress={() => selectOffice(office)} />
-          ))}
+          <Grid columnCount={isWide ? 2 : 1}>
+            {sectionOffices.map((office) => (
+              <OfficeCard key={office.id} office={office} flexGrow={1} onPress={() => selectOffice(office)} />
+            ))}
+          </Grid>
         </Section>
       )
     );
@@ -52,9 +57,16 @@ export function OfficesScreen({ navigation }) {
 
   return (
     <Screen testID="offices-screen" title={t('offices.title')} onRefresh={officesQuery.refetch}>
-      {!isOnline && <OfflineNotice message={t('offline')} />}
-      <Text color="$secondaryText">{t('offices.introduction')}</Text>
-      {offices.length > 0 ? SECTIONS.map(renderSection) : <OfficesPlaceholder query={officesQuery} />}
+      {offices.length > 0 ? (
+        <>
+          {!isOnline && <OfflineNotice message={t('offline')} />}
+          <EngagementSteps />
+          {SECTIONS.map(renderSection)}
+          <Text variant="caption">{t('offices.priceNote')}</Text>
+        </>
+      ) : (
+        <OfficesPlaceholder query={officesQuery} />
+      )}
       {consentOffice && (
         <ConsentSheet office={consentOffice} onConsent={openThread} onClose={() => setConsentOffice(null)} />
       )}

@@ -19,7 +19,7 @@ import { ThreadMenu } from './ThreadMenu.js';
 export function ApplicantThread({ threadId }) {
   const { t } = useTranslation('messages');
   const { getFreeCountText } = useThreadText();
-  const { thread, placeholder, failureNotice } = useLoadedThread(threadId);
+  const { thread, placeholder, failureNotice, isLoading } = useLoadedThread(threadId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!thread) {
     return placeholder;
@@ -30,6 +30,7 @@ export function ApplicantThread({ threadId }) {
       {failureNotice}
       <Conversation
         thread={thread}
+        isLoading={isLoading}
         side="user"
         emptyState={<ThreadIntroduction thread={thread} />}
         renderActions={(message) => renderMessageActions(thread, message)}

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/index.js';
+import { Text, Touchable } from '../../../components/index.js';
 import { getShortName } from '../../../components/members/memberText.js';
 import { useCase, useCases } from '../../../hooks/useCases.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useResolvedCase } from '../../../hooks/useResolvedCase.js';
+import { MAX_BAR_FONT_SCALE } from '../conversation/ComposerNotice.js';
 import { CASE_BAR_PROPS, ThreadCaseProgress } from '../conversation/ThreadCaseProgress.js';
 import { RegisterCaseSheet } from './RegisterCaseSheet.js';
 
@@ -50,13 +51,20 @@ export function LinkedCase({ thread }) {
     <>
       {caseId && <CaseProgressLink caseId={caseId} />}
       {!caseId && isOnline && !thread.lockReason && (
-        <ListRow
+        <Touchable
           {...CASE_BAR_PROPS}
-          titleVariant="secondary"
-          title={t('register.none')}
-          actionLabel={t('register.add')}
+          flexDirection="row"
+          alignItems="center"
+          gap="$md"
           onPress={() => setIsSheetOpen(true)}
-        />
+        >
+          <Text variant="secondary" flex={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t('register.none')}
+          </Text>
+          <Text variant="label" color="$primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t('register.add')}
+          </Text>
+        </Touchable>
       )}
       {isSheetOpen && <RegisterCaseSheet thread={thread} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/index.js';
+import { ComposerNotice } from '../conversation/ComposerNotice.js';
 import { ConsentSheet } from '../offices/ConsentSheet.js';
 import { useOpenRoute } from './useOpenRoute.js';
 import { useQuoteAcceptance } from './useQuoteAcceptance.js';
@@ -35,7 +35,7 @@ export function LockNotice({ thread }) {
   };
   return (
     <>
-      <Banner
+      <ComposerNotice
         testID="lock-notice"
         title={t(`locks.${lockReason}.title`)}
         message={t(`locks.${lockReason}.message`)}

@@ -26,6 +26,7 @@ function AnswerActions({ thread, message }) {
               testID="screen-link"
               isCompact
               variant="secondary"
+              borderColor="$primary"
               icon="arrow-right"
               label={t([`ai.links.${routeName}`, 'ai.links.other'])}
               onPress={() => openRoute(routeName, screenLink.params ?? {})}
@@ -97,6 +98,7 @@ function AddDocumentButton({ caseId, docCode }) {
       testID="add-requested-document"
       isCompact
       variant="secondary"
+      borderColor="$primary"
       icon="camera"
       label={label}
       onPress={openCapture}

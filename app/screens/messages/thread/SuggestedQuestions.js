@@ -1,6 +1,9 @@
-import { Icon, Text, Touchable } from '../../../components/index.js';
+import { Icon, ListCard, Text, Touchable } from '../../../components/index.js';
 import { useChat } from '../../../hooks/useChat.js';
 import { useServices } from '../../../hooks/useServices.js';
+
+// The chat view's limit for a bubble.
+const MAX_WIDTH = 440;
 
 /**
  * Questions that the user can put to the assistant with one tap.
@@ -14,29 +17,27 @@ export function SuggestedQuestions({ thread, questions }) {
     ({ connectionStatus, outbox }) =>
       connectionStatus === 'connected' && !outbox.some(({ threadId }) => threadId === thread.id),
   );
-  if (!isIdle || thread.lockReason) {
+  if (!isIdle || thread.lockReason || questions.length === 0) {
     return null;
   }
-  return questions.map((text) => (
-    <Touchable
-      key={text}
-      testID="suggested-question"
-      flexDirection="row"
-      alignItems="center"
-      gap="$sm"
-      maxWidth="100%"
-      paddingHorizontal="$md"
-      paddingVertical="$sm"
-      borderRadius="$input"
-      borderWidth={1}
-      borderColor="$inputBorder"
-      backgroundColor="$card"
-      onPress={() => chat.sendMessage(thread.id, { text })}
-    >
-      <Icon name="circle-help" size={18} color="$primary" />
-      <Text variant="secondary" color="$color">
-        {text}
-      </Text>
-    </Touchable>
-  ));
+  return (
+    <ListCard width="100%" maxWidth={MAX_WIDTH} paddingHorizontal={14} paddingVertical={2}>
+      {questions.map((text) => (
+        <Touchable
+          key={text}
+          testID="suggested-question"
+          flexDirection="row"
+          alignItems="center"
+          gap="$sm"
+          paddingVertical={10}
+          onPress={() => chat.sendMessage(thread.id, { text })}
+        >
+          <Text variant="secondary" color="$color" flex={1}>
+            {text}
+          </Text>
+          <Icon name="arrow-up" size={18} color="$primary" />
+        </Touchable>
+      ))}
+    </ListCard>
+  );
 }

@@ -26,13 +26,13 @@ export function ThreadMenu({ thread, onClose }) {
   const lockTitle = lockReason && t(`locks.${lockReason}.title`);
   const hasNoAccess = lockReason === 'consent_required' || lockReason === 'plan_required';
 
-  const renderStepRow = (nextStep, icon, disabledReason) => (
+  const renderStepRow = (nextStep, tileProps, disabledReason) => (
     <ListRow
       testID={`menu-${nextStep}`}
       title={t(`menu.${nextStep}`)}
       {...(disabledReason
         ? { icon: 'lock', tone: 'neutral', titleColor: '$secondaryText', subtitle: disabledReason }
-        : { icon, subtitle: t(`menu.${nextStep}Hint`), onPress: () => setStep(nextStep) })}
+        : { ...tileProps, subtitle: t(`menu.${nextStep}Hint`), onPress: () => setStep(nextStep) })}
     />
   );
 
@@ -44,9 +44,19 @@ export function ThreadMenu({ thread, onClose }) {
   return (
     <BottomSheet isOpen title={t('menu.title')} onClose={onClose}>
       <YStack>
-        {renderStepRow('photo', 'camera', allowsPhotos ? lockTitle : t('menu.photoAfterQuote'))}
-        {renderStepRow('register', 'files', hasNoAccess && lockTitle)}
-        <ListRow icon="scale" title={t('offices.title')} subtitle={t('offices.summary')} onPress={openOffices} />
+        {renderStepRow(
+          'photo',
+          { icon: 'camera', tone: 'warning' },
+          allowsPhotos ? lockTitle : t('menu.photoAfterQuote'),
+        )}
+        {renderStepRow('register', { icon: 'files', tone: 'primary' }, hasNoAccess && lockTitle)}
+        <ListRow
+          icon="scale"
+          tone="info"
+          title={t('offices.title')}
+          subtitle={t('offices.summary')}
+          onPress={openOffices}
+        />
       </YStack>
     </BottomSheet>
   );

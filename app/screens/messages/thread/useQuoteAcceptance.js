@@ -10,13 +10,15 @@ import { useServices } from '../../../hooks/useServices.js';
  * @returns {{ canAccept: boolean, isAccepting: boolean, confirmQuote(): Promise<void> }} `confirmQuote` asks the user,
  *   and then accepts the thread's open quote.
  */
-export function useQuoteAcceptance({ id: threadId, openQuoteId, office }) {
+export function useQuoteAcceptance({ id: threadId, openQuoteId, office, lastMessage }) {
   const { t, i18n } = useTranslation('messages');
   const { chat, platform } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
   const isConnected = useChat(({ connectionStatus }) => connectionStatus === 'connected');
-  const quote = useChat(({ histories }) => histories[threadId]?.find(({ id }) => id === openQuoteId));
+  const quote = useChat(({ histories }) =>
+    (histories[threadId] ?? [lastMessage]).findLast((message) => message?.id === openQuoteId),
+  );
   const { mutate, isPending } = useMutation({
     mutationFn: (quoteId) => chat.acceptQuote(threadId, quoteId),
     onSuccess: () => platform.haptics.playSuccess(),
