@@ -3,18 +3,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions } from 'react-native';
 import logoImage from '../../../assets/images/logo.png';
-import { Button, EmptyState, IconButton, Text, XStack, YStack } from '../../components/index.js';
+import { Banner, Button, EmptyState, IconButton, Text, XStack, YStack } from '../../components/index.js';
+import { UnreadBadge } from '../../components/UnreadBadge.js';
+import { useChat } from '../../hooks/useChat.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLayout } from '../../theme/useLayout.js';
 import { SharedCasePane } from './case/SharedCasePane.js';
-import { Inbox } from './Inbox.js';
+import { Inbox } from './inbox/Inbox.js';
 import { LanguageButton } from './LanguageButton.js';
 import { StaffThread } from './StaffThread.js';
 import { Tabs } from './Tabs.js';
 import { useStaff } from './useConsoleQueries.js';
 
-const INBOX_WIDTH = 368;
-const THREAD_WIDTH = 400;
+const INBOX_WIDTH = 384;
+const THREAD_COLUMN_PROPS = { width: 400, borderLeftWidth: 1, borderColor: '$divider' };
 const THREE_COLUMN_MIN_WIDTH = 1240;
 
 function ConsoleHeader({ onBack }) {
@@ -43,34 +46,40 @@ function Workspace({ caseId, threadId, onOpenCase }) {
   const { t } = useTranslation('console');
   const hasThreeColumns = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH;
   const [paneName, setPaneName] = useState('case');
-  const panes = {
-    case: <SharedCasePane caseId={caseId} />,
-    thread: <StaffThread threadId={threadId} openCaseId={caseId} onOpenCase={onOpenCase} />,
-  };
+  const unreadCount = useChat(({ threads }) => threads[threadId]?.unreadCount ?? 0);
+  const thread = <StaffThread threadId={threadId} openCaseId={caseId} onOpenCase={onOpenCase} />;
   if (!caseId) {
-    return panes.thread;
+    return thread;
   }
-  if (hasThreeColumns) {
-    return (
-      <XStack flex={1}>
-        <YStack flex={1}>{panes.case}</YStack>
-        <YStack width={THREAD_WIDTH} borderLeftWidth={1} borderColor="$divider">
-          {panes.thread}
-        </YStack>
-      </XStack>
-    );
-  }
+  const isVisible = (name) => hasThreeColumns || name === paneName;
+
+  // Both layouts share one tree, and the focused pane is the selected one, so a resize discards no open sheet.
+  // A hidden thread is unmounted, because a mounted one marks its messages read.
   return (
     <>
-      <Tabs
-        testIdPrefix="pane-tab"
-        tabs={Object.keys(panes).map((name) => ({ name, label: t(`panes.${name}`) }))}
-        selectedName={paneName}
-        minHeight={61}
-        backgroundColor="$card"
-        onSelect={setPaneName}
-      />
-      {panes[paneName]}
+      {!hasThreeColumns && (
+        <Tabs
+          testIdPrefix="pane-tab"
+          tabs={[
+            { name: 'case', label: t('panes.case') },
+            { name: 'thread', label: t('panes.thread'), badge: <UnreadBadge count={unreadCount} /> },
+          ]}
+          selectedName={paneName}
+          minHeight={61}
+          backgroundColor="$card"
+          onSelect={setPaneName}
+        />
+      )}
+      <XStack flex={1}>
+        <YStack flex={1} display={isVisible('case') ? 'flex' : 'none'} onFocus={() => setPaneName('case')}>
+          <SharedCasePane caseId={caseId} />
+        </YStack>
+        {isVisible('thread') && (
+          <YStack {...(hasThreeColumns ? THREAD_COLUMN_PROPS : { flex: 1 })} onFocus={() => setPaneName('thread')}>
+            {thread}
+          </YStack>
+        )}
+      </XStack>
     </>
   );
 }
@@ -83,10 +92,12 @@ function Workspace({ caseId, threadId, onOpenCase }) {
 export function ConsoleScreen() {
   const { t } = useTranslation('console');
   const { isWide } = useLayout();
+  const isOnline = useIsOnline();
   const [selection, setSelection] = useState(null);
   return (
     <YStack testID="console-screen" flex={1} backgroundColor="$background">
       <ConsoleHeader onBack={!isWide && selection && (() => setSelection(null))} />
+      {!isOnline && <Banner role="alert" tone="warning" icon="wifi-off" borderRadius={0} message={t('offline')} />}
       <XStack flex={1}>
         {(isWide || !selection) && (
           <YStack width={isWide ? INBOX_WIDTH : '100%'} borderRightWidth={1} borderColor="$divider">

@@ -1,19 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView } from 'react-native';
+import { Image } from 'react-native';
 import iconImage from '../../../assets/images/icon.png';
-import { Banner, Button, Card, OfflineNotice, Text, TextField, XStack, YStack } from '../../components/index.js';
+import { Banner, Button, OfflineNotice, Text, TextField, XStack, YStack } from '../../components/index.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
-import { RADIUS, SPACE } from '../../theme/tokens.js';
-import { useColors } from '../../theme/useColors.js';
+import { RADIUS } from '../../theme/tokens.js';
 import { useSignInErrorText } from '../sign-in/useSignInErrorText.js';
 import { LanguageButton } from './LanguageButton.js';
-
-const CONTENT_STYLE = { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg };
+import { SignInBackdrop } from './SignInBackdrop.js';
 
 /**
  * @param {import('../../navigation/routes.js').ScreenProps} props
@@ -23,7 +20,6 @@ export function StaffSignInScreen({ navigation }) {
   const { t } = useTranslation('sign-in');
   const { auth } = useServices();
   const { signOutReason } = useSession();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const [email, setEmail] = useState('');
   const codeRequest = useMutation({
@@ -35,39 +31,30 @@ export function StaffSignInScreen({ navigation }) {
   const submitEmail = () => canSubmit && !codeRequest.isPending && codeRequest.mutate();
 
   return (
-    <LinearGradient colors={[colors.headerStart, colors.headerEnd]} style={{ flex: 1 }}>
-      <ScrollView contentContainerStyle={CONTENT_STYLE}>
-        <Card width="100%" maxWidth={440} gap="$xl" padding="$xxl" borderRadius="$sheet">
-          <XStack alignItems="center" justifyContent="space-between">
-            <Image aria-hidden source={iconImage} style={{ width: 56, height: 56, borderRadius: RADIUS.large }} />
-            <LanguageButton />
-          </XStack>
-          <YStack gap="$xs">
-            <Text variant="display" role="heading" aria-level={1}>
-              {t('console:title')}
-            </Text>
-            <Text color="$secondaryText">{t('console:signInDescription')}</Text>
-          </YStack>
-          {!isOnline && <OfflineNotice message={t('offline')} />}
-          {signOutReason && <Banner message={t('console:sessionEnded')} />}
-          <TextField
-            label={t('recipient.email')}
-            inputMode="email"
-            autoComplete="email"
-            autoFocus
-            value={email}
-            error={errorText}
-            onChangeText={setEmail}
-            onSubmitEditing={submitEmail}
-          />
-          <Button
-            label={t('sendCode')}
-            isDisabled={!canSubmit}
-            isLoading={codeRequest.isPending}
-            onPress={submitEmail}
-          />
-        </Card>
-      </ScrollView>
-    </LinearGradient>
+    <SignInBackdrop gap="$xl" padding="$xxl">
+      <XStack alignItems="center" justifyContent="space-between">
+        <Image aria-hidden source={iconImage} style={{ width: 56, height: 56, borderRadius: RADIUS.large }} />
+        <LanguageButton />
+      </XStack>
+      <YStack gap="$xs">
+        <Text variant="display" role="heading" aria-level={1}>
+          {t('console:title')}
+        </Text>
+        <Text color="$secondaryText">{t('console:signInDescription')}</Text>
+      </YStack>
+      {!isOnline && <OfflineNotice message={t('offline')} />}
+      {signOutReason && <Banner message={t('console:sessionEnded')} />}
+      <TextField
+        label={t('recipient.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoFocus
+        value={email}
+        error={errorText}
+        onChangeText={setEmail}
+        onSubmitEditing={submitEmail}
+      />
+      <Button label={t('sendCode')} isDisabled={!canSubmit} isLoading={codeRequest.isPending} onPress={submitEmail} />
+    </SignInBackdrop>
   );
 }

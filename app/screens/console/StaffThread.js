@@ -2,7 +2,6 @@ import { formatAmount } from '@sorotta/domain/fields/formatValue.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../components/index.js';
-import { LANGUAGE_NAMES } from '../../i18n/languages.js';
 import { Composer } from '../messages/conversation/Composer.js';
 import { Conversation } from '../messages/conversation/Conversation.js';
 import { ThreadCaseProgress } from '../messages/conversation/ThreadCaseProgress.js';
@@ -66,7 +65,7 @@ function getQuoteStatusKey({ hasAcceptedQuote, openQuoteId, freeLeft }) {
  */
 export function StaffThread({ threadId, openCaseId, onOpenCase }) {
   const { t } = useTranslation('console');
-  const { thread, placeholder, failureNotice } = useLoadedThread(threadId);
+  const { thread, placeholder, failureNotice, isLoading } = useLoadedThread(threadId);
   if (!thread) {
     return placeholder;
   }
@@ -75,7 +74,7 @@ export function StaffThread({ threadId, openCaseId, onOpenCase }) {
     <>
       <PaneHeader
         title={client.name ?? t('thread.unnamedClient')}
-        subtitle={t('thread.language', { language: LANGUAGE_NAMES[client.language] })}
+        subtitle={t('thread.language', { language: t(`messages:languages.names.${client.language}`) })}
       >
         {office && <QuoteButton thread={thread} />}
       </PaneHeader>
@@ -85,8 +84,11 @@ export function StaffThread({ threadId, openCaseId, onOpenCase }) {
       {failureNotice}
       <Conversation
         thread={thread}
+        isLoading={isLoading}
         side="staff"
-        emptyState={<EmptyState illustration="messages" title={t('messages:office.summary')} />}
+        emptyState={
+          <EmptyState illustration="messages" title={t('messages:office.summary')} message={t('thread.empty')} />
+        }
       >
         <Composer
           threadId={threadId}

@@ -1,15 +1,14 @@
 import { Text, Touchable, XStack } from '../../components/index.js';
-import { UnreadBadge } from '../../components/UnreadBadge.js';
 
 /**
- * @param {import('@tamagui/core').ViewProps & { tabs: { name: string, label: string, unreadCount?: number }[],
- *   selectedName: string, testIdPrefix: string, onSelect: (name: string) => void }} props
+ * @param {import('@tamagui/core').ViewProps & { tabs: { name: string, label: string,
+ *   badge?: import('react').ReactNode }[], selectedName: string, testIdPrefix: string, onSelect: (name: string) => void }} props
  * @returns {import('react').ReactNode}
  */
 export function Tabs({ tabs, selectedName, testIdPrefix, onSelect, ...props }) {
   return (
     <XStack role="tablist" borderBottomWidth={1} borderColor="$divider" {...props}>
-      {tabs.map(({ name, label, unreadCount = 0 }) => (
+      {tabs.map(({ name, label, badge }) => (
         <Touchable
           key={name}
           testID={`${testIdPrefix}-${name}`}
@@ -29,7 +28,7 @@ export function Tabs({ tabs, selectedName, testIdPrefix, onSelect, ...props }) {
           <Text variant="strong" color={name === selectedName ? '$primary' : '$secondaryText'}>
             {label}
           </Text>
-          <UnreadBadge count={unreadCount} />
+          {badge}
         </Touchable>
       ))}
     </XStack>

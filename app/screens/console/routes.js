@@ -2,5 +2,5 @@ export const routes = [{ name: 'Console', getComponent: () => require('./Console
 
 export const signInRoutes = [
   { name: 'SignIn', getComponent: () => require('./StaffSignInScreen.js').StaffSignInScreen },
-  { name: 'SignInCode', getComponent: () => require('../sign-in/SignInCodeScreen.js').SignInCodeScreen },
+  { name: 'SignInCode', getComponent: () => require('./StaffCodeScreen.js').StaffCodeScreen },
 ];

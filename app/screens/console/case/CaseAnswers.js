@@ -1,7 +1,7 @@
-import { getDisplayValue } from '@sorotta/domain/fields/formatValue.js';
 import { useTranslation } from 'react-i18next';
 import { Chip, ListCard, Section, Text, XStack } from '../../../components/index.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
+import { useAnswerText } from '../../send/useAnswerText.js';
 
 function listAnswers(items, language) {
   const answers = items.flatMap((item) =>
@@ -23,6 +23,7 @@ function listAnswers(items, language) {
 export function CaseAnswers({ sharedCase: { submissions }, resolvedCase: { sections, documentSlots } }) {
   const { t } = useTranslation('console');
   const language = useLanguage();
+  const formatAnswer = useAnswerText();
   const correctedKeys = submissions.flatMap(({ changedAnswers }) => changedAnswers.map(({ fieldKey }) => fieldKey));
   const answerGroups = [
     ...sections.map(({ section, items }) => ({ title: section.title, answers: listAnswers(items, language) })),
@@ -46,8 +47,7 @@ export function CaseAnswers({ sharedCase: { submissions }, resolvedCase: { secti
                 {[rowLabel, resolvedField.field.label[language]].filter(Boolean).join(' · ')}
               </Text>
               <Text selectable flex={1}>
-                {getDisplayValue(resolvedField, language)}
-                {resolvedField.field.type === 'yen' && ` ${t('fields:yen')}`}
+                {formatAnswer(resolvedField)}
               </Text>
               {correctedKeys.includes(resolvedField.fieldKey) && <Chip tone="warning" label={t('corrected')} />}
             </XStack>

@@ -1,30 +1,50 @@
-import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import { describeFinding } from '@sorotta/domain/check/describeFinding.js';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ListCard, ListRow } from '../../../components/index.js';
+import { Banner, Card, Grid, Icon, ListCard, ListRow, Section, Text, XStack } from '../../../components/index.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
 
 /**
- * The basic check's findings. A warning does not block a send, so staff are the last who can act on it.
+ * The basic check's findings and passed rules. A warning does not block a send, so staff are the last who can act on it.
  *
- * @param {Pick<import('./SharedCasePane.js').SharedCaseProps, 'resolvedCase'>} props
+ * @param {Pick<import('./SharedCasePane.js').SharedCaseProps, 'resolvedCase'> & {
+ *   checkResult: import('@sorotta/domain/check/types.js').CheckResult }} props
  * @returns {import('react').ReactNode}
  */
-export function CaseFindings({ resolvedCase }) {
+export function CaseFindings({ resolvedCase, checkResult: { errors, warnings, passedRules } }) {
   const { t } = useTranslation('console');
   const language = useLanguage();
-  const { errors, warnings } = useMemo(() => checkCase(resolvedCase), [resolvedCase]);
   const findings = [...errors, ...warnings];
-  if (findings.length === 0) {
-    return <Banner tone="primary" message={t('noFindings')} />;
+
+  function renderFinding(finding, index) {
+    const { title, reason } = describeFinding(finding, resolvedCase, language);
+    return <ListRow key={index} icon="triangle-alert" tone={finding.severity} title={title} subtitle={reason} />;
   }
+
   return (
-    <ListCard testID="case-findings">
-      {findings.map((finding, index) => {
-        const { title, reason } = describeFinding(finding, resolvedCase, language);
-        return <ListRow key={index} icon="triangle-alert" tone={finding.severity} title={title} subtitle={reason} />;
-      })}
-    </ListCard>
+    <>
+      {findings.length > 0 ? (
+        <Section title={t('review:findings.otherCount', { count: findings.length })}>
+          <ListCard testID="case-findings">{findings.map(renderFinding)}</ListCard>
+        </Section>
+      ) : (
+        <Banner tone="primary" title={t('noFindings')} />
+      )}
+      {passedRules.length > 0 && (
+        <Section title={t('review:passed.title', { count: passedRules.length })} description={t('clientWording')}>
+          <Card>
+            <Grid>
+              {passedRules.map(({ code, title }) => (
+                <XStack key={code} gap="$sm">
+                  <Icon name="circle-check" color="$primary" />
+                  <Text variant="secondary" color="$color" flex={1}>
+                    {title[language]}
+                  </Text>
+                </XStack>
+              ))}
+            </Grid>
+          </Card>
+        </Section>
+      )}
+    </>
   );
 }

@@ -1,15 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, IconButton, SkeletonList, YStack } from '../../../components/index.js';
+import { IconButton, Skeleton, YStack } from '../../../components/index.js';
 import { Overlay } from '../../../components/overlay/Overlay.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { EXTENSIONS_BY_MIME } from '../../../services/storage/accountPaths.js';
+import { LoadFailure } from '../../messages/LoadFailure.js';
 import { PaneHeader } from '../../messages/PaneHeader.js';
 
 const FRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0, overflow: 'auto' };
 const FITTED_IMAGE_STYLE = { display: 'block', width: '100%', height: '100%', objectFit: 'scale-down' };
 const ZOOMED_IMAGE_STYLE = { display: 'block', width: '150%' };
+
+function PageSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <YStack role="progressbar" aria-label={t('loading')} flex={1} alignItems="center" justifyContent="center">
+      <Skeleton width={340} height={480} />
+    </YStack>
+  );
+}
 
 // The console runs only in a browser, whose own viewer shows a PDF.
 function FileContent({ bytes, mime, title, isZoomed }) {
@@ -96,7 +106,7 @@ export function FileViewer({ files, index, onIndexChange, onClose }) {
           <IconButton
             icon={isZoomed ? 'zoom-out' : 'zoom-in'}
             label={t('files.zoom')}
-            isDisabled={mime === 'application/pdf'}
+            isDisabled={!bytes || mime === 'application/pdf'}
             onPress={() => setIsZoomed(!isZoomed)}
           />
           <IconButton icon="download" label={t('common:save')} isDisabled={!bytes} onPress={saveFile} />
@@ -104,7 +114,7 @@ export function FileViewer({ files, index, onIndexChange, onClose }) {
         </PaneHeader>
         <YStack flex={1} position="relative" padding={bytes ? 0 : '$xl'}>
           {bytes && <FileContent key={fileId} bytes={bytes} mime={mime} title={title} isZoomed={isZoomed} />}
-          {!bytes && (isError ? <ErrorState onRetry={refetch} /> : <SkeletonList rowCount={4} />)}
+          {!bytes && (isError ? <LoadFailure title={t('files.failed')} onRetry={refetch} /> : <PageSkeleton />)}
         </YStack>
       </YStack>
     </Overlay>

@@ -1,14 +1,16 @@
 import { getFinalState } from '@sorotta/domain/cases/finalState.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
+import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { CaseStateSteps, isCaseFiledAlone } from '../../../components/cases/CaseStateSteps.js';
-import { EmptyState, ErrorState, SkeletonList, Text, YStack } from '../../../components/index.js';
+import { Chip, EmptyState, Skeleton, SkeletonList, Text, YStack } from '../../../components/index.js';
 import { GradientHeader } from '../../../components/ScreenHeader.js';
 import { useLanguage } from '../../../i18n/useLanguage.js';
+import { LoadFailure } from '../../messages/LoadFailure.js';
 import { Tabs } from '../Tabs.js';
 import { useSharedCase } from '../useConsoleQueries.js';
 import { CaseActions } from './CaseActions.js';
@@ -36,6 +38,9 @@ function SharedCaseView({ sharedCase }) {
   const [viewName, setViewName] = useState('files');
   const { caseId, caseInput, applicantName, state } = sharedCase;
   const resolvedCase = useMemo(() => resolveSharedCase(caseId, caseInput), [caseId, caseInput]);
+  const checkResult = useMemo(() => checkCase(resolvedCase), [resolvedCase]);
+  const findingCount = checkResult.errors.length + checkResult.warnings.length;
+  const badges = { check: findingCount > 0 && <Chip tone="warning" alignSelf="center" label={String(findingCount)} /> };
   const { procedure } = resolvedCase;
   const deadline = isCaseEditable(sharedCase) && procedure.getFilingPeriod(resolvedCase).deadline;
   const details = [procedure.title[language], deadline && t('case:fileBy', { date: formatDate(deadline, language) })];
@@ -64,11 +69,29 @@ function SharedCaseView({ sharedCase }) {
         <CaseActions sharedCase={sharedCase} resolvedCase={resolvedCase} />
         <Tabs
           testIdPrefix="view-tab"
-          tabs={Object.keys(VIEWS).map((name) => ({ name, label: t(`views.${name}`) }))}
+          tabs={Object.keys(VIEWS).map((name) => ({ name, label: t(`views.${name}`), badge: badges[name] }))}
           selectedName={viewName}
           onSelect={setViewName}
         />
-        <View sharedCase={sharedCase} resolvedCase={resolvedCase} />
+        <View sharedCase={sharedCase} resolvedCase={resolvedCase} checkResult={checkResult} />
+      </YStack>
+    </ScrollView>
+  );
+}
+
+function SharedCaseSkeleton() {
+  return (
+    <ScrollView>
+      <GradientHeader columnProps={COLUMN_PROPS}>
+        <YStack gap="$md" paddingVertical={20}>
+          <Skeleton width={180} height={22} />
+          <Skeleton width={260} />
+        </YStack>
+        <Skeleton height={5} />
+      </GradientHeader>
+      <YStack {...COLUMN_PROPS} gap="$lg" paddingVertical="$lg">
+        <Skeleton width="60%" height={44} />
+        <SkeletonList rowCount={5} />
       </YStack>
     </ScrollView>
   );
@@ -92,11 +115,7 @@ export function SharedCasePane({ caseId }) {
     );
   }
   if (!sharedCase) {
-    return (
-      <YStack flex={1} padding="$xl">
-        {error ? <ErrorState onRetry={refetch} /> : <SkeletonList rowCount={5} />}
-      </YStack>
-    );
+    return error ? <LoadFailure title={t('caseFailed')} onRetry={refetch} /> : <SharedCaseSkeleton />;
   }
   return <SharedCaseView sharedCase={sharedCase} />;
 }
