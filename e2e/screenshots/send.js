@@ -1,10 +1,19 @@
 import { CASE_WITHOUT_PASSPORT, COMPLETE_CASE, postMilestones, sendSet } from '../support/offices.js';
+import { abortRequests, stallRequests } from '../support/requestFaults.js';
 
 const openSend = ({ navigate, account }) => navigate('Send', { caseId: account.caseId });
 const openCase = ({ navigate, account }) => navigate('Case', { caseId: account.caseId });
 
-async function startSending(device, handleSubmission) {
-  await device.page.route('**/submissions', handleSubmission);
+const refuseRequests = ({ page }, urlPattern) =>
+  page.route(urlPattern, (route) => route.fulfill({ status: 422, json: { error: { code: 'check_failed' } } }));
+
+async function openWithoutOffices(device, injectFault) {
+  await injectFault(device, '**/offices');
+  await openSend(device);
+}
+
+async function startSending(device, injectFault) {
+  await injectFault(device, '**/submissions');
   await openSend(device);
   await device.page.getByTestId('send-consent').click();
   await device.page.getByTestId('send-set').click();
@@ -26,11 +35,22 @@ const preparations = {
     await device.page.getByTestId('send-set').waitFor();
     await device.setOffline(true);
   },
-  sending: (device) => startSending(device, () => {}),
-  interrupted: (device) => startSending(device, (route) => route.abort()),
+  'offices-loading': (device) => openWithoutOffices(device, stallRequests),
+  'offices-error': (device) => openWithoutOffices(device, abortRequests),
+  async consented(device) {
+    await openSend(device);
+    await device.page.getByTestId('send-consent').click();
+  },
+  sending: (device) => startSending(device, stallRequests),
+  interrupted: (device) => startSending(device, abortRequests),
+  refused: (device) => startSending(device, refuseRequests),
   async sent(device, harness) {
     await sendSet(harness, device.account);
     await openSend(device);
+  },
+  async 'slot-picker'(device, harness) {
+    await preparations.sent(device, harness);
+    await device.page.getByTestId('add-files').click();
   },
   async changes(device, harness) {
     const { user, caseId } = await sendSet(harness, device.account);

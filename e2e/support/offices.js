@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEMO_STAFF_EMAILS } from '../../server/dev/demo/offices.js';
 import { insertStaff } from '../../server/src/staff/queries.js';
 import { createUser } from '../../server/test/participants.js';
+import { SAMPLE_CONVERSATIONS } from './sampleConversations.js';
 
 export const COMPLETE_CASE = { scenarioName: 'renewal-engineer' };
 
@@ -10,19 +11,20 @@ export const CASE_WITHOUT_PASSPORT = {
   changeCase: (record) => ({ ...record, documents: record.documents.filter(({ docCode }) => docCode !== 'passport') }),
 };
 
-/** Gives consent to the app's own office. Returns API clients of the account and of a new staff member there. */
-export async function consentToOffice({ server }, account) {
+/** Gives consent to the first office of `licenseType`. Returns API clients of the account and of new staff there. */
+export async function consentToOffice({ server }, account, licenseType = 'inHouse') {
   const user = await createUser(server, account.email);
-  const [{ id: officeId }] = (await user.get('/offices')).body.offices;
+  const { offices } = (await user.get('/offices')).body;
+  const { id: officeId } = offices.find((office) => office.licenseType === licenseType);
   const email = `${randomUUID()}.${DEMO_STAFF_EMAILS.inHouse}`;
-  await insertStaff(server.services.database, { name: '佐藤 美咲', email, language: 'ja', officeId });
+  await insertStaff(server.services.database, { name: 'Misaki Sato', email, language: 'ja', officeId });
   const staff = await server.signInStaff(email);
   const { id: threadId } = await user.grantConsent({ officeId });
   return { user, staff, threadId, officeId, caseId: account.caseId };
 }
 
-export async function sendSet(harness, account) {
-  const fixture = await consentToOffice(harness, account);
+export async function sendSet(harness, account, licenseType) {
+  const fixture = await consentToOffice(harness, account, licenseType);
   await fixture.user.submitCase(account.caseId, fixture);
   return fixture;
 }
@@ -63,19 +65,20 @@ export async function openStaffThread(harness, { staff, threadId }, language) {
 }
 
 /** A sent case with a conversation: three questions, a reply, a receipt, a requested document and an open quote. */
-export async function createConversation(harness, account) {
-  const fixture = await sendSet(harness, account);
+export async function createConversation(harness, { account, language }, licenseType) {
+  const texts = SAMPLE_CONVERSATIONS[language];
+  const fixture = await sendSet(harness, account, licenseType);
   const { user, staff, threadId, caseId } = fixture;
-  for (const text of ['Hello, I have sent my set.', 'I moved in November.', 'Can you file before March?']) {
+  for (const text of texts.questions) {
     await user.sendMessage(threadId, text);
   }
   await postMilestones(fixture, { state: 'received' });
   await staff.post(`/shared-cases/${caseId}/document-requests`, {
     messageId: randomUUID(),
     docCode: 'residence-card',
-    text: 'Please add the back, with your new address.',
+    text: texts.documentRequest,
   });
-  const quote = { messageId: randomUUID(), quoteJpy: 27_500, text: 'Checking, filing and collecting your new card.' };
+  const quote = { messageId: randomUUID(), quoteJpy: 27_500, text: texts.quote };
   await staff.post(`/threads/${threadId}/quotes`, quote);
   return { ...fixture, quoteId: quote.messageId };
 }
