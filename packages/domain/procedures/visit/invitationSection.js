@@ -157,11 +157,11 @@ const BACKGROUND_OPTIONS = [
 export const DOCUMENTED_PURPOSES = ['childbirth', 'wedding', 'graduation', 'illness'];
 
 const LETTER_PREVIEW = {
-  ja: '招へい理由書の文面：{text}',
-  en: 'The letter says this in Japanese: {text}',
-  vi: 'Thư mời sẽ ghi bằng tiếng Nhật: {text}',
-  zh: '邀请理由书上的日文内容：{text}',
-  ne: 'पत्रमा जापानीमा यसो लेखिन्छ: {text}',
+  ja: '招へい理由書の文面\n{text}',
+  en: 'The letter says this in Japanese\n{text}',
+  vi: 'Thư mời sẽ ghi bằng tiếng Nhật\n{text}',
+  zh: '邀请理由书上的日文内容\n{text}',
+  ne: 'पत्रमा जापानीमा यसो लेखिन्छ\n{text}',
 };
 
 function joinSentences(options, value = '') {

@@ -76,7 +76,7 @@ export const VISITOR_DOCUMENTS = [
     ...VISITOR_ATTACHMENT,
     code: 'visa-photo',
     preparedBy: 'applicant',
-    sampleImage: 'face-photo',
+    sampleImage: 'visa-photo',
     captureShape: 'face',
     name: { ja: '写真（縦45mm×横35mm）', en: 'Visa photo', vi: 'Ảnh xin thị thực', zh: '签证照片', ne: 'भिसा फोटो' },
     hint: {

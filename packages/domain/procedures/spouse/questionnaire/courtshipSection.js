@@ -12,11 +12,11 @@ const GUIDED_ANSWER = { isPrinted: false, isRequired: false };
 const GUIDED_MONTH = { ...GUIDED_ANSWER, type: 'yearMonth', dateRule: 'notFuture' };
 
 const MEANING_NOTE = {
-  ja: '回答から作った文章：{account}',
-  en: 'The Japanese text says: {account}',
-  vi: 'Đoạn tiếng Nhật có nghĩa: {account}',
-  zh: '日文的意思是：{account}',
-  ne: 'जापानी पाठको अर्थ: {account}',
+  ja: '回答から作った文章\n{account}',
+  en: 'The Japanese text says\n{account}',
+  vi: 'Đoạn tiếng Nhật có nghĩa\n{account}',
+  zh: '日文的意思是\n{account}',
+  ne: 'जापानी पाठको अर्थ\n{account}',
 };
 const EDITED_NOTE = {
   ja: '文章を編集したため、上の回答を変えても反映されません。',
@@ -29,9 +29,8 @@ const EDITED_NOTE = {
 function describeAccount(context) {
   if (!context.values.courtshipAccount) return null;
   const account = composeCourtshipAccount(context);
-  return context.fields.get('courtshipAccount').rawValue === account.ja
-    ? interpolateText(MEANING_NOTE, { account })
-    : EDITED_NOTE;
+  if (context.fields.get('courtshipAccount').rawValue !== account.ja) return EDITED_NOTE;
+  return context.language === 'ja' ? null : interpolateText(MEANING_NOTE, { account });
 }
 
 /**
