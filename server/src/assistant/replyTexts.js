@@ -33,14 +33,14 @@ export const REPLY_TEXTS = {
     en: 'This comes from an unofficial guide, so confirm it with the bureau.',
     vi: 'Thông tin lấy từ tài liệu không chính thức, hãy xác nhận lại với Cục.',
     zh: '此信息来自非官方资料，请再向入管局确认。',
-    ne: 'यो अनौपचारिक स्रोतबाट लिइएकाले अध्यागमनमा पनि बुझ्नुहोस्।',
+    ne: 'यो गैरआधिकारिक स्रोतबाट लिइएकाले अध्यागमनमा पनि बुझ्नुहोस्।',
   },
   conditionalDocuments: {
     ja: '状況により、ほかの書類も必要です。手続きの案内で確認できます。',
     en: 'More papers may apply to your situation. The guide lists them all.',
     vi: 'Tùy hoàn cảnh có thể cần thêm giấy tờ. Phần hướng dẫn có danh sách đầy đủ.',
     zh: '视情况可能还需其他材料，完整清单见指南。',
-    ne: 'अवस्थाअनुसार थप कागजात चाहिन सक्छ। पूरा सूची मार्गदर्शनमा छ।',
+    ne: 'अवस्थाअनुसार थप कागजात चाहिन सक्छ। पूरा सूची निर्देशिकामा छ।',
   },
   unconfirmedDocument: {
     ja: '{name}（通常求められます）',

@@ -16,7 +16,7 @@ export const APP_USAGE_ENTRIES = [
       en: 'Add yourself in Family, then pick a procedure and a person on Home. Answer the questions and photograph your papers, and you can download a filled, checked set.',
       vi: 'Thêm bản thân trong Gia đình, rồi chọn thủ tục và người nộp ở Trang chủ. Trả lời câu hỏi và chụp giấy tờ, bạn sẽ tải được bộ hồ sơ đã điền và kiểm tra.',
       zh: '先在“家人”中添加自己，再在首页选择手续和申请人。回答问题并拍摄材料后，即可下载填好并检查过的整套材料。',
-      ne: 'परिवारमा आफूलाई थप्नुहोस्, अनि गृहपृष्ठमा प्रक्रिया र व्यक्ति छान्नुहोस्। उत्तर दिएर कागजातको फोटो खिचेपछि भरिएको र जाँचिएको सेट डाउनलोड गर्न सकिन्छ।',
+      ne: '“परिवार” मा आफूलाई थप्नुहोस्, अनि होममा प्रक्रिया र व्यक्ति छान्नुहोस्। उत्तर दिएर कागजातको फोटो खिचेपछि भरिएको र जाँचिएको सेट डाउनलोड गर्न सकिन्छ।',
     },
   },
   {
@@ -41,7 +41,7 @@ export const APP_USAGE_ENTRIES = [
       en: 'Forms, letters, translations, the check and downloads are all free, with 5 questions a day and 10 photo reads a month. The yearly plan covers the whole family and adds unlimited questions, 100 reads a month and an advisor.',
       vi: 'Đơn, thư, bản dịch, kiểm tra và tải về đều miễn phí, kèm 5 câu hỏi mỗi ngày và 10 lần đọc ảnh mỗi tháng. Gói năm dùng cho cả nhà, hỏi không giới hạn, 100 lần đọc mỗi tháng và có tư vấn viên.',
       zh: '申请表、理由书、翻译、检查和下载全部免费，每天可提问5次，每月识别照片10次。年度方案全家通用，提问不限次数，每月识别100次，还可咨询顾问。',
-      ne: 'फारम, पत्र, अनुवाद, जाँच र डाउनलोड सबै निःशुल्क छन्, दिनको 5 प्रश्न र महिनाको 10 फोटो पढाइसहित। वार्षिक योजनामा पूरै परिवारलाई असीमित प्रश्न, महिनाको 100 पढाइ र सल्लाहकार पाइन्छ।',
+      ne: 'फारम, पत्र, अनुवाद, जाँच र डाउनलोड सबै निःशुल्क छन्, दिनको 5 प्रश्न र महिनामा 10 पटक फोटो पढ्ने सुविधासहित। वार्षिक योजनामा पूरै परिवारलाई असीमित प्रश्न, महिनामा 100 पटक फोटो पढ्ने सुविधा र सल्लाहकार पाइन्छ।',
     },
   },
   {
@@ -59,7 +59,7 @@ export const APP_USAGE_ENTRIES = [
       ja: 'このアプリは政府とは無関係で、代わりに申請することもできません。書類はご自身か事務所が提出し、許可は入管だけが判断します。提出前に公式の情報を確認してください。',
       en: 'This app is independent of the government and cannot file for you. You or an office hand in the papers, and only the immigration authority decides. Check the official source before you file.',
       vi: 'Ứng dụng độc lập với chính phủ và không nộp thay bạn. Bạn hoặc văn phòng nộp hồ sơ, và chỉ Cục mới quyết định. Hãy kiểm tra nguồn chính thức trước khi nộp.',
-      zh: '本应用与政府无关，也不能代你提交。材料由你或事务所提交，只有入管局能作决定。提交前请核对官方信息。',
+      zh: '本应用与政府无关，也不能代您提交。材料由您或事务所提交，只有入管局能作决定。提交前请核对官方信息。',
       ne: 'यो एप सरकारबाट स्वतन्त्र छ र तपाईंको सट्टा आवेदन दिँदैन। कागजात तपाईं वा कानुनी कार्यालयले बुझाउने हो र निर्णय अध्यागमनले मात्र गर्छ। बुझाउनुअघि आधिकारिक स्रोत हेर्नुहोस्।',
     },
   },
@@ -75,11 +75,11 @@ export const APP_USAGE_ENTRIES = [
       ne: 'मेरा कागजात कसरी डाउनलोड गर्ने?',
     },
     answer: {
-      ja: '手続きを開いて確認画面へ進み、書類ごとのファイルが入った自分用ZIPか、1つのPDFにまとめた事務所用を選びます。どちらも無料です。',
-      en: 'Open your case and go to Review. Choose your own copy, a ZIP with one file per paper, or the office copy, one merged PDF. Both are free.',
-      vi: 'Mở hồ sơ và vào phần kiểm tra. Chọn bản của bạn (ZIP, mỗi giấy tờ một tệp) hoặc bản cho văn phòng (một PDF gộp). Cả hai đều miễn phí.',
-      zh: '打开申请并进入检查页面，选择自留版（每份材料一个文件的ZIP）或事务所版（合并为一个PDF）。两者都免费。',
-      ne: 'आवेदन खोलेर जाँच पृष्ठमा जानुहोस्। आफ्नो प्रति (हरेक कागजात छुट्टै भएको ZIP) वा कार्यालयको प्रति (एउटै PDF) छान्नुहोस्। दुवै निःशुल्क छन्।',
+      ja: '手続きを開いて「チェックとダウンロード」へ進み、書類ごとのファイルが入った自分用ZIPか、1つのPDFにまとめた事務所用を選びます。どちらも無料です。',
+      en: 'Open your case and go to “Check and download”. Choose “For me”, a ZIP with one file per paper, or “For an office”, one merged PDF. Both are free.',
+      vi: 'Mở hồ sơ và vào “Kiểm tra và tải về”. Chọn “Cho tôi” (ZIP, mỗi giấy tờ một tệp) hoặc “Cho văn phòng” (một PDF gộp). Cả hai đều miễn phí.',
+      zh: '打开申请并进入“检查并下载”，选择“自己留存”（每份材料一个文件的ZIP）或“交给事务所”（合并为一个PDF）。两者都免费。',
+      ne: 'आवेदन खोलेर “जाँच र डाउनलोड” मा जानुहोस्। आफ्नो प्रति (हरेक कागजात छुट्टै भएको ZIP) वा कार्यालयको प्रति (एउटै PDF) छान्नुहोस्। दुवै निःशुल्क छन्।',
     },
   },
   {
@@ -102,7 +102,7 @@ export const APP_USAGE_ENTRIES = [
       en: 'One account covers the whole family. Add your spouse or child in Family, then tap their card to pick a procedure. What you entered once is reused in their forms.',
       vi: 'Một tài khoản dùng được cho cả nhà. Thêm vợ/chồng hoặc con trong Gia đình, rồi chạm vào thẻ của họ để chọn thủ tục. Thông tin đã nhập sẽ được dùng lại.',
       zh: '一个账号即可管理全家。在“家人”中添加配偶或孩子，点其卡片选择手续。填过的信息会自动沿用。',
-      ne: 'एउटै खाताले पूरै परिवारलाई पुग्छ। परिवारमा पति/पत्नी वा बच्चा थपेर उहाँको कार्ड थिची प्रक्रिया छान्नुहोस्। एकपटक भरेको विवरण फेरि प्रयोग हुन्छ।',
+      ne: 'एउटै खाताले पूरै परिवारलाई पुग्छ। “परिवार” मा पति/पत्नी वा बच्चा थपेर उहाँको कार्ड थिची प्रक्रिया छान्नुहोस्। एकपटक भरेको विवरण फेरि प्रयोग हुन्छ।',
     },
   },
   {
@@ -118,10 +118,10 @@ export const APP_USAGE_ENTRIES = [
     },
     answer: {
       ja: '「メッセージ」で事務所を選んで同意すると、1事務所につき3通まで無料で送れます。その後は事務所が見積もりを出します。料金の目安は事務所のカードにあり、書類一式も手続きの画面から送れます。',
-      en: "Choose an office in Messages and give your consent. The first 3 messages per office are free; after that the office sends its quote. Each office's card shows its price, and you can send your whole set from your case.",
+      en: 'Choose an office in Messages and give your consent. The first 3 messages per office are free; after that the office sends its quote. Each office’s card shows its price, and you can send your whole set from your case.',
       vi: 'Chọn văn phòng trong Tin nhắn và đồng ý chia sẻ. Mỗi văn phòng có 3 tin miễn phí, sau đó họ gửi báo giá. Giá có trên thẻ văn phòng, và bạn có thể gửi cả bộ từ hồ sơ.',
       zh: '在“消息”中选择事务所并同意后，每家可免费发3条，之后由事务所报价。事务所卡片上有价格，也可从申请页面发送整套材料。',
-      ne: 'सन्देशमा कार्यालय छानेर सहमति दिनुहोस्। हरेक कार्यालयलाई 3 सन्देश निःशुल्क छन्, त्यसपछि कार्यालयले मूल्य पठाउँछ। मूल्य कार्डमा देखिन्छ र आवेदनबाट पूरै सेट पठाउन सकिन्छ।',
+      ne: '“सन्देश” मा कानुनी कार्यालय छानेर सहमति दिनुहोस्। हरेक कार्यालयलाई 3 सन्देश निःशुल्क छन्, त्यसपछि कार्यालयले मूल्य पठाउँछ। मूल्य कार्डमा देखिन्छ र आवेदनबाट पूरै सेट पठाउन सकिन्छ।',
     },
   },
   {
@@ -137,10 +137,10 @@ export const APP_USAGE_ENTRIES = [
     },
     answer: {
       ja: '「家族」で在留カードの期限を登録すると、90日前、30日前、7日前にお知らせします。通知がオフのときはホームに表示します。',
-      en: "Enter the card's expiry in Family and you are reminded 90, 30 and 7 days before. If notifications are off, a banner appears on Home.",
+      en: 'Enter the card’s expiry in Family and you are reminded 90, 30 and 7 days before. If notifications are off, a banner appears on Home.',
       vi: 'Nhập ngày hết hạn thẻ trong Gia đình, bạn sẽ được nhắc trước 90, 30 và 7 ngày. Nếu tắt thông báo, lời nhắc hiện ở Trang chủ.',
       zh: '在“家人”中填写到期日后，会在90天、30天和7天前提醒。关闭通知时会显示在首页。',
-      ne: 'परिवारमा कार्डको म्याद हाले 90, 30 र 7 दिनअघि सूचना आउँछ। सूचना बन्द भए गृहपृष्ठमा देखिन्छ।',
+      ne: '“परिवार” मा कार्डको म्याद हाले 90, 30 र 7 दिनअघि सूचना आउँछ। सूचना बन्द भए होममा देखिन्छ।',
     },
   },
   {
@@ -164,8 +164,8 @@ export const APP_USAGE_ENTRIES = [
       ja: '事務所には、同意して送った内容だけが見え、同意はいつでも取り消せます。「設定」で言語の変更、データの書き出し、アカウントの削除ができます。',
       en: 'An office sees only what you consent to send, and you can withdraw consent at any time. In Settings you can change the language, export your data or delete your account.',
       vi: 'Văn phòng chỉ thấy những gì bạn đồng ý gửi, và bạn có thể rút lại bất cứ lúc nào. Trong Cài đặt, bạn có thể đổi ngôn ngữ, xuất dữ liệu hoặc xóa tài khoản.',
-      zh: '事务所只能看到你同意发送的内容，且可随时撤回同意。在“设置”中可以更改语言、导出数据或删除账号。',
-      ne: 'कार्यालयले तपाईंले सहमति दिएर पठाएको मात्र देख्छ र सहमति जुनसुकै बेला फिर्ता लिन सकिन्छ। सेटिङमा भाषा फेर्न, डाटा निकाल्न वा खाता मेटाउन सकिन्छ।',
+      zh: '事务所只能看到您同意发送的内容，且可随时撤回同意。在“设置”中可以更改语言、导出数据或删除账号。',
+      ne: 'कार्यालयले तपाईंले सहमति दिएर पठाएको मात्र देख्छ र सहमति जुनसुकै बेला फिर्ता लिन सकिन्छ। “सेटिङ” मा भाषा फेर्न, डाटा निकाल्न वा खाता मेटाउन सकिन्छ।',
     },
   },
   {
@@ -210,8 +210,8 @@ export const APP_USAGE_ENTRIES = [
       ja: '該当する進行中の手続きがありません。ホームで手続きを始めると、足りない書類、提出先、期限、手数料をお答えできます。',
       en: 'I found no open case for that. Start one on Home, and I can tell you what is missing, where to file, the deadline and the fee.',
       vi: 'Tôi không thấy hồ sơ nào như vậy đang mở. Hãy bắt đầu ở Trang chủ, tôi sẽ cho biết còn thiếu gì, nơi nộp, hạn nộp và lệ phí.',
-      zh: '没有找到相应的进行中申请。在首页开始后，我就能告诉你缺少的材料、提交地点、期限和费用。',
-      ne: 'त्यस्तो कुनै चालु आवेदन भेटिएन। गृहपृष्ठबाट सुरु गरेपछि के बाँकी छ, कहाँ बुझाउने, म्याद र शुल्क भन्न सक्छु।',
+      zh: '没有找到相应的进行中申请。在首页开始后，我就能告诉您缺少的材料、提交地点、期限和费用。',
+      ne: 'त्यस्तो कुनै चालु आवेदन भेटिएन। होमबाट सुरु गरेपछि के बाँकी छ, कहाँ बुझाउने, म्याद र शुल्क भन्न सक्छु।',
     },
   },
 ];

@@ -24,7 +24,7 @@ export const CARD_ENTRIES = [
     answer: {
       ja: 'まず警察に届けて受理番号をもらい、気づいた日（海外なら再入国日）から14日以内に入管で再交付を申請します。写真とパスポートが必要です。無料で、通常は当日に受け取れます。',
       en: 'Report it to the police and keep the report number. Then apply for a reissue at the bureau within 14 days of noticing, or of returning if you were abroad. Take a photo and your passport. It is free and usually ready the same day.',
-      vi: 'Báo cảnh sát và lấy số tiếp nhận. Sau đó xin cấp lại tại Cục trong 14 ngày từ khi biết bị mất, hoặc từ ngày trở lại Nhật. Mang ảnh và hộ chiếu. Miễn phí và thường nhận trong ngày.',
+      vi: 'Báo cảnh sát và lấy số tiếp nhận. Sau đó xin cấp lại tại Cục trong 14 ngày từ khi biết bị mất, hoặc từ ngày trở lại Nhật nếu khi đó đang ở nước ngoài. Mang ảnh và hộ chiếu. Miễn phí và thường nhận trong ngày.',
       zh: '先向警察报失并取得受理号码，再于发现之日（在海外则为返日之日）起14天内到入管局申请补发。需带照片和护照。免费，通常当天领取。',
       ne: 'प्रहरीमा उजुरी गरेर नम्बर लिनुहोस्। थाहा पाएको (विदेशमा भए फर्केको) 14 दिनभित्र फोटो र राहदानी लिएर अध्यागमनमा नयाँ कार्डको आवेदन दिनुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ।',
     },
@@ -49,9 +49,9 @@ export const CARD_ENTRIES = [
     answer: {
       ja: '永住者と高度専門職2号はカードだけを更新します。有効期限の3か月前から（16歳で切れるカードは6か月前から）入管で申請します。写真、パスポート、カードが必要です。無料で、通常は当日に交付されます。すでに切れている場合は、すぐ入管へ行ってください。',
       en: 'A permanent resident or highly skilled professional 2 renews the card but not the status. Apply at the bureau from 3 months before the card expires, or 6 months for a card that ends at age 16. Take a photo, passport and the card. It is free and usually issued the same day. If it has already expired, go to the bureau at once.',
-      vi: 'Người vĩnh trú và nhân lực chất lượng cao số 2 chỉ cần gia hạn thẻ. Nộp tại Cục từ 3 tháng trước khi thẻ hết hạn, hoặc 6 tháng với thẻ hết hạn lúc 16 tuổi. Mang ảnh, hộ chiếu và thẻ. Miễn phí và thường cấp trong ngày. Nếu thẻ đã hết hạn, hãy đến Cục ngay.',
+      vi: 'Người vĩnh trú và chuyên gia trình độ cao số 2 chỉ cần gia hạn thẻ. Nộp tại Cục từ 3 tháng trước khi thẻ hết hạn, hoặc 6 tháng với thẻ hết hạn lúc 16 tuổi. Mang ảnh, hộ chiếu và thẻ. Miễn phí và thường cấp trong ngày. Nếu thẻ đã hết hạn, hãy đến Cục ngay.',
       zh: '永住者和高度专门职2号只需更新卡片。可从卡片到期前3个月起（16岁到期的卡为6个月）到入管局办理，需带照片、护照和在留卡。免费，通常当天发放。如已过期，请立即去入管局。',
-      ne: 'स्थायी निवासी र उच्च दक्ष 2 ले कार्ड मात्र नवीकरण गर्नुपर्छ। म्याद सकिनु 3 महिना अघिदेखि (16 वर्षमा सकिने कार्ड 6 महिना अघिदेखि) फोटो, राहदानी र कार्ड लिएर अध्यागमन जानुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ। म्याद सकिइसकेको भए तुरुन्त अध्यागमन जानुहोस्।',
+      ne: 'स्थायी बासिन्दा र उच्च दक्ष पेसाकर्मी 2 ले कार्ड मात्र नवीकरण गर्नुपर्छ। म्याद सकिनु 3 महिना अघिदेखि (16 वर्षमा सकिने कार्ड 6 महिना अघिदेखि) फोटो, राहदानी र कार्ड लिएर अध्यागमन जानुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ। म्याद सकिइसकेको भए तुरुन्त अध्यागमन जानुहोस्।',
     },
   },
   {
@@ -120,9 +120,9 @@ export const CARD_ENTRIES = [
     answer: {
       ja: '2026年6月14日以降のカードでは、在留期間の長さ、許可の種類、許可日、交付日がICチップだけに記録されます。満了日と就労制限は引き続き印字されます。古いカードもそのまま使われています。',
       en: 'On cards issued from 14 June 2026, the length of stay, type of permission, and permission and issue dates are only on the chip. The expiry date and work limits are still printed. Old cards remain in use.',
-      vi: 'Thẻ cấp từ 14/6/2026 chỉ lưu độ dài thời hạn, loại giấy phép, ngày cho phép và ngày cấp trong chip. Ngày hết hạn và giới hạn làm việc vẫn được in. Thẻ cũ vẫn được dùng.',
-      zh: '2026年6月14日起签发的卡，在留期间长度、许可种类、许可日和交付日只记录在芯片中。到期日和工作限制仍印在卡面。旧卡继续使用。',
-      ne: '14 जुन 2026 देखिका कार्डमा बसाइको लम्बाइ, अनुमतिको प्रकार, अनुमति र जारी मिति चिपमा मात्र हुन्छ। म्याद सकिने मिति र कामको सीमा छापिएकै हुन्छ। पुराना कार्ड पनि चल्छन्।',
+      vi: 'Thẻ cấp từ 14/6/2026 chỉ lưu thời hạn lưu trú, loại giấy phép, ngày cho phép và ngày cấp trong chip. Ngày hết hạn lưu trú và giới hạn làm việc vẫn được in. Thẻ cũ vẫn được dùng.',
+      zh: '2026年6月14日起签发的卡，在留期间的长短、许可种类、许可日和签发日只记录在芯片中。到期日和工作限制仍印在卡面。旧卡继续使用。',
+      ne: '14 जुन 2026 देखिका कार्डमा बसाइ अवधि, अनुमतिको प्रकार, अनुमति र जारी मिति चिपमा मात्र हुन्छ। म्याद सकिने मिति र कामको सीमा छापिएकै हुन्छ। पुराना कार्ड पनि चल्छन्।',
     },
   },
   {
@@ -134,14 +134,14 @@ export const CARD_ENTRIES = [
       en: 'What is the combined residence and My Number card?',
       vi: 'Thẻ cư trú tích hợp My Number là gì?',
       zh: '什么是特定在留卡？',
-      ne: 'माइ नम्बरसँग एकीकृत रेसिडेन्स कार्ड के हो?',
+      ne: 'माई नम्बरसँग एकीकृत रेसिडेन्स कार्ड के हो?',
     },
     answer: {
       ja: '特定在留カードはマイナンバーカードの機能を持つ在留カードで、2026年6月14日に始まりました。取得は任意で、オンライン申請では受け取れません。',
       en: 'The 特定在留カード, available since 14 June 2026, is a residence card that doubles as a My Number card. It is optional, and cannot be had through an online application.',
       vi: '特定在留カード, có từ 14/6/2026, là thẻ cư trú kiêm thẻ My Number. Không bắt buộc và không nhận được khi nộp trực tuyến.',
       zh: '特定在留卡是兼具个人编号卡功能的在留卡，2026年6月14日起发放。自愿申请，在线申请时无法领取。',
-      ne: '14 जुन 2026 देखि पाइने 特定在留カード ले माइ नम्बर कार्डको पनि काम गर्छ। यो ऐच्छिक हो र अनलाइन आवेदनबाट पाइँदैन।',
+      ne: '14 जुन 2026 देखि पाइने 特定在留カード ले माई नम्बर कार्डको पनि काम गर्छ। यो ऐच्छिक हो र अनलाइन आवेदनबाट पाइँदैन।',
     },
   },
   {
@@ -183,9 +183,9 @@ export const CARD_ENTRIES = [
     answer: {
       ja: '虚偽の申請をしたとき、就労や留学の活動を3か月以上（配偶者の活動は6か月以上）していないとき、転居後90日以内に住所を届け出ないときなどに、取り消されることがあります。心当たりがあれば専門家へ相談してください。',
       en: 'It can be revoked after, for example, a false application, 3 months or more without the work or study it was given for (6 months for living as a spouse), or 90 days without reporting a new address. If one applies to you, talk to a professional.',
-      vi: 'Visa có thể bị thu hồi khi khai gian, từ 3 tháng không làm việc hoặc đi học theo tư cách (6 tháng với diện vợ/chồng), hoặc 90 ngày không khai báo địa chỉ mới. Nếu bạn thuộc trường hợp này, hãy hỏi chuyên gia.',
+      vi: 'Visa có thể bị thu hồi khi, chẳng hạn, bạn khai gian, không làm việc hoặc không đi học đúng tư cách từ 3 tháng trở lên (6 tháng không sống như vợ chồng với diện kết hôn), hoặc không khai báo địa chỉ mới trong 90 ngày. Nếu bạn thuộc trường hợp này, hãy hỏi chuyên gia.',
       zh: '虚假申请、连续3个月以上不从事相应的工作或学习（配偶类为6个月）、搬家后90天内不申报地址等，都可能被取消。如有此类情况，请咨询专业人士。',
-      ne: 'झुटो आवेदन दिए, 3 महिना वा बढी काम वा पढाइ नगरे (पति/पत्नीको हकमा 6 महिना), वा 90 दिनसम्म नयाँ ठेगाना नजनाए रद्द हुन सक्छ। यस्तो भए विज्ञसँग सल्लाह लिनुहोस्।',
+      ne: 'झुटो आवेदन दिए, 3 महिना वा बढी काम वा पढाइ नगरे (स्पाउस भिसामा 6 महिना दाम्पत्य जीवन नबिताए), वा 90 दिनसम्म नयाँ ठेगाना नजनाए रद्द हुन सक्छ। यस्तो भए विज्ञसँग सल्लाह लिनुहोस्।',
     },
   },
   {
@@ -203,7 +203,7 @@ export const CARD_ENTRIES = [
       ja: '16歳以上の方は在留カードを常に携帯し、警察官や入管職員に求められたら見せる義務があります。持っていないと20万円以下の罰金になることがあります。',
       en: 'From age 16 you must carry it at all times and show it when police or immigration officers ask. Going without it can bring a fine of up to ¥200,000.',
       vi: 'Từ 16 tuổi, bạn phải luôn mang thẻ và xuất trình khi cảnh sát hoặc cán bộ Cục yêu cầu. Không mang có thể bị phạt đến 200.000 yên.',
-      zh: '16岁以上须随身携带，并在警察或入管人员要求时出示。未携带可能被处以20万日元以下罚金。',
+      zh: '年满16周岁须随身携带，并在警察或入管人员要求时出示。未携带可能被处以20万日元以下罚金。',
       ne: '16 वर्ष पुगेपछि सधैँ बोक्नुपर्छ र प्रहरी वा अध्यागमनले मागेमा देखाउनुपर्छ। नबोके 200,000 येनसम्म जरिवाना हुन सक्छ।',
     },
   },

@@ -19,10 +19,10 @@ export const CERTIFICATE_ENTRIES = [
     },
     answer: {
       ja: '住民票や課税・納税証明書など、日本で発行される証明書は、申請日の時点で発行から3か月以内のものが必要です。',
-      en: 'Certificates issued in Japan, such as the residence certificate and tax certificates, must be at most 3 months old on the day you file.',
+      en: 'Certificates issued in Japan, such as the resident record and tax certificates, must be at most 3 months old on the day you file.',
       vi: 'Giấy chứng nhận cấp tại Nhật, như phiếu cư dân và giấy thuế, phải được cấp trong vòng 3 tháng tính đến ngày nộp.',
       zh: '住民票、课税和纳税证明等日本开具的证明，在提交之日须为3个月内开具。',
-      ne: 'जुमिनह्यो र करका प्रमाणपत्र जस्ता जापानमा जारी कागजात बुझाउने दिनमा 3 महिनाभन्दा पुरानो हुनु हुँदैन।',
+      ne: 'जुमिन्ह्यो र करका प्रमाणपत्र जस्ता जापानमा जारी कागजात बुझाउने दिनमा 3 महिनाभन्दा पुरानो हुनु हुँदैन।',
     },
   },
   {
@@ -31,17 +31,17 @@ export const CERTIFICATE_ENTRIES = [
     source: SOURCES.spouseRenewal,
     question: {
       ja: '住民票はどこで、どんなものを取りますか？',
-      en: 'Where do I get a residence certificate (juminhyo)?',
+      en: 'Where do I get a resident record (juminhyo)?',
       vi: 'Xin phiếu cư dân (juminhyo) ở đâu?',
       zh: '住民票在哪里开？',
-      ne: 'जुमिनह्यो कहाँ पाइन्छ?',
+      ne: 'जुमिन्ह्यो कहाँ पाइन्छ?',
     },
     answer: {
       ja: 'お住まいの市区町村役場で取ります。世帯全員が載っていて、マイナンバーだけを省き、ほかは省略しないものを頼んでください。発行から3か月以内のものが必要です。',
       en: 'Ask your city or ward office for a 住民票 that lists the whole household, leaves off My Number and omits nothing else. It must be at most 3 months old.',
       vi: 'Hãy xin tại tòa thị chính nơi bạn sống, bản ghi cả hộ, không in My Number và không lược bỏ mục nào khác. Giấy phải được cấp trong vòng 3 tháng.',
       zh: '在居住地的市区町村役所开。请要记载全体家庭成员、不印个人编号、其他内容不省略的版本，须为3个月内开具。',
-      ne: 'आफू बस्ने नगर वा वडा कार्यालयमा पूरै परिवार देखिने, माइ नम्बर नभएको र अरू केही नछुटाइएको जुमिनह्यो माग्नुहोस्। 3 महिनाभित्र जारी भएको हुनुपर्छ।',
+      ne: 'आफू बस्ने नगर वा वडा कार्यालयमा पूरै परिवार देखिने, माई नम्बर नभएको र अरू केही नछुटाइएको जुमिन्ह्यो माग्नुहोस्। 3 महिनाभित्र जारी भएको हुनुपर्छ।',
     },
   },
   {
@@ -74,7 +74,7 @@ export const CERTIFICATE_ENTRIES = [
     source: SOURCES.skilledWorkerRenewal,
     question: {
       ja: '課税証明書はどの年度のものが必要ですか？',
-      en: "Which year's tax certificate do I need?",
+      en: 'Which year’s tax certificate do I need?',
       vi: 'Cần giấy thuế của năm nào?',
       zh: '需要哪一年的课税证明？',
       ne: 'कुन वर्षको करको प्रमाणपत्र चाहिन्छ?',
@@ -106,7 +106,7 @@ export const CERTIFICATE_ENTRIES = [
     answer: {
       ja: '住所地の税務署で取ります。永住申請で通常求められます。源泉所得税、申告所得税、消費税、相続税、贈与税の5税目すべてについて頼んでください。',
       en: 'At the tax office for your home address. For permanent residence it is usually asked for, covering all five taxes: withheld income, self-assessed income, consumption, inheritance and gift tax.',
-      vi: 'Tại sở thuế nơi bạn sống. Hồ sơ vĩnh trú thường cần giấy này cho đủ 5 loại: thuế thu nhập khấu trừ, thu nhập tự khai, tiêu dùng, thừa kế và quà tặng.',
+      vi: 'Tại sở thuế nơi bạn sống. Hồ sơ vĩnh trú thường cần giấy này cho đủ 5 loại: thuế thu nhập khấu trừ, thu nhập tự khai, tiêu dùng, thừa kế và cho tặng.',
       zh: '在住址所属的税务署开。申请永住时通常需要，须涵盖源泉所得税、申告所得税、消费税、继承税和赠与税五项。',
       ne: 'आफ्नो क्षेत्रको कर कार्यालयमा। स्थायी बसोबासका लागि प्रायः पाँचै करको चाहिन्छ: कट्टी आयकर, स्वघोषित आयकर, उपभोग, उत्तराधिकार र उपहार कर।',
     },
@@ -164,11 +164,11 @@ export const CERTIFICATE_ENTRIES = [
       en: 'Where do I get an employment certificate?',
       vi: 'Xin giấy xác nhận đang làm việc ở đâu?',
       zh: '在职证明在哪里开？',
-      ne: 'कार्यरत प्रमाणपत्र कहाँ पाइन्छ?',
+      ne: 'रोजगारी प्रमाणपत्र कहाँ पाइन्छ?',
     },
     answer: {
       ja: '今そこで働いていることの証明書なので、勤務先に頼んでください。家族滞在の扶養者や永住の申請で通常求められ、発行から3か月以内のものを出します。',
-      en: "Ask your employer for a 在職証明書, which shows that you work there now. A dependent's sponsor and applicants for permanent residence are usually asked for one. It must be at most 3 months old.",
+      en: 'Ask your employer for a 在職証明書, which shows that you work there now. A dependent’s sponsor and applicants for permanent residence are usually asked for one. It must be at most 3 months old.',
       vi: 'Hãy xin 在職証明書 ở công ty bạn đang làm. Người bảo lãnh visa gia đình và người xin vĩnh trú thường cần giấy này, cấp trong vòng 3 tháng.',
       zh: '请向工作单位申请。家族滞在的扶养人和永住申请人通常需要此证明，须为3个月内开具。',
       ne: 'आफ्नो रोजगारदातासँग 在職証明書 माग्नुहोस्। डिपेन्डेन्टका प्रायोजक र स्थायी बसोबासका आवेदकलाई प्रायः चाहिन्छ। 3 महिनाभित्र जारी भएको हुनुपर्छ।',
@@ -187,7 +187,7 @@ export const CERTIFICATE_ENTRIES = [
     },
     answer: {
       ja: '1年間の給与と所得税をまとめた書類で、勤務先に頼みます。特定技能では、課税証明書と同じ所得の年のものを、課税・納税証明書とは別に出します。',
-      en: "The 源泉徴収票 sums up a year's pay and income tax; ask your employer for it. Specified skilled workers file it in addition to the resident tax certificates, for the same income year.",
+      en: 'The 源泉徴収票 sums up a year’s pay and income tax; ask your employer for it. Specified skilled workers file it in addition to the resident tax certificates, for the same income year.',
       vi: '源泉徴収票 tổng hợp lương và thuế thu nhập trong một năm; hãy xin ở công ty. Kỹ năng đặc định nộp phiếu này cùng với giấy thuế cư trú, của cùng năm thu nhập.',
       zh: '是汇总一年工资和所得税的单据，请向单位索取。特定技能须在课税、纳税证明之外另交，年份与其收入年份一致。',
       ne: '源泉徴収票 मा वर्षभरिको तलब र आयकर हुन्छ; कम्पनीसँग माग्नुहोस्। तोकुतेइ गिनोले निवासी करका प्रमाणपत्रसँगै उही आम्दानी वर्षको बुझाउनुपर्छ।',
@@ -206,7 +206,7 @@ export const CERTIFICATE_ENTRIES = [
     },
     answer: {
       ja: '日本人配偶者の戸籍謄本（全部事項証明書）で、婚姻の記載があり、発行から3か月以内のものが必要です。通常は配偶者が市区町村役場で取ります。',
-      en: "Your Japanese spouse's full family register (戸籍謄本), showing the marriage and at most 3 months old. Your spouse usually gets it at the city office.",
+      en: 'Your Japanese spouse’s full family register (戸籍謄本), showing the marriage and at most 3 months old. Your spouse usually gets it at the city office.',
       vi: 'Bản đầy đủ (戸籍謄本) của vợ/chồng người Nhật, có ghi hôn nhân và cấp trong 3 tháng. Thường do vợ/chồng xin tại tòa thị chính.',
       zh: '日本籍配偶的户籍誊本（全部事项证明书），须记载婚姻且为3个月内开具。通常由配偶到市区町村役所办理。',
       ne: 'जापानी पति/पत्नीको पूरा कोसेकी (戸籍謄本), विवाह देखिने र 3 महिनाभित्रको। प्रायः उहाँले नगर कार्यालयबाट निकाल्नुहुन्छ।',
@@ -224,16 +224,16 @@ export const CERTIFICATE_ENTRIES = [
     question: {
       ja: '身元保証人には誰がなれますか？',
       en: 'Who can be my guarantor?',
-      vi: 'Ai có thể làm người bảo lãnh?',
-      zh: '谁可以做身元保证人？',
-      ne: 'जमानी कसलाई राख्न मिल्छ?',
+      vi: 'Ai có thể làm người bảo đảm nhân thân?',
+      zh: '谁可以做担保人？',
+      ne: 'जमानीकर्ता कसलाई राख्न मिल्छ?',
     },
     answer: {
-      ja: '永住申請では通常、日本人か永住者が保証人になり、身元保証書と本人確認書類を出します。配偶者の在留資格では、配偶者が保証人になります。',
+      ja: '永住申請では通常、日本人か永住者が保証人になり、身元保証書と本人確認書類の写しを出します。配偶者の在留資格では、配偶者が保証人になります。',
       en: 'For permanent residence you need one, usually a Japanese national or permanent resident, who signs the guarantee letter and gives a copy of an ID. For a spouse status, your spouse is the guarantor.',
-      vi: 'Xin vĩnh trú cần người bảo lãnh, thường là người Nhật hoặc người vĩnh trú; họ ký giấy bảo lãnh và nộp bản sao giấy tùy thân. Với visa kết hôn, vợ/chồng là người bảo lãnh.',
-      zh: '申请永住需要保证人，通常由日本人或永住者担任，须提交身元保证书和身份证件。配偶类资格由配偶担任保证人。',
-      ne: 'स्थायी बसोबासमा जमानी चाहिन्छ, प्रायः जापानी वा स्थायी निवासी, जसले जमानी पत्रमा सही गरी परिचयपत्रको प्रतिलिपि दिन्छन्। स्पाउस भिसामा पति/पत्नी नै जमानी हुन्छन्।',
+      vi: 'Xin vĩnh trú cần người bảo đảm nhân thân, thường là người Nhật hoặc người vĩnh trú; họ ký giấy bảo lãnh và nộp bản sao giấy tùy thân. Với visa kết hôn, vợ/chồng là người bảo đảm nhân thân.',
+      zh: '申请永住需要担保人（身元保証人），通常由日本人或永住者担任，须提交身元保证书和身份证件复印件。配偶类资格由配偶担任担保人。',
+      ne: 'स्थायी बसोबासमा जमानीकर्ता चाहिन्छ, प्रायः जापानी वा स्थायी बासिन्दा, जसले जमानी पत्रमा हस्ताक्षर गरी परिचयपत्रको प्रतिलिपि दिन्छन्। स्पाउस भिसामा पति/पत्नी नै जमानीकर्ता हुन्छन्।',
     },
   },
 ];

@@ -81,10 +81,10 @@ export const FAMILY_ENTRIES = [
     },
     answer: {
       ja: '申請書と写真のほか、結婚証明書や出生証明書など身分関係の証明（外国語なら訳文付き）、扶養者の在留カードかパスポートの写し、扶養者の在職証明書と住民税の課税・納税証明書が必要です。更新でも通常は同じ書類を求められます。',
-      en: "Besides the form and photo: a marriage or birth certificate (translated if foreign), a copy of the sponsor's residence card or passport, and the sponsor's employment certificate and resident tax certificates. The same papers are usually asked for at renewal.",
+      en: 'Besides the form and photo: a marriage or birth certificate (translated if foreign), a copy of the sponsor’s residence card or passport, and the sponsor’s employment certificate and resident tax certificates. The same papers are usually asked for at renewal.',
       vi: 'Ngoài đơn và ảnh: giấy kết hôn hoặc khai sinh (kèm bản dịch), bản sao thẻ cư trú hoặc hộ chiếu của người bảo lãnh, giấy xác nhận đang làm việc và giấy thuế cư trú của người bảo lãnh. Khi gia hạn thường cũng cần các giấy này.',
       zh: '除申请表和照片外，需要结婚证或出生证明（外文须附译文）、扶养人的在留卡或护照复印件、扶养人的在职证明和住民税课税、纳税证明。更新时通常也要这些材料。',
-      ne: 'फारम र फोटोबाहेक विवाह वा जन्म दर्ता (अनुवादसहित), प्रायोजकको कार्ड वा राहदानीको प्रतिलिपि, अनि प्रायोजकको कार्यरत प्रमाणपत्र र निवासी करका प्रमाणपत्र। नवीकरणमा पनि प्रायः यिनै मागिन्छन्।',
+      ne: 'फारम र फोटोबाहेक विवाह वा जन्म दर्ता (अनुवादसहित), प्रायोजकको कार्ड वा राहदानीको प्रतिलिपि, अनि प्रायोजकको रोजगारी प्रमाणपत्र र निवासी करका प्रमाणपत्र। नवीकरणमा पनि प्रायः यिनै मागिन्छन्।',
     },
   },
   {
@@ -109,7 +109,7 @@ export const FAMILY_ENTRIES = [
       en: 'A working sponsor gives an employment certificate and resident tax certificates. A sponsor without earnings, such as a student, gives a bank balance certificate or a scholarship certificate with its amount and term. The list of papers names no minimum amount.',
       vi: 'Người bảo lãnh đi làm nộp giấy xác nhận làm việc và giấy thuế cư trú. Người không có thu nhập, như du học sinh, nộp giấy số dư ngân hàng hoặc giấy học bổng ghi số tiền và thời hạn. Danh mục giấy tờ không nêu mức tối thiểu.',
       zh: '有工作的扶养人提交在职证明和住民税课税、纳税证明。留学生等无收入的扶养人提交存款余额证明，或写明金额和期间的奖学金证明。材料清单未列最低金额。',
-      ne: 'काम गर्ने प्रायोजकले कार्यरत प्रमाणपत्र र निवासी करका प्रमाणपत्र दिन्छन्। विद्यार्थी जस्ता आम्दानी नभएकाले बैंक ब्यालेन्स वा रकम र अवधि खुलेको छात्रवृत्ति प्रमाणपत्र दिन्छन्। कागजातको सूचीमा न्यूनतम रकम तोकिएको छैन।',
+      ne: 'काम गर्ने प्रायोजकले रोजगारी प्रमाणपत्र र निवासी करका प्रमाणपत्र दिन्छन्। विद्यार्थी जस्ता आम्दानी नभएकाले बैंक ब्यालेन्स वा रकम र अवधि खुलेको छात्रवृत्ति प्रमाणपत्र दिन्छन्। कागजातको सूचीमा न्यूनतम रकम तोकिएको छैन।',
     },
   },
   {
@@ -135,7 +135,7 @@ export const FAMILY_ENTRIES = [
       en: 'Only a spouse or child qualifies as a dependent, never a parent or sibling. You can invite them on a family visit visa for up to 90 days.',
       vi: 'Visa gia đình chỉ dành cho vợ/chồng và con, không gồm bố mẹ hay anh chị em. Bạn có thể mời họ theo visa thăm thân, tối đa 90 ngày.',
       zh: '家族滞在仅限配偶和子女，不包括父母和兄弟姐妹。可以邀请他们办探亲短期签证，最长90天。',
-      ne: 'डिपेन्डेन्टमा पति/पत्नी र छोराछोरी मात्र पर्छन्, आमाबुबा वा दाजुभाइ पर्दैनन्। भिजिट भिसामा बढीमा 90 दिनका लागि बोलाउन सकिन्छ।',
+      ne: 'डिपेन्डेन्टमा पति/पत्नी र छोराछोरी मात्र पर्छन्, आमाबुबा, दाजुभाइ वा दिदीबहिनी पर्दैनन्। भिजिट भिसामा बढीमा 90 दिनका लागि बोलाउन सकिन्छ।',
     },
   },
   {
@@ -158,7 +158,7 @@ export const FAMILY_ENTRIES = [
       ja: 'フィリピン、ネパール、ベトナムに住むその国の方は、認定証明書の申請に指定医療機関の結核非発病証明書が必要です。X線撮影から180日間有効で、特定技能は対象外です。インドネシアは2027年1月4日開始予定とされ、中国とミャンマーは未定です。',
       en: 'A certificate of eligibility for a national of the Philippines, Nepal or Vietnam who lives there needs a TB clearance certificate from a designated clinic, valid for 180 days from the X-ray. Specified skilled workers are exempt. Indonesia was scheduled for 4 January 2027; China and Myanmar have no date.',
       vi: 'Xin COE cho công dân Việt Nam, Nepal hoặc Philippines đang sống ở nước mình cần giấy chứng nhận không mắc lao của cơ sở y tế chỉ định, có hiệu lực 180 ngày từ ngày chụp X-quang. Kỹ năng đặc định được miễn. Indonesia dự kiến từ 4/1/2027; Trung Quốc và Myanmar chưa có ngày.',
-      zh: '居住在菲律宾、尼泊尔、越南的该国公民申请认定证明书时，须提交指定医院的结核非发病证明，自拍X光起180天有效，特定技能除外。印度尼西亚原定2027年1月4日开始，中国和缅甸尚无日期。',
+      zh: '居住在菲律宾、尼泊尔、越南的该国公民申请认定证明书时，须提交指定医院的结核未发病证明，自拍X光起180天有效，特定技能除外。印度尼西亚预定自2027年1月4日起实施，中国和缅甸尚无日期。',
       ne: 'नेपाल, फिलिपिन्स वा भियतनाममा बस्ने त्यहाँका नागरिकको COE का लागि तोकिएको क्लिनिकको क्षयरोग नभएको प्रमाणपत्र चाहिन्छ, जुन एक्सरेको 180 दिनसम्म मान्य हुन्छ। तोकुतेइ गिनोलाई छुट छ। इन्डोनेसियामा 4 जनवरी 2027 देखि भनिएको थियो; चीन र म्यानमारको मिति छैन।',
     },
   },
@@ -182,7 +182,7 @@ export const FAMILY_ENTRIES = [
     },
     answer: {
       ja: '60日を超えて日本にいるなら、生まれた日から30日以内に、子どもの住所地の入管で在留資格取得を申請します。手数料は無料です。',
-      en: "If the child will stay more than 60 days, apply to acquire a status of residence within 30 days of birth, at the bureau for the child's home address. It is free.",
+      en: 'If the child will stay more than 60 days, apply to acquire a status of residence within 30 days of birth, at the bureau for the child’s home address. It is free.',
       vi: 'Nếu bé ở Nhật quá 60 ngày, hãy xin cấp tư cách lưu trú trong vòng 30 ngày kể từ ngày sinh, tại Cục nơi bé sống. Không mất phí.',
       zh: '孩子要在日本停留超过60天的，须在出生后30天内向住址所属入管局申请取得在留资格。不收手续费。',
       ne: 'बच्चा 60 दिनभन्दा बढी बस्ने भए जन्मेको 30 दिनभित्र बच्चा बस्ने क्षेत्रको अध्यागमनमा बसोबास योग्यताको आवेदन दिनुहोस्। शुल्क लाग्दैन।',
@@ -203,10 +203,10 @@ export const FAMILY_ENTRIES = [
     },
     answer: {
       ja: '申請書、出生の証明、質問書、扶養者の在留カードの写し・在職証明書・課税と納税の証明書を、出生から30日以内に出します。1歳未満は写真不要です。パスポートがまだなければ、理由を書いた書面で申請できます。',
-      en: "Within 30 days of birth: the form, proof of birth, the questionnaire, and the sponsor's card copy, employment certificate and tax certificates. No photo is needed under age 1. If there is no passport yet, you can apply with a written explanation.",
+      en: 'Within 30 days of birth: the form, proof of birth, the questionnaire, and the sponsor’s card copy, employment certificate and tax certificates. No photo is needed under age 1. If there is no passport yet, you can apply with a written explanation.',
       vi: 'Trong 30 ngày sau sinh: đơn, giấy chứng minh việc sinh, bản câu hỏi, cùng bản sao thẻ, giấy xác nhận làm việc và giấy thuế của người bảo lãnh. Dưới 1 tuổi không cần ảnh. Chưa có hộ chiếu thì nộp kèm bản giải trình.',
       zh: '出生后30天内提交申请表、出生证明、质问书，以及扶养人的在留卡复印件、在职证明和课税、纳税证明。未满1岁不需照片。还没有护照的，可附书面说明申请。',
-      ne: 'जन्मेको 30 दिनभित्र फारम, जन्मको प्रमाण, प्रश्नावली, अनि प्रायोजकको कार्डको प्रतिलिपि, कार्यरत प्रमाणपत्र र करका प्रमाणपत्र। 1 वर्षमुनि फोटो चाहिँदैन। राहदानी नबनेको भए लिखित कारणसहित आवेदन दिन सकिन्छ।',
+      ne: 'जन्मेको 30 दिनभित्र फारम, जन्मको प्रमाण, प्रश्नावली, अनि प्रायोजकको कार्डको प्रतिलिपि, रोजगारी प्रमाणपत्र र करका प्रमाणपत्र। 1 वर्षमुनि फोटो चाहिँदैन। राहदानी नबनेको भए लिखित कारणसहित आवेदन दिन सकिन्छ।',
     },
   },
 ];

@@ -29,10 +29,10 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
     },
     answer: {
       ja: '原則、引き続き10年在留し、うち5年は就労か居住の資格であることです（技能実習と特定技能1号は就労の年数に入りません）。素行、安定した収入、税・年金・保険の期限内納付も見られます。2027年3月31日までの申請は、今の在留期間が3年あれば足ります。',
-      en: 'Normally 10 unbroken years in Japan, 5 of them on a work or family-based status; intern and specified skilled worker 1 years are not work years. Good conduct, steady income and paying tax, pension and insurance on time also count. Until 31 March 2027, holding a 3-year period of stay is enough.',
-      vi: 'Thông thường cần sống liên tục 10 năm ở Nhật, trong đó 5 năm theo tư cách lao động hoặc thân phận; thời gian thực tập và kỹ năng đặc định 1 không tính là năm lao động. Còn xét hạnh kiểm, thu nhập ổn định, đóng thuế, nenkin, bảo hiểm đúng hạn. Đến 31/3/2027, có visa 3 năm là đủ.',
-      zh: '原则上须连续在日10年，其中5年持工作或居住类资格（技能实习和特定技能1号不算工作年数）。还要看品行、稳定收入，以及是否按时缴纳税、年金和保险。2027年3月31日前申请的，持3年在留期间即可。',
-      ne: 'सामान्यतया लगातार 10 वर्ष बसेको, जसमध्ये 5 वर्ष काम वा पारिवारिक हैसियतको भिसामा; प्रशिक्षार्थी र तोकुतेइ गिनो 1 का वर्ष कामका वर्षमा गनिँदैनन्। आचरण, स्थिर आम्दानी र कर, पेन्सन, बीमा समयमै तिरेको पनि हेरिन्छ। 31 मार्च 2027 सम्म 3 वर्षे भिसा भए पुग्छ।',
+      en: 'Normally 10 unbroken years in Japan, 5 of them on a work or family-based status; intern and specified skilled worker 1 years are not work years. Good conduct, steady income and paying tax, pension and insurance on time also count. If you file by 31 March 2027, holding a 3-year period of stay is enough.',
+      vi: 'Thông thường cần sống liên tục 10 năm ở Nhật, trong đó 5 năm theo tư cách lao động hoặc thân phận; thời gian thực tập và kỹ năng đặc định 1 không tính là năm lao động. Còn xét hạnh kiểm, thu nhập ổn định, đóng thuế, nenkin, bảo hiểm đúng hạn. Nếu nộp chậm nhất ngày 31/3/2027, có visa 3 năm là đủ.',
+      zh: '原则上须连续在日10年，其中5年持工作或居住类资格（技能实习和特定技能1号不算工作年数）。还要看品行、稳定收入，以及是否按时缴纳税、年金和保险。2027年3月31日（含）前申请的，持3年在留期间即可。',
+      ne: 'सामान्यतया लगातार 10 वर्ष बसेको, जसमध्ये 5 वर्ष काम वा पारिवारिक हैसियतको भिसामा; प्रशिक्षार्थी र तोकुतेइ गिनो 1 का वर्ष कामका वर्षमा गनिँदैनन्। आचरण, स्थिर आम्दानी र कर, पेन्सन, बीमा समयमै तिरेको पनि हेरिन्छ। 31 मार्च 2027 सम्म आवेदन दिँदा 3 वर्षे भिसा भए पुग्छ।',
     },
   },
   {
@@ -54,10 +54,10 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
     },
     answer: {
       ja: '就労資格からの申請では、申請書、写真、理由書、住民税の証明書5年分、年金と健康保険の記録2年分が必要です。住民票、在職証明書、国税の納税証明書（その3）、身元保証書、了解書も通常求められます。配偶者の場合、住民税は3年分です。',
-      en: 'On the work route: the form, photo, reason letter, 5 years of resident tax certificates and 2 years of pension and health insurance records. A residence certificate, employment certificate, national tax certificate (その3), guarantee letter and 了解書 are usually asked for too. Spouses give 3 years of tax papers.',
+      en: 'On the work route: the form, photo, reason letter, 5 years of resident tax certificates and 2 years of pension and health insurance records. A resident record, employment certificate, national tax certificate (その3), guarantee letter and 了解書 are usually asked for too. Spouses give 3 years of tax papers.',
       vi: 'Diện đi làm: đơn, ảnh, thư lý do, giấy thuế cư trú 5 năm, hồ sơ nenkin và bảo hiểm y tế 2 năm. Thường cần thêm phiếu cư dân, giấy xác nhận làm việc, giấy thuế quốc gia (その3), giấy bảo lãnh và 了解書. Diện vợ/chồng nộp giấy thuế 3 năm.',
       zh: '工作类：申请表、照片、理由书、5年住民税证明、2年年金和健康保险记录。通常还要住民票、在职证明、国税纳税证明（その3）、身元保证书和了解书。配偶类的住民税证明为3年。',
-      ne: 'कामको आधारमा: फारम, फोटो, कारण पत्र, 5 वर्षका निवासी करका प्रमाणपत्र र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा रेकर्ड। प्रायः जुमिनह्यो, कार्यरत प्रमाणपत्र, राष्ट्रिय कर प्रमाणपत्र (その3), जमानी पत्र र 了解書 पनि मागिन्छ। पति/पत्नीको आधारमा कर 3 वर्षको।',
+      ne: 'कामको आधारमा: फारम, फोटो, कारण पत्र, 5 वर्षका निवासी करका प्रमाणपत्र र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा रेकर्ड। प्रायः जुमिन्ह्यो, रोजगारी प्रमाणपत्र, राष्ट्रिय कर प्रमाणपत्र (その3), जमानी पत्र र 了解書 पनि मागिन्छ। पति/पत्नीको आधारमा कर 3 वर्षको।',
     },
   },
   {
@@ -95,16 +95,16 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
     question: {
       ja: '日本人の配偶者は何年で永住を申請できますか？',
       en: 'After how many years can the spouse of a Japanese national get permanent residence?',
-      vi: 'Vợ chồng người Nhật sau mấy năm được xin vĩnh trú?',
+      vi: 'Vợ/chồng của người Nhật sau mấy năm được xin vĩnh trú?',
       zh: '日本人配偶几年可以申请永住？',
       ne: 'जापानीसँग विवाह गरेको कति वर्षमा स्थायी बसोबास माग्न मिल्छ?',
     },
     answer: {
       ja: '日本人や永住者の配偶者は、2027年3月31日までの申請なら結婚3年以上かつ在留1年以上、4月1日からは結婚5年以上かつ在留3年以上です。その子は在留1年で、4月1日からは3年です。',
-      en: 'For the spouse of a Japanese national or permanent resident: 3 years of marriage and 1 year in Japan if filed by 31 March 2027, then 5 years of marriage and 3 in Japan from 1 April 2027. For their child it is 1 year, then 3.',
-      vi: 'Vợ/chồng của người Nhật hoặc người vĩnh trú: kết hôn 3 năm và ở Nhật 1 năm nếu nộp đến 31/3/2027; từ 1/4/2027 là kết hôn 5 năm và ở Nhật 3 năm. Con của họ cần 1 năm, sau đó là 3 năm.',
-      zh: '日本人或永住者的配偶：2027年3月31日前申请的，须结婚满3年且在日满1年；4月1日起为结婚满5年且在日满3年。其子女为在日1年，之后改为3年。',
-      ne: 'जापानी वा स्थायी निवासीका पति/पत्नीले 31 मार्च 2027 सम्म आवेदन दिए विवाहको 3 वर्ष र जापानमा 1 वर्ष; 1 अप्रिल 2027 देखि विवाहको 5 वर्ष र जापानमा 3 वर्ष। सन्तानलाई 1 वर्ष, त्यसपछि 3 वर्ष।',
+      en: 'For the spouse of a Japanese national or permanent resident: 3 years of marriage and 1 year in Japan if filed by 31 March 2027, then 5 years of marriage and 3 in Japan from 1 April 2027. Their child needs 1 year in Japan, or 3 from 1 April 2027.',
+      vi: 'Vợ/chồng của người Nhật hoặc người vĩnh trú: kết hôn 3 năm và ở Nhật 1 năm nếu nộp chậm nhất ngày 31/3/2027; từ 1/4/2027 là kết hôn 5 năm và ở Nhật 3 năm. Con của họ cần ở Nhật 1 năm; từ 1/4/2027 là 3 năm.',
+      zh: '日本人或永住者的配偶：2027年3月31日（含）前申请的，须结婚满3年且在日满1年；4月1日起为结婚满5年且在日满3年。其子女须在日满1年，4月1日起为3年。',
+      ne: 'जापानी वा स्थायी बासिन्दाका पति/पत्नीले 31 मार्च 2027 सम्म आवेदन दिए विवाहको 3 वर्ष र जापानमा 1 वर्ष; 1 अप्रिल 2027 देखि विवाहको 5 वर्ष र जापानमा 3 वर्ष। सन्तानलाई जापानमा 1 वर्ष, र 1 अप्रिल 2027 देखि 3 वर्ष चाहिन्छ।',
     },
   },
   {
@@ -128,7 +128,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
       en: 'You can apply after 3 years with 70 points or more, or after 1 year with 80 or more. Long-term residents need 5 years.',
       vi: 'Có thể xin sau 3 năm giữ từ 70 điểm, hoặc sau 1 năm giữ từ 80 điểm. Người định trú cần 5 năm.',
       zh: '保持70分以上满3年，或80分以上满1年即可申请。定住者需要5年。',
-      ne: '70 वा बढी पोइन्ट 3 वर्ष, वा 80 वा बढी पोइन्ट 1 वर्ष कायम राखेपछि मिल्छ। दीर्घकालीन निवासीलाई 5 वर्ष चाहिन्छ।',
+      ne: '70 वा बढी पोइन्ट 3 वर्ष, वा 80 वा बढी पोइन्ट 1 वर्ष कायम राखेपछि मिल्छ। दीर्घकालीन बासिन्दालाई 5 वर्ष चाहिन्छ।',
     },
   },
   {
@@ -212,7 +212,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
       en: 'Applications from 1 April 2027 normally need the longest period of stay and B1 Japanese (highly skilled professionals and some others are exempt). Spouses need 5 years of marriage and 3 in Japan. One trip of 6 months, or 2.5 years away in 10, counts against you unless justified. New revocation rules also start.',
       vi: 'Hồ sơ từ 1/4/2027 thường cần thời hạn lưu trú dài nhất và tiếng Nhật B1 (nhân lực chất lượng cao và một số diện được miễn). Vợ/chồng cần kết hôn 5 năm, ở Nhật 3 năm. Vắng một lần 6 tháng hoặc tổng 2,5 năm trong 10 năm là bất lợi nếu không có lý do. Quy định thu hồi mới cũng bắt đầu.',
       zh: '2027年4月1日起的申请，原则上须持最长在留期间并具备B1日语（高度人才等可免）。配偶须结婚5年且在日3年。单次离境6个月或10年内累计2年半，无正当理由即属不利。永住取消的新制度也同时开始。',
-      ne: '1 अप्रिल 2027 देखि सामान्यतया सबैभन्दा लामो बसाइ अवधि र B1 जापानी भाषा चाहिन्छ (उच्च दक्ष आदिलाई छुट)। पति/पत्नीलाई विवाहको 5 र जापानमा 3 वर्ष। एकपटक 6 महिना वा 10 वर्षमा 2.5 वर्ष कारणबिना बाहिर बसे नकारात्मक हुन्छ। खारेजीका नयाँ नियम पनि सुरु हुन्छन्।',
+      ne: '1 अप्रिल 2027 देखिका आवेदनमा सामान्यतया सबैभन्दा लामो बसाइ अवधि र B1 जापानी भाषा चाहिन्छ (उच्च दक्ष आदिलाई छुट)। पति/पत्नीलाई विवाहको 5 र जापानमा 3 वर्ष। एकपटक 6 महिना वा 10 वर्षमा 2.5 वर्ष कारणबिना बाहिर बसे नकारात्मक हुन्छ। खारेजीका नयाँ नियम पनि सुरु हुन्छन्।',
     },
   },
   {

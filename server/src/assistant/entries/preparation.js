@@ -21,9 +21,9 @@ export const PREPARATION_ENTRIES = [
     answer: {
       ja: '縦4cm×横3cmで、6か月以内に撮ったものを1枚です。正面、無帽、無背景で、頭の先からあごまでを約25mmにし、裏に氏名を書きます。',
       en: 'One photo, 4 cm high by 3 cm wide, taken within 6 months. Face the front with no hat and a plain background, with the head about 25 mm from top to chin. Write your name on the back.',
-      vi: 'Một ảnh cao 4 cm, rộng 3 cm, chụp trong vòng 6 tháng. Nhìn thẳng, không đội mũ, nền trơn, đầu cao khoảng 25 mm. Ghi tên ở mặt sau.',
+      vi: 'Một ảnh cao 4 cm, rộng 3 cm, chụp trong vòng 6 tháng. Nhìn thẳng, không đội mũ, nền trơn, từ đỉnh đầu đến cằm khoảng 25 mm. Ghi tên ở mặt sau.',
       zh: '1张高4厘米、宽3厘米的照片，须为6个月内拍摄。正面、免冠、无背景，头顶到下巴约25毫米，背面写上姓名。',
-      ne: '4 से.मि. अग्लो र 3 से.मि. चौडा, 6 महिनाभित्र खिचेको एउटा फोटो। सीधा हेरेको, टोपीबिना, सादा पृष्ठभूमि, टाउको करिब 25 मि.मि.। पछाडि नाम लेख्नुहोस्।',
+      ne: '4 से.मि. अग्लो र 3 से.मि. चौडा, 6 महिनाभित्र खिचेको एउटा फोटो। सिधा हेरेको, टोपीबिना, सादा पृष्ठभूमि, टुप्पीदेखि चिउँडोसम्म करिब 25 मि.मि.। पछाडि नाम लेख्नुहोस्।',
     },
   },
   {
@@ -58,10 +58,10 @@ export const PREPARATION_ENTRIES = [
     },
     answer: {
       ja: '1人で正面を向き、背景や影がなく、鮮明な写真にしてください。帽子、美肌などの加工、左右反転は不可です。宗教や医療上の理由で頭を覆う場合は、顔がはっきり見えるようにし、説明書を添えます。',
-      en: 'Be alone, face the front, and use a sharp picture with a plain background and no shadow. No hat, beauty filter or mirroring. A religious or medical head covering is accepted with the face clearly visible and a written statement.',
-      vi: 'Chụp một mình, nhìn thẳng, rõ nét, nền trơn, không có bóng. Không đội mũ, không làm đẹp, không lật ảnh. Khăn trùm vì tôn giáo hoặc y tế được chấp nhận nếu thấy rõ mặt và có giải trình.',
+      en: 'Use a sharp picture of you alone, facing the front, with a plain background and no shadow. No hat, beauty filter or mirroring. A religious or medical head covering is accepted with the face clearly visible and a written statement.',
+      vi: 'Chụp một mình, nhìn thẳng, rõ nét, nền trơn, không có bóng. Không đội mũ, không dùng bộ lọc làm đẹp, không lật ảnh. Khăn trùm vì tôn giáo hoặc y tế được chấp nhận nếu thấy rõ mặt và có giải trình.',
       zh: '须单人、正面、清晰，无背景和阴影。不能戴帽子、美颜或镜像。因宗教或医疗原因遮盖头部的，须露出清晰面部并附说明。',
-      ne: 'एक्लै, सीधा हेरेको, स्पष्ट, सादा पृष्ठभूमि र छायाबिनाको हुनुपर्छ। टोपी, फिल्टर वा उल्टाएको मिल्दैन। धार्मिक वा स्वास्थ्य कारणले टाउको छोप्दा अनुहार स्पष्ट देखिनुपर्छ र लिखित कारण दिनुपर्छ।',
+      ne: 'एक्लै, सिधा हेरेको, स्पष्ट, सादा पृष्ठभूमि र छायाबिनाको हुनुपर्छ। टोपी, फिल्टर वा उल्टाएको मिल्दैन। धार्मिक वा स्वास्थ्य कारणले टाउको छोप्दा अनुहार स्पष्ट देखिनुपर्छ र लिखित कारण दिनुपर्छ।',
     },
   },
   {
@@ -79,7 +79,7 @@ export const PREPARATION_ENTRIES = [
       ja: '2026年6月14日から、1歳以上は写真が必要です。1歳未満の子と、3か月以下の在留期間の更新では不要です。認定証明書では、通常は年齢にかかわらず求められます。',
       en: 'Since 14 June 2026 a photo is needed from age 1. None is needed for a child under 1, or for a renewal of 3 months or less. For a certificate of eligibility, one is usually asked for at any age.',
       vi: 'Từ 14/6/2026, trẻ từ 1 tuổi cần ảnh. Trẻ dưới 1 tuổi và trường hợp gia hạn từ 3 tháng trở xuống không cần. Khi xin COE, thường tuổi nào cũng cần ảnh.',
-      zh: '2026年6月14日起，1岁以上需要照片。未满1岁或更新3个月以下期间的不需要。申请认定证明书时，通常不论年龄都要照片。',
+      zh: '2026年6月14日起，年满1周岁即需要照片。未满1岁或更新3个月以下期间的不需要。申请认定证明书时，通常不论年龄都要照片。',
       ne: '14 जुन 2026 देखि 1 वर्ष पुगेपछि चाहिन्छ। 1 वर्षमुनिका बच्चा र 3 महिना वा कमको नवीकरणमा चाहिँदैन। COE मा भने प्रायः जुनसुकै उमेरमा फोटो मागिन्छ।',
     },
   },
@@ -121,7 +121,7 @@ export const PREPARATION_ENTRIES = [
     },
     answer: {
       ja: '結婚証明書や出生証明書など、外国語の書類にはすべて日本語の訳文が必要です。このアプリのひな形で無料で作れます。',
-      en: "Every foreign-language paper, such as a marriage or birth certificate, needs a Japanese translation attached. You can make one free with this app's templates.",
+      en: 'Every foreign-language paper, such as a marriage or birth certificate, needs a Japanese translation attached. You can make one free with this app’s templates.',
       vi: 'Mọi giấy tờ tiếng nước ngoài, như giấy kết hôn hay khai sinh, đều cần kèm bản dịch tiếng Nhật. Bạn có thể tạo miễn phí bằng mẫu trong ứng dụng.',
       zh: '结婚证、出生证明等所有外文材料都须附日文译文。可用本应用的模板免费制作。',
       ne: 'विवाह वा जन्म दर्ता जस्ता विदेशी भाषाका सबै कागजातमा जापानी अनुवाद राख्नुपर्छ। यो एपको ढाँचाबाट निःशुल्क बनाउन सकिन्छ।',
@@ -169,7 +169,7 @@ export const PREPARATION_ENTRIES = [
       ja: '理由書に決まった様式はありません。永住では、来日後の経緯、今の仕事、家庭の状況、永住したい理由を日本語（または訳文付き）で書きます。このアプリでは、質問に答えると日本語の理由書を無料で作れます。就労や高度人材からの永住申請では必要で、そのほかは通常、任意です。',
       en: 'A reason letter has no official layout. For permanent residence, describe your life since arriving, your work, your family and why you want to stay, in Japanese or with a translation. This app turns your answers into a Japanese reason letter for free. Permanent residence through work or points requires one; elsewhere it is usually optional.',
       vi: 'Thư lý do không có mẫu chính thức. Với vĩnh trú, hãy nêu quá trình từ khi sang Nhật, công việc, gia đình và lý do muốn ở lại, bằng tiếng Nhật hoặc kèm bản dịch. Ứng dụng tạo miễn phí thư tiếng Nhật từ câu trả lời của bạn. Vĩnh trú diện lao động hoặc tính điểm bắt buộc có thư này; hồ sơ khác thường không bắt buộc.',
-      zh: '理由书没有固定格式。申请永住时，用日文（或附译文）写明来日经历、工作、家庭和想永住的理由。本应用可根据你的回答免费生成日文理由书。工作类和高度人才类永住必须提交，其他申请通常可自愿提交。',
+      zh: '理由书没有固定格式。申请永住时，用日文（或附译文）写明来日经历、工作、家庭和想永住的理由。本应用可根据您的回答免费生成日文理由书。工作类和高度人才类永住必须提交，其他申请通常可自愿提交。',
       ne: 'कारण पत्रको तोकिएको ढाँचा छैन। स्थायी बसोबासमा जापान आएपछिको जीवन, काम, परिवार र बस्न चाहनुको कारण जापानीमा वा अनुवादसहित लेखिन्छ। यो एपले तपाईंका उत्तरबाट निःशुल्क जापानी पत्र बनाउँछ। काम वा पोइन्टका आधारमा स्थायी बसोबास माग्दा यो अनिवार्य छ; अरूमा प्रायः ऐच्छिक हुन्छ।',
     },
   },
@@ -188,8 +188,8 @@ export const PREPARATION_ENTRIES = [
       ja: '氏名はパスポートと同じつづりと順番で書きます。生年月日は西暦、職業は「会社員」などの言葉で書き、固定電話がなければ「なし」とします。このアプリでは、回答から申請書を作れます。',
       en: 'Spell and order your name as in your passport. Use the Western year for your birth date, a plain word such as 会社員 for occupation, and なし if you have no landline. This app fills the form from your answers.',
       vi: 'Ghi họ tên đúng chính tả và thứ tự như hộ chiếu. Ngày sinh dùng dương lịch, nghề nghiệp ghi ngắn như 会社員, không có điện thoại bàn thì ghi なし. Ứng dụng sẽ điền đơn từ câu trả lời của bạn.',
-      zh: '姓名的拼写和顺序与护照一致。出生日期用公历，职业写“会社員”等简单名称，没有座机就写“なし”。本应用会根据你的回答填好申请表。',
-      ne: 'नाम राहदानीकै हिज्जे र क्रममा लेख्नुहोस्। जन्ममिति इस्वी सनमा, पेसा 会社員 जस्तो शब्दमा, र ल्यान्डलाइन नभए なし लेखिन्छ। यो एपले तपाईंका उत्तरबाट फारम भर्छ।',
+      zh: '姓名的拼写和顺序与护照一致。出生日期用公历，职业写“会社員”等简单名称，没有座机就写“なし”。本应用会根据您的回答填好申请表。',
+      ne: 'नाम राहदानीकै हिज्जे र क्रममा लेख्नुहोस्। जन्ममिति ईस्वी संवत् (AD) मा, पेसा 会社員 जस्तो शब्दमा, र ल्यान्डलाइन नभए なし लेखिन्छ। यो एपले तपाईंका उत्तरबाट फारम भर्छ।',
     },
   },
   {
@@ -210,7 +210,7 @@ export const PREPARATION_ENTRIES = [
     },
     answer: {
       ja: 'A4の片面で印刷してください。提出した書類は返却されないので、原本を返してほしいときは申請時に申し出ます。これは特定技能の案内にある決まりで、ほかの申請でも同じようにすると安心です。',
-      en: 'Print on A4, one side only. Filed papers are not returned unless you ask when you file. The agency states this for specified skilled workers, and it is the safe way for any application.',
+      en: 'Print on A4, one side only. Filed papers are not returned unless you ask when you file. The immigration agency states this for specified skilled workers, and it is the safe way for any application.',
       vi: 'In khổ A4, một mặt. Giấy tờ đã nộp không được trả lại trừ khi bạn yêu cầu lúc nộp. Cục nêu điều này cho kỹ năng đặc định; hồ sơ khác cũng nên làm vậy.',
       zh: '请用A4纸单面打印。提交的材料不退还，需要退回原件须在申请时提出。这是特定技能指南中的规定，其他申请照此办理较稳妥。',
       ne: 'A4 मा एकातिर मात्र प्रिन्ट गर्नुहोस्। बुझाउँदा नै नमागे कागजात फिर्ता हुँदैन। यो तोकुतेइ गिनोका लागि भनिएको हो; अरू आवेदनमा पनि यसै गर्नु राम्रो।',
@@ -230,7 +230,7 @@ export const PREPARATION_ENTRIES = [
     },
     answer: {
       ja: '入管庁のサイトの在留資格ごとのページからダウンロードできます。このアプリで手続きを選んで質問に答えると、記入済みのPDFを無料で作れます。',
-      en: "The agency's website has it on the page for each status. Or pick your procedure in this app and answer the questions to get a filled PDF for free.",
+      en: 'The immigration agency’s website has it on the page for each status. Or pick your procedure in this app and answer the questions to get a filled PDF for free.',
       vi: 'Có thể tải trên trang của từng tư cách ở website của Cục. Hoặc chọn thủ tục trong ứng dụng và trả lời câu hỏi để nhận PDF đã điền miễn phí.',
       zh: '可在入管厅网站各在留资格的页面下载。也可在本应用中选择手续并回答问题，免费获得填好的PDF。',
       ne: 'अध्यागमनको वेबसाइटमा हरेक योग्यताको पेजमा पाइन्छ। वा यो एपमा प्रक्रिया छानेर उत्तर दिए भरिएको PDF निःशुल्क पाइन्छ।',

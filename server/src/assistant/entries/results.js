@@ -122,7 +122,7 @@ export const RESULT_ENTRIES = [
     answer: {
       ja: '入管は、一覧にない書類を審査中に求めることがあります。通知に書かれた期限までに出してください。間に合わないときや用意できないときは、期限前に入管へ連絡してください。',
       en: 'The bureau may ask for papers beyond its list. Send them by the date in the notice. If you cannot get one in time, contact the bureau before that date.',
-      vi: 'Cục có thể yêu cầu giấy tờ ngoài danh mục. Hãy nộp trước hạn ghi trong thông báo. Nếu không kịp, hãy liên hệ Cục trước hạn đó.',
+      vi: 'Cục có thể yêu cầu giấy tờ ngoài danh mục. Hãy nộp trong thời hạn ghi trong thông báo. Nếu không kịp, hãy liên hệ Cục trước hạn đó.',
       zh: '入管局可能要求清单以外的材料。请在通知写明的期限内提交；来不及或无法取得的，请在期限前联系入管局。',
       ne: 'अध्यागमनले सूचीबाहिरका कागजात पनि माग्न सक्छ। सूचनामा लेखिएको मितिभित्र पठाउनुहोस्। नभ्याउने भए त्यसअघि नै सम्पर्क गर्नुहोस्।',
     },

@@ -17,10 +17,10 @@ export const SPOUSE_ENTRIES = [
     },
     answer: {
       ja: '申請書、写真、パスポート、在留カードのほか、婚姻の記載がある配偶者の戸籍謄本、生計を支える人の課税・納税証明書、配偶者の身元保証書、世帯全員の住民票が必要です。',
-      en: "The form, photo, passport and residence card, your spouse's family register (戸籍謄本) showing the marriage, tax certificates of whoever pays the living costs, a guarantee letter from your spouse, and the household residence certificate.",
+      en: 'The form, photo, passport and residence card, your spouse’s family register (戸籍謄本) showing the marriage, tax certificates of whoever pays the living costs, a guarantee letter from your spouse, and the household’s resident record.',
       vi: 'Đơn, ảnh, hộ chiếu, thẻ cư trú, hộ tịch (戸籍謄本) có ghi hôn nhân, giấy thuế của người chi trả sinh hoạt, giấy bảo lãnh của vợ/chồng và phiếu cư dân cả hộ.',
       zh: '申请表、照片、护照、在留卡，记载婚姻的配偶户籍誊本，负担生活费一方的课税、纳税证明，配偶的身元保证书和全家住民票。',
-      ne: 'फारम, फोटो, राहदानी, कार्ड, विवाह देखिने जापानी पति/पत्नीको कोसेकी (戸籍謄本), खर्च बेहोर्नेको करका प्रमाणपत्र, पति/पत्नीको जमानी पत्र र पूरै परिवारको जुमिनह्यो।',
+      ne: 'फारम, फोटो, राहदानी, कार्ड, विवाह देखिने जापानी पति/पत्नीको कोसेकी (戸籍謄本), खर्च बेहोर्नेको करका प्रमाणपत्र, पति/पत्नीको जमानी पत्र र पूरै परिवारको जुमिन्ह्यो।',
     },
   },
   {
@@ -49,10 +49,10 @@ export const SPOUSE_ENTRIES = [
     },
     answer: {
       ja: '変更（海外からなら認定証明書）を申請します。戸籍謄本、本国の結婚証明書と訳文、課税・納税証明書、身元保証書、住民票、質問書、2人の写真2〜3枚とメッセージの記録が必要です。',
-      en: "Apply for a change of status, or a certificate of eligibility from abroad. You need the family register, your country's marriage certificate with a translation, tax certificates, a guarantee letter, the residence certificate, the questionnaire, and 2 or 3 photos together, with chat records.",
+      en: 'Apply for a change of status, or a certificate of eligibility from abroad. You need the family register, your country’s marriage certificate with a translation, tax certificates, a guarantee letter, the resident record, the questionnaire, and 2 or 3 photos together, with chat records.',
       vi: 'Xin đổi tư cách, hoặc xin COE nếu đang ở nước ngoài. Cần hộ tịch, giấy kết hôn của nước bạn kèm bản dịch, giấy thuế, giấy bảo lãnh, phiếu cư dân, bản câu hỏi, 2–3 ảnh chụp chung và lịch sử tin nhắn.',
       zh: '申请变更（人在海外则申请认定证明书）。需要户籍誊本、本国结婚证及译文、课税和纳税证明、身元保证书、住民票、质问书，以及2至3张合影和聊天记录。',
-      ne: 'भिसा परिवर्तन, वा विदेशबाट भए COE को आवेदन दिनुहोस्। कोसेकी, आफ्नो देशको विवाह दर्ता र अनुवाद, करका प्रमाणपत्र, जमानी पत्र, जुमिनह्यो, प्रश्नावली, सँगैका 2–3 फोटो र कुराकानीको रेकर्ड चाहिन्छ।',
+      ne: 'भिसा परिवर्तन, वा विदेशबाट भए COE को आवेदन दिनुहोस्। कोसेकी, आफ्नो देशको विवाह दर्ता र अनुवाद, करका प्रमाणपत्र, जमानी पत्र, जुमिन्ह्यो, प्रश्नावली, सँगैका 2–3 फोटो र कुराकानीको रेकर्ड चाहिन्छ।',
     },
   },
   {
@@ -66,14 +66,14 @@ export const SPOUSE_ENTRIES = [
       en: 'What papers does the spouse of a permanent resident need to renew?',
       vi: 'Vợ chồng của người vĩnh trú gia hạn cần giấy tờ gì?',
       zh: '永住者的配偶更新需要什么材料？',
-      ne: 'स्थायी निवासीको जीवनसाथीको नवीकरणमा कुन कागजात चाहिन्छ?',
+      ne: 'स्थायी बासिन्दाको जीवनसाथीको नवीकरणमा कुन कागजात चाहिन्छ?',
     },
     answer: {
       ja: '申請書、写真、パスポート、在留カードのほか、婚姻が続いていることの証明、生計を支える人の課税・納税証明書、配偶者の身元保証書、世帯全員の住民票が必要です。',
-      en: 'The form, photo, passport and residence card, proof that the marriage continues, tax certificates of whoever pays the living costs, a guarantee letter from your spouse, and the household residence certificate.',
+      en: 'The form, photo, passport and residence card, proof that the marriage continues, tax certificates of whoever pays the living costs, a guarantee letter from your spouse, and the household’s resident record.',
       vi: 'Đơn, ảnh, hộ chiếu, thẻ cư trú, giấy chứng minh hôn nhân còn tiếp tục, giấy thuế của người chi trả sinh hoạt, giấy bảo lãnh của vợ/chồng và phiếu cư dân cả hộ.',
       zh: '申请表、照片、护照、在留卡，婚姻存续的证明，负担生活费一方的课税、纳税证明，配偶的身元保证书和全家住民票。',
-      ne: 'फारम, फोटो, राहदानी, कार्ड, विवाह कायम रहेको प्रमाण, खर्च बेहोर्नेको करका प्रमाणपत्र, पति/पत्नीको जमानी पत्र र पूरै परिवारको जुमिनह्यो।',
+      ne: 'फारम, फोटो, राहदानी, कार्ड, विवाह कायम रहेको प्रमाण, खर्च बेहोर्नेको करका प्रमाणपत्र, पति/पत्नीको जमानी पत्र र पूरै परिवारको जुमिन्ह्यो।',
     },
   },
   {
@@ -107,7 +107,7 @@ export const SPOUSE_ENTRIES = [
     screenLink: { route: 'Messages' },
     question: {
       ja: '離婚や死別をしたらどうすればいいですか？',
-      en: "What must I do after a divorce or my spouse's death?",
+      en: 'What must I do after a divorce or my spouse’s death?',
       vi: 'Ly hôn hoặc vợ/chồng qua đời thì phải làm gì?',
       zh: '离婚或配偶去世后该怎么办？',
       ne: 'सम्बन्धविच्छेद वा पति/पत्नीको मृत्यु भए के गर्ने?',

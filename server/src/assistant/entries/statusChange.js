@@ -74,10 +74,10 @@ export const STATUS_CHANGE_ENTRIES = [
     },
     answer: {
       ja: '在留資格変更を申請します。申請書、写真、パスポート、在留カード、勤務先のカテゴリーの証明が必要で、カテゴリー3・4は履歴書、卒業証明書、雇用契約書、会社の書類も出します。日本の大学の卒業者などは一部を省略できます。許可前は働けません。',
-      en: "Apply for a change of status with the form, a photo, passport, residence card and proof of the employer's category. Categories 3 and 4 add your résumé, graduation certificate, contract and company papers; graduates of Japanese universities can omit some. Do not start the job before it is granted.",
+      en: 'Apply for a change of status with the form, a photo, passport, residence card and proof of the employer’s category. Categories 3 and 4 add your résumé, graduation certificate, contract and company papers; graduates of Japanese universities can omit some. Do not start the job before it is granted.',
       vi: 'Nộp đơn đổi tư cách cùng ảnh, hộ chiếu, thẻ cư trú và giấy chứng minh nhóm của công ty. Nhóm 3 và 4 thêm sơ yếu lý lịch, bằng tốt nghiệp, hợp đồng và giấy tờ công ty; người tốt nghiệp đại học Nhật được miễn một phần. Chưa được cấp thì chưa được đi làm.',
       zh: '须申请在留资格变更，提交申请表、照片、护照、在留卡和单位类别证明。第3、4类另加简历、毕业证明、劳动合同和公司材料；日本的大学毕业生可省略一部分。获批前不能入职工作。',
-      ne: 'फारम, फोटो, राहदानी, कार्ड र कम्पनीको श्रेणीको प्रमाणसहित परिवर्तनको आवेदन दिनुहोस्। श्रेणी 3 र 4 मा बायोडाटा, उत्तीर्ण प्रमाणपत्र, सम्झौता र कम्पनीका कागजात थपिन्छन्; जापानी विश्वविद्यालयका स्नातकलाई केही छुट छ। स्वीकृतिअघि काम सुरु गर्न पाइँदैन।',
+      ne: 'फारम, फोटो, राहदानी, कार्ड र कम्पनीको वर्गको प्रमाणसहित परिवर्तनको आवेदन दिनुहोस्। वर्ग 3 र 4 मा बायोडाटा, उत्तीर्ण प्रमाणपत्र, सम्झौता र कम्पनीका कागजात थपिन्छन्; जापानी विश्वविद्यालयका स्नातकलाई केही छुट छ। स्वीकृतिअघि काम सुरु गर्न पाइँदैन।',
     },
   },
   {
@@ -99,10 +99,10 @@ export const STATUS_CHANGE_ENTRIES = [
     },
     answer: {
       ja: '入管は12月1日から1月31日までの申請を求めています。卒業見込証明書で申請できます。許可が出るまでは働き始められません。',
-      en: 'The agency asks you to file between 1 December and 31 January. A certificate of expected graduation is enough to file. You may not start the job until the change is granted.',
+      en: 'The immigration agency asks you to file between 1 December and 31 January. A certificate of expected graduation is enough to file. You may not start the job until the change is granted.',
       vi: 'Cục đề nghị nộp từ 1/12 đến 31/1. Giấy chứng nhận sắp tốt nghiệp là đủ để nộp. Bạn chưa được bắt đầu làm việc khi chưa được cấp.',
       zh: '入管厅要求在12月1日至1月31日之间申请。凭预计毕业证明即可提交。获批之前不能开始工作。',
-      ne: 'अध्यागमनले 1 डिसेम्बरदेखि 31 जनवरीभित्र दिन भन्छ। उत्तीर्ण हुने अपेक्षाको प्रमाणपत्रले पुग्छ। स्वीकृत नभई काम सुरु गर्न पाइँदैन।',
+      ne: 'अध्यागमनले 1 डिसेम्बरदेखि 31 जनवरीभित्र दिन भन्छ। पढाइ सकिँदै गरेको प्रमाणपत्र (卒業見込証明書) ले पुग्छ। स्वीकृत नभई काम सुरु गर्न पाइँदैन।',
     },
   },
   {
@@ -127,10 +127,10 @@ export const STATUS_CHANGE_ENTRIES = [
     },
     answer: {
       ja: '学校の推薦を受けて、就職活動のための「特定活動」への変更を申請できます。期間は6か月で、1回更新できます（最長1年）。アルバイトには別に資格外活動許可が必要です。',
-      en: "With your school's recommendation you can apply to change to Designated Activities for job hunting. It lasts 6 months and can be renewed once, so up to 1 year. Part-time work needs its own permission.",
+      en: 'With your school’s recommendation you can apply to change to Designated Activities for job hunting. It lasts 6 months and can be renewed once, so up to 1 year. Part-time work needs its own permission.',
       vi: 'Có thư giới thiệu của trường, bạn có thể xin đổi sang Hoạt động đặc định để tìm việc. Thời hạn 6 tháng, gia hạn được 1 lần, tối đa 1 năm. Làm thêm cần giấy phép riêng.',
       zh: '凭学校推荐，可申请变更为用于求职的“特定活动”。期间为6个月，可更新1次，最长1年。打工须另行取得资格外活动许可。',
-      ne: 'स्कुलको सिफारिसमा काम खोज्ने तोकुतेइ कात्सुदो भिसाका लागि आवेदन दिन सकिन्छ। अवधि 6 महिना हो र 1 पटक नवीकरण हुन्छ, बढीमा 1 वर्ष। पार्ट टाइमका लागि छुट्टै अनुमति चाहिन्छ।',
+      ne: 'स्कुलको सिफारिसमा काम खोज्ने तोकुतेइ कात्सुदो भिसाका लागि आवेदन दिन सकिन्छ। अवधि 6 महिना हो र 1 पटक नवीकरण हुन्छ, बढीमा 1 वर्ष। पार्ट-टाइमका लागि छुट्टै अनुमति चाहिन्छ।',
     },
   },
   {
@@ -148,7 +148,7 @@ export const STATUS_CHANGE_ENTRIES = [
     },
     answer: {
       ja: '申請書と写真のほか、卒業証明書、学校の推薦状、生活費をまかなえる証明、就職活動を続けていることが分かる資料が必要です。',
-      en: "Besides the form and photo: your graduation certificate, the school's recommendation letter, proof that you can pay your living costs, and evidence of your job search.",
+      en: 'Besides the form and photo: your graduation certificate, the school’s recommendation letter, proof that you can pay your living costs, and evidence of your job search.',
       vi: 'Ngoài đơn và ảnh: bằng tốt nghiệp, thư giới thiệu của trường, chứng minh tài chính và bằng chứng bạn đang tìm việc.',
       zh: '除申请表和照片外，还需毕业证明、学校推荐信、生活费证明和正在求职的证据。',
       ne: 'फारम र फोटोबाहेक उत्तीर्ण प्रमाणपत्र, स्कुलको सिफारिस पत्र, खर्च धान्न सक्ने प्रमाण र काम खोजिरहेको प्रमाण।',

@@ -30,10 +30,10 @@ export const VISIT_ENTRIES = [
     },
     answer: {
       ja: '日本側が招へい理由書と滞在予定表を作り、在留カードとパスポートの写しと一緒に送り、本人が自国で短期滞在ビザを申請します。本人はパスポート、写真付き申請書、親族関係と資金の証明、航空便の予約を用意します。費用を日本側が持つなら身元保証書、所得証明、住民票も必要です。滞在は最長90日です。',
-      en: 'You write an invitation letter and a schedule of stay and send them with copies of your residence card and passport; the visitor applies for a short-stay visa at home with a passport, form with photo, proof of kinship and funds, and a flight reservation. If you pay, add a guarantee letter, income certificate and residence certificate. The stay is at most 90 days.',
+      en: 'You write an invitation letter and a schedule of stay and send them with copies of your residence card and passport; the visitor applies for a short-stay visa at home with a passport, form with photo, proof of kinship and funds, and a flight reservation. If you pay, add a guarantee letter, income certificate and resident record. The stay is at most 90 days.',
       vi: 'Bạn lập thư mời và lịch trình rồi gửi về kèm bản sao thẻ cư trú và hộ chiếu của bạn; người thân xin visa ngắn hạn ở nước mình với hộ chiếu, đơn có ảnh, giấy chứng minh quan hệ, tài chính và đặt chỗ máy bay. Nếu bạn chi trả, thêm giấy bảo lãnh, chứng nhận thu nhập và phiếu cư dân. Ở tối đa 90 ngày.',
-      zh: '你写好邀请理由书和滞在预定表，连同在留卡和护照复印件寄回，由本人在本国申请短期签证，并准备护照、贴照片的申请表、亲属关系和资金证明、机票预订。费用由你承担的，另加身元保证书、收入证明和住民票。最长停留90天。',
-      ne: 'तपाईंले निमन्त्रणा पत्र, बसाइ तालिका र आफ्नो कार्ड तथा राहदानीको प्रतिलिपि पठाउनुहुन्छ; आउने व्यक्तिले राहदानी, फोटोसहितको फारम, नाता र खर्चको प्रमाण, टिकट बुकिङसहित आफ्नै देशमा आवेदन दिन्छन्। खर्च तपाईंले बेहोर्ने भए जमानी पत्र, आय प्रमाणपत्र र जुमिनह्यो थप्नुहोस्। बसाइ बढीमा 90 दिन।',
+      zh: '您写好邀请理由书和滞在预定表，连同在留卡和护照复印件寄回，由本人在本国申请短期签证，并准备护照、贴照片的申请表、亲属关系和资金证明、机票预订。费用由您承担的，另加身元保证书、收入证明和住民票。最长停留90天。',
+      ne: 'तपाईंले निमन्त्रणा पत्र, बसाइ तालिका र आफ्नो कार्ड तथा राहदानीको प्रतिलिपि पठाउनुहुन्छ; आउने व्यक्तिले राहदानी, फोटोसहितको फारम, नाता र खर्चको प्रमाण, टिकट बुकिङसहित आफ्नै देशमा आवेदन दिन्छन्। खर्च तपाईंले बेहोर्ने भए जमानी पत्र, आय प्रमाणपत्र र जुमिन्ह्यो थप्नुहोस्। बसाइ बढीमा 90 दिन।',
     },
   },
   {
@@ -101,9 +101,9 @@ export const VISIT_ENTRIES = [
     answer: {
       ja: '配偶者と、3親等以内の血族・姻族を呼べます。親、祖父母、きょうだい、おじ・おば、おい・めいが含まれます。滞在は最長90日で、働くことはできません。',
       en: 'You can invite a spouse, and kin by blood or marriage within the third degree: parents, grandparents, siblings, uncles, aunts, nephews and nieces. They may stay up to 90 days and may not work.',
-      vi: 'Bạn có thể mời vợ/chồng và họ hàng trong ba bậc: bố mẹ, ông bà, anh chị em, cô dì chú bác, cháu. Được ở tối đa 90 ngày và không được làm việc.',
+      vi: 'Bạn có thể mời vợ/chồng và họ hàng hai bên trong phạm vi ba bậc: bố mẹ, ông bà, anh chị em, cô dì chú bác, cháu. Được ở tối đa 90 ngày và không được làm việc.',
       zh: '可邀请配偶和三亲等以内的血亲、姻亲，包括父母、祖父母、兄弟姐妹、叔伯姑舅姨和侄甥。最长停留90天，不能工作。',
-      ne: 'पति/पत्नी र तेस्रो तहसम्मका नातेदार: आमाबुबा, हजुरबा-हजुरआमा, दाजुभाइ, दिदीबहिनी, काका, मामा, भतिजा। बढीमा 90 दिन बस्न पाइन्छ, काम गर्न पाइँदैन।',
+      ne: 'पति/पत्नी र रगत वा विवाहको नाताले तेस्रो तहसम्मका नातेदार: आमाबुबा, हजुरबा-हजुरआमा, दाजुभाइ, दिदीबहिनी, काका, मामा, फुपू, सानीआमा, भतिजा-भतिजी र भान्जा-भान्जी। बढीमा 90 दिन बस्न पाइन्छ, काम गर्न पाइँदैन।',
     },
   },
   {
@@ -128,7 +128,7 @@ export const VISIT_ENTRIES = [
       ja: '来日する本人が、海外の日本大使館・総領事館かその指定機関（ネパールではVFS Global）で申請します。日本の入管では申請できません。日本側は書類を作って送ります。',
       en: 'The visitor applies abroad, at a Japanese embassy or consulate or the agency it names (VFS Global in Nepal), and not at an immigration bureau in Japan. You prepare your papers and send them.',
       vi: 'Người sang thăm nộp ở nước mình, tại Đại sứ quán, Lãnh sự quán Nhật hoặc đại lý được chỉ định (ở Nepal là VFS Global), không nộp ở Cục tại Nhật. Bạn chuẩn bị giấy tờ và gửi về.',
-      zh: '由来访者在海外的日本使领馆或其指定代办机构（尼泊尔为VFS Global）申请，不在日本的入管局办理。你准备好材料寄回即可。',
+      zh: '由来访者在海外的日本使领馆或其指定代办机构（尼泊尔为VFS Global）申请，不在日本的入管局办理。您准备好材料寄回即可。',
       ne: 'आउने व्यक्तिले आफ्नो देशको जापानी दूतावास वा त्यसले तोकेको एजेन्सी (नेपालमा VFS Global) मा दिन्छन्, जापानको अध्यागमनमा होइन। तपाईंले कागजात तयार गरेर पठाउनुहोस्।',
     },
   },
@@ -166,10 +166,10 @@ export const VISIT_ENTRIES = [
     },
     answer: {
       ja: 'パスポート、申請書、招へい理由書、滞在予定表に加え、戸口簿の写し、親族関係公証書か出生医学証明、招へい人の在職（在学）証明書と住民票が必要です。証明書は3か月以内のものを、指定の代理機関から提出します。',
-      en: "Besides the passport, form, invitation and schedule: a copy of the household register, a notarised kinship certificate or birth certificate, and the inviter's employment or school certificate and residence certificate, all at most 3 months old. File through an agency named by the mission.",
+      en: 'Besides the passport, form, invitation and schedule: a copy of the household register, a notarised kinship certificate or birth certificate, and the inviter’s employment or school certificate and resident record, all at most 3 months old. File through an agency named by the mission.',
       vi: 'Ngoài hộ chiếu, đơn, thư mời và lịch trình: bản sao hộ khẩu, giấy công chứng quan hệ hoặc giấy chứng sinh, giấy xác nhận làm việc hoặc đi học và phiếu cư dân của người mời, đều trong 3 tháng. Nộp qua đại lý được chỉ định.',
       zh: '除护照、申请表、邀请理由书和滞在预定表外，还需户口簿复印件、亲属关系公证书或出生医学证明、邀请人的在职（在学）证明和住民票，均须3个月内开具，通过指定代办机构提交。',
-      ne: 'राहदानी, फारम, निमन्त्रणा र तालिकाबाहेक परिवार दर्ताको प्रतिलिपि, नोटरी गरिएको नाता वा जन्म प्रमाणपत्र, अनि बोलाउनेको काम वा पढाइको प्रमाणपत्र र जुमिनह्यो, सबै 3 महिनाभित्रका। तोकिएको एजेन्सीबाट बुझाइन्छ।',
+      ne: 'राहदानी, फारम, निमन्त्रणा र तालिकाबाहेक परिवार दर्ताको प्रतिलिपि, नोटरी गरिएको नाता वा जन्म प्रमाणपत्र, अनि बोलाउनेको काम वा पढाइको प्रमाणपत्र र जुमिन्ह्यो, सबै 3 महिनाभित्रका। तोकिएको एजेन्सीबाट बुझाइन्छ।',
     },
   },
 ];

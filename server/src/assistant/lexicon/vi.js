@@ -165,7 +165,7 @@ export const VIETNAMESE_LEXICON = {
     withholdingSlip: 'khấu trừ thuế',
     familyRegister: 'hộ tịch',
     kinshipCertificate: 'giấy kết hôn, khai sinh, đăng ký kết hôn, giấy chứng nhận kết hôn',
-    guarantor: 'người bảo lãnh, giấy bảo lãnh',
+    guarantor: 'người bảo đảm nhân thân, người bảo đảm, người bảo lãnh, giấy bảo lãnh',
     photo: 'ảnh, hình, ảnh thẻ, hình thẻ, ảnh cũ, chụp ảnh, ảnh chụp, tấm ảnh',
     size: 'kích thước, cỡ, kích cỡ, dung lượng, khổ, cỡ bao nhiêu, cỡ nào, 4x6, cỡ mấy',
     appearance: 'phông nền, nền, mũ, chỉnh sửa, đeo kính, nền trắng, nền xanh, màu nền, kính',
