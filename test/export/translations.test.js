@@ -41,6 +41,45 @@ test('a parent’s proof of kinship is pre-filled as the child’s birth certifi
   );
 });
 
+test('a birth certificate names both parents when Family lacks their sex', () => {
+  const translatedCase = buildTranslatedCase();
+  const relatives = translatedCase.relatives.map((member) => ({ ...member, sex: undefined }));
+
+  const { values } = resolveCase(changeCase(translatedCase, { applicant: { sex: undefined }, relatives }));
+
+  assert.deepEqual(
+    ['fatherName', 'motherName'].map((key) => values[KEY_PREFIX + key]),
+    ['NGUYEN VAN HUNG', 'DANG THI HONG'],
+  );
+});
+
+test('the account holder’s spouse is the other parent when Family lacks their sex', async () => {
+  const { caseInput: child } = await loadScenario('renewal-dependent-child');
+  const relatives = child.relatives.map((member) => ({ ...member, sex: undefined }));
+  const answers = { 'documents.birth-certificate.translationMethod': 'inApp' };
+
+  const { values } = resolveCase(changeCase(child, { relatives, answers }));
+
+  assert.equal(values['documents.birth-certificate.motherName'], 'TRAN THI MAI');
+});
+
+test('a kinship certificate names the child and both parents', () => {
+  const { values } = resolveCase(buildTranslatedCase({ certificateType: 'kinship' }));
+
+  assert.deepEqual(
+    ['subjectName', 'relativeName', 'secondRelativeName'].map((key) => values[KEY_PREFIX + key]).sort(),
+    ['DANG THI HONG', 'NGUYEN VAN AN', 'NGUYEN VAN HUNG'],
+  );
+});
+
+test('a person whose name is cleared has no rows', async () => {
+  assert.doesNotMatch(await readTranslation({ certificateType: 'kinship', secondRelativeName: '' }), /関係者2/);
+});
+
+test('an office typed in Vietnamese is printed in Japanese', async () => {
+  assert.match(await readTranslation({ certificateRegistrationPlace: 'UBND thành phố Đà Nẵng' }), /ダナン市人民委員会/);
+});
+
 test('a translation without its office or date is incomplete', () => {
   assert.deepEqual(
     listFindings(buildTranslatedCase({ certificateRegistrationPlace: '', certificateRegistrationDate: '' })),

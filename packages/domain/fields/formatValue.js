@@ -83,6 +83,7 @@ export function getDisplayValue(resolvedField, language) {
 export function getPrintedValue(resolvedCase, fieldKey) {
   const resolvedField = resolvedCase.fields.get(fieldKey);
   if (resolvedField?.value === undefined) return '';
+  if (resolvedField.field.getPrintedText) return resolvedField.field.getPrintedText(resolvedField.value);
   if (resolvedField.field.type === 'romanName') return romanizeName(resolvedField.value);
   if (!resolvedField.options) return formatTypedValue(resolvedField, 'ja');
   return getSelectedOptions(resolvedField)

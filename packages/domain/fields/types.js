@@ -36,6 +36,7 @@
  * @property {(context: CaseContext) => string | undefined} [getSuggestedValue] Used while no answer is stored.
  * @property {boolean} [isCaseSpecific] The answer never pre-fills another case.
  * @property {boolean} [isPrinted] Defaults to true. False for an answer that only drives conditions or the check.
+ * @property {(value: string) => string} [getPrintedText] For text that prints differently from how it is typed.
  * @property {'past' | 'notFuture' | 'future' | 'pastEntry'} [dateRule] `pastEntry` is also after the birth date.
  * @property {string} [notBeforeKey] For a date: the key, in the same scope, of a date that it cannot precede.
  * @property {'translation'} [screen] For a document's question that is edited away from the document.

@@ -12,6 +12,13 @@ export const CERTIFICATE_ROLES = {
   mother: COMMON_LABELS.mother,
   subject: { ja: '本人', en: 'Certificate holder', vi: 'Người được xác nhận', zh: '申请人', ne: 'प्रमाणपत्र वाहक' },
   relative: { ja: '関係者', en: 'Relative', vi: 'Người thân', zh: '关系人', ne: 'नातेदार' },
+  secondRelative: {
+    ja: '関係者2',
+    en: 'Second relative',
+    vi: 'Người thân thứ hai',
+    zh: '第二位关系人',
+    ne: 'दोस्रो नातेदार',
+  },
 };
 
 /**

@@ -231,7 +231,7 @@ function createKinshipParts(openingItems, personItems, closingItems) {
   return [
     { items: openingItems },
     { role: 'subject', items: personItems },
-    { role: 'relative', items: { ...personItems, kinship: '' } },
+    ...describePeople(['relative', 'secondRelative'], { ...personItems, kinship: '' }),
     { items: { statement: '', ...closingItems } },
   ];
 }

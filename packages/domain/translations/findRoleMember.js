@@ -1,6 +1,16 @@
 import { findParents, findSpouse } from '../members/kinship.js';
 import { listApplicants } from '../procedures/visit/participants.js';
 
+const SEX_BY_KINSHIP = { father: 'male', fatherInLaw: 'male', mother: 'female', motherInLaw: 'female' };
+
+const getSex = (member) => member.sex ?? SEX_BY_KINSHIP[member.kinship];
+
+/** Forms do not ask a relative's sex, so a member with none takes the role that their partner leaves. */
+function findPartnerBySex(couple, sex) {
+  const hasKnownSex = couple.some(getSex);
+  return couple.find((member) => getSex(member) === sex) ?? couple.find((member) => hasKnownSex && !getSex(member));
+}
+
 /** A visit case may belong to the host, whose applicant documents are then about the first visitor. */
 function findSubject(context) {
   const owner = context.person ?? context.applicant;
@@ -23,16 +33,18 @@ export function findRoleMember(role, context) {
   const relative = [sponsor, applicant].find((member) => member && member.id !== subject.id);
   // A parent proves kinship with the child's birth certificate.
   const child = relative && findParents(relative, [subject]).length > 0 ? relative : subject;
-  const couple = [subject, findSpouse(subject, listOthers(subject))];
+  const couple = [subject, findSpouse(subject, listOthers(subject))].filter(Boolean);
   const parents = findParents(child, listOthers(child));
-  const findBySex = (members, sex) => members.find((member) => member?.sex === sex);
+  const isNamed = ({ id }) => id === subject.id || id === relative?.id;
   return {
     subject,
     relative,
+    // A certificate that relates a child to one parent usually names the other too.
+    secondRelative: parents.some(isNamed) ? parents.find((parent) => !isNamed(parent)) : undefined,
     child,
-    husband: findBySex(couple, 'male'),
-    wife: findBySex(couple, 'female'),
-    father: findBySex(parents, 'male'),
-    mother: findBySex(parents, 'female'),
+    husband: findPartnerBySex(couple, 'male'),
+    wife: findPartnerBySex(couple, 'female'),
+    father: findPartnerBySex(parents, 'male'),
+    mother: findPartnerBySex(parents, 'female'),
   }[role];
 }

@@ -1,11 +1,8 @@
 import { hasScopeValue } from '../cases/conditions.js';
 import { COUNTRY_NAMES } from '../fields/options/nationalities.js';
-import { inferKinship } from '../members/kinship.js';
 import { getPrintedName } from '../members/memberNames.js';
-import { capitalizeText } from '../text/capitalizeText.js';
 import { interpolateText } from '../text/localizedText.js';
-import { CERTIFICATE_ITEMS, CERTIFICATE_ROLES } from './certificateItems.js';
-import { CERTIFICATE_LAYOUTS } from './certificateLayouts.js';
+import { findLayout, listRowFields } from './certificateRows.js';
 import { findRoleMember } from './findRoleMember.js';
 
 const LAYOUT_COUNTRY_CODES = ['VNM', 'CHN', 'NPL', 'PHL'];
@@ -25,98 +22,8 @@ const TRANSLATION_NAME = {
   zh: '{name}（日文译文）',
   ne: '{name} को जापानी अनुवाद',
 };
-const ROLE_ITEM_LABEL = {
-  ja: '{role}の{item}',
-  en: '{role}: {item}',
-  vi: '{role}: {item}',
-  zh: '{role}：{item}',
-  ne: '{role}: {item}',
-};
-const SOURCE_CAPTION_HINT = {
-  ja: '原本の「{caption}」',
-  en: 'Look for “{caption}”',
-  vi: 'Mục “{caption}”',
-  zh: '原件上的“{caption}”',
-  ne: 'सक्कलमा “{caption}”',
-};
-
-const MEMBER_ITEM_GETTERS = {
-  name: getPrintedName,
-  sex: (member) => member.sex,
-  birthDate: (member) => member.birthDate,
-  birthYear: (member) => member.birthDate?.slice(0, 4),
-  nationality: (member) => member.nationality,
-  kinship: (member, context) => inferKinship(findRoleMember('subject', context), member),
-};
-
-const REGISTRATION_KEY_SUFFIXES = {
-  issuer: 'ForeignOffice',
-  registrationPlace: 'ForeignOffice',
-  registrationDate: 'ForeignDate',
-};
 
 const isTranslatedInApp = hasScopeValue('translationMethod', 'inApp');
-
-function findLayout({ scopeValues: { certificateType, certificateCountry } }) {
-  const layouts = CERTIFICATE_LAYOUTS[certificateType];
-  return certificateType === 'other' ? layouts.standard : layouts?.[certificateCountry];
-}
-
-/** Every certificate says who issued it and when. A free-form one says nothing without its statement. */
-function isEssentialItem(layout, itemKey) {
-  if (itemKey === 'statement') return layout === CERTIFICATE_LAYOUTS.other.standard;
-  const dateKey = layout.parts.some(({ items }) => 'issueDate' in items) ? 'issueDate' : 'registrationDate';
-  return [dateKey, 'issuer', 'registrationPlace'].includes(itemKey);
-}
-
-/** The form's answers about a marriage or birth registered abroad describe the applicant's own certificate. */
-function suggestFromRegistration(itemKey, { template, values, scopeValues: { certificateType } }) {
-  const keySuffix = REGISTRATION_KEY_SUFFIXES[itemKey];
-  return keySuffix && template.owner === 'applicant' ? values[certificateType + keySuffix] : undefined;
-}
-
-function createRowField(layout, role, itemKey, caption) {
-  const item = CERTIFICATE_ITEMS[itemKey];
-  const field = {
-    type: 'text',
-    ...item,
-    certificateRow: { role, itemKey },
-    isRequired: role ? itemKey === 'name' && role !== 'father' : isEssentialItem(layout, itemKey),
-    hint: caption ? interpolateText(SOURCE_CAPTION_HINT, { caption }) : undefined,
-  };
-  const key = `${role ?? 'certificate'}${capitalizeText(itemKey)}`;
-  if (!role)
-    return {
-      ...field,
-      key,
-      getSuggestedValue: (context) => layout[itemKey] ?? suggestFromRegistration(itemKey, context),
-    };
-  return {
-    ...field,
-    key,
-    label: interpolateText(ROLE_ITEM_LABEL, { role: CERTIFICATE_ROLES[role], item: item.label }),
-    getSuggestedValue(context) {
-      const member = findRoleMember(role, context);
-      return member && MEMBER_ITEM_GETTERS[itemKey]?.(member, context);
-    },
-  };
-}
-
-const rowFieldsByLayout = new Map();
-
-function listRowFields(context) {
-  const layout = findLayout(context);
-  if (layout && !rowFieldsByLayout.has(layout)) {
-    const fields = layout.parts.flatMap(({ role, items }) =>
-      Object.entries(items).map(([itemKey, caption]) => createRowField(layout, role, itemKey, caption)),
-    );
-    rowFieldsByLayout.set(
-      layout,
-      fields.map((field) => ({ ...field, screen: 'translation' })),
-    );
-  }
-  return rowFieldsByLayout.get(layout) ?? [];
-}
 
 function suggestFromAccountHolder(getValue) {
   return ({ applicant, family }) => getValue([applicant, ...family].find(({ relation }) => relation === 'self') ?? {});
