@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { omitStaleFigures } from '@sorotta/domain/cases/omitStaleFigures.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
-import { changeCase, loadScenario, toCaseRecord } from './support/scenarios.js';
+import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
+import { changeCase, listFindings, loadScenario, toCaseRecord } from './support/scenarios.js';
 
 const { caseInput: engineer } = await loadScenario('renewal-engineer');
 const { caseInput: spouse } = await loadScenario('renewal-dependent');
 const { caseInput: child } = await loadScenario('renewal-dependent-child');
 const { caseInput: newlywed } = await loadScenario('change-spouse');
 const { caseInput: student } = await loadScenario('renewal-student');
+
+const lastYearsCase = { ...toCaseRecord(engineer, 'filed'), createdAt: '2026-01-10T01:00:00Z' };
 
 /** Resolves `caseInput` with only `answers` stored, after the cases in `earlierInputs`. */
 function resolveValues(caseInput, answers, earlierInputs = []) {
@@ -102,4 +106,40 @@ test('a marriage date suggests married before the spouse is in Family', async ()
   const values = resolveValues({ ...caseInput, sponsor: null, relatives: [] }, { marriageDate: '2020-02-29' });
 
   assert.equal(values.maritalStatus, 'married');
+});
+
+test('last year’s case pre-fills the employer, but not pay or staff numbers', () => {
+  const { values } = resolveCase({ ...engineer, answers: {}, otherCases: [lastYearsCase] });
+
+  assert.deepEqual(
+    [values.employerName, values.salary, values.employerEmployeeCount],
+    [engineer.answers.employerName, undefined, undefined],
+  );
+});
+
+test('a case of the same season pre-fills the sponsor’s income', () => {
+  const otherCases = [{ ...toCaseRecord(spouse), createdAt: '2026-10-01T01:00:00Z' }];
+
+  const { values } = resolveCase({ ...child, answers: {}, otherCases });
+
+  assert.equal(values['sponsor.annualIncome'], spouse.answers['sponsor.annualIncome']);
+});
+
+test('a pay rise does not contradict last year’s case', () => {
+  const caseInput = changeCase(engineer, { answers: { salary: '400000' }, otherCases: [lastYearsCase] });
+
+  assert.deepEqual(listFindings(caseInput), []);
+});
+
+test('only the figures about past events outlive their season', () => {
+  const figureKeys = PROCEDURES.flatMap(({ sections }) => sections.flatMap(({ fields }) => fields))
+    .filter(({ isCaseSpecific }) => !isCaseSpecific)
+    .flatMap((field) => field.columns ?? field)
+    .filter(({ type, isCaseSpecific }) => ['yen', 'integer'].includes(type) && !isCaseSpecific)
+    .map(({ key }) => key);
+  const caseRecord = { ...lastYearsCase, answers: Object.fromEntries(figureKeys.map((key) => [key, '1'])) };
+
+  const { answers } = omitStaleFigures(caseRecord, engineer.today);
+
+  assert.deepEqual(Object.keys(answers).sort(), ['foreignFeeAmount', 'weddingGuestCount']);
 });

@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import { createAnswerExample, registerRuleExamples } from '../support/ruleExamples.js';
 import { changeCase, listFindings, loadScenario, removeDocument } from '../support/scenarios.js';
 
+const A4_SCAN = { pixelWidth: 1654, pixelHeight: 2339 };
+const PDF_FILE = { mime: 'application/pdf', pixelWidth: undefined, pixelHeight: undefined };
+
 const { caseInput } = await loadScenario('renewal-engineer');
 
 const cropPhoto = (pixelWidth, pixelHeight) => ({ documentChanges: { 'face-photo': { pixelWidth, pixelHeight } } });
@@ -10,6 +13,14 @@ const waiveDocument = (docCode) => ({
   documents: removeDocument(caseInput, docCode).documents,
   answers: { [`documents.${docCode}.isUnavailable`]: 'yes' },
 });
+
+function attachOneCardFile(fileProperties, showsBothSides) {
+  const cardFile = caseInput.documents.find(({ docCode }) => docCode === 'residence-card');
+  return {
+    documents: [...removeDocument(caseInput, 'residence-card').documents, { ...cardFile, ...fileProperties }],
+    answers: { 'documents.residence-card.showsBothSides': showsBothSides },
+  };
+}
 
 function listMissingDocuments(answers) {
   return listFindings(changeCase(caseInput, { answers }))
@@ -29,6 +40,30 @@ await registerRuleExamples('renewal-engineer', [
     expected: 'error document_missing residence-card',
     trigger: waiveDocument('residence-card'),
     nearMiss: waiveDocument('tax-certificates'),
+  },
+  {
+    name: 'a lone photo that is cropped to the card',
+    expected: 'error card_side_missing residence-card',
+    trigger: attachOneCardFile({ pixelWidth: 856, pixelHeight: 540 }),
+    nearMiss: attachOneCardFile(A4_SCAN),
+  },
+  {
+    name: 'a scan that the user says has one side of the card',
+    expected: 'error card_side_missing residence-card',
+    trigger: attachOneCardFile(A4_SCAN, 'no'),
+    nearMiss: attachOneCardFile(A4_SCAN, 'yes'),
+  },
+  {
+    name: 'a card on a one-page PDF',
+    expected: 'warning card_sides_unconfirmed residence-card',
+    trigger: attachOneCardFile(PDF_FILE),
+    nearMiss: attachOneCardFile({ ...PDF_FILE, pages: 2 }),
+  },
+  {
+    name: 'a scan whose sides are unconfirmed',
+    expected: 'warning card_sides_unconfirmed residence-card',
+    trigger: attachOneCardFile(A4_SCAN),
+    nearMiss: attachOneCardFile(A4_SCAN, 'yes'),
   },
   {
     name: 'a square face photo',

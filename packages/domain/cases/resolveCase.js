@@ -3,6 +3,7 @@ import { normalizeMember } from '../members/normalizeMember.js';
 import { getProcedure } from '../procedures/index.js';
 import { evaluateProperty } from './conditions.js';
 import { collectKnownFacts, deleteOutdatedFacts, SPONSOR_PREFIX } from './knownFacts.js';
+import { omitStaleFigures } from './omitStaleFigures.js';
 import { resolveDocumentSlots } from './resolveDocumentSlots.js';
 import { flattenItems, resolveFields } from './resolveFields.js';
 
@@ -13,7 +14,8 @@ function getFilingDate({ answers, today }) {
 }
 
 function createContext(input, procedure) {
-  const { today, language, documents, relatives = [], otherCases = [] } = input;
+  const { today, language, documents, relatives = [] } = input;
+  const otherCases = (input.otherCases ?? []).map((caseRecord) => omitStaleFigures(caseRecord, today));
   const storedMembers = new Map(
     [input.applicant, input.sponsor, ...relatives].filter(Boolean).map((member) => [member.id, member]),
   );
@@ -36,6 +38,7 @@ function createContext(input, procedure) {
     sponsor: input.sponsor ? members.find((member) => member.id === input.sponsor.id) : null,
     family,
     documents,
+    otherCases,
     storedMembers,
     knownFacts,
     values,

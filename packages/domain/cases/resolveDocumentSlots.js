@@ -15,11 +15,10 @@ function resolveSlot(template, instance, context) {
 
   const values = {};
   const items = resolveFields(listDocumentQuestions(template, { hasFiles: files.length > 0, isRequired }), {
-    context: { ...context, person, template, scopeValues: values },
+    context: { ...context, person, template, files, scopeValues: values },
     keyPrefix: getDocumentKeyPrefix(docCode),
     location: { docCode },
-    files,
-    facts: collectFileFacts(context.input.otherCases ?? [], files),
+    facts: collectFileFacts(context.otherCases, files),
   });
 
   return {

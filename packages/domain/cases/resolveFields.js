@@ -11,12 +11,11 @@ import { evaluateProperty } from './conditions.js';
  * @property {string} keyPrefix
  * @property {{ sectionKey: string } | { docCode: string }} location
  * @property {import('./types.js').Member} [member] The stored member that Member properties bind to.
- * @property {import('./types.js').CaseDocument[]} [files] The files that `issuedOn` binds to.
  * @property {Record<string, string>} [facts] What other cases say about this scope.
  * @property {string} [factPrefix] The prefix of this scope's keys in `facts`.
  */
 
-function readStoredValue(key, { context: { input }, keyPrefix, member, files }) {
+function readStoredValue(key, { context: { input, files }, keyPrefix, member }) {
   if (key === 'sponsorMemberId') {
     return { binding: { entity: 'case', property: key }, storedValue: input.sponsor?.id, source: 'typed' };
   }
@@ -54,10 +53,12 @@ function resolveField(field, scope) {
     storedValue === null
       ? findPrefilledValue(field, factKey, scope)
       : { rawValue: String(storedValue), source: storedSource };
+  const options = getFieldOptions(field, context);
   const { value = field.type === 'toggle' ? 'no' : undefined, errorCode = null } = normalizeValue(
     field,
     rawValue,
     context,
+    options,
   );
 
   const resolvedField = {
@@ -67,7 +68,7 @@ function resolveField(field, scope) {
     sectionKey: location.sectionKey,
     docCode: location.docCode,
     binding,
-    options: getFieldOptions(field, context),
+    options,
     rawValue,
     value,
     source: rawValue === '' ? 'typed' : source,

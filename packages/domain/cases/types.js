@@ -99,6 +99,8 @@
  * @property {Record<string, string>} scopeValues The values of the same person, row or document, without a prefix.
  * @property {Member | null} person The member whom the field describes.
  * @property {import('../documents/types.js').DocumentTemplate} [template] For a question about a document.
+ * @property {CaseDocument[]} [files] For a question about a document: the files in its slot.
+ * @property {CaseRecord[]} otherCases Oldest first, without their stale figures.
  * @property {Map<string, Member>} storedMembers The members as stored, by id.
  * @property {Map<string, Record<string, string>>} knownFacts Other cases' raw answers, by member id and key.
  */

@@ -15,8 +15,11 @@ export function checkCase(resolvedCase, lookups = {}) {
     errors: selectSeverity('error'),
     warnings: selectSeverity('warning'),
     notices: selectSeverity('notice'),
-    passedRules: results
-      .filter((result) => result.findings.length === 0 && (result.rule.hasInput?.(resolvedCase) ?? true))
-      .map((result) => result.rule),
+    // A getter, because the check runs on every keystroke and only Review lists these.
+    get passedRules() {
+      return results
+        .filter((result) => result.findings.length === 0 && (result.rule.hasInput?.(resolvedCase) ?? true))
+        .map((result) => result.rule);
+    },
   };
 }

@@ -1,4 +1,5 @@
 export const APPLICATION_FORM_SOURCE = 'The application form';
+export const USUAL_PRACTICE_SOURCE = 'Usual practice; no official page confirms it';
 export const ENGINEER_PAGE_URL = 'https://www.moj.go.jp/isa/applications/status/gijinkoku.html';
 export const DEPENDENT_PAGE_URL = 'https://www.moj.go.jp/isa/applications/status/dependent.html';
 export const PHOTO_PAGE_URL = 'https://www.moj.go.jp/isa/applications/status/photo_info_00002.html';

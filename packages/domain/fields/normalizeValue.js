@@ -18,7 +18,9 @@ import { parseAddress, parseEmail, parseKatakana, parseRomanName, parseText } fr
 /**
  * @typedef {{ value?: string, errorCode?: string }} ParseResult Has neither property for blank input.
  * @typedef {{ today: string, person?: { birthDate?: string } | null }} ParseContext
- * @typedef {(text: string, field: import('./types.js').Field, context: ParseContext) => ParseResult} Parser
+ * @typedef {import('./types.js').Option} Option
+ * @typedef {(text: string, field: import('./types.js').Field, context: ParseContext, options?: Option[]) => ParseResult}
+ *   Parser
  */
 
 /** @type {Record<import('./types.js').FieldType, Parser>} */
@@ -62,14 +64,15 @@ export function getMaxLength(field) {
  * @param {import('./types.js').Field} field
  * @param {string} rawValue
  * @param {ParseContext} [context] Required for date types, and a whole CaseContext for `field.getOptions`.
+ * @param {Option[]} [options] The options of a choice, when the caller has already listed them.
  * @returns {ParseResult}
  */
-export function normalizeValue(field, rawValue, context) {
+export function normalizeValue(field, rawValue, context, options) {
   if (rawValue === '') return {};
   if (rawValue.length > getMaxLength(field)) return { errorCode: 'text_too_long' };
   const text = field.type === 'longText' ? cleanParagraphs(rawValue) : cleanLine(rawValue);
   if (text === '') return {};
-  const result = PARSERS[field.type](text, field, context);
+  const result = PARSERS[field.type](text, field, context, options);
   const isUnprintable = result.value && field.isPrinted !== false && findUnprintableCharacters(result.value).length > 0;
   return isUnprintable ? { errorCode: 'character_unprintable' } : result;
 }

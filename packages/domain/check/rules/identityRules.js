@@ -143,8 +143,8 @@ export const PASSPORT_NAME_RULE = createAnswerRule({
 
 /** Returns `otherRawValue` worded for display when it is valid and differs from the field's answer, else null. */
 function describeDifference(resolvedField, otherRawValue, resolvedCase) {
-  const field = { ...resolvedField.field, options: resolvedField.options, getOptions: undefined };
-  const { value } = normalizeValue(field, String(otherRawValue ?? ''), resolvedCase);
+  const { field, options } = resolvedField;
+  const { value } = normalizeValue(field, String(otherRawValue ?? ''), resolvedCase, options);
   const isSame = field.type === 'address' ? isSameAddress : isSameSpelling;
   if (value === undefined || isSame(value, resolvedField.value)) return null;
   return createLocalizedText((language) => getDisplayValue({ ...resolvedField, value }, language));
@@ -227,7 +227,7 @@ export const PHOTO_READ_RULE = {
   },
 };
 
-const listOpenCases = ({ input }) => (input.otherCases ?? []).filter(({ state }) => !isClosed(state));
+const listOpenCases = ({ otherCases }) => otherCases.filter(({ state }) => !isClosed(state));
 
 function checkOtherCases(resolvedCase) {
   const memberIds = [...resolvedCase.storedMembers.keys()];

@@ -1,6 +1,7 @@
 import { getRows } from '../../fields/rows.js';
 import { createCaseRule } from '../createCaseRule.js';
 import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule, hasAnswer } from '../ruleFactories.js';
+import { USUAL_PRACTICE_SOURCE } from '../sources.js';
 
 const PART_TIME_RULES_URL = 'https://www.moj.go.jp/isa/applications/procedures/nyuukokukanri07_00045.html';
 const MAX_WEEKLY_HOURS = 28;
@@ -93,7 +94,7 @@ const PERMISSION_RULE = createAnswerRule({
 
 const PERMISSION_REQUEST_RULE = createCaseRule({
   code: 'part_time_permission_not_requested',
-  source: 'Usual practice; no official page confirms it',
+  source: USUAL_PRACTICE_SOURCE,
   fieldKey: 'isPartTimePermissionRequested',
   severity: 'warning',
   isTriggered: ({ values }) => values.hasPartTimeJob === 'yes' && values.isPartTimePermissionRequested === 'no',

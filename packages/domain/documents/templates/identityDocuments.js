@@ -1,6 +1,7 @@
 import { getAge } from '../../dates/calendarDates.js';
 import { CHECK_QUESTION } from '../../fields/sections/situationSection.js';
 import { isTemporaryVisitor } from '../../members/memberTraits.js';
+import { BOTH_SIDES_QUESTION } from './bothSidesQuestion.js';
 
 /** @typedef {import('../types.js').DocumentTemplate} DocumentTemplate */
 
@@ -63,11 +64,11 @@ export const PASSPORT = {
   isOriginalShown: true,
   name: { ja: '旅券', en: 'Passport', vi: 'Hộ chiếu', zh: '护照', ne: 'राहदानी' },
   hint: {
-    ja: '顔写真のあるページです。窓口では原本を見せます。',
-    en: 'The page with your photo. Show the original at the counter.',
-    vi: 'Trang có ảnh. Xuất trình bản gốc tại quầy.',
-    zh: '有照片的那一页。在窗口需出示原件。',
-    ne: 'फोटो भएको पाना। काउन्टरमा सक्कल देखाउनुपर्छ।',
+    ja: '顔写真のあるページです。',
+    en: 'The page with your photo.',
+    vi: 'Trang có ảnh.',
+    zh: '有照片的那一页。',
+    ne: 'फोटो भएको पाना।',
   },
   questions: [
     {
@@ -98,10 +99,11 @@ export const RESIDENCE_CARD = {
   mayShowMyNumber: true,
   name: { ja: '在留カード', en: 'Residence card', vi: 'Thẻ cư trú', zh: '在留卡', ne: 'रेसिडेन्स कार्ड' },
   hint: {
-    ja: '表と裏の両面です。窓口では原本を見せます。',
-    en: 'Front and back. Show the original at the counter.',
-    vi: 'Cả mặt trước và mặt sau. Xuất trình bản gốc tại quầy.',
-    zh: '正反两面。在窗口需出示原件。',
-    ne: 'अगाडि र पछाडि दुवै। काउन्टरमा सक्कल देखाउनुपर्छ।',
+    ja: '表と裏の両面です。',
+    en: 'Front and back.',
+    vi: 'Cả mặt trước và mặt sau.',
+    zh: '正反两面。',
+    ne: 'अगाडि र पछाडि दुवै।',
   },
+  questions: [BOTH_SIDES_QUESTION],
 };

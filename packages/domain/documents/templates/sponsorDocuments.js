@@ -1,5 +1,6 @@
 import { hasValue } from '../../cases/conditions.js';
 import { isSponsorWorking } from '../../fields/sections/supporterSections.js';
+import { BOTH_SIDES_QUESTION } from './bothSidesQuestion.js';
 import { RESIDENCE_CARD } from './identityDocuments.js';
 import { CERTIFICATE_MAX_AGE_MONTHS, TAX_CERTIFICATES } from './municipalDocuments.js';
 
@@ -38,6 +39,18 @@ const SPONSOR_RESIDENCE_CARD = {
     zh: '正反两面。也可用护照复印件。',
     ne: 'अगाडि र पछाडि दुवै। राहदानीको प्रतिलिपि पनि चल्छ।',
   },
+  questions: [
+    {
+      ...BOTH_SIDES_QUESTION,
+      hint: {
+        ja: 'カードの代わりに旅券を追加した場合も「はい」を選びます。',
+        en: 'Also answer yes if you added their passport instead.',
+        vi: 'Nếu bạn thêm hộ chiếu thay cho thẻ, cũng chọn Có.',
+        zh: '如果添加的是护照而不是卡，也请选“是”。',
+        ne: 'कार्डको सट्टा राहदानी थपेको भए पनि “हो / छ” छान्नुहोस्।',
+      },
+    },
+  ],
 };
 
 /** @type {DocumentTemplate} */

@@ -34,14 +34,13 @@ function findOption(options, text) {
 }
 
 /** @type {Parser} */
-export function parseChoice(text, field, context) {
-  const option = findOption(getFieldOptions(field, context), text);
+export function parseChoice(text, field, context, options = getFieldOptions(field, context)) {
+  const option = findOption(options, text);
   return option ? { value: option.value } : { errorCode: 'choice_invalid' };
 }
 
 /** @type {Parser} */
-export function parseMultiChoice(text, field, context) {
-  const options = getFieldOptions(field, context);
+export function parseMultiChoice(text, field, context, options = getFieldOptions(field, context)) {
   const selectedOptions = [...new Set(text.split(',').map((item) => findOption(options, item.trim())))];
   if (selectedOptions.includes(undefined)) return { errorCode: 'choice_invalid' };
   return { value: selectedOptions.map((option) => option.value).join(',') };

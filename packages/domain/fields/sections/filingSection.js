@@ -42,7 +42,7 @@ export const FILING_SECTION = {
       isPrinted: false,
       isCaseSpecific: true,
       label: {
-        ja: '印刷した後、署名と日付を手書きする',
+        ja: '印刷後に署名と日付を手書きする',
         en: 'I will sign and date the printed papers by hand',
         vi: 'Tôi sẽ ký và ghi ngày bằng tay sau khi in',
         zh: '打印后我会亲笔签名并填写日期',
