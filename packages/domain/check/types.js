@@ -19,7 +19,7 @@
  * @typedef {object} FindingMessage
  * @property {LocalizedText} title What is wrong.
  * @property {LocalizedText} reason Why it matters.
- * @property {LocalizedText} remedy How to mend it. Shown inline under a field.
+ * @property {LocalizedText} remedy How to fix it. Shown inline under a field.
  * @property {boolean} [suggestsProfessional]
  */
 

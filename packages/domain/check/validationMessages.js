@@ -63,6 +63,13 @@ const REMEDIES = {
     zh: '请按 name@example.com 的格式填写。',
     ne: 'name@example.com जस्तो ठेगाना लेख्नुहोस्।',
   },
+  date_incomplete: {
+    ja: 'すべての欄を数字で入力してください。年は西暦4桁です（例：2026）。',
+    en: 'Fill in every box with digits. The year has 4 digits, like 2026.',
+    vi: 'Hãy điền đủ các ô bằng chữ số. Năm gồm 4 chữ số, ví dụ 2026.',
+    zh: '请用数字填完每一栏。年份为4位公历年，例如2026。',
+    ne: 'सबै कोठा अङ्कमा भर्नुहोस्। साल ईस्वी संवत्‌मा 4 अङ्कको हुन्छ, जस्तै 2026।',
+  },
   date_invalid: {
     ja: 'この日付はありません。西暦の年・月・日を確認してください。',
     en: 'This date does not exist. Check the year, month and day.',

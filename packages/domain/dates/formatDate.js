@@ -4,7 +4,7 @@ import { splitDate } from './calendarDates.js';
 const ENGLISH_MONTHS = 'January February March April May June July August September October November December'.split(
   ' ',
 );
-const NEPALI_MONTHS = 'जनवरी फेब्रुअरी मार्च अप्रिल मे जुन जुलाई अगस्ट सेप्टेम्बर अक्टोबर नोभेम्बर डिसेम्बर'.split(' ');
+export const NEPALI_MONTHS = 'जनवरी फेब्रुअरी मार्च अप्रिल मे जुन जुलाई अगस्ट सेप्टेम्बर अक्टोबर नोभेम्बर डिसेम्बर'.split(' ');
 
 const DATE_FORMATTERS = {
   ja: ({ year, month, day }) => `${year}年${month}月${day}日`,

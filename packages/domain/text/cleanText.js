@@ -6,16 +6,25 @@ const DEVANAGARI_ZERO = 0x0966;
 export const HYPHEN_PATTERN = '[-‐‑‒–—―−ー]';
 
 /**
+ * @param {string} text
+ * @returns {string} `text` with ASCII digits in place of Devanagari ones.
+ */
+export function replaceDevanagariDigits(text) {
+  return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+/**
  * Cleans one line of text: compatibility forms folded, ASCII digits, single spaces and no invisible characters.
  *
  * @param {string} text
  * @returns {string}
  */
 export function cleanLine(text) {
-  return text
+  // NFKC would turn an acute accent that is typed as an apostrophe into a space and a combining mark.
+  return replaceDevanagariDigits(text)
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/´/g, "'")
     .normalize('NFKC')
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -27,7 +36,7 @@ export function cleanLine(text) {
  * @returns {string}
  */
 export function cleanParagraphs(text) {
-  return text
+  return replaceDevanagariDigits(text)
     .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFC')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')

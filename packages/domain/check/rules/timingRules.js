@@ -8,7 +8,7 @@ import { ENGINEER_PAGE_URL, IMMIGRATION_ACT_URL, RENEWAL_PAGE_URL } from '../sou
 
 const isStayExpired = ({ applicant, values, today }) => hasLimitedStay(applicant) && values.stayExpiry < today;
 
-/** A passed deadline is a fact, so it warns. A planned date after a deadline still ahead can be mended, so it is an error. */
+/** A passed deadline is a fact, so it warns. A planned date after a deadline still ahead can be corrected, so it is an error. */
 function checkFilingPeriod(resolvedCase) {
   const { procedure, values, today, filingDate } = resolvedCase;
   const { opensOn, deadline } = procedure.getFilingPeriod(resolvedCase);

@@ -2,7 +2,9 @@ import { HYPHEN_PATTERN } from '../../text/cleanText.js';
 
 /** @typedef {import('../normalizeValue.js').Parser} Parser */
 
-const SEPARATORS = new RegExp(`${HYPHEN_PATTERN}|[ .()]`, 'g');
+// The kanji 一 looks like a hyphen on Japanese and Chinese keyboards.
+const SEPARATORS = new RegExp(`${HYPHEN_PATTERN}|[ .()/・一]`, 'g');
+const PHONE_LABEL = /^TEL:?/;
 
 function compactIdentifier(text) {
   return text.replace(SEPARATORS, '').toUpperCase();
@@ -25,13 +27,15 @@ export function parsePostalCode(text) {
 
 /** @type {Parser} */
 export function parsePhone(text) {
-  const nationalNumber = compactIdentifier(text).replace(/^(\+|00)?810?(?=\d{9,10}$)/, '0');
+  const nationalNumber = compactIdentifier(text)
+    .replace(PHONE_LABEL, '')
+    .replace(/^(\+|00)?810?(?=\d{9,10}$)/, '0');
   return matchPattern(nationalNumber, /^0([5-9]0\d{8}|(?![5-9]0)[1-9]\d{8})$/, 'phone_invalid');
 }
 
 /** @type {Parser} */
 export function parseInternationalPhone(text) {
-  return matchPattern(compactIdentifier(text), /^\+?\d{6,15}$/, 'international_phone_invalid');
+  return matchPattern(compactIdentifier(text).replace(PHONE_LABEL, ''), /^\+?\d{6,15}$/, 'international_phone_invalid');
 }
 
 /** @type {Parser} */

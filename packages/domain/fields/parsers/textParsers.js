@@ -6,7 +6,8 @@ import { romanizeName } from '../../text/romanize.js';
 const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9][a-z0-9-]*\.)+[a-z]{2,}$/;
 const HYPHENS = new RegExp(HYPHEN_PATTERN, 'g');
 const HYPHEN_AFTER_DIGIT = new RegExp(`(\\d) ?${HYPHEN_PATTERN} ?(?=\\d)`, 'g');
-const LEADING_POSTAL_CODE = /^〒? ?\d{3}-?\d{4} ?/;
+// A map app copies an address with the country and the postal code before it.
+const LEADING_POSTAL_CODE = /^(日本[、,]? ?)?〒? ?\d{3}-?\d{4} ?/;
 const BLOCK_NUMBER = /\d|[一二三四五六七八九十百千〇無](番地|番(?![町丁])|号)/;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
@@ -21,14 +22,16 @@ export function parseText(text) {
  * @type {Parser}
  */
 export function parseRomanName(text) {
-  return /^'?[A-Z][A-Z '.,/-]*$/.test(romanizeName(text)) ? { value: text } : { errorCode: 'name_not_roman' };
+  const value = text.replace(HYPHENS, '-');
+  return /^'?[A-Z][A-Z '.,/-]*$/.test(romanizeName(value)) ? { value } : { errorCode: 'name_not_roman' };
 }
 
 /** @type {Parser} */
 export function parseKatakana(text) {
-  const value = text.replace(/[ぁ-ゖ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
-  );
+  const value = text
+    .replace(HYPHENS, 'ー')
+    .replace(/·/g, '・')
+    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET));
   return /^[ァ-ヺー・ =]+$/.test(value) ? { value } : { errorCode: 'katakana_invalid' };
 }
 

@@ -1,6 +1,6 @@
 import { hasValue } from '../../cases/conditions.js';
 import { COMMON_LABELS } from '../../text/commonLabels.js';
-import { getSelectedOptions } from '../formatValue.js';
+import { getSelectedOptions, localizeAmount } from '../formatValue.js';
 import { OTHER_OPTION } from '../options/education.js';
 import { UNLISTED_JOB_TYPE } from '../options/jobTypes.js';
 import { PERIOD_OPTIONS } from '../options/periods.js';
@@ -147,7 +147,7 @@ const PAY_FIELDS = [
   {
     key: 'salary',
     type: 'yen',
-    example: '250,000',
+    example: localizeAmount(250_000),
     label: {
       ja: '給与・報酬（税引き前）',
       en: 'Pay before tax',

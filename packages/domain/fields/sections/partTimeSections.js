@@ -1,6 +1,7 @@
 import { hasScopeValue, hasValue } from '../../cases/conditions.js';
 import { getAge } from '../../dates/calendarDates.js';
 import { COMMON_LABELS } from '../../text/commonLabels.js';
+import { localizeAmount } from '../formatValue.js';
 import { PART_TIME_INDUSTRY_OPTIONS, PART_TIME_WORK_OPTIONS, PAY_PERIOD_OPTIONS } from '../options/partTimeWork.js';
 import { PERIOD_OPTIONS } from '../options/periods.js';
 import { getRows } from '../rows.js';
@@ -61,7 +62,7 @@ const HOURS_AND_PAY_FIELDS = [
   {
     key: 'pay',
     type: 'yen',
-    example: '80,000',
+    example: localizeAmount(80_000),
     label: { ja: '報酬', en: 'Pay before tax', vi: 'Lương trước thuế', zh: '税前报酬', ne: 'कर कट्नुअघिको तलब' },
   },
 ];

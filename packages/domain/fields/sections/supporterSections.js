@@ -1,6 +1,7 @@
 import { hasScopeValue, hasValue, matchAll } from '../../cases/conditions.js';
 import { listTaxYears } from '../../documents/taxYears.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
+import { localizeAmount } from '../formatValue.js';
 import { KINSHIP_OPTIONS } from '../options/kinships.js';
 import { LANDLINE_PHONE_FIELD } from './applicantSections.js';
 import { EMPLOYER_FIELDS } from './organizationFields.js';
@@ -118,7 +119,7 @@ export const BUSINESS_OWNER_FIELD = showWhenWorking({
 const ANNUAL_INCOME_FIELD = {
   key: 'annualIncome',
   type: 'yen',
-  example: '3,600,000',
+  example: localizeAmount(3_600_000),
   label: { ja: '年収', en: 'Yearly income', vi: 'Thu nhập năm', zh: '年收入', ne: 'वार्षिक आम्दानी' },
   hint: {
     ja: '賞与を含む税引前の額です。課税証明書の「給与収入」で確認できます。',

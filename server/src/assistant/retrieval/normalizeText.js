@@ -1,3 +1,5 @@
+import { replaceDevanagariDigits } from '@sorotta/domain/text/cleanText.js';
+
 // Each pair is a traditional or Japanese character and its simplified form. Only the lexicons' characters are listed.
 const HAN_VARIANT_PAIRS = `簽签 證证 証证 請请 續续 続续 間间 時时 資资 費费 錢钱 麼么 麽么 嗎吗 裡里 裏里 兒儿 児儿 辦办 幾几 個个 長长 審审
   結结 過过 還还 沒没 這这 們们 會会 應应 該该 須须 問问 題题 準准 備备 帶带 條条 標标 規规 開开 領领 獲获 價价 漲涨 繳缴 現现 紙纸 減减 優优
@@ -12,7 +14,6 @@ const SIMPLIFIED_CHARACTERS = new Map(HAN_VARIANT_PAIRS.split(/\s+/).map((pair) 
 
 const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー`;
 const TOKEN_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]|(?:(?![${UNSPACED_SCRIPTS}])[\\p{L}\\p{M}\\p{N}*])+`, 'gu');
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 export const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED_SCRIPTS}]`, 'u');
 
@@ -52,12 +53,11 @@ function applyRules(word, rules) {
  * @returns {string[]}
  */
 export function tokenizeText(text) {
-  const normalizedText = text
+  const normalizedText = replaceDevanagariDigits(text)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\p{Cf}/gu, '')
     .replace(/[ヶヵカケ箇]月/g, 'か月')
-    .replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit))
     .replace(/\p{sc=Han}/gu, (character) => SIMPLIFIED_CHARACTERS.get(character) ?? character);
   return normalizedText.match(TOKEN_PATTERN) ?? [];
 }
