@@ -116,7 +116,7 @@ export const INDUSTRY_OPTIONS = [
     value: '14',
     label: {
       ja: '情報通信業',
-      en: 'IT and communications',
+      en: 'IT and telecoms',
       vi: 'CNTT và viễn thông',
       zh: '信息通信业',
       ne: 'सूचना प्रविधि र सञ्चार',

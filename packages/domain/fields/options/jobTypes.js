@@ -12,7 +12,7 @@ export const ENGINEER_JOB_TYPE_OPTIONS = [
     value: '12',
     label: {
       ja: '情報処理・通信技術',
-      en: 'IT and communications engineering',
+      en: 'IT and telecom engineering',
       vi: 'Kỹ thuật CNTT, viễn thông',
       zh: '信息处理、通信技术',
       ne: 'सूचना तथा सञ्चार प्रविधि',

@@ -19,11 +19,11 @@ export const OCCUPATION_OPTIONS = [
   { value: 'student', label: { ja: '学生', en: 'Student', vi: 'Học sinh, sinh viên', zh: '学生', ne: 'विद्यार्थी' } },
   {
     value: 'housewife',
-    label: { ja: '主婦', en: 'Homemaker (wife)', vi: 'Nội trợ (vợ)', zh: '家庭主妇', ne: 'गृहिणी' },
+    label: { ja: '主婦', en: 'Housewife', vi: 'Nội trợ (vợ)', zh: '家庭主妇', ne: 'गृहिणी' },
   },
   {
     value: 'househusband',
-    label: { ja: '主夫', en: 'Homemaker (husband)', vi: 'Nội trợ (chồng)', zh: '家庭主夫', ne: 'घरको काम गर्ने (पति)' },
+    label: { ja: '主夫', en: 'Househusband', vi: 'Nội trợ (chồng)', zh: '家庭主夫', ne: 'घरको काम गर्ने (पति)' },
   },
   {
     value: 'partTimeWorker',

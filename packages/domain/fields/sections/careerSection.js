@@ -204,7 +204,7 @@ export const CAREER_SECTION = {
   summary: {
     ja: '学校・専攻・これまでの仕事',
     en: 'School, field, past jobs',
-    vi: 'Trường, chuyên ngành, việc đã làm',
+    vi: 'Trường, ngành, việc làm',
     zh: '学校、专业、以往工作',
     ne: 'विद्यालय, विषय, पहिलेका काम',
   },

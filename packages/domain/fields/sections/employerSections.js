@@ -79,8 +79,8 @@ export const EMPLOYER_SECTION = {
           value: '1',
           label: {
             ja: 'カテゴリー1：上場企業・公的機関など',
-            en: '1: listed company or public body',
-            vi: '1: công ty niêm yết, cơ quan công',
+            en: '1: Listed company or public body',
+            vi: '1: Công ty niêm yết, cơ quan công',
             zh: '1：上市公司、公共机构等',
             ne: '1: सूचीकृत कम्पनी वा सरकारी निकाय',
           },
@@ -89,8 +89,8 @@ export const EMPLOYER_SECTION = {
           value: '2',
           label: {
             ja: 'カテゴリー2：源泉徴収税額1,000万円以上、またはオンライン利用承認済み',
-            en: '2: withheld ¥10 million or more in payroll tax, or approved for online filing',
-            vi: '2: khấu trừ thuế lương từ 10 triệu yên, hoặc được duyệt nộp trực tuyến',
+            en: '2: Withheld ¥10 million or more in payroll tax, or approved for online filing',
+            vi: '2: Khấu trừ thuế lương từ 10 triệu yên, hoặc được duyệt nộp trực tuyến',
             zh: '2：代扣工资税1,000万日元以上，或已获准在线申请',
             ne: '2: तलब कर 1 करोड येन वा बढी कटाउने, वा अनलाइन आवेदनको स्वीकृति पाएको',
           },
@@ -99,8 +99,8 @@ export const EMPLOYER_SECTION = {
           value: '3',
           label: {
             ja: 'カテゴリー3：法定調書合計表を提出したその他の機関',
-            en: '3: any other that filed last year’s withholding summary',
-            vi: '3: công ty khác đã nộp bảng tổng hợp khấu trừ thuế năm trước',
+            en: '3: Any other that filed last year’s withholding summary',
+            vi: '3: Công ty khác đã nộp bảng tổng hợp khấu trừ thuế năm trước',
             zh: '3：已提交上年度法定调书合计表的其他单位',
             ne: '3: गत वर्षको कर कट्टी सारांश बुझाएको अन्य कम्पनी',
           },
@@ -109,8 +109,8 @@ export const EMPLOYER_SECTION = {
           value: '4',
           label: {
             ja: 'カテゴリー4：新設の会社など、上記以外',
-            en: '4: none of these, such as a new company',
-            vi: '4: không thuộc các nhóm trên, ví dụ công ty mới',
+            en: '4: None of these, such as a new company',
+            vi: '4: Không thuộc các nhóm trên, ví dụ công ty mới',
             zh: '4：以上都不是，如新成立的公司',
             ne: '4: माथिका कुनै होइन, जस्तै नयाँ कम्पनी',
           },
@@ -148,7 +148,7 @@ export const COMPANY_SECTION = {
   title: { ja: '会社の情報', en: 'About the company', vi: 'Thông tin công ty', zh: '公司信息', ne: 'कम्पनीको विवरण' },
   summary: {
     ja: '法人番号・業種・規模',
-    en: 'Corporate number, industry, size',
+    en: 'Number, industry, size',
     vi: 'Mã số, ngành, quy mô',
     zh: '法人编号、行业、规模',
     ne: 'कर्पोरेट नम्बर, उद्योग, आकार',

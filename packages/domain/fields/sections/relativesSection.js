@@ -60,7 +60,7 @@ export const RELATIVES_SECTION = {
   },
   summary: {
     ja: '親族と同居している人',
-    en: 'Relatives and people you live with',
+    en: 'Relatives and housemates',
     vi: 'Họ hàng và người ở cùng',
     zh: '亲属及同住的人',
     ne: 'नातेदार र सँगै बस्नेहरू',

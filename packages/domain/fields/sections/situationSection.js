@@ -104,9 +104,9 @@ export function createSituationSection(fields) {
     icon: 'list-checks',
     title: { ja: '今の状況', en: 'Your situation', vi: 'Tình hình hiện tại', zh: '目前情况', ne: 'तपाईंको अवस्था' },
     summary: {
-      ja: 'チェック用です。印字されません',
+      ja: 'チェック用（印字なし）',
       en: 'For the check. Not printed',
-      vi: 'Dùng để kiểm tra, không in ra',
+      vi: 'Để kiểm tra, không in',
       zh: '用于检查，不会打印',
       ne: 'जाँचका लागि मात्र, छापिँदैन',
     },

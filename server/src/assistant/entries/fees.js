@@ -86,7 +86,7 @@ export const FEE_ENTRIES = [
     answer: {
       ja: '窓口申請は収入印紙で、オンライン申請はコンビニか銀行で支払います。クレジットカードは使えません。金額は許可された期間で決まるので、支払いは許可のときです。',
       en: 'At the counter you pay with revenue stamps (収入印紙). For an online application you pay at a convenience store or bank; credit cards are not accepted. The amount follows the period granted, so you pay when it is granted.',
-      vi: 'Tại quầy, bạn trả bằng tem doanh thu (収入印紙). Nộp trực tuyến thì trả ở cửa hàng tiện lợi hoặc ngân hàng; không dùng được thẻ tín dụng. Số tiền tùy thời hạn được cấp nên bạn trả khi được cấp.',
+      vi: 'Tại quầy, bạn trả bằng tem lệ phí (収入印紙). Nộp trực tuyến thì trả ở cửa hàng tiện lợi hoặc ngân hàng; không dùng được thẻ tín dụng. Số tiền tùy thời hạn được cấp nên bạn trả khi được cấp.',
       zh: '窗口申请用收入印纸缴纳；在线申请在便利店或银行支付，不能用信用卡。金额取决于获批期间，因此在获批时缴纳。',
       ne: 'काउन्टरमा राजस्व टिकट (収入印紙) बाट तिरिन्छ। अनलाइन आवेदनमा कन्बिनी वा बैंकबाट तिरिन्छ; क्रेडिट कार्ड चल्दैन। रकम पाएको अवधिमा भर पर्ने भएकाले स्वीकृत हुँदा तिरिन्छ।',
     },
@@ -98,14 +98,14 @@ export const FEE_ENTRIES = [
     question: {
       ja: '収入印紙はどこで買えますか？',
       en: 'Where do I buy revenue stamps?',
-      vi: 'Mua tem doanh thu ở đâu?',
+      vi: 'Mua tem lệ phí ở đâu?',
       zh: '收入印纸在哪里买？',
       ne: 'राजस्व टिकट कहाँ किन्ने?',
     },
     answer: {
       ja: '収入印紙は郵便局で買えます。コンビニにもありますが、少額のものだけのことが多いです。',
       en: 'Buy revenue stamps (収入印紙) at a post office. Convenience stores sell them too, but often only in small amounts.',
-      vi: 'Mua tem doanh thu (収入印紙) ở bưu điện. Cửa hàng tiện lợi cũng bán nhưng thường chỉ có mệnh giá nhỏ.',
+      vi: 'Mua tem lệ phí (収入印紙) ở bưu điện. Cửa hàng tiện lợi cũng bán nhưng thường chỉ có mệnh giá nhỏ.',
       zh: '收入印纸可在邮局购买。便利店也有售，但往往只有小面额。',
       ne: 'राजस्व टिकट (収入印紙) हुलाक कार्यालयमा किन्नुहोस्। कन्बिनीमा पनि पाइन्छ, तर प्रायः सानो रकमको मात्र।',
     },

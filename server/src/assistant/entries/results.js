@@ -83,7 +83,7 @@ export const RESULT_ENTRIES = [
     answer: {
       ja: '窓口で申請した場合は、入管からはがきが届きます。そのはがき、パスポート、在留カード、申請受付票と、手数料の収入印紙を貼った納付書を持って入管へ行きます。はがきの指示も確認してください。',
       en: 'After filing at the counter, you get a postcard from the bureau. Take it there with your passport, residence card, application receipt (申請受付票), and the fee in revenue stamps on a payment slip. Follow any instructions on the postcard.',
-      vi: 'Nếu nộp tại quầy, Cục sẽ gửi bưu thiếp. Hãy mang bưu thiếp, hộ chiếu, thẻ cư trú, phiếu tiếp nhận (申請受付票) và phiếu nộp phí dán tem doanh thu đến Cục. Làm theo hướng dẫn trên bưu thiếp.',
+      vi: 'Nếu nộp tại quầy, Cục sẽ gửi bưu thiếp. Hãy mang bưu thiếp, hộ chiếu, thẻ cư trú, phiếu tiếp nhận (申請受付票) và phiếu nộp phí dán tem lệ phí đến Cục. Làm theo hướng dẫn trên bưu thiếp.',
       zh: '在窗口申请的，入管局会寄来明信片。请带上明信片、护照、在留卡、申请受理票和贴好收入印纸的缴费单去入管局，并按明信片上的说明办理。',
       ne: 'काउन्टरमा बुझाएको भए अध्यागमनबाट पोस्टकार्ड आउँछ। त्यो पोस्टकार्ड, राहदानी, रेसिडेन्स कार्ड, आवेदनको रसिद (申請受付票) र राजस्व टिकट टाँसेको शुल्क फारम लिएर जानुहोस्। पोस्टकार्डका निर्देशन पनि हेर्नुहोस्।',
     },
