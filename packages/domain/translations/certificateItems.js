@@ -2,6 +2,15 @@ import { NATIONALITY_OPTIONS } from '../fields/options/nationalities.js';
 import { KINSHIP_OPTIONS } from '../fields/options/kinships.js';
 import { MEMBER_FIELDS } from '../members/memberFields.js';
 import { COMMON_LABELS } from '../text/commonLabels.js';
+import { translateTitle } from './translateTerms.js';
+
+export const TYPE_IN_JAPANESE_HINT = {
+  ja: '日本語に訳して入力します。入力したとおりに印字されます。',
+  en: 'Enter it in Japanese. It is printed as you type it.',
+  vi: 'Hãy nhập bằng tiếng Nhật. Nội dung được in đúng như bạn nhập.',
+  zh: '请译成日文填写，将按原样打印。',
+  ne: 'जापानीमा लेख्नुहोस्। लेखेकै रूपमा छापिन्छ।',
+};
 
 /** The people whom a certificate names. */
 export const CERTIFICATE_ROLES = {
@@ -62,6 +71,7 @@ export const CERTIFICATE_ITEMS = {
     label: { ja: '婚姻の場所', en: 'Place of marriage', vi: 'Nơi kết hôn', zh: '结婚地点', ne: 'विवाह भएको ठाउँ' },
   },
   marriageKind: {
+    hint: TYPE_IN_JAPANESE_HINT,
     label: { ja: '婚姻の種類', en: 'Kind of marriage', vi: 'Hình thức kết hôn', zh: '婚姻种类', ne: 'विवाहको किसिम' },
   },
   licenceNumber: {
@@ -81,10 +91,12 @@ export const CERTIFICATE_ITEMS = {
   informant: { label: { ja: '届出人', en: 'Informant', vi: 'Người đi khai', zh: '申报人', ne: 'सूचक' } },
   hospital: { label: { ja: '医療機関', en: 'Hospital', vi: 'Cơ sở y tế', zh: '医疗机构', ne: 'अस्पताल' } },
   statement: {
+    hint: TYPE_IN_JAPANESE_HINT,
     type: 'longText',
     label: { ja: '証明事項', en: 'Certified statement', vi: 'Nội dung xác nhận', zh: '证明事项', ne: 'प्रमाणित व्यहोरा' },
   },
   signer: {
+    getPrintedText: translateTitle,
     label: {
       ja: '署名者（役職・氏名）',
       en: 'Signer’s title and name',
@@ -98,6 +110,7 @@ export const CERTIFICATE_ITEMS = {
     label: { ja: '公印', en: 'Has an official seal', vi: 'Có đóng dấu', zh: '有公章', ne: 'कार्यालयको छाप भएको' },
   },
   annotations: {
+    hint: TYPE_IN_JAPANESE_HINT,
     type: 'longText',
     label: { ja: '注記', en: 'Notes on the certificate', vi: 'Ghi chú', zh: '备注', ne: 'कैफियत' },
   },

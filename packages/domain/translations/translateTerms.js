@@ -94,13 +94,26 @@ const JAPANESE_BY_CHINESE_TERM = {
 };
 const CHINESE_TERM = new RegExp(Object.keys(JAPANESE_BY_CHINESE_TERM).join('|'), 'g');
 
+/** @type {TermRule[]} */
+const TITLE_RULES = [
+  [/phó chủ tịch|pho chu tich/i, '副委員長'],
+  [/chủ tịch|chu tich/i, '委員長'],
+  [/婚姻登记员/, '婚姻登記員'],
+  [/公证员/, '公証員'],
+  [/ward chair(person|man)?/i, '区長'],
+  [/((local|city|municipal|civil) )+registrar(?! general)/i, '登録官'],
+];
+
 const JAPANESE_ENDING = /[ァ-ー一-鿿]$/;
 
+/** The first match wins, so a term is listed before any shorter one that it contains. */
+function applyFirstRule(text, rules) {
+  const rule = rules.find(([pattern]) => pattern.test(text));
+  return rule ? text.replace(...rule) : text;
+}
+
 function translateSegments(segments, rules) {
-  return segments.filter(Boolean).map((segment) => {
-    const rule = rules.find(([pattern]) => pattern.test(segment));
-    return rule ? segment.replace(...rule) : segment;
-  });
+  return segments.filter(Boolean).map((segment) => applyFirstRule(segment, rules));
 }
 
 /** Vietnamese goes from the office to the province, and Japanese the other way. */
@@ -128,4 +141,14 @@ export function translateTerms(text, countryCode) {
   if (JAPANESE_ENDING.test(text)) return text;
   if (countryCode === 'VNM') return translateVietnamese(text);
   return countryCode === 'NPL' || countryCode === 'PHL' ? translateEnglish(text) : text;
+}
+
+/**
+ * Puts the standard title of a certificate's signer into Japanese. The name stays as typed.
+ *
+ * @param {string} text The signer's title and name, normalised.
+ * @returns {string}
+ */
+export function translateTitle(text) {
+  return applyFirstRule(text, TITLE_RULES);
 }

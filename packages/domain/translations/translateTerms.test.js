@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { translateTerms } from './translateTerms.js';
+import { translateTerms, translateTitle } from './translateTerms.js';
 
 const EXAMPLES = [
   ['an abbreviated office', 'VNM', 'UBND phường Hải Châu, Đà Nẵng', 'ダナン市Hải Châu坊人民委員会'],
@@ -30,3 +30,7 @@ for (const [description, countryCode, text, expectedText] of EXAMPLES) {
     assert.equal(translateTerms(text, countryCode), expectedText);
   });
 }
+
+test('translates a signer’s title and keeps the name', () => {
+  assert.equal(translateTitle('Phó Chủ tịch Lê Văn Nam'), '副委員長 Lê Văn Nam');
+});

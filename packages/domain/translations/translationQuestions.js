@@ -2,6 +2,7 @@ import { hasScopeValue } from '../cases/conditions.js';
 import { COUNTRY_NAMES } from '../fields/options/nationalities.js';
 import { getPrintedName } from '../members/memberNames.js';
 import { interpolateText } from '../text/localizedText.js';
+import { TYPE_IN_JAPANESE_HINT } from './certificateItems.js';
 import { findLayout, listRowFields } from './certificateRows.js';
 import { findRoleMember } from './findRoleMember.js';
 
@@ -123,13 +124,20 @@ const CLOSING_QUESTIONS = [
         key: 'rowLabel',
         screen: 'translation',
         type: 'text',
-        label: { ja: '項目', en: 'Item', vi: 'Mục', zh: '项目', ne: 'शीर्षक' },
+        label: {
+          ja: '項目',
+          en: 'Item, in Japanese',
+          vi: 'Tên mục, bằng tiếng Nhật',
+          zh: '项目（用日文）',
+          ne: 'विषय, जापानीमा',
+        },
       },
       {
         key: 'rowText',
         screen: 'translation',
         type: 'longText',
         label: { ja: '内容', en: 'What it says', vi: 'Nội dung', zh: '内容', ne: 'व्यहोरा' },
+        hint: TYPE_IN_JAPANESE_HINT,
       },
     ],
   },
