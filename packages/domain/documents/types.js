@@ -10,7 +10,8 @@
  *   | 'marriage-certificate' | 'birth-certificate' | 'employment-certificate' | 'contract' | 'company-registry'
  *   | 'company-brochure' | 'financial-statement' | 'ledger' | 'school-certificate' | 'diploma' | 'test-certificate'
  *   | 'bank-statement' | 'pension-record' | 'health-insurance' | 'medical-certificate' | 'signed-declaration'
- *   | 'application-form' | 'letter' | 'snapshots' | 'envelope' | 'flight-reservation' | 'receipt'} SampleImage
+ *   | 'application-form' | 'letter' | 'snapshots' | 'envelope' | 'flight-reservation' | 'receipt'
+ *   | 'visa-photo'} SampleImage
  */
 
 /**
