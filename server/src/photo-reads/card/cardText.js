@@ -8,7 +8,8 @@ const DATE = String.raw`(?<!\d)(?<year>(?:19|20)\d\d)年(?<month>\d\d)月(?<day>
 const DATE_PATTERNS = {
   birthDate: [`生年\\D{0,3}${DATE}`, `${DATE}(?:生$|生\\d{4}|\\D{0,3}[性别別男女])`],
   stayExpiry: [`\\(${DATE}`, `${DATE}\\)`, `[满満了]\\D{0,3}${DATE}`, `在留期[^年]{1,5}${DATE}`],
-  cardExpiry: [`${DATE}[^年生]{0,5}[有效効]`],
+  // The ま of まで有効 is often read as 生.
+  cardExpiry: [`${DATE}(?:[^年生]{0,5}|生.?)[有效効]`],
 };
 // 0 and 1 stand for O and I only where the length of the number leaves no doubt.
 const CARD_NUMBER_PATTERN = /([A-Za-z]{2}|(?<![A-Z\d\uFFFD])[A-Za-z01]{2})([\dOI]{8})([A-Za-z01]{2})(?![A-Z\d\uFFFD])/;

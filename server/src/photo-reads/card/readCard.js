@@ -14,7 +14,7 @@ const STATUS_CAPTION_PATTERN = /^(?:.{1,3}格(?!外)|在留[资資].)/;
 /** The fields that PaddleOCR reads alone: a pattern that selects the candidate rows, and the parser of their text. */
 const ROW_FIELDS = {
   cardNumber: { rowPattern: /\d{6}/, parseRow: parseCardNumber },
-  birthDate: { rowPattern: /生年.*\d|\d日.?[生性男女]/, parseRow: (text) => parseCardDate(text, 'birthDate') },
+  birthDate: { rowPattern: /生年.*\d|\d日.?[生性男女](?!.?有)/, parseRow: (text) => parseCardDate(text, 'birthDate') },
   sex: { rowPattern: /性[别別]|男M|女F/, parseRow: parseSex },
   periodOfStay: { rowPattern: /\(\d{4}/, parseRow: (text) => matchPeriodOfStay(parsePeriodText(text)) },
   stayExpiry: { rowPattern: /[(期了].*\d年|\d日\)/, parseRow: (text) => parseCardDate(text, 'stayExpiry') },

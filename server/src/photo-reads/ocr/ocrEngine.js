@@ -66,11 +66,8 @@ function joinSymbols(symbols) {
  * @returns {Promise<OcrEngine>}
  */
 export async function createOcrEngine() {
-  const [tesseract, paddle, detectLines] = await Promise.all([
-    createTesseractRecognizer(),
-    createPaddleRecognizer(),
-    createLineDetector(),
-  ]);
+  const tesseract = createTesseractRecognizer();
+  const [paddle, detectLines] = await Promise.all([createPaddleRecognizer(), createLineDetector()]);
 
   return {
     detectLines,

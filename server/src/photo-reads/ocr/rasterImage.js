@@ -1,5 +1,6 @@
 import { MAX_PIXEL_COUNT } from '@sorotta/domain/limits.js';
 import sharp from 'sharp';
+import { rotatePoint } from './geometry.js';
 
 /** @import { Box, RasterImage } from './types.js' */
 
@@ -36,20 +37,28 @@ function stretchContrast(values, lowQuantile, highQuantile) {
   return new Uint8Array(stretched.buffer);
 }
 
-function addBilinearSample({ pixels, width, height }, x, y, sums) {
-  const clampedX = Math.min(Math.max(x - 0.5, 0), width - 1);
-  const clampedY = Math.min(Math.max(y - 0.5, 0), height - 1);
-  const column = Math.floor(clampedX);
-  const row = Math.floor(clampedY);
-  const xWeight = clampedX - column;
-  const yWeight = clampedY - row;
-  const columnStride = xWeight > 0 ? CHANNEL_COUNT : 0;
-  const rowStride = yWeight > 0 ? width * CHANNEL_COUNT : 0;
-  for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-    const index = (row * width + column) * CHANNEL_COUNT + channel;
-    const upper = pixels[index] * (1 - xWeight) + pixels[index + columnStride] * xWeight;
-    const lower = pixels[index + rowStride] * (1 - xWeight) + pixels[index + rowStride + columnStride] * xWeight;
-    sums[channel] += upper * (1 - yWeight) + lower * yWeight;
+function interpolateValue(start, end, fraction) {
+  return start + (end - start) * fraction;
+}
+
+// Adds bilinear samples of `image`, taken at each `step` from `start`, to one row of output pixels.
+function addRowSamples({ pixels, width, height }, { start, step, samplesPerSide }, outputRow) {
+  const sampleCount = (outputRow.length / CHANNEL_COUNT) * samplesPerSide;
+  const sampleWeight = 1 / samplesPerSide ** 2;
+  for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
+    const x = Math.min(Math.max(start.x + sampleIndex * step.x - 0.5, 0), width - 1);
+    const y = Math.min(Math.max(start.y + sampleIndex * step.y - 0.5, 0), height - 1);
+    const column = Math.floor(x);
+    const row = Math.floor(y);
+    const columnStride = x > column ? CHANNEL_COUNT : 0;
+    const rowStride = y > row ? width * CHANNEL_COUNT : 0;
+    const outputIndex = Math.floor(sampleIndex / samplesPerSide) * CHANNEL_COUNT;
+    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+      const index = (row * width + column) * CHANNEL_COUNT + channel;
+      const upper = interpolateValue(pixels[index], pixels[index + columnStride], x - column);
+      const lower = interpolateValue(pixels[index + rowStride], pixels[index + rowStride + columnStride], x - column);
+      outputRow[outputIndex + channel] += sampleWeight * interpolateValue(upper, lower, y - row);
+    }
   }
 }
 
@@ -63,23 +72,21 @@ function addBilinearSample({ pixels, width, height }, x, y, sums) {
  */
 export function cropBox(image, box, { width, height }) {
   const samplesPerSide = Math.max(1, Math.round(box.height / height));
-  const [cosine, sine] = [Math.cos(box.angle), Math.sin(box.angle)];
-  const pixels = new Uint8Array(width * height * CHANNEL_COUNT);
-  const sums = new Float64Array(CHANNEL_COUNT);
-  for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex++) {
-    for (let sampleIndex = 0; sampleIndex < samplesPerSide ** 2; sampleIndex++) {
-      const column = (pixelIndex % width) + ((sampleIndex % samplesPerSide) + 0.5) / samplesPerSide;
-      const row = Math.floor(pixelIndex / width) + (Math.floor(sampleIndex / samplesPerSide) + 0.5) / samplesPerSide;
-      const x = (column / width - 0.5) * box.width;
-      const y = (row / height - 0.5) * box.height;
-      addBilinearSample(image, box.x + x * cosine - y * sine, box.y + x * sine + y * cosine, sums);
+  const sampleWidth = box.width / (width * samplesPerSide);
+  const sampleHeight = box.height / (height * samplesPerSide);
+  const step = rotatePoint({ x: sampleWidth, y: 0 }, box.angle);
+  const pixels = new Uint8ClampedArray(width * height * CHANNEL_COUNT);
+  const outputRow = new Float32Array(width * CHANNEL_COUNT);
+  for (let row = 0; row < height; row++) {
+    for (let sampleRow = row * samplesPerSide; sampleRow < (row + 1) * samplesPerSide; sampleRow++) {
+      const offset = { x: (sampleWidth - box.width) / 2, y: (sampleRow + 0.5) * sampleHeight - box.height / 2 };
+      const { x, y } = rotatePoint(offset, box.angle);
+      addRowSamples(image, { start: { x: box.x + x, y: box.y + y }, step, samplesPerSide }, outputRow);
     }
-    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-      pixels[pixelIndex * CHANNEL_COUNT + channel] = Math.round(sums[channel] / samplesPerSide ** 2);
-      sums[channel] = 0;
-    }
+    pixels.set(outputRow, row * outputRow.length);
+    outputRow.fill(0);
   }
-  return { pixels, width, height };
+  return { pixels: new Uint8Array(pixels.buffer), width, height };
 }
 
 /**

@@ -14,7 +14,7 @@ import { fitBox, getCorners, padBox, rotateBox } from './geometry.js';
 const ANGLE_TOLERANCE = (12 * Math.PI) / 180;
 const MIN_LINE_ASPECT_RATIO = 3;
 const MAX_DIRECTION_SAMPLE_COUNT = 8;
-const DECISIVE_CHARACTER_COUNT = 10;
+const DECISIVE_CHARACTER_COUNT = 6;
 const LEGIBLE_CONFIDENCE = 0.95;
 // The excluded characters are also legible upside down.
 const ASYMMETRIC_CHARACTER = /(?![01689HILNOSXZ])[\p{L}\d]/u;
@@ -51,7 +51,7 @@ async function countLegibleCharacters(engine, image, box) {
   ).length;
 }
 
-// Reads samples of the longest lines in both directions until one direction is clearly more legible.
+// Reads samples of the longest lines until one is legible as it is, or one direction is clearly more legible.
 async function isUpsideDown(engine, image, boxes, angle) {
   let forwardLead = 0;
   for (const box of boxes
@@ -62,7 +62,9 @@ async function isUpsideDown(engine, image, boxes, angle) {
       width: Math.min(box.width, DIRECTION_SAMPLE_ASPECT_RATIO * box.height),
       angle: Math.cos(box.angle - angle) > 0 ? box.angle : box.angle + Math.PI,
     };
-    forwardLead += await countLegibleCharacters(engine, image, sample);
+    const forwardCount = await countLegibleCharacters(engine, image, sample);
+    if (forwardCount >= DECISIVE_CHARACTER_COUNT) return false;
+    forwardLead += forwardCount;
     forwardLead -= await countLegibleCharacters(engine, image, { ...sample, angle: sample.angle + Math.PI });
     if (Math.abs(forwardLead) >= DECISIVE_CHARACTER_COUNT) break;
   }

@@ -8,6 +8,7 @@ const NAME_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ<';
 const DATA_ALPHABET = `${NAME_ALPHABET}0123456789`;
 const DATA_FIELD_NAMES = ['passportNumber', 'passportExpiry', 'birthDate', 'sex', 'nationality'];
 const MIN_MRZ_ASPECT_RATIO = 14;
+const SAMPLE_ASPECT_RATIO = 7;
 const MAX_CANDIDATE_COUNT = 16;
 // A filler beside a letter may be a misread K.
 const NAME_CHARACTER_PATTERN = /[A-Z]|(?<=[A-Z]{2})<|(?<!^P)<(?=[A-Z])/g;
@@ -78,7 +79,9 @@ async function readNameFields(page, box) {
  */
 export async function hasMrzFillers(page) {
   const [box] = page.boxes.toSorted((first, second) => second.width / second.height - first.width / first.height);
-  return box !== undefined && /<|\d{7}[MF]\d{7}/.test((await page.readLine(box)).text);
+  if (!box) return false;
+  const { text } = await page.readLine({ ...box, width: Math.min(box.width, SAMPLE_ASPECT_RATIO * box.height) });
+  return /<|\d{3}[MF]\d{3}|[A-Z]{3}\d{6}/.test(text);
 }
 
 /**
