@@ -1,16 +1,27 @@
 import { KANJI_DIGITS } from '@sorotta/domain/text/compareAddresses.js';
 import { findClearBest, findClosestSubstring } from '../text/fuzzyMatch.js';
 
-const MIN_SCORE_LEAD = 2;
-const MAX_ERROR_RATE = 1 / 3;
+// More than one character of one reading can give.
+const MIN_SCORE_LEAD = 3;
+const MAX_MUNICIPALITY_ERROR_RATE = 1 / 3;
+const MAX_TOWN_ERROR_RATE = 1 / 2;
+const CHOME_PATTERN = /\d+丁目/;
+
+function countErrors(name, text) {
+  return findClosestSubstring(name, text).distance;
+}
 
 // Each matching character earns a point and each error loses one, so 本町東 beats 本町 only when 東 was read.
 function scoreName(name, texts) {
-  return texts.reduce((sum, text) => sum + name.length - 2 * findClosestSubstring(name, text).distance, 0);
+  return texts.reduce((sum, text) => sum + name.length - 2 * countErrors(name, text), 0);
 }
 
-function getMinDistance(name, texts) {
-  return Math.min(...texts.map((text) => findClosestSubstring(name, text).distance));
+// 丁目 follows a town directly, so a reading that has it also gives the length of the town's name.
+function scoreLocality(locality, texts) {
+  return texts.reduce((sum, text) => {
+    const suffix = CHOME_PATTERN.test(text) ? '丁目' : '';
+    return sum + scoreName(locality + suffix, [text.replace(CHOME_PATTERN, suffix)]);
+  }, 0);
 }
 
 function parseKanjiNumber(text) {
@@ -42,7 +53,12 @@ export function findLocality(texts, postalTable) {
   const towns = new Set(
     postalTable.listTowns(municipality.municipalityCode).flatMap(({ town }) => listSpellings(town)),
   );
-  const town = findClearBest([...towns], (candidate) => scoreName(prefix + candidate, texts), MIN_SCORE_LEAD);
-  const isClose = (name) => getMinDistance(name, texts) <= MAX_ERROR_RATE * name.length;
-  return town && isClose(prefix) && isClose(town) ? { locality: prefix + town, town } : undefined;
+  const town = findClearBest([...towns], (candidate) => scoreLocality(prefix + candidate, texts), MIN_SCORE_LEAD);
+  if (!town) return undefined;
+
+  const locality = prefix + town;
+  const isLegible =
+    texts.some((text) => countErrors(prefix, text) <= MAX_MUNICIPALITY_ERROR_RATE * prefix.length) &&
+    texts.some((text) => countErrors(locality, text) - countErrors(prefix, text) <= MAX_TOWN_ERROR_RATE * town.length);
+  return isLegible ? { locality, town } : undefined;
 }

@@ -20,3 +20,15 @@ test('accepts the digits of a Sapporo grid address', () => {
 test('finds nothing on a card whose address is not yet registered', () => {
   assert.equal(findLocality(Array(2).fill('未定(届出後裏面に記載)'), postalTable), undefined);
 });
+
+test('prefers the town whose name reaches the 丁目 to a shorter one', () => {
+  const texts = Array(4).fill('東京都大田区蒲田本时1丁目2番3号');
+
+  assert.equal(findLocality(texts, postalTable).town, '蒲田本町');
+});
+
+test('does not choose a town by one character of one reading', () => {
+  const texts = ['岸', '采', '格', '宋'].map((character) => `東京都北区${character}町16番2号`);
+
+  assert.equal(findLocality(texts, postalTable), undefined);
+});

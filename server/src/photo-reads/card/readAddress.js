@@ -1,24 +1,42 @@
 // An address has three parts with three sources: the locality from the postal table, the block number from PaddleOCR,
 // which is reliable on digits, and the building from Tesseract, which knows kana.
 
-import { findConsensus } from '../text/consensus.js';
+import { VARIANT_COUNT } from '../ocr/ocrEngine.js';
+import { findConsensus, MIN_VOTE_LEAD } from '../text/consensus.js';
 import { findClosestSubstring } from '../text/fuzzyMatch.js';
-import { reconcileBuildingName } from './buildingName.js';
+import { restoreJapaneseForms } from '../text/japaneseForms.js';
+import { findBuildingName } from './buildingName.js';
 import { findLocality } from './findLocality.js';
 
 const CAPTION_PATTERN = /^(.?居地|住.地)/;
 const BLOCK_NUMBER_PATTERN =
-  /^(?<subArea>\D{0,8})(?<blockNumber>(?:\d+丁目)?\d+(?:番地?(?:の?\d+)?|-\d+)(?:-\d+)*号?)(?<rest>.*)$/;
-// Tesseract's building name counts only if it read the verified part of the same line this accurately.
-const MAX_TESSERACT_ERROR_RATE = 0.15;
+  /^(?<subArea>\D{0,8})(?<blockNumber>(?:\d+丁目)?\d+(?:番\d+(?:-\d+)*号|(?:番地(?:の?\d+)?|-\d+)(?:-\d+)*号?))(?<rest>.*)$/;
+// Tesseract counts as accurate on a line if it reads the verified part this well.
+const MAX_TESSERACT_ERROR_RATE = 0.1;
+
+// 丁目 and 番地 are restored only before any other separator, because a building's name may have 第2団地.
+function restoreSeparators(text) {
+  return text
+    .replace(/(?<=\d)[一ー—−=](?=\d)/g, '-')
+    .replace(/(?<=^[^番号-]*\d)[^\d番号][目日自月](?=\d)/, '丁目')
+    .replace(/(?<=^[^番号-]*\d)[^\d号]地/, '番地');
+}
 
 async function readText(page, boxes, options) {
   const lines = await Promise.all(boxes.map((box) => page.readLine(box, options)));
-  return lines
-    .map(({ text }) => text.replaceAll(' ', '').replace(CAPTION_PATTERN, ''))
-    .join('')
-    .replace(/(?<=\d)[丁工了T][目日自]/, '丁目')
-    .replace(/(?<=\d)[一ー—−](?=\d)/g, '-');
+  const text = restoreSeparators(
+    lines.map((line) => line.text.replaceAll(' ', '').replace(CAPTION_PATTERN, '')).join(''),
+  );
+  return options.model === 'paddle' ? restoreJapaneseForms(text) : text;
+}
+
+// Calls `findValue` with the indexes of more and more crop variants, until it returns a value.
+async function findWithFewestVariants(findValue) {
+  for (let variantCount = MIN_VOTE_LEAD; variantCount <= VARIANT_COUNT; variantCount++) {
+    const value = await findValue([...Array(variantCount).keys()]);
+    if (value !== undefined) return value;
+  }
+  return undefined;
 }
 
 function splitAfterLocality(text, locality) {
@@ -29,18 +47,32 @@ function splitAfterLocality(text, locality) {
   return text.slice(endIndex).match(BLOCK_NUMBER_PATTERN)?.groups;
 }
 
-function extractBuilding(tesseractText, { streetAddress, town, paddleBuildings, otherTexts }) {
-  const { distance, endIndex } = findClosestSubstring(streetAddress, tesseractText);
-  if (distance > MAX_TESSERACT_ERROR_RATE * streetAddress.length) return undefined;
-  const building = paddleBuildings
-    .map((paddleText) => reconcileBuildingName(tesseractText.slice(endIndex), paddleText, { town, otherTexts }))
-    .find((candidate) => candidate !== undefined);
-  if (!building || tesseractText.slice(0, endIndex).includes(town)) return building;
-  // This reading misspelled the town, so it cannot be the only source of a kanji.
-  const verifiedText = town + paddleBuildings.join('');
-  return (building.match(/\p{Script=Han}/gu) ?? []).every((kanji) => verifiedText.includes(kanji))
-    ? building
-    : undefined;
+// Returns '' when nothing follows `streetAddress`.
+function findBuilding({ tesseractTexts, paddleTexts }, { locality, town, blockNumber, streetAddress }) {
+  const tesseractParts = tesseractTexts.map((text) => {
+    const { distance, endIndex } = findClosestSubstring(streetAddress, text);
+    return {
+      errorRate: distance / streetAddress.length,
+      lastCharacter: text[endIndex - 1],
+      rest: text.slice(endIndex),
+    };
+  });
+  const paddleBuildings = paddleTexts
+    .map((text) => splitAfterLocality(text, locality))
+    .filter((parts) => parts?.blockNumber === blockNumber)
+    .map(({ rest }) => rest);
+  if (paddleBuildings.length === 0) return undefined;
+  if (!paddleBuildings.some(Boolean) && tesseractParts.some(({ rest }) => rest === '')) return '';
+
+  return findBuildingName({
+    // PaddleOCR may take a building's first kana for a digit, so Tesseract must confirm a digit before the building.
+    tesseractTexts: tesseractParts
+      .filter(({ lastCharacter }) => /\D$/.test(blockNumber) || blockNumber.endsWith(lastCharacter))
+      .map(({ rest }) => rest),
+    paddleTexts: paddleBuildings,
+    town,
+    isTesseractAccurate: tesseractParts.some(({ errorRate }) => errorRate <= MAX_TESSERACT_ERROR_RATE),
+  });
 }
 
 /**
@@ -50,34 +82,33 @@ function extractBuilding(tesseractText, { streetAddress, town, paddleBuildings, 
  * @returns {Promise<string | undefined>} Undefined when any part is doubtful.
  */
 export async function readAddress(page, boxes, postalTable) {
-  const readWithPaddle = (variantIndex) => readText(page, boxes, { variantIndex });
+  const readWithPaddle = (variantIndex) => readText(page, boxes, { variantIndex, model: 'paddle' });
   const readWithTesseract = (variantIndex) => readText(page, boxes, { variantIndex, model: 'tesseract' });
-  const [tesseractTexts, paddleTexts] = await Promise.all([
-    Promise.all([0, 1].map(readWithTesseract)),
-    Promise.all([0, 1].map(readWithPaddle)),
-  ]);
 
-  const { locality, town } = findLocality([...tesseractTexts, ...paddleTexts], postalTable) ?? {};
+  const { locality, town } =
+    (await findWithFewestVariants(async (variantIndexes) => {
+      const texts = await Promise.all([
+        ...variantIndexes.map(readWithTesseract),
+        ...variantIndexes.map(readWithPaddle),
+      ]);
+      return findLocality(texts, postalTable);
+    })) ?? {};
   if (!locality) return undefined;
-  const paddleParts = paddleTexts.map((text) => splitAfterLocality(text, locality)).filter(Boolean);
+
   const findPart = (readVariant, partName) =>
     findConsensus(async (variantIndex) => splitAfterLocality(await readVariant(variantIndex), locality)?.[partName]);
-
   const blockNumber = await findPart(readWithPaddle, 'blockNumber');
-  if (!blockNumber || paddleParts.length === 0) return undefined;
-  const subArea = paddleParts.some((parts) => parts.subArea) ? await findPart(readWithTesseract, 'subArea') : '';
-  if (subArea === undefined) return undefined;
+  if (!blockNumber) return undefined;
+  const paddleSubArea = await findPart(readWithPaddle, 'subArea');
+  const subArea = paddleSubArea === '' ? '' : await findPart(readWithTesseract, 'subArea');
+  // A single character may be the misread end of a longer town's name, so both models must read it.
+  if (subArea === undefined || (subArea.length === 1 && subArea !== paddleSubArea)) return undefined;
 
   const streetAddress = locality + subArea + blockNumber;
-  const paddleBuildings = paddleParts.map(({ rest }) => rest);
-  const tesseractBuildings = tesseractTexts.map((text) =>
-    text.slice(findClosestSubstring(streetAddress, text).endIndex),
-  );
-  if (!paddleBuildings.some(Boolean) && tesseractBuildings.includes('')) return streetAddress;
-
-  const otherTexts = [...paddleBuildings, ...tesseractBuildings];
-  const building = await findConsensus(async (variantIndex) =>
-    extractBuilding(await readWithTesseract(variantIndex), { streetAddress, town, paddleBuildings, otherTexts }),
-  );
+  const paddleTexts = await Promise.all([0, 1].map(readWithPaddle));
+  const building = await findWithFewestVariants(async (variantIndexes) => {
+    const tesseractTexts = await Promise.all(variantIndexes.map(readWithTesseract));
+    return findBuilding({ tesseractTexts, paddleTexts }, { locality, town, blockNumber, streetAddress });
+  });
   return building === undefined ? undefined : streetAddress + building;
 }

@@ -1,6 +1,7 @@
 import { VARIANT_COUNT } from '../ocr/ocrEngine.js';
 
-const MIN_VOTE_LEAD = 2;
+/** How many more readings a value needs than any other value. */
+export const MIN_VOTE_LEAD = 2;
 const MIN_CHARACTER_CONFIDENCE = 0.7;
 
 /** Replaces a doubtful character, so that no field's pattern matches across it. */

@@ -52,5 +52,5 @@ export function findClearBest(candidates, getScore, minLead) {
   const [best, runnerUp] = candidates
     .map((candidate) => ({ candidate, score: getScore(candidate) }))
     .sort((first, second) => second.score - first.score);
-  return best && best.score - Math.max(runnerUp?.score ?? 0, 0) >= minLead ? best.candidate : undefined;
+  return best && best.score - (runnerUp?.score ?? 0) >= minLead ? best.candidate : undefined;
 }
