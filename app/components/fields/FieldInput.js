@@ -67,7 +67,7 @@ function TypedInput({ field, label, onNext, ...inputProps }) {
         {...sharedProps}
         {...INPUT_PROPS_BY_TYPE[field.type]}
       />
-      {isLargeText && exampleText && <Text variant="secondary">{exampleText}</Text>}
+      {isLargeText && !inputProps.value && exampleText && <Text variant="secondary">{exampleText}</Text>}
     </>
   );
 }
