@@ -1,3 +1,4 @@
+import { useLayout } from '../theme/useLayout.js';
 import { Icon } from './Icon.js';
 import { XStack } from './Stacks.js';
 import { Text } from './Text.js';
@@ -11,6 +12,7 @@ import { Touchable } from './Touchable.js';
  * @returns {import('react').ReactNode}
  */
 export function Chip({ label, tone = 'neutral', icon, ...props }) {
+  const { isLargeText } = useLayout();
   return (
     <XStack
       alignSelf="flex-start"
@@ -23,7 +25,7 @@ export function Chip({ label, tone = 'neutral', icon, ...props }) {
       backgroundColor={`$${tone}Tint`}
       {...props}
     >
-      {icon && <Icon name={icon} size={14} color={`$${tone}`} />}
+      {icon && !isLargeText && <Icon name={icon} size={14} color={`$${tone}`} />}
       <Text variant="caption" weight="semibold" color={`$${tone}`}>
         {label}
       </Text>

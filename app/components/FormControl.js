@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../theme/useLayout.js';
 import { Icon } from './Icon.js';
 import { Input } from './Input.js';
 import { XStack, YStack } from './Stacks.js';
@@ -17,15 +18,18 @@ const LABEL_ROW_PROPS = { flexWrap: 'wrap', alignItems: 'baseline', columnGap: '
  * @returns {import('react').ReactNode}
  */
 export function InlineError({ message }) {
+  const { isLargeText } = useLayout();
   useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <XStack gap={6}>
-      <YStack paddingTop={2}>
-        <Icon name="circle-alert" size={16} color="$error" />
-      </YStack>
+      {!isLargeText && (
+        <YStack paddingTop={2}>
+          <Icon name="circle-alert" size={16} color="$error" />
+        </YStack>
+      )}
       <Text role="alert" aria-live="polite" variant="secondary" color="$error">
         {message}
       </Text>

@@ -4,13 +4,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../theme/tokens.js';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography.js';
 import { useColors } from '../theme/useColors.js';
 import { IconButton } from './Button.js';
 import { XStack, YStack } from './Stacks.js';
 import { Text } from './Text.js';
 
 const OVERSCROLL_HEIGHT = 1000;
-const MAX_TITLE_SCALE = 1.5;
 
 /**
  * The fixed bar at the top of a screen. `children` go under the title.
@@ -49,7 +49,7 @@ export function TopBar({ title, isNavy, hasBackButton, columnProps, accessory, c
                 role={title ? 'heading' : undefined}
                 variant={hasBackButton ? 'heading' : 'display'}
                 weight={hasBackButton ? 'semibold' : 'bold'}
-                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                 flex={1}
                 style={hasBackButton && { paddingVertical: SPACE.xs }}
               >

@@ -43,6 +43,9 @@ export const DEVANAGARI_LINE_HEIGHT_RATIO = 1.6;
 /** Devanagari letters sit above the centre of their line box by this fraction of the font size. */
 export const DEVANAGARI_OFFSET_RATIO = 0.1;
 
+/** A header that does not scroll must leave room for the content under it. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
+
 /** As in the system's text styles, the largest variants grow less than body text. */
 export const TEXT_VARIANTS = {
   display: { fontSize: 28, lineHeight: 36, weight: 'bold', color: '$color', maxFontScale: 1.5 },

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, RADIUS, SPACE } from '../../theme/tokens.js';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/typography.js';
 import { useColors } from '../../theme/useColors.js';
 import { useLayout } from '../../theme/useLayout.js';
 import { IconButton } from '../Button.js';
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   centeredContainer: { justifyContent: 'center' },
-  centeredPanel: { marginBottom: TOP_MARGIN, paddingBottom: 0, borderRadius: RADIUS.sheet },
+  centeredPanel: { marginBottom: TOP_MARGIN, paddingBottom: 0, borderRadius: RADIUS.sheet, overflow: 'hidden' },
   content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
 });
 
@@ -72,10 +73,14 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
             />
             <XStack alignItems="flex-start" paddingLeft="$lg" paddingRight="$xs" paddingBottom="$xs">
               <YStack flex={1} paddingVertical={10}>
-                <Text variant="heading" role="heading" aria-level={2}>
+                <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                   {title}
                 </Text>
-                {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+                {Boolean(subtitle) && (
+                  <Text variant="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+                    {subtitle}
+                  </Text>
+                )}
               </YStack>
               <IconButton icon="x" label={t('close')} onPress={onClose} />
             </XStack>
@@ -89,7 +94,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
           <YStack flex={1}>{children}</YStack>
         )}
         {footer && (
-          <YStack gap="$sm" padding="$lg" paddingTop="$sm">
+          <YStack gap="$sm" padding="$lg" paddingTop="$md" borderTopWidth={1} borderColor="$divider">
             {footer}
           </YStack>
         )}

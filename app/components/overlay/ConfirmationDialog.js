@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SPACE } from '../../theme/tokens.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { Button } from '../Button.js';
 import { YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
@@ -14,27 +15,36 @@ import { useOverlayStore } from './overlayStore.js';
  */
 export function ConfirmationDialog() {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const confirmation = useOverlayStore((state) => state.confirmation);
   const resolveConfirmation = useOverlayStore((state) => state.resolveConfirmation);
   if (!confirmation) {
     return null;
   }
   const { title, message, confirmLabel, cancelLabel = t('cancel'), isDestructive } = confirmation;
+  const padding = isLargeText ? SPACE.lg : SPACE.xl;
 
   return (
     <Overlay role="alertdialog" label={title} onClose={() => resolveConfirmation(false)}>
-      <YStack width="88%" maxWidth={400} maxHeight="84%" margin="auto" borderRadius="$sheet" backgroundColor="$card">
+      <YStack
+        width={isLargeText ? '94%' : '88%'}
+        maxWidth={400}
+        maxHeight="84%"
+        margin="auto"
+        borderRadius="$sheet"
+        backgroundColor="$card"
+      >
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
-          contentContainerStyle={{ gap: SPACE.sm, padding: SPACE.xl, paddingBottom: 0 }}
+          contentContainerStyle={{ gap: SPACE.sm, padding, paddingBottom: 0 }}
         >
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
           {Boolean(message) && <Text color="$secondaryText">{message}</Text>}
         </ScrollView>
-        <YStack gap="$sm" padding="$xl" paddingTop="$lg">
+        <YStack gap="$sm" padding={padding} paddingTop="$lg">
           <Button
             testID="confirm-button"
             label={confirmLabel}

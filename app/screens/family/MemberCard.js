@@ -59,7 +59,7 @@ export function MemberCard({ member, isExpiring, onPress, onEdit }) {
             <Text variant="secondary">
               {[localize(getRelationLabel(member)), localize(statusLabel)].filter(Boolean).join(' · ')}
             </Text>
-            <JapaneseName>{statusLabel?.ja}</JapaneseName>
+            <JapaneseName translatedName={localize(statusLabel)}>{statusLabel?.ja}</JapaneseName>
           </YStack>
           <ResidenceChip member={member} isExpiring={isExpiring} />
         </YStack>

@@ -41,7 +41,7 @@ export function ExpiryBanners() {
     return null;
   }
   return (
-    <ExpandableList gap={2} borderRadius="$input" overflow="hidden">
+    <ExpandableList gap={2} borderRadius="$input" overflow="hidden" backgroundColor="$card">
       {expiringMembers.map((expiry) => (
         <ExpiryBanner key={expiry.member.id} {...expiry} />
       ))}

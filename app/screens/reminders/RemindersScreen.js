@@ -24,10 +24,12 @@ import { useToday } from '../../hooks/useToday.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { listCards } from '../../services/reminders/listCards.js';
 import { REMINDER_DAY_COUNTS } from '../../services/reminders/planReminders.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 function ReminderDatesCard({ card: { member, cardExpiry } }) {
   const { t } = useTranslation('reminders');
   const language = useLanguage();
+  const { isLargeText } = useLayout();
   const today = useToday();
   const reminders = REMINDER_DAY_COUNTS.map((dayCount) => ({ dayCount, date: addDays(cardExpiry, -dayCount) }));
 
@@ -42,7 +44,12 @@ function ReminderDatesCard({ card: { member, cardExpiry } }) {
       />
       <YStack gap="$sm" paddingVertical="$md">
         {reminders.map(({ dayCount, date }) => (
-          <XStack key={dayCount} flexWrap="wrap" justifyContent="space-between" columnGap="$md">
+          <XStack
+            key={dayCount}
+            flexDirection={isLargeText ? 'column' : 'row'}
+            justifyContent="space-between"
+            columnGap="$md"
+          >
             <Text variant="secondary">{t('daysBefore', { dayCount })}</Text>
             {date < today ? (
               <Text variant="secondary">{t('passed')}</Text>

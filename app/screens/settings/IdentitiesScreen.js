@@ -26,7 +26,7 @@ function RemoveIdentityButton({ identity: { id, recipient } }) {
 
   async function confirmRemoval() {
     const request = { title: t('identities.removeTitle'), message: t('identities.removeMessage', { recipient }) };
-    if (await confirm({ ...request, confirmLabel: t('common:delete'), isDestructive: true })) {
+    if (await confirm({ ...request, confirmLabel: t('identities.removeAction'), isDestructive: true })) {
       removal.mutate();
     }
   }

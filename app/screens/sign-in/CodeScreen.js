@@ -18,6 +18,7 @@ import { CHANNEL_ICONS } from './channelIcons.js';
 import { useSignInErrorText } from './useSignInErrorText.js';
 
 const CODE_FIELD = { type: 'digits', digitCount: 6 };
+const ZERO_WIDTH_SPACE = '\u200B';
 const CODE_STYLE = { fontSize: 28, letterSpacing: 8, textAlign: 'center' };
 
 function RecipientSummary({ identity: { channel, recipient } }) {
@@ -27,7 +28,7 @@ function RecipientSummary({ identity: { channel, recipient } }) {
       <IconTile icon={CHANNEL_ICONS[channel]} size={56} />
       <YStack alignSelf="stretch" gap={2}>
         <Text variant="heading" textAlign="center">
-          {recipient}
+          {recipient.replace('@', `${ZERO_WIDTH_SPACE}@`)}
         </Text>
         <Text variant="secondary" textAlign="center">
           {t('code.description')}
@@ -87,6 +88,7 @@ export function CodeScreen({ identity, submitLabel, requestCode, verifyCode }) {
         <RecipientSummary identity={identity} />
         <TextField
           label={t('code.label')}
+          language="en"
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
