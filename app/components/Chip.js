@@ -53,7 +53,10 @@ export function getChoiceColors({ isSelected, isDisabled }) {
  * @returns {import('react').ReactNode}
  */
 export function ChoiceChip({ label, isSelected, language, ...props }) {
-  const { accentColor, ...surfaceColors } = getChoiceColors({ isSelected, isDisabled: props.isDisabled });
+  const { accentColor, borderColor, backgroundColor } = getChoiceColors({ isSelected, isDisabled: props.isDisabled });
+  // Disabled chips share one tint, so the selected one is filled.
+  const isFilled = isSelected && props.isDisabled;
+  const labelColor = isSelected || props.isDisabled ? accentColor : '$color';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -64,15 +67,11 @@ export function ChoiceChip({ label, isSelected, language, ...props }) {
       paddingVertical="$sm"
       borderRadius="$sheet"
       borderWidth={1}
-      {...surfaceColors}
+      borderColor={borderColor}
+      backgroundColor={isFilled ? accentColor : backgroundColor}
       {...props}
     >
-      <Text
-        variant="label"
-        language={language}
-        color={isSelected || props.isDisabled ? accentColor : '$color'}
-        textAlign="center"
-      >
+      <Text variant="label" language={language} color={isFilled ? '$card' : labelColor} textAlign="center">
         {label}
       </Text>
     </Touchable>
