@@ -6,10 +6,12 @@ import {
   CASE_WITHOUT_DOCUMENTS,
   createFakeCamera,
   dragOverPhoto,
+  failCameraPreview,
   openDocument,
   pressButton,
   pressShutter,
   readSlotFiles,
+  restoreCameraPreview,
   tapPhoto,
 } from './support/capture.js';
 import { setUpBrowserTests } from './support/setUpBrowserTests.js';
@@ -133,4 +135,18 @@ test('without the camera permission, the library and the settings are offered', 
   await page.getByRole('button', { name: t('capture:camera.openSettings') }).waitFor();
 
   assert.equal(await page.getByRole('button', { name: t('capture:chooseFromLibrary') }).isEnabled(), true);
+});
+
+test('a camera that did not start takes a photo after a retry', async () => {
+  await camera.setFrame(await drawPhoto());
+  const account = await harness.createAccount(CASE_WITHOUT_DOCUMENTS);
+  const device = await harness.openDevice({ account, permissions: ['camera'] });
+  await failCameraPreview(device.page);
+  await device.navigate('Capture', { caseId: account.caseId, docCode: 'passport' });
+  await device.page.getByText(device.t('capture:camera.failed.title')).waitFor();
+
+  await restoreCameraPreview(device.page);
+  await pressButton(device, 'common:retry');
+
+  await assert.doesNotReject(pressShutter(device.page));
 });

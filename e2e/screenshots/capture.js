@@ -5,6 +5,7 @@ import {
   createFakeCamera,
   dragOverPhoto,
   exhaustPhotoReads,
+  failCameraPreview,
   pressButton,
   pressShutter,
   waitForPreview,
@@ -98,14 +99,7 @@ export const scenes = [
     device: { permissions: ['camera'] },
     isIsolated: true,
     async prepare({ page, t, navigate, account }) {
-      // The first request is for the permission, and the later ones are for the preview.
-      await page.evaluate(() => {
-        navigator.mediaDevices.getUserMedia = async () => {
-          navigator.mediaDevices.getUserMedia = () =>
-            Promise.reject(new DOMException('camera is in use', 'NotReadableError'));
-          return new MediaStream();
-        };
-      });
+      await failCameraPreview(page);
       await navigate('Capture', { caseId: account.caseId, docCode: 'passport' });
       await page.getByText(t('capture:camera.failed.title')).waitFor();
     },

@@ -22,6 +22,21 @@ export function createFakeCamera() {
   };
 }
 
+/** Grants the first camera request, which asks for the permission, and rejects the later ones for the preview. */
+export function failCameraPreview(page) {
+  return page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    mediaDevices.getUserMedia = async () => {
+      mediaDevices.getUserMedia = () => Promise.reject(new DOMException('camera is in use', 'NotReadableError'));
+      return new MediaStream();
+    };
+  });
+}
+
+export function restoreCameraPreview(page) {
+  return page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
+}
+
 export function waitForPreview(page) {
   return page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
 }

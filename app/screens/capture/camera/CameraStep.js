@@ -7,7 +7,7 @@ import { ShootingGuideSheet } from './ShootingGuideSheet.js';
 import { useCameraAccess } from './useCameraAccess.js';
 import { Viewfinder } from './Viewfinder.js';
 
-function CameraUnavailable({ reason, fileImport }) {
+function CameraUnavailable({ reason, fileImport, onRetry }) {
   const { t } = useTranslation('capture');
   const { links } = useServices().platform;
   const { pickPhotos, pickFiles, isImporting } = fileImport;
@@ -15,7 +15,11 @@ function CameraUnavailable({ reason, fileImport }) {
   return (
     <>
       <ImportStatus fileImport={fileImport} />
-      <EmptyState illustration="locked" title={t(`camera.${reason}.title`)} message={t(`camera.${reason}.message`)}>
+      <EmptyState
+        illustration={reason === 'denied' ? 'locked' : 'error'}
+        title={t(`camera.${reason}.title`)}
+        message={t(`camera.${reason}.message`)}
+      >
         <YStack alignSelf="stretch" gap="$sm" marginTop="$lg">
           <Button icon="image" label={t('chooseFromLibrary')} isDisabled={isImporting} onPress={pickPhotos} />
           {pickFiles && (
@@ -27,13 +31,15 @@ function CameraUnavailable({ reason, fileImport }) {
               onPress={pickFiles}
             />
           )}
-          {reason === 'denied' && (
+          {reason === 'denied' ? (
             <Button
               variant="text"
               icon="settings"
               label={t('camera.openSettings')}
               onPress={() => links.openSettings()}
             />
+          ) : (
+            <Button variant="text" icon="refresh-cw" label={t('common:retry')} onPress={onRetry} />
           )}
         </YStack>
       </EmptyState>
@@ -64,7 +70,11 @@ export function CameraStep({ title, ...props }) {
       }
     >
       {isUnavailable ? (
-        <CameraUnavailable reason={hasMountError ? 'failed' : 'denied'} fileImport={props.fileImport} />
+        <CameraUnavailable
+          reason={hasMountError ? 'failed' : 'denied'}
+          fileImport={props.fileImport}
+          onRetry={() => setHasMountError(false)}
+        />
       ) : (
         <Viewfinder {...props} hasAccess={access === 'granted'} onMountError={() => setHasMountError(true)} />
       )}

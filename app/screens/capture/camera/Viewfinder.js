@@ -8,7 +8,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, IconButton, Text, Touchable, XStack, YStack } from '../../../components/index.js';
 import { SampleImage } from '../../../components/samples/SampleImage.js';
-import { SPACE } from '../../../theme/tokens.js';
+import { CONTENT_MAX_WIDTH, SPACE } from '../../../theme/tokens.js';
 import { useLayout } from '../../../theme/useLayout.js';
 import { getPageLabelKey, getPageSampleImage } from '../captureOptions.js';
 import { ImportStatus } from '../import/ImportStatus.js';
@@ -32,6 +32,7 @@ import { CameraOverlay } from './CameraOverlay.js';
  */
 
 const SHUTTER_SIZE = 72;
+const COLUMN_PROPS = { alignSelf: 'center', width: '100%', maxWidth: CONTENT_MAX_WIDTH };
 
 function Shutter({ isBusy, isDisabled, onPress }) {
   const { t } = useTranslation('capture');
@@ -91,14 +92,8 @@ export function Viewfinder({
   const sensorSize = windowSize.width > windowSize.height ? { width: 4, height: 3 } : { width: 3, height: 4 };
 
   return (
-    <>
-      <XStack
-        alignItems="center"
-        gap="$md"
-        paddingVertical="$sm"
-        paddingHorizontal="$lg"
-        backgroundColor={STAGE_COLORS.background}
-      >
+    <YStack flex={1} backgroundColor={STAGE_COLORS.background}>
+      <XStack {...COLUMN_PROPS} alignItems="center" gap="$md" paddingVertical="$sm" paddingHorizontal="$lg">
         {sampleImage && !isLargeText && <SampleImage name={sampleImage} size={60} />}
         <YStack flex={1} aria-live="polite">
           <Text variant="strong" color={STAGE_COLORS.color}>
@@ -152,7 +147,7 @@ export function Viewfinder({
           <ImportStatus fileImport={fileImport} />
         </NoticeArea>
       )}
-      <Toolbar paddingTop="$lg" paddingBottom={SPACE.lg + insets.bottom}>
+      <Toolbar {...COLUMN_PROPS} paddingTop="$lg" paddingBottom={SPACE.lg + insets.bottom}>
         <XStack flexGrow={1} flexBasis={0} justifyContent="center">
           <ToolButton icon="image" label={t('library')} isDisabled={isWorking} onPress={pickPhotos} />
           {pickFiles && <ToolButton icon="file-plus" label={t('pdf')} isDisabled={isWorking} onPress={pickFiles} />}
@@ -173,6 +168,6 @@ export function Viewfinder({
           )}
         </XStack>
       </Toolbar>
-    </>
+    </YStack>
   );
 }

@@ -8,6 +8,8 @@ import { Button, InlineError, XStack } from '../../../components/index.js';
  *   onAccept: (faceCrop?: import('../../../platform/types.js').Rectangle) => void }} ReviewProps
  */
 
+const BUTTON_PROPS = { flexGrow: 1, flexBasis: 0, paddingHorizontal: '$sm' };
+
 /**
  * Retake and accept. Retake is the main action when the photo has a quality issue.
  *
@@ -26,8 +28,7 @@ export function ReviewFooter({ draft, laterCount, isBusy, errorText, onReject, o
           variant={hasIssues ? 'primary' : 'outline'}
           label={t(laterCount > 0 ? 'review.skip' : 'review.retake')}
           isDisabled={isBusy}
-          flexGrow={1}
-          flexBasis={0}
+          {...BUTTON_PROPS}
           onPress={onReject}
         />
         <Button
@@ -35,8 +36,7 @@ export function ReviewFooter({ draft, laterCount, isBusy, errorText, onReject, o
           variant={hasIssues ? 'outline' : 'primary'}
           label={t(hasIssues ? 'review.useAnyway' : 'review.use')}
           isLoading={isBusy}
-          flexGrow={1}
-          flexBasis={0}
+          {...BUTTON_PROPS}
           onPress={() => onAccept()}
         />
       </XStack>

@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
-import { SPACE } from '../../../theme/tokens.js';
+import { CONTENT_MAX_WIDTH, SPACE } from '../../../theme/tokens.js';
+import { useLayout } from '../../../theme/useLayout.js';
 
 /**
  * The notices under a Stage. They scroll when they would leave the picture too little room.
@@ -8,11 +9,16 @@ import { SPACE } from '../../../theme/tokens.js';
  * @returns {import('react').ReactNode}
  */
 export function NoticeArea({ children }) {
+  const { isWide } = useLayout();
   return (
     <ScrollView
       tabIndex={0}
-      style={{ flexGrow: 0, maxHeight: '42%' }}
-      contentContainerStyle={{ gap: SPACE.sm, paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg }}
+      style={{ flexGrow: 0, alignSelf: 'center', width: '100%', maxWidth: CONTENT_MAX_WIDTH, maxHeight: '42%' }}
+      contentContainerStyle={{
+        gap: SPACE.sm,
+        paddingVertical: SPACE.md,
+        paddingHorizontal: isWide ? SPACE.xl : SPACE.lg,
+      }}
     >
       {children}
     </ScrollView>
