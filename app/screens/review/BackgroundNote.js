@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Text, XStack } from '../../components/index.js';
 import { useServices } from '../../hooks/useServices.js';
 import { cacheOfficialBlanks } from '../../services/export/officialBlanks.js';
+import { useLayout } from '../../theme/useLayout.js';
 
 /**
  * Says whether the forms will print on the official blanks or on our typeset copies of them.
@@ -12,6 +13,7 @@ import { cacheOfficialBlanks } from '../../services/export/officialBlanks.js';
  */
 export function BackgroundNote({ resolvedCase }) {
   const { t } = useTranslation('review');
+  const { isLargeText } = useLayout();
   const services = useServices();
   const { data: background } = useQuery({
     queryKey: ['formBackground', resolvedCase.documentSlots.flatMap((slot) => slot.sheetIds)],
@@ -23,7 +25,9 @@ export function BackgroundNote({ resolvedCase }) {
   }
   return (
     <XStack gap="$sm">
-      <Icon name={background === 'official' ? 'badge-check' : 'info'} size={16} color="$secondaryText" />
+      {!isLargeText && (
+        <Icon name={background === 'official' ? 'badge-check' : 'info'} size={16} color="$secondaryText" />
+      )}
       <Text variant="caption" flex={1}>
         {t(`background.${background}`)}
       </Text>

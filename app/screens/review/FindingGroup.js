@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, Icon, ListRow, Text, Touchable, YStack } from '../../components/index.js';
+import { useLayout } from '../../theme/useLayout.js';
 import { SEVERITY_STYLES } from './severityStyles.js';
 
 function getTestId({ fieldKey, docCode }) {
@@ -11,19 +12,21 @@ function Location({ finding: { location }, label }) {
   return label.includes(location) ? null : <Text variant="caption">{location}</Text>;
 }
 
+/** Large text hides a row's icon, so the title takes the colour of the severity. */
+function SeverityRow({ severity, ...rowProps }) {
+  const { isLargeText } = useLayout();
+  const { icon, tone } = SEVERITY_STYLES[severity];
+  return <ListRow icon={icon} tone={tone} titleColor={isLargeText ? `$${tone}` : undefined} {...rowProps} />;
+}
+
 function FindingRow({ finding, onOpen }) {
   const { t } = useTranslation('review');
   const { severity, title, reason, remedy } = finding;
   return (
     <Touchable testID={getTestId(finding)} gap="$xs" paddingBottom="$md" onPress={() => onOpen(finding)}>
-      <ListRow
-        {...SEVERITY_STYLES[severity]}
-        title={title}
-        actionLabel={t(`findings.action.${severity}`)}
-        paddingBottom="$xs"
-      >
+      <SeverityRow severity={severity} title={title} actionLabel={t(`findings.action.${severity}`)} paddingBottom="$xs">
         <Location finding={finding} label={title} />
-      </ListRow>
+      </SeverityRow>
       <Text variant="secondary">{reason}</Text>
       <Text variant="secondary" color="$color">
         {remedy}
@@ -93,7 +96,7 @@ export function FindingGroup({ findings, onOpen }) {
   const { links, ...heading } = describeGroup(findings, t);
   return (
     <YStack gap="$xs" paddingBottom="$md">
-      <ListRow {...SEVERITY_STYLES[findings[0].severity]} {...heading} alignItems="flex-start" paddingBottom="$sm" />
+      <SeverityRow severity={findings[0].severity} {...heading} alignItems="flex-start" paddingBottom="$sm" />
       {links.map((link, index) => (
         <FindingLink key={index} {...link} onOpen={onOpen} />
       ))}

@@ -27,10 +27,8 @@ function PassedRulesRow({ rules }) {
       <BottomSheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <YStack gap="$md">
           {rules.map((rule) => (
-            <XStack key={rule.code} gap="$md">
-              <YStack paddingTop={2}>
-                <Icon name="circle-check" color="$primary" />
-              </YStack>
+            <XStack key={rule.code} alignItems="center" gap="$md">
+              <Icon name="circle-check" color="$primary" />
               <Text flex={1}>{localize(rule.title)}</Text>
             </XStack>
           ))}

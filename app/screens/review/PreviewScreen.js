@@ -21,6 +21,9 @@ import { PageSkeleton } from './pages/PageSkeleton.js';
 import { ZoomablePage } from './pages/ZoomablePage.js';
 import { useSetPreview } from './useSetPreview.js';
 
+// The name is fixed under the page, and would otherwise take its height.
+const MAX_NAME_SCALE = 1.4;
+
 function AttachedPdf({ resolvedCase, item: { entry, pdfDocument } }) {
   const { t } = useTranslation('review');
   const { exportFile, isExporting } = useCaseExport(resolvedCase);
@@ -72,10 +75,12 @@ function PageControls({ name, itemIndex, itemCount, onStep }) {
         onPress={() => onStep(-1)}
       />
       <YStack flex={1} alignItems="center" aria-live="polite">
-        <Text variant="strong" textAlign="center">
+        <Text variant="strong" textAlign="center" maxFontSizeMultiplier={MAX_NAME_SCALE}>
           {localize(name)}
         </Text>
-        <JapaneseName textAlign="center">{name.ja}</JapaneseName>
+        <JapaneseName translatedName={localize(name)} textAlign="center" maxFontSizeMultiplier={MAX_NAME_SCALE}>
+          {name.ja}
+        </JapaneseName>
       </YStack>
       <IconButton
         icon="chevron-right"
