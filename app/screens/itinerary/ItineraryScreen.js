@@ -27,7 +27,11 @@ export function ItineraryScreen({ route }) {
   if (!visit) {
     return (
       <Screen title={t('title')}>
-        {postalTable.isError ? <ErrorState onRetry={postalTable.refetch} /> : <SkeletonList rowCount={6} />}
+        {postalTable.isError ? (
+          <ErrorState message={t('review:preview.failedMessage')} onRetry={postalTable.refetch} />
+        ) : (
+          <SkeletonList rowCount={6} />
+        )}
       </Screen>
     );
   }

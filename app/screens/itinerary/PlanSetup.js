@@ -65,7 +65,7 @@ export function PlanSetup({ caseId, visit, isEditable }) {
           {!isHomeFirst && homeSection}
         </>
       ) : (
-        <EmptyState title={t('noPlan')} />
+        <EmptyState illustration="locked" title={t('noPlan.title')} message={t('noPlan.message')} />
       )}
       <Disclaimer procedure={visit.procedure} />
     </Screen>

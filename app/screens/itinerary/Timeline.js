@@ -10,7 +10,8 @@ import { useLayout } from '../../theme/useLayout.js';
 import { TRIP_TONES } from './tripTones.js';
 import { usePlanText } from './usePlanText.js';
 
-const DATE_COLUMN_WIDTH = 58;
+const DATE_COLUMN_PROPS = { width: 58, marginLeft: -6, alignItems: 'center' };
+const DATE_ROW_PROPS = { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: '$sm' };
 const INITIAL_DAY_COUNT = 14;
 const TRANSPORT_ICONS = { rail: 'train-front', ferry: 'ship', flight: 'plane', flightAndFerry: 'plane' };
 
@@ -20,11 +21,14 @@ function formatRange(group, formatEndpoint) {
 }
 
 function DetailLine({ icon, color = '$secondaryText', children }) {
+  const { isLargeText } = useLayout();
   return (
     <XStack gap={6} marginTop={2}>
-      <YStack paddingTop={3}>
-        <Icon name={icon} size={14} color={color} />
-      </YStack>
+      {!isLargeText && (
+        <YStack paddingTop={3}>
+          <Icon name={icon} size={14} color={color} />
+        </YStack>
+      )}
       <Text variant="secondary" color={color}>
         {children}
       </Text>
@@ -65,11 +69,9 @@ function TimelineRow({ group, findings, onSelect }) {
       paddingVertical={14}
       {...pressProps}
     >
-      <YStack
-        {...(isLargeText ? { width: '100%' } : { width: DATE_COLUMN_WIDTH, marginLeft: -6, alignItems: 'center' })}
-      >
+      <YStack {...(isLargeText ? DATE_ROW_PROPS : DATE_COLUMN_PROPS)}>
         <Text variant="strong">{formatRange(group, (date) => splitDate(date).day)}</Text>
-        <Text variant="caption" textAlign={isLargeText ? 'left' : 'center'}>
+        <Text variant="caption" textAlign="center">
           {formatRange(group, formatWeekday)}
         </Text>
       </YStack>

@@ -4,13 +4,11 @@ import Svg, { Circle, Line, Text as SvgText } from 'react-native-svg';
 import { Text, XStack, YStack } from '../../components/index.js';
 import { useTextStyle } from '../../theme/FontProvider.js';
 import { useColors } from '../../theme/useColors.js';
-import { useLayout } from '../../theme/useLayout.js';
 import { LABEL_FONT_SIZE, layoutTripPlot } from './layoutTripPlot.js';
 import { TRIP_TONES } from './tripTones.js';
 import { usePlanText } from './usePlanText.js';
 
 const PLOT_HEIGHT = 184;
-const WIDE_PLOT_HEIGHT = 240;
 
 function getTripKind({ overnight, range }) {
   return overnight ? 'overnight' : range;
@@ -38,7 +36,6 @@ export function TripPlot({ origin, days }) {
   const ringStyle = useTextStyle({ variant: 'caption' });
   const tripStyle = useTextStyle({ variant: 'caption', weight: 'semibold' });
   const { formatShortName } = usePlanText();
-  const height = useLayout().isWide ? WIDE_PLOT_HEIGHT : PLOT_HEIGHT;
   const [width, setWidth] = useState(PLOT_HEIGHT);
 
   const trips = days
@@ -48,7 +45,12 @@ export function TripPlot({ origin, days }) {
     return null;
   }
   const formatRingLabel = (distance) => t('plot.ring', { distance });
-  const { home, rings, markers, labels } = layoutTripPlot(origin, trips, { width, height }, formatRingLabel);
+  const { home, rings, markers, labels } = layoutTripPlot(
+    origin,
+    trips,
+    { width, height: PLOT_HEIGHT },
+    formatRingLabel,
+  );
   const getColor = (trip) => colors[TRIP_TONES[getTripKind(trip)]];
   const tripKinds = Object.keys(TRIP_TONES).filter((kind) => trips.some((trip) => getTripKind(trip) === kind));
 
@@ -60,7 +62,7 @@ export function TripPlot({ origin, days }) {
       marginTop="$xs"
       onLayout={(event) => setWidth(Math.max(event.nativeEvent.layout.width, PLOT_HEIGHT))}
     >
-      <Svg width={width} height={height}>
+      <Svg width={width} height={PLOT_HEIGHT}>
         {rings.map(({ distanceKm, radius }, index) => (
           <Circle
             key={distanceKm}
