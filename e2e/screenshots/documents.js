@@ -26,6 +26,15 @@ function defineDetailScene(name, account, docCode, interact) {
   };
 }
 
+function defineFileRequestScene(name, handleFileRequest) {
+  async function prepare(device) {
+    await device.page.route('**/files/*', handleFileRequest);
+    await openDocument(device, 'residence-card');
+    await pressButton(device, 'capture:pages.cardFront');
+  }
+  return { name, account: COMPLETE_CASE, prepare };
+}
+
 function definePrintSheetScene(result) {
   const scene = defineDetailScene(`print-sheet-${result}`, COMPLETE_CASE, 'face-photo', async (device) => {
     await device.page.evaluate((value) => {
@@ -40,7 +49,7 @@ function definePrintSheetScene(result) {
 export const scenes = [
   { name: 'list-empty', account: CASE_WITHOUT_DOCUMENTS, prepare: openList },
   { name: 'list-complete', account: COMPLETE_CASE, prepare: openList },
-  { name: 'list-to-bring', account: { scenarioName: 'card-reissue' }, prepare: openList },
+  { name: 'list-to-bring', account: { scenarioName: 'sponsor-dependent' }, prepare: openList },
   {
     name: 'list-offline',
     account: CASE_WITH_OLD_CERTIFICATE,
@@ -80,16 +89,8 @@ export const scenes = [
     await pressButton(device, 'capture:pages.cardFront');
     await pressButton(device, 'common:delete');
   }),
-  {
-    name: 'file-not-downloaded',
-    account: COMPLETE_CASE,
-    async prepare(device) {
-      await device.page.route('**/files/*', (route) => route.abort());
-      await openDocument(device, 'residence-card');
-      await pressButton(device, 'capture:pages.cardFront');
-      await device.page.getByText(device.t('documents:file.notDownloaded')).waitFor();
-    },
-  },
+  defineFileRequestScene('file-loading', () => {}),
+  defineFileRequestScene('file-not-downloaded', (route) => route.abort()),
   defineDetailScene('many-photos', CASE_WITH_MANY_PHOTOS, 'passport'),
   defineDetailScene('expired', CASE_WITH_OLD_CERTIFICATE, 'tax-certificates'),
   defineDetailScene('quota-used-up', COMPLETE_CASE, 'residence-card', exhaustPhotoReads),

@@ -21,9 +21,10 @@ import { SlotStateChip } from './SlotStateChip.js';
 const MAX_SAMPLE_SIZE = 520;
 
 function Fact({ icon, text, japaneseName }) {
+  const { isLargeText } = useLayout();
   return (
     <XStack gap="$sm">
-      <Icon name={icon} size={18} color="$secondaryText" />
+      {!isLargeText && <Icon name={icon} size={18} color="$secondaryText" />}
       <YStack flex={1}>
         <Text variant="secondary" color="$color">
           {text}

@@ -42,10 +42,10 @@ function listOwners(group, slots, resolvedCase) {
   return [applicant, ...family].filter(({ id }) => slots.some(({ instance }) => instance?.memberId === id));
 }
 
-/** A visitor's slot holds the visitor in its name. A row shows that person on a line of their own instead. */
+/** A slot that is repeated per person shows that person on a separate line, not inside its name. */
 function splitSlotName({ name, template, instance }, { applicant, family }) {
-  const visitor = [applicant, ...family].find(({ id }) => id === instance?.id);
-  return visitor ? { name: template.name, visitorName: getFullName(visitor) } : { name };
+  const person = [applicant, ...family].find(({ id }) => id === instance?.id);
+  return person ? { name: template.name, personName: getFullName(person) } : { name };
 }
 
 function SlotRow({ slot, resolvedCase, checkResult, onOpen, onPreview }) {
@@ -53,16 +53,16 @@ function SlotRow({ slot, resolvedCase, checkResult, onOpen, onPreview }) {
   const localize = useLocalizedText();
   const { isLargeText } = useLayout();
   const { kind, sampleImage, preparedBy, hint } = slot.template;
-  const { name, visitorName } = splitSlotName(slot, resolvedCase);
+  const { name, personName } = splitSlotName(slot, resolvedCase);
   const rowProps = {
     testID: `slot-${slot.docCode}`,
     title: localize(name),
     japaneseName: name.ja,
     leading: !isLargeText && <SampleImage name={sampleImage} size={64} />,
   };
-  const visitorLine = Boolean(visitorName) && (
+  const personLine = Boolean(personName) && (
     <Text variant="secondary" color="$color">
-      {visitorName}
+      {personName}
     </Text>
   );
 
@@ -70,13 +70,13 @@ function SlotRow({ slot, resolvedCase, checkResult, onOpen, onPreview }) {
   if (kind !== 'attachment') {
     return (
       <ListRow {...rowProps} onPress={() => onPreview(slot)}>
-        {visitorLine}
+        {personLine}
       </ListRow>
     );
   }
   return (
     <ListRow {...rowProps} onPress={() => onOpen(slot)}>
-      {visitorLine}
+      {personLine}
       {slot.files.length === 0 && preparedBy !== 'applicant' && (
         <Text variant="caption">{t(`sources.${preparedBy}`)}</Text>
       )}

@@ -22,7 +22,7 @@ function FileRow({ file, title, isFirst, isLast, onOpen, onMove }) {
         flexBasis={isLargeText ? '100%' : 0}
         title={title}
         subtitle={isPhoto(file) ? undefined : t('file.pdf', { count: file.pages })}
-        leading={<FileThumbnail file={file} />}
+        leading={(isPhoto(file) || !isLargeText) && <FileThumbnail file={file} />}
         trailing={onMove ? null : undefined}
         onPress={onOpen}
       >

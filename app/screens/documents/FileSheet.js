@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
-import { Banner, BottomSheet, Button, Grid, useConfirm } from '../../components/index.js';
+import { Banner, BottomSheet, Button, Grid, Skeleton, useConfirm } from '../../components/index.js';
 import { useDocumentUri } from '../../hooks/useDocumentUri.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createDraft } from '../../services/documents/photoDrafts.js';
@@ -31,9 +31,10 @@ export function FileSheet({ caseId, file, title, subject, isEditable, onCapture,
   const { t } = useTranslation('documents');
   const { platform, actions } = useServices();
   const confirm = useConfirm();
-  const { uri, error: loadError, retry } = useDocumentUri(file);
+  const { uri, isLoading, error: loadError, retry } = useDocumentUri(file);
   const { mutate: runTask, isPending, isError } = useMutation({ mutationFn: (task) => task() });
   const isPhotoFile = isPhoto(file);
+  const photoHeight = getContainedSize(getPhotoSize(file), PREVIEW_SIZE).height;
 
   function replaceFile(drafts) {
     onClose();
@@ -80,14 +81,9 @@ export function FileSheet({ caseId, file, title, subject, isEditable, onCapture,
         />
       )}
       {isError && <Banner tone="error" title={t('file.openFailed')} />}
+      {isPhotoFile && isLoading && <Skeleton height={photoHeight} />}
       {isPhotoFile && uri && (
-        <Image
-          accessible
-          aria-label={title}
-          source={{ uri }}
-          resizeMode="contain"
-          style={{ height: getContainedSize(getPhotoSize(file), PREVIEW_SIZE).height }}
-        />
+        <Image accessible aria-label={title} source={{ uri }} resizeMode="contain" style={{ height: photoHeight }} />
       )}
       {!isPhotoFile && (
         <Button
@@ -95,7 +91,7 @@ export function FileSheet({ caseId, file, title, subject, isEditable, onCapture,
           icon="external-link"
           label={t('file.openPdf')}
           isDisabled={!uri}
-          isLoading={isPending}
+          isLoading={isPending || isLoading}
           onPress={() => runTask(openPdf)}
         />
       )}
