@@ -25,7 +25,7 @@ export function DeliveryFailure({ message: { id, threadId, text, errorCode } }) 
 
   return (
     <YStack alignSelf="stretch" alignItems="flex-end">
-      <Text role="alert" variant="caption" color="$error">
+      <Text role="alert" variant="caption" color="$error" textAlign="right">
         {failureText}
       </Text>
       <XStack flexWrap="wrap" justifyContent="flex-end" maxWidth="100%" marginRight={-12}>
