@@ -11,7 +11,7 @@ function injectNetworkFaults(api, faults, exchanges) {
   const sendRequest = api.defaults.adapter;
   api.defaults.adapter = async (config) => {
     // Blanks download in the background, and would draw on a seeded run's random faults at varying times.
-    if (config.url.startsWith('/blanks/') || faults.shouldDropRequest(config)) throw createNetworkError();
+    if (config.url.startsWith('/blanks') || faults.shouldDropRequest(config)) throw createNetworkError();
     const response = await sendRequest(config);
     exchanges.push({ url: config.url, requestBody: config.data, responseBody: response.data });
     await faults.beforeResponse(config);

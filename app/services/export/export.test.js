@@ -8,6 +8,7 @@ import { cacheOfficialBlanks, readCachedBlanks, watchCasesForBlanks } from './of
 
 const BLANK = findOfficialBlank('isa-extension-n-engineer');
 const BLANK_BYTES = new Uint8Array([1, 2, 3]);
+const LIST_RESPONSE = { data: { hashes: [BLANK.sha256] } };
 const ONLINE_ENVIRONMENT = { store: { getState: () => ({ isOnline: true }) } };
 
 async function createCaseServices() {
@@ -29,7 +30,15 @@ test("builds the application on Expo's runtime, whose TextDecoder knows only UTF
   expect(new TextDecoder().decode(file.bytes.subarray(0, 5))).toBe('%PDF-');
 });
 
-test('typesets when the server has no blank', async () => {
+test('requests no blank that the server does not list', async () => {
+  const { services, onlineServices, resolvedCase } = await createCaseServices();
+  services.api.get.mockResolvedValueOnce({ data: { hashes: [] } });
+
+  expect(await cacheOfficialBlanks(onlineServices, resolvedCase)).toBe('typeset');
+  expect(services.api.get).toHaveBeenLastCalledWith('/blanks');
+});
+
+test('typesets when the server is unreachable', async () => {
   const { onlineServices, resolvedCase } = await createCaseServices();
 
   expect(await cacheOfficialBlanks(onlineServices, resolvedCase)).toBe('typeset');
@@ -37,7 +46,7 @@ test('typesets when the server has no blank', async () => {
 
 test('keeps a downloaded blank for offline use', async () => {
   const { services, onlineServices, resolvedCase } = await createCaseServices();
-  services.api.get.mockResolvedValueOnce({ data: BLANK_BYTES.buffer });
+  services.api.get.mockResolvedValueOnce(LIST_RESPONSE).mockResolvedValueOnce({ data: BLANK_BYTES.buffer });
 
   await cacheOfficialBlanks(onlineServices, resolvedCase);
 
@@ -47,6 +56,7 @@ test('keeps a downloaded blank for offline use', async () => {
 
 test('requests the blank when a case starts', async () => {
   const services = await createExportServices();
+  services.api.get.mockResolvedValueOnce(LIST_RESPONSE);
   watchCasesForBlanks({ ...services, environment: ONLINE_ENVIRONMENT });
 
   services.actions.createCase({ procedureCode: BLANK_CASE.procedureCode, memberId: BLANK_CASE.memberId });

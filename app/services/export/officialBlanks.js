@@ -1,6 +1,6 @@
 import { isInPreparation } from '@sorotta/domain/cases/caseStates.js';
 import { findOfficialBlank } from '@sorotta/domain/forms/index.js';
-import { ApiError } from '../api/ApiError.js';
+import { ignoreApiError } from '../api/ApiError.js';
 import { downloadBytes } from '../api/downloadBytes.js';
 
 /**
@@ -19,23 +19,17 @@ async function listBlanks({ documentSlots }) {
   return [...new Set(sheetIds.map((sheetId) => findOfficialBlank(getSheet(sheetId).blank?.id)))];
 }
 
-/** Resolves to whether `blank` is on the device afterwards. The server has verified its hash. */
-async function cacheBlank({ platform: { files }, api, environment }, blank) {
-  if (await files.exists(getBlankPath(blank))) {
-    return true;
-  }
-  if (!environment.store.getState().isOnline) {
-    return false;
-  }
-  try {
-    await files.write(getBlankPath(blank), await downloadBytes(api, `/blanks/${blank.sha256}`));
-    return true;
-  } catch (error) {
-    if (error instanceof ApiError) {
-      return false;
-    }
-    throw error;
-  }
+/** The server has verified the hash of each blank that it lists. */
+async function downloadBlanks({ platform: { files }, api }, blanks) {
+  const { hashes } = (await api.get('/blanks')).data;
+  const downloadBlank = async (blank) =>
+    files.write(getBlankPath(blank), await downloadBytes(api, `/blanks/${blank.sha256}`));
+  const listedBlanks = blanks.filter(({ sha256 }) => hashes.includes(sha256));
+  await Promise.all(listedBlanks.map((blank) => downloadBlank(blank).catch(ignoreApiError)));
+}
+
+function checkAreCached({ files }, blanks) {
+  return Promise.all(blanks.map((blank) => blank && files.exists(getBlankPath(blank))));
 }
 
 /**
@@ -47,7 +41,12 @@ async function cacheBlank({ platform: { files }, api, environment }, blank) {
  */
 export async function cacheOfficialBlanks(services, resolvedCase) {
   const blanks = await listBlanks(resolvedCase);
-  const areCached = await Promise.all(blanks.map((blank) => blank && cacheBlank(services, blank)));
+  const wereCached = await checkAreCached(services.platform, blanks);
+  const missingBlanks = blanks.filter((blank, index) => blank && !wereCached[index]);
+  if (missingBlanks.length > 0 && services.environment.store.getState().isOnline) {
+    await downloadBlanks(services, missingBlanks).catch(ignoreApiError);
+  }
+  const areCached = await checkAreCached(services.platform, blanks);
   if (areCached.some(Boolean)) {
     return areCached.every(Boolean) ? 'official' : 'mixed';
   }
