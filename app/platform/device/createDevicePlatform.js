@@ -2,7 +2,6 @@ import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { modelName, osName } from 'expo-device';
 import { File } from 'expo-file-system';
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
@@ -10,6 +9,7 @@ import * as SecureStore from 'expo-secure-store';
 import { createSharedAdapters } from '../sharedAdapters.js';
 import { createCrashReports } from './crashReports.js';
 import { files } from './files.js';
+import { haptics } from './haptics.js';
 import { createNotifications } from './notifications.js';
 import { photoLibrary } from './photoLibrary.js';
 import { printing } from './printing.js';
@@ -65,11 +65,7 @@ export function createDevicePlatform({ bugsnagApiKey } = {}) {
     network,
     biometrics,
     links: { openUrl: openURL, openSettings },
-    haptics: {
-      playSelection: selectionAsync,
-      playSuccess: () => notificationAsync(NotificationFeedbackType.Success),
-      playWarning: () => notificationAsync(NotificationFeedbackType.Warning),
-    },
+    haptics,
     ids: { createId: randomUUID },
   };
 }
