@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@sorotta/filing-set/timeSlices.js';
 import { Unzlib } from 'fflate';
 
 /** @typedef {{ width: number, height: number, rows: Uint8Array[] }} RgbaImage Alpha is not premultiplied. */
@@ -8,6 +9,8 @@ const SIGNATURE_BYTES = 8;
 const CHUNK_OVERHEAD_BYTES = 12;
 const IDAT_CHUNK_TYPE = 0x49444154;
 const RGBA_COLOR_TYPE = 6;
+// A blank area inflates a thousandfold, so one step takes few bytes.
+const INFLATE_STEP_BYTES = 1024;
 
 function predictPaeth(left, above, aboveLeft) {
   const leftDistance = Math.abs(above - aboveLeft);
@@ -33,7 +36,7 @@ function reverseFilter(row, previousRow, predictByte) {
   }
 }
 
-function inflateImageData(bytes, view, byteCount) {
+async function inflateImageData(bytes, view, byteCount) {
   const imageData = new Uint8Array(byteCount);
   let writtenCount = 0;
   const inflater = new Unzlib((output) => {
@@ -42,7 +45,11 @@ function inflateImageData(bytes, view, byteCount) {
   });
   for (let offset = SIGNATURE_BYTES; offset < bytes.length; offset += view.getUint32(offset) + CHUNK_OVERHEAD_BYTES) {
     if (view.getUint32(offset + 4) === IDAT_CHUNK_TYPE) {
-      inflater.push(bytes.subarray(offset + 8, offset + 8 + view.getUint32(offset)));
+      const chunkData = bytes.subarray(offset + 8, offset + 8 + view.getUint32(offset));
+      for (let start = 0; start < chunkData.length; start += INFLATE_STEP_BYTES) {
+        inflater.push(chunkData.subarray(start, start + INFLATE_STEP_BYTES));
+        await yieldToEventLoop();
+      }
     }
   }
   inflater.push(new Uint8Array(), true);
@@ -53,9 +60,9 @@ function inflateImageData(bytes, view, byteCount) {
  * Decodes a PNG that the system's encoder wrote, and that is therefore well-formed and not interlaced.
  *
  * @param {Uint8Array} bytes
- * @returns {RgbaImage | null} Null unless the format is 8-bit RGBA.
+ * @returns {Promise<RgbaImage | null>} Null unless the format is 8-bit RGBA.
  */
-export function decodePng(bytes) {
+export async function decodePng(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const width = view.getUint32(16);
   const height = view.getUint32(20);
@@ -64,13 +71,14 @@ export function decodePng(bytes) {
 
   // Each row starts with the byte of its filter type.
   const stride = 1 + width * BYTES_PER_PIXEL;
-  const imageData = inflateImageData(bytes, view, stride * height);
+  const imageData = await inflateImageData(bytes, view, stride * height);
   const rows = [];
   for (let offset = 0; offset < imageData.length; offset += stride) {
     const row = imageData.subarray(offset + 1, offset + stride);
     const predictByte = PREDICTORS_BY_FILTER_TYPE[imageData[offset]];
     if (predictByte) reverseFilter(row, rows.at(-1) ?? new Uint8Array(row.length), predictByte);
     rows.push(row);
+    await yieldToEventLoop();
   }
   return { width, height, rows };
 }

@@ -10,7 +10,7 @@ test.each([true, false])(
       .png({ adaptiveFiltering })
       .toBuffer();
 
-    const { rows } = decodePng(new Uint8Array(bytes));
+    const { rows } = await decodePng(new Uint8Array(bytes));
 
     expect(Buffer.concat(rows).equals(await sharp(bytes).raw().toBuffer())).toBe(true);
   },
@@ -22,5 +22,5 @@ test('returns null for an image without an alpha channel', async () => {
     .png()
     .toBuffer();
 
-  expect(decodePng(new Uint8Array(bytes))).toBeNull();
+  expect(await decodePng(new Uint8Array(bytes))).toBeNull();
 });

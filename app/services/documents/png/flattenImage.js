@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@sorotta/filing-set/timeSlices.js';
 import { BYTES_PER_PIXEL, decodePng } from './decodePng.js';
 
 // Most screenshots have an alpha channel and no transparent pixel, which a thumbnail shows at little cost.
@@ -29,22 +30,27 @@ function createBmpHeader({ width, height }, fileByteCount) {
   return new Uint8Array(header.buffer);
 }
 
+function compositeRowOnWhite(row, whiteRow) {
+  for (let index = 0, offset = 0, { length } = row; index < length; index += BYTES_PER_PIXEL, offset += 3) {
+    const alpha = row[index + ALPHA_INDEX];
+    if (alpha > 0) {
+      const opacity = alpha / 255;
+      whiteRow[offset] = 255 - (255 - row[index + 2]) * opacity;
+      whiteRow[offset + 1] = 255 - (255 - row[index + 1]) * opacity;
+      whiteRow[offset + 2] = 255 - (255 - row[index]) * opacity;
+    }
+  }
+}
+
 /** BMP needs no compression or checksum, which are slow on Hermes. Its rows are bottom-up, BGR and padded to 4 bytes. */
-function encodeBmpOnWhite(image) {
+async function encodeBmpOnWhite(image) {
   const stride = Math.ceil((image.width * 3) / 4) * 4;
   const bytes = new Uint8Array(BMP_HEADER_BYTES + stride * image.height).fill(255);
   bytes.set(createBmpHeader(image, bytes.length));
-  image.rows.forEach((row, rowIndex) => {
-    let offset = bytes.length - (rowIndex + 1) * stride;
-    for (let index = 0, { length } = row; index < length; index += BYTES_PER_PIXEL, offset += 3) {
-      const opacity = row[index + ALPHA_INDEX] / 255;
-      if (opacity > 0) {
-        bytes[offset] = 255 - (255 - row[index + 2]) * opacity;
-        bytes[offset + 1] = 255 - (255 - row[index + 1]) * opacity;
-        bytes[offset + 2] = 255 - (255 - row[index]) * opacity;
-      }
-    }
-  });
+  for (const [rowIndex, row] of image.rows.entries()) {
+    await yieldToEventLoop();
+    compositeRowOnWhite(row, bytes.subarray(bytes.length - (rowIndex + 1) * stride));
+  }
   return bytes;
 }
 
@@ -60,5 +66,5 @@ function encodeBmpOnWhite(image) {
 export async function flattenImage(platform, uri, maxSide) {
   const thumbnail = await readPixels(platform, uri, THUMBNAIL_SIDE);
   const image = thumbnail?.rows.some(hasTransparentPixel) && (await readPixels(platform, uri, maxSide));
-  return image ? platform.temporaryFiles.writeBmp(encodeBmpOnWhite(image)) : null;
+  return image ? platform.temporaryFiles.writeBmp(await encodeBmpOnWhite(image)) : null;
 }
