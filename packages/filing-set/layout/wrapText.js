@@ -30,10 +30,11 @@ function splitWords(clusters) {
   const words = [];
   clusters.forEach((cluster, index) => {
     if (index === 0 || canBreakBetween(clusters[index - 1], cluster)) {
-      words.push({ clusters: [], width: 0, visibleWidth: 0 });
+      words.push({ clusters: [cluster], width: 0, visibleWidth: 0 });
+    } else {
+      words.at(-1).clusters.push(cluster);
     }
     const word = words.at(-1);
-    word.clusters.push(cluster);
     word.width += cluster.advance;
     word.visibleWidth = isSpace(cluster) ? word.visibleWidth : word.width;
   });
@@ -49,13 +50,14 @@ function wrapParagraph(words, maxWidth) {
     word.visibleWidth > maxWidth ? word.clusters.flatMap((cluster) => splitWords([cluster])) : word,
   );
   const lines = [[]];
+  const appendCluster = (cluster) => lines.at(-1).push(cluster);
   let lineWidth = 0;
   for (const segment of segments) {
     if (lineWidth > 0 && segment.visibleWidth > 0 && lineWidth + segment.visibleWidth > maxWidth) {
       lines.push([]);
       lineWidth = 0;
     }
-    segment.clusters.forEach((cluster) => lines.at(-1).push(cluster));
+    segment.clusters.forEach(appendCluster);
     lineWidth += segment.width;
   }
   return lines.map(trimTrailingSpaces);

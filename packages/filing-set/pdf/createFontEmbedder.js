@@ -1,7 +1,7 @@
 // pdf-lib's own text drawing shapes every string twice. This module embeds the glyphs that the layout already chose.
 import { PDFString } from '@cantoo/pdf-lib';
 
-import { encodeHexCode, encodeHexText, registerStream } from './streams.js';
+import { encodeHexCode, encodeHexText } from './streams.js';
 
 const GLYPH_UNITS_PER_EM = 1000;
 const SYMBOLIC_FONT_FLAG = 4;
@@ -72,21 +72,20 @@ export function createFontEmbedder(context, { name, font, outlines }) {
   const textsByCode = new Map();
   const widths = [0];
 
-  function encodeCluster(cluster) {
-    let codes = codesByCluster.get(cluster);
-    if (!codes) {
-      codes = cluster.glyphs.map((glyph) => {
-        const subsetGlyphId = subset.includeGlyph(glyph.id);
-        widths[subsetGlyphId] = Math.round(glyph.width * GLYPH_UNITS_PER_EM);
-        return encodeHexCode(subsetGlyphId);
-      });
-      codesByCluster.set(cluster, codes);
-      if (!cluster.isShaped) {
-        textsByCode.set(codes[0], cluster.text);
-      }
+  function includeCluster(cluster) {
+    const codes = cluster.glyphs.map((glyph) => {
+      const subsetGlyphId = subset.includeGlyph(glyph.id);
+      widths[subsetGlyphId] = Math.round(glyph.width * GLYPH_UNITS_PER_EM);
+      return encodeHexCode(subsetGlyphId);
+    });
+    codesByCluster.set(cluster, codes);
+    if (!cluster.isShaped) {
+      textsByCode.set(codes[0], cluster.text);
     }
     return codes;
   }
+
+  const encodeCluster = (cluster) => codesByCluster.get(cluster) ?? includeCluster(cluster);
 
   function embedSubset() {
     const glyphIds = [...codesByCluster.keys()].map((cluster) => cluster.glyphs[0].id);
@@ -108,7 +107,7 @@ export function createFontEmbedder(context, { name, font, outlines }) {
         BaseFont: fontName,
         Encoding: 'Identity-H',
         DescendantFonts: [context.register(descendantFont)],
-        ToUnicode: registerStream(context, buildUnicodeCmap(textsByCode)),
+        ToUnicode: context.register(context.stream(buildUnicodeCmap(textsByCode))),
       }),
     );
   }

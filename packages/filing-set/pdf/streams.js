@@ -2,7 +2,8 @@ import { PDFName } from '@cantoo/pdf-lib';
 import { strToU8, zlibSync } from 'fflate';
 
 // Higher levels cost several times the time on an engine with no JIT, and save only a few percent.
-const DEFLATE_LEVEL = 1;
+// The smallest hash table is large enough for one page.
+const DEFLATE_OPTIONS = { level: 1, mem: 0 };
 // Each deflate call allocates about 170 KB, which a page number or a photo's placement does not repay.
 const MIN_COMPRESSED_BYTES = 1000;
 
@@ -18,7 +19,7 @@ export function registerStream(context, contents) {
   if (bytes.length < MIN_COMPRESSED_BYTES) {
     return context.register(context.stream(bytes));
   }
-  return context.register(context.stream(zlibSync(bytes, { level: DEFLATE_LEVEL }), { Filter: 'FlateDecode' }));
+  return context.register(context.stream(zlibSync(bytes, DEFLATE_OPTIONS), { Filter: 'FlateDecode' }));
 }
 
 /**
