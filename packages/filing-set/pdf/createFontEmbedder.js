@@ -1,12 +1,15 @@
 // pdf-lib's own text drawing shapes every string twice. This module embeds the glyphs that the layout already chose.
 import { PDFString } from '@cantoo/pdf-lib';
+import { strToU8 } from 'fflate';
 
-import { encodeHexCode, encodeHexText } from './streams.js';
+import { encodeHexCode, encodeHexText, registerStream } from './streams.js';
 
 const GLYPH_UNITS_PER_EM = 1000;
 const SYMBOLIC_FONT_FLAG = 4;
 const MAX_CMAP_SECTION_LENGTH = 100;
 const SUBSET_TAG_LENGTH = 6;
+// Outlines shrink by only a quarter and are the slowest bytes to compress, so a small font subset is stored as it is.
+const MIN_COMPRESSED_FONT_BYTES = 64_000;
 
 function buildUnicodeCmap(textsByCode) {
   const mappings = [...textsByCode].map(([code, text]) => `<${code}><${encodeHexText(text)}>`);
@@ -31,7 +34,7 @@ function createSubsetTag(glyphIds) {
     .replace(/\d/g, (digit) => 'ABCDEFGHIJ'[digit]);
 }
 
-function registerDescriptor(context, { font, fontName, fontBytes }) {
+function registerDescriptor(context, { font, fontName, fontBytes, isCompressed }) {
   const scale = GLYPH_UNITS_PER_EM / font.unitsPerEm;
   const { minX, minY, maxX, maxY } = font.bbox;
   return context.register(
@@ -45,8 +48,10 @@ function registerDescriptor(context, { font, fontName, fontBytes }) {
       Descent: font.descent * scale,
       CapHeight: font.capHeight * scale,
       StemV: 0,
-      // Outlines shrink by only a quarter and are the slowest bytes to compress, so they are stored as they are.
-      FontFile2: context.register(context.stream(fontBytes, { Length1: fontBytes.length })),
+      FontFile2: registerStream(context, fontBytes, {
+        isCompressed: isCompressed && fontBytes.length >= MIN_COMPRESSED_FONT_BYTES,
+        dictionary: { Length1: fontBytes.length },
+      }),
     }),
   );
 }
@@ -55,7 +60,8 @@ function registerDescriptor(context, { font, fontName, fontBytes }) {
  * @typedef {object} FontEmbedder
  * @property {import('@cantoo/pdf-lib').PDFRef} reference
  * @property {(cluster: import('../fonts/createFontSet.js').Cluster) => string[]} encodeCluster The hex code of each glyph.
- * @property {() => void} embedSubset Writes the glyphs encoded so far. Call it once, before saving.
+ * @property {(options: { isCompressed: boolean }) => void} embedSubset Writes the glyphs encoded so far. Call it once,
+ *   before saving.
  */
 
 /**
@@ -87,7 +93,7 @@ export function createFontEmbedder(context, { name, font, outlines }) {
 
   const encodeCluster = (cluster) => codesByCluster.get(cluster) ?? includeCluster(cluster);
 
-  function embedSubset() {
+  function embedSubset({ isCompressed }) {
     const glyphIds = [...codesByCluster.keys()].map((cluster) => cluster.glyphs[0].id);
     const fontName = `${createSubsetTag(glyphIds)}+${name}`;
     const descendantFont = context.obj({
@@ -96,7 +102,7 @@ export function createFontEmbedder(context, { name, font, outlines }) {
       BaseFont: fontName,
       CIDToGIDMap: 'Identity',
       CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Identity'), Supplement: 0 },
-      FontDescriptor: registerDescriptor(context, { font, fontName, fontBytes: subset.encode() }),
+      FontDescriptor: registerDescriptor(context, { font, fontName, fontBytes: subset.encode(), isCompressed }),
       W: [0, widths],
     });
     context.assign(
@@ -107,7 +113,7 @@ export function createFontEmbedder(context, { name, font, outlines }) {
         BaseFont: fontName,
         Encoding: 'Identity-H',
         DescendantFonts: [context.register(descendantFont)],
-        ToUnicode: context.register(context.stream(buildUnicodeCmap(textsByCode))),
+        ToUnicode: registerStream(context, strToU8(buildUnicodeCmap(textsByCode)), { isCompressed }),
       }),
     );
   }

@@ -43,10 +43,11 @@ async function copyBlankPages(pdfDocument, blankBytes, pageNumbers) {
 
 /**
  * @param {string} title
- * @param {ExportResources} resources
+ * @param {ExportResources & { isCompressed?: boolean }} options `isCompressed` applies to the text and fonts that the
+ *   writer adds.
  * @returns {Promise<PdfWriter>}
  */
-export async function createPdfWriter(title, { fontSet, readDocumentBytes, blanks = new Map() }) {
+export async function createPdfWriter(title, { fontSet, readDocumentBytes, blanks = new Map(), isCompressed = true }) {
   const pdfDocument = await PDFDocument.create({ updateMetadata: false });
   const { context } = pdfDocument;
   const fontEmbedders = new Map();
@@ -92,7 +93,7 @@ export async function createPdfWriter(title, { fontSet, readDocumentBytes, blank
     }
     await yieldToEventLoop();
     const contents = encodeOperations(operations, getPageViewport(pdfPage).matrix, createPageResources(pdfPage));
-    appendPageContents(pdfPage, contents);
+    appendPageContents(pdfPage, contents, { isCompressed });
   }
 
   async function addPages(pages) {
@@ -113,7 +114,7 @@ export async function createPdfWriter(title, { fontSet, readDocumentBytes, blank
 
   async function save() {
     for (const embedder of fontEmbedders.values()) {
-      embedder.embedSubset();
+      embedder.embedSubset({ isCompressed });
       await yieldToEventLoop();
     }
     return serializePdf(pdfDocument);

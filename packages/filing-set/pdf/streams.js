@@ -2,24 +2,24 @@ import { PDFName } from '@cantoo/pdf-lib';
 import { strToU8, zlibSync } from 'fflate';
 
 // Higher levels cost several times the time on an engine with no JIT, and save only a few percent.
-// The smallest hash table is large enough for one page.
-const DEFLATE_OPTIONS = { level: 1, mem: 0 };
+const DEFLATE_LEVEL = 1;
 // Each deflate call allocates about 170 KB, which a page number or a photo's placement does not repay.
 const MIN_COMPRESSED_BYTES = 1000;
 
 /**
- * Adds a stream of PDF operators to a PDF.
+ * Adds a stream to a PDF.
  *
  * @param {import('@cantoo/pdf-lib').PDFContext} context
- * @param {string} contents ASCII.
+ * @param {Uint8Array} bytes
+ * @param {{ isCompressed?: boolean, dictionary?: object }} [options] `dictionary` has further stream entries.
  * @returns {import('@cantoo/pdf-lib').PDFRef}
  */
-export function registerStream(context, contents) {
-  const bytes = strToU8(contents);
-  if (bytes.length < MIN_COMPRESSED_BYTES) {
-    return context.register(context.stream(bytes));
+export function registerStream(context, bytes, { isCompressed, dictionary } = {}) {
+  if (!isCompressed || bytes.length < MIN_COMPRESSED_BYTES) {
+    return context.register(context.stream(bytes, dictionary));
   }
-  return context.register(context.stream(zlibSync(bytes, DEFLATE_OPTIONS), { Filter: 'FlateDecode' }));
+  const compressedBytes = zlibSync(bytes, { level: DEFLATE_LEVEL });
+  return context.register(context.stream(compressedBytes, { ...dictionary, Filter: 'FlateDecode' }));
 }
 
 /**
@@ -27,11 +27,13 @@ export function registerStream(context, contents) {
  *
  * @param {import('@cantoo/pdf-lib').PDFPage} pdfPage
  * @param {string} contents
+ * @param {{ isCompressed: boolean }} [options]
  */
-export function appendPageContents({ node, doc: { context } }, contents) {
+export function appendPageContents({ node, doc: { context } }, contents, options) {
   // Normalising wraps the existing content in q and Q. Copies of one page may share the array, so it is replaced.
   const existingStreams = node.normalizedEntries().Contents?.asArray() ?? [];
-  node.set(PDFName.of('Contents'), context.obj([...existingStreams, registerStream(context, contents)]));
+  const stream = registerStream(context, strToU8(contents), options);
+  node.set(PDFName.of('Contents'), context.obj([...existingStreams, stream]));
 }
 
 /**
