@@ -37,11 +37,12 @@ const SLOT_LAYOUTS = {
   resume: layoutResume,
 };
 
-function getPhotoLayout({ captureShape }, procedure) {
+function getPhotoLayout({ template: { captureShape }, values }, procedure) {
   if (captureShape === 'face') {
     return procedure.venue === 'missionAbroad' ? 'visaPhoto' : 'immigrationPhoto';
   }
-  return captureShape === 'card' ? 'card' : 'page';
+  // One image of both sides is a copied sheet, which would be hard to read at the size of a card.
+  return captureShape === 'card' && values.showsBothSides !== 'yes' ? 'card' : 'page';
 }
 
 function createExplanationEntry(slot) {
@@ -75,7 +76,7 @@ function listSlotEntries(slot, resolvedCase) {
   if (files.length === 0) {
     return slot.isWaived ? [createExplanationEntry(slot)] : [];
   }
-  const attachmentEntry = { ...entry, files, photoLayout: getPhotoLayout(template, resolvedCase.procedure) };
+  const attachmentEntry = { ...entry, files, photoLayout: getPhotoLayout(slot, resolvedCase.procedure) };
   return values.translationMethod === 'inApp' ? [attachmentEntry, createTranslationEntry(slot)] : [attachmentEntry];
 }
 
