@@ -11,6 +11,13 @@ const CASE_WITH_MANY_PHOTOS = {
   ...COMPLETE_CASE,
   changeCase: replaceDocument('passport', [{}, { qualityIssues: ['dark', 'corner'] }, ...Array(18).fill({})]),
 };
+const CASE_WITH_CARD_FRONT = {
+  ...COMPLETE_CASE,
+  changeCase: (record) => ({
+    ...record,
+    documents: [record.documents.find(({ docCode }) => docCode === 'residence-card')],
+  }),
+};
 const PDF_URL = new URL('../../test/scenarios/files/tax-certificates.pdf', import.meta.url);
 
 const openList = ({ navigate, account }) => navigate('Documents', { caseId: account.caseId });
@@ -77,6 +84,7 @@ export const scenes = [
     await page.getByText(t('capture:myNumber.pdfTitle')).waitFor();
   }),
   defineDetailScene('pdf-added', COMPLETE_CASE, 'tax-certificates'),
+  defineDetailScene('card-front-only', CASE_WITH_CARD_FRONT, 'residence-card'),
   defineDetailScene('card-added', COMPLETE_CASE, 'residence-card'),
   defineDetailScene('card-offline', COMPLETE_CASE, 'residence-card', (device) => device.setOffline(true)),
   defineDetailScene('file', COMPLETE_CASE, 'residence-card', (device) =>
