@@ -84,6 +84,9 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
   const addButtons = (
     <AddFileButtons fileImport={fileImport} isMainAction={isAwaitingFile} onOpenCamera={() => openCapture()} />
   );
+  const addTitleKey = getAddTitleKey(options.shape, files);
+  const isBackMissing = addTitleKey === 'addBack';
+  const addSection = canAttach && hasFiles && <Section title={t(addTitleKey)}>{addButtons}</Section>;
   const guideCard = <DocumentGuideCard slot={slot} checkResult={checkResult} />;
 
   return (
@@ -100,6 +103,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
         <FindingBanners docCode={docCode} checkResult={checkResult} resolvedCase={resolvedCase} />
       )}
       {hasFiles ? <FileList caseId={caseId} slot={slot} isEditable={isEditable} onCapture={openCapture} /> : guideCard}
+      {isBackMissing && addSection}
       {isAwaitingFile && EMPLOYER_PREPARERS.includes(template.preparedBy) && <EmployerPacketCard caseId={caseId} />}
       {isAwaitingFile && <ReuseSection caseId={caseId} slot={slot} />}
       {canAttach && firstPhoto && template.readType && slot.memberId && (
@@ -110,7 +114,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
       )}
       <SlotQuestions caseId={caseId} slot={slot} focusedFieldKey={fieldKey} />
       {isFace && firstPhoto && <PrintSheetCard key={firstPhoto.id} file={firstPhoto} />}
-      {canAttach && hasFiles && <Section title={t(getAddTitleKey(options.shape, files))}>{addButtons}</Section>}
+      {!isBackMissing && addSection}
       {hasFiles && <Section title={t('about')}>{guideCard}</Section>}
       {canAttach && !slot.isWaived && (
         <Button variant="text" icon="lightbulb" label={t('capture:guide.title')} onPress={() => setIsGuideOpen(true)} />
