@@ -1,14 +1,32 @@
 import { getDisplayValue } from '@sorotta/domain/fields/formatValue.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useCheckResult, useResolvedCase } from '../../hooks/useResolvedCase.js';
+import { RADIUS, SPACE } from '../../theme/tokens.js';
+import { useColors } from '../../theme/useColors.js';
 import { Chip } from '../Chip.js';
 import { Icon } from '../Icon.js';
-import { XStack, YStack } from '../Stacks.js';
+import { XStack } from '../Stacks.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 import { CaseField } from './CaseField.js';
 
 const TITLE_KEYS = ['familyName', 'givenName'];
+
+// A group may have 30 rows, and a plain view mounts faster than a Tamagui stack.
+const styles = StyleSheet.create({
+  row: { borderRadius: RADIUS.input, borderWidth: 1, overflow: 'hidden' },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  cells: { gap: SPACE.lg, padding: SPACE.md },
+});
 
 /**
  * @param {import('@sorotta/domain/fields/types.js').ResolvedField | undefined} cell
@@ -31,10 +49,10 @@ function CollapsedSummary({ caseId, fieldKeys }) {
   });
 
   return (
-    <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="$sm">
+    <View style={styles.summary}>
       <Text variant="secondary">{firstValue}</Text>
       {findingCount > 0 && <Chip tone="warning" label={t('rows.toCheck', { findingCount })} />}
-    </XStack>
+    </View>
   );
 }
 
@@ -48,10 +66,11 @@ function CollapsedSummary({ caseId, fieldKeys }) {
  * @returns {import('react').ReactNode}
  */
 export function GroupRow({ form, title, cells, fieldKeys, isExpanded, onToggle, accessory, children }) {
+  const colors = useColors();
   const TitleContainer = onToggle ? Touchable : XStack;
   return (
-    <YStack borderRadius="$input" borderWidth={1} borderColor="$divider" overflow="hidden">
-      <XStack alignItems="center" backgroundColor={isExpanded ? '$neutralTint' : '$card'}>
+    <View style={[styles.row, { borderColor: colors.divider }]}>
+      <View style={[styles.header, isExpanded && { backgroundColor: colors.neutralTint }]}>
         <TitleContainer
           flex={1}
           flexDirection="row"
@@ -63,17 +82,17 @@ export function GroupRow({ form, title, cells, fieldKeys, isExpanded, onToggle, 
           {...(onToggle && { 'aria-expanded': isExpanded, onPress: onToggle })}
         >
           {onToggle && <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} size={18} color="$secondaryText" />}
-          <YStack flex={1}>
+          <View style={styles.title}>
             <Text variant="label" {...(!onToggle && { role: 'heading', 'aria-level': 3 })}>
               {title}
             </Text>
             {!isExpanded && <CollapsedSummary caseId={form.caseId} fieldKeys={fieldKeys} />}
-          </YStack>
+          </View>
         </TitleContainer>
         {isExpanded && accessory}
-      </XStack>
+      </View>
       {isExpanded && (
-        <YStack gap="$lg" padding="$md">
+        <View style={styles.cells}>
           {children}
           {cells.map(({ fieldKey, nextFieldKey, blankCell }) => (
             <CaseField
@@ -84,8 +103,8 @@ export function GroupRow({ form, title, cells, fieldKeys, isExpanded, onToggle, 
               blankCell={blankCell}
             />
           ))}
-        </YStack>
+        </View>
       )}
-    </YStack>
+    </View>
   );
 }
