@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createAdaptorServer } from '@hono/node-server';
 import { createApp } from './createApp.js';
 import { closeServices } from './createServices.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { startPeriodicTasks } from './maintenance/startPeriodicTasks.js';
 import { CHAT_EVENTS } from './messages/events.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
@@ -10,8 +10,6 @@ import { SECOND } from './time.js';
 
 const SHUTDOWN_TIMEOUT = 20 * SECOND;
 const IDLE_CHECK_INTERVAL = 50;
-// Above the 60-second idle timeout of common load balancers, so that they close an idle connection first.
-const KEEP_ALIVE_TIMEOUT = 65 * SECOND;
 
 /**
  * Serves HTTP and Socket.IO. `stop` lets requests in progress finish, then closes `services`.
@@ -22,7 +20,7 @@ const KEEP_ALIVE_TIMEOUT = 65 * SECOND;
  */
 export async function startServer(services, app = createApp(services)) {
   const { settings, realtime, logger } = services;
-  const httpServer = createAdaptorServer({ fetch: app.fetch, serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT } });
+  const httpServer = createHttpServer(app);
   realtime.io.attach(httpServer);
   acceptSockets(services, CHAT_EVENTS);
 
