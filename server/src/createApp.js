@@ -1,7 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
-import { createNotFoundError, createValidationError, toApiError } from './http/ApiError.js';
+import { ApiError, createNotFoundError, createValidationError, toApiError } from './http/ApiError.js';
 import { logRequests } from './http/logRequests.js';
 import { registerResources } from './resources.js';
 
@@ -41,6 +41,11 @@ export function createApp(services) {
   registerResources(app, services);
 
   app.notFound((context) => respondWithError(context, createNotFoundError('path', context.req.path)));
-  app.onError((error, context) => respondWithError(context, toApiError(error, logger)));
+  app.onError((error, context) => {
+    if (error === context.env.incoming.errored) {
+      return respondWithError(context, new ApiError(400, 'request_aborted', 'The connection closed during the body'));
+    }
+    return respondWithError(context, toApiError(error, logger));
+  });
   return app;
 }

@@ -7,7 +7,7 @@ import { createDatabase } from './database/createDatabase.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { createFileStorage } from './file-storage/createFileStorage.js';
 import { createPdfParser } from './files/createPdfParser.js';
-import { createUploadLimiter } from './http/createUploadLimiter.js';
+import { createTransferLimiter } from './http/createTransferLimiter.js';
 import { createMailer } from './mail/createMailer.js';
 import { createPhotoReader } from './photo-reads/createPhotoReader.js';
 import { createRealtime } from './realtime/createRealtime.js';
@@ -27,7 +27,8 @@ import { createCodeSenders } from './sign-in/createCodeSenders.js';
  * @property {import('./mail/createMailer.js').Mailer} mailer
  * @property {import('./sign-in/createCodeSenders.js').CodeSenders} codeSenders
  * @property {import('./file-storage/createFileStorage.js').FileStorage} fileStorage
- * @property {import('./http/createUploadLimiter.js').UploadLimiter} uploadLimiter
+ * @property {import('./http/createTransferLimiter.js').TransferLimiter} uploadLimiter Its client is an account.
+ * @property {import('./http/createTransferLimiter.js').TransferLimiter} downloadLimiter Its client is a session.
  * @property {import('./files/createPdfParser.js').PdfParser} pdfParser
  * @property {import('./photo-reads/createPhotoReader.js').PhotoReader} photoReader
  * @property {ReturnType<typeof createAssistant>} assistant
@@ -55,7 +56,8 @@ export async function createServices(settings, overrides = {}) {
     mailer,
     codeSenders: createCodeSenders(mailer, settings.SMS_GATEWAY_DOMAIN),
     fileStorage: await createFileStorage(settings),
-    uploadLimiter: createUploadLimiter(),
+    uploadLimiter: createTransferLimiter(),
+    downloadLimiter: createTransferLimiter(),
     pdfParser: createPdfParser(logger),
     photoReader: createPhotoReader({ workerCount: settings.PHOTO_READ_WORKER_COUNT }),
     assistant: createAssistant({

@@ -24,10 +24,16 @@ export function createEncryptedStorage(backend, key) {
     },
     async readObject(storageKey) {
       const object = await backend.readObject(storageKey);
+      if (!object) {
+        return undefined;
+      }
       const decipher = createDecipheriv(ALGORITHM, key, object.subarray(0, NONCE_BYTES), { authTagLength: TAG_BYTES })
         .setAAD(Buffer.from(storageKey))
         .setAuthTag(object.subarray(-TAG_BYTES));
-      return Buffer.concat([decipher.update(object.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
+      const bytes = decipher.update(object.subarray(NONCE_BYTES, -TAG_BYTES));
+      // In GCM, `final` verifies the tag and returns no bytes.
+      decipher.final();
+      return bytes;
     },
     deleteObject: backend.deleteObject,
   };

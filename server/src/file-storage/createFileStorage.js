@@ -5,7 +5,7 @@ import { createEncryptedStorage } from './createEncryptedStorage.js';
 /**
  * @typedef {object} FileStorage
  * @property {(storageKey: string, bytes: Uint8Array) => Promise<void>} writeObject Resolves once the bytes are durable.
- * @property {(storageKey: string) => Promise<Buffer>} readObject
+ * @property {(storageKey: string) => Promise<Buffer | undefined>} readObject Undefined when the object is absent.
  * @property {(storageKey: string) => Promise<void>} deleteObject Succeeds when the object is absent.
  */
 

@@ -1,8 +1,14 @@
 import { buffer } from 'node:stream/consumers';
-import { DeleteObjectCommand, GetObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
+import { DeleteObjectCommand, GetObjectCommand, NoSuchKey, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import { SECOND } from '../time.js';
 
 const S3_TIMEOUT = 10 * SECOND;
+
+function ignoreAbsentObject(error) {
+  if (!(error instanceof NoSuchKey)) {
+    throw error;
+  }
+}
 
 /**
  * @param {import('../settings.js').Settings} settings
@@ -33,8 +39,8 @@ export function createS3Storage(settings) {
       await client.send(new PutObjectCommand({ ...getLocation(storageKey), Body: bytes }));
     },
     async readObject(storageKey) {
-      const { Body } = await client.send(new GetObjectCommand(getLocation(storageKey)));
-      return buffer(Body);
+      const object = await client.send(new GetObjectCommand(getLocation(storageKey))).catch(ignoreAbsentObject);
+      return object && buffer(object.Body);
     },
     async deleteObject(storageKey) {
       await client.send(new DeleteObjectCommand(getLocation(storageKey)));

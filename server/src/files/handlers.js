@@ -1,6 +1,6 @@
-import { respondWithFile } from '../http/respondWithFile.js';
+import { respondWithStoredFile } from './respondWithStoredFile.js';
 import { downloadFileRoute, fileSchema, uploadFileRoute } from './routes.js';
-import { readFile, storeFile } from './storedFiles.js';
+import { storeFile } from './storedFiles.js';
 
 function getFileSelector(context) {
   return { accountId: context.get('session').accountId, fileId: context.req.valid('param').fileId };
@@ -17,7 +17,5 @@ export function registerFileHandlers(app, services) {
     return context.json(fileSchema.parse(file));
   });
 
-  app.openapi(downloadFileRoute, async (context) => {
-    return respondWithFile(context, await readFile(services, getFileSelector(context)));
-  });
+  app.openapi(downloadFileRoute, (context) => respondWithStoredFile(services, context, getFileSelector(context)));
 }

@@ -2,13 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { BYTES_PER_MEGABYTE } from '@sorotta/domain/limits.js';
 import { lockAccount } from '../account/queries.js';
 import { computeSha256 } from '../crypto/computeSha256.js';
-import { ApiError, createNotFoundError } from '../http/ApiError.js';
+import { ApiError } from '../http/ApiError.js';
 import { addMilliseconds, HOUR } from '../time.js';
 import { inspectFile } from './inspectFile.js';
 import {
   dequeueStorageDeletions,
   enqueueStorageDeletion,
-  findFile,
   sumFileBytes,
   updateUploadTime,
   upsertFile,
@@ -65,19 +64,4 @@ export async function storeFile(services, upload) {
     throw new ApiError(409, 'file_id_in_use', `fileId ${fileId} already holds different bytes`);
   }
   return file;
-}
-
-/**
- * Returns a file of the account with its decrypted bytes, or throws a 404 error.
- *
- * @param {Services} services
- * @param {{ accountId: string, fileId: string }} selector
- * @returns {Promise<FileRow & { bytes: Buffer }>}
- */
-export async function readFile({ database, fileStorage }, { accountId, fileId }) {
-  const file = await findFile(database, accountId, fileId);
-  if (!file) {
-    throw createNotFoundError('fileId', fileId);
-  }
-  return { ...file, bytes: await fileStorage.readObject(file.storageKey) };
 }

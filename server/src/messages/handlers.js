@@ -1,7 +1,6 @@
-import { readFileAs } from '../file-accesses/readFileAs.js';
+import { respondWithStoredFile } from '../files/respondWithStoredFile.js';
 import { createNotFoundError } from '../http/ApiError.js';
 import { PAGE_SIZE } from '../http/pagination.js';
-import { respondWithFile } from '../http/respondWithFile.js';
 import { getThread } from '../threads/queries.js';
 import { findMessage, hasPhoto, listMessages } from './queries.js';
 import { postQuote } from './quotes.js';
@@ -47,8 +46,7 @@ export function registerMessageHandlers(app, services) {
     if (!(await hasPhoto(database, thread, photoKey))) {
       throw createNotFoundError('photoKey', photoKey);
     }
-    const file = await readFileAs(services, session, { accountId: thread.accountId, fileId: photoKey });
-    return respondWithFile(context, file);
+    return respondWithStoredFile(services, context, { accountId: thread.accountId, fileId: photoKey });
   });
 
   app.openapi(postQuoteRoute, async (context) => {

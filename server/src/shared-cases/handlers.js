@@ -1,7 +1,6 @@
-import { readFileAs } from '../file-accesses/readFileAs.js';
+import { respondWithStoredFile } from '../files/respondWithStoredFile.js';
 import { createNotFoundError } from '../http/ApiError.js';
 import { fetchPage } from '../http/pagination.js';
-import { respondWithFile } from '../http/respondWithFile.js';
 import { appendMessage } from '../messages/appendMessage.js';
 import { insertMessage } from '../messages/queries.js';
 import { advanceCase } from './advanceCase.js';
@@ -46,7 +45,7 @@ export function registerSharedCaseHandlers(app, services) {
     if (!caseInput.documents.some((document) => document.fileId === fileId)) {
       throw createNotFoundError('fileId', fileId);
     }
-    return respondWithFile(context, await readFileAs(services, session, { accountId, fileId, caseId }));
+    return respondWithStoredFile(services, context, { accountId, fileId, caseId });
   });
 
   app.openapi(recordMilestoneRoute, async (context) => {
