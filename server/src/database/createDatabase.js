@@ -1,7 +1,12 @@
 import { hash } from 'node:crypto';
 import pg from 'pg';
+import { SECOND } from '../time.js';
 
-const CONNECTION_TIMEOUT_MILLISECONDS = 10_000;
+const CONNECTION_TIMEOUT = 10 * SECOND;
+// The operating system's default would leave a dead listening connection undetected for two hours.
+const KEEP_ALIVE_DELAY = 30 * SECOND;
+// A process that hangs, or whose machine is lost, must not keep an account's lock from the other processes.
+const IDLE_TRANSACTION_TIMEOUT = 30 * SECOND;
 
 /**
  * Runs SQL. Column names are returned in camelCase.
@@ -49,8 +54,9 @@ export function createPool({ databaseUrl, poolSize, logger }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY,
     types,
   });
   // An 'error' event with no listener ends the process. The pool repeats the errors of its idle clients.
@@ -60,17 +66,19 @@ export function createPool({ databaseUrl, poolSize, logger }) {
 }
 
 /**
- * @param {{ databaseUrl: string, poolSize: number, logger: import('pino').Logger }} options
+ * @param {{ databaseUrl: string, poolSize: number, logger: import('pino').Logger,
+ *   idleTransactionTimeout?: number }} options
  * @returns {Database}
  */
-export function createDatabase(options) {
-  const pool = createPool(options);
+export function createDatabase({ idleTransactionTimeout = IDLE_TRANSACTION_TIMEOUT, ...poolOptions }) {
+  const pool = createPool(poolOptions);
 
   async function runTransaction(callback) {
     const client = await pool.connect();
     let isConnectionBroken = false;
     try {
-      await client.query('BEGIN');
+      // Set per transaction, because a pooler refuses it as a connection parameter.
+      await client.query(`BEGIN; SET LOCAL idle_in_transaction_session_timeout = ${idleTransactionTimeout}`);
       const result = await callback(createQueryable(client));
       await client.query('COMMIT');
       return result;
