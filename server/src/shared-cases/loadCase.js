@@ -1,8 +1,7 @@
-import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
 import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
 import { lockAccount } from '../account/queries.js';
 import { createNotFoundError } from '../http/ApiError.js';
-import { loadAccountRecords } from '../sync/accountRecords.js';
+import { getCaseInput, loadAccountRecords } from '../sync/accountRecords.js';
 
 /**
  * @typedef {import('../database/createDatabase.js').Queryable} Queryable
@@ -25,6 +24,8 @@ export async function loadCase(transaction, { accountId, caseId, now }) {
   if (!caseRecord) {
     throw createNotFoundError('caseId', caseId);
   }
-  const caseInput = buildCaseInput({ ...records, caseRecord, today: getTokyoDate(now), language });
+  const today = getTokyoDate(now);
+  // A snapshot holds the date on which it was made, and a send must check it as of today.
+  const caseInput = { ...getCaseInput({ ...records, caseRecord, today, language }), today };
   return { caseRecord, caseInput, revision };
 }

@@ -138,6 +138,16 @@ test('an advisor reads a shared draft live, until it is unshared', async () => {
   assert.equal((await advisor.get(`/shared-cases/${caseId}`)).status, 404);
 });
 
+test("the advisors' inbox names the applicant of a filed case whose member was deleted", async () => {
+  const { user, caseId } = await createConsentedCase(server);
+  const { changes } = await user.synchronize(buildStateMutation(caseId, 'filed'));
+  await user.synchronize({ type: 'deleteMember', memberId: changes.cases[0].memberId });
+
+  const { advisor } = await shareWithAdvisor({ user, caseId });
+
+  assert.equal((await advisor.get(`/shared-cases/${caseId}`)).body.applicantName, 'Nguyễn Văn An');
+});
+
 test("an advisor's milestone also reaches the office", async () => {
   const { user, office, caseId } = await createSentCase(server);
   const { advisor } = await shareWithAdvisor({ user, caseId });

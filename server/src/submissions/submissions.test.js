@@ -208,3 +208,16 @@ test('does not add a file that only an unsent answer asks for, since the office 
 
   assert.equal(body.error?.code, 'correction_required');
 });
+
+test('after a withdrawal, a case whose applicant was deleted is sent as the app shows it', async () => {
+  const { user, office, caseId } = await createSentCase(server);
+  const { memberId, snapshot } = await pullCase(user);
+  await user.synchronize({ type: 'deleteMember', memberId });
+  await user.withdrawConsent(office);
+  await user.grantConsent(office);
+
+  const { status } = await user.submitCase(caseId, office);
+
+  assert.equal(status, 200);
+  assert.deepEqual((await getSharedCase(office, caseId)).caseInput.applicant, snapshot.applicant);
+});

@@ -1,4 +1,6 @@
+import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
 import { applyChanges } from '@sorotta/domain/sync/applyChanges.js';
+import { isReadFromSnapshot } from '@sorotta/domain/sync/caseRules.js';
 import { sortCases, sortMembers } from '@sorotta/domain/sync/recordOrder.js';
 import { EMPTY_RECORDS } from '@sorotta/domain/sync/records.js';
 import { incrementRevision } from '../account/queries.js';
@@ -22,6 +24,17 @@ export async function loadAccountRecords(queryable, accountId) {
   const { changes } = await listChanges(queryable, accountId, 0);
   const { members, cases } = applyChanges(EMPTY_RECORDS, changes);
   return { members: sortMembers(Object.values(members)), cases: sortCases(Object.values(cases)) };
+}
+
+/**
+ * Returns the contents of a case as the app shows them.
+ *
+ * @param {Parameters<typeof buildCaseInput>[0] & { caseRecord: SyncedCase }} records
+ * @returns {import('@sorotta/domain/cases/types.js').CaseInput}
+ */
+export function getCaseInput(records) {
+  const { caseRecord, members } = records;
+  return isReadFromSnapshot(caseRecord, members) ? caseRecord.snapshot : buildCaseInput(records);
 }
 
 /**

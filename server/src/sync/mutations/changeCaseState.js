@@ -1,11 +1,10 @@
-import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
 import { isCaseFinished } from '@sorotta/domain/cases/finalState.js';
 import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
 import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import { getTokyoDate } from '@sorotta/domain/dates/calendarDates.js';
-import { canApplicantChangeState, isReadFromSnapshot } from '@sorotta/domain/sync/caseRules.js';
-import { loadAccountRecords, updateCaseProgress } from '../accountRecords.js';
+import { canApplicantChangeState } from '@sorotta/domain/sync/caseRules.js';
+import { getCaseInput, loadAccountRecords, updateCaseProgress } from '../accountRecords.js';
 import { insertCaseSnapshot } from '../snapshotQueries.js';
 import { MutationRejection } from './MutationRejection.js';
 import { requireCase } from './recordQueries.js';
@@ -14,9 +13,7 @@ async function evaluateStoredCase({ transaction, accountId, now, language, logge
   const { members, cases } = await loadAccountRecords(transaction, accountId);
   const caseRecord = cases.find(({ id }) => id === caseId);
   try {
-    const caseInput = isReadFromSnapshot(caseRecord, members)
-      ? caseRecord.snapshot
-      : buildCaseInput({ caseRecord, members, cases, today: getTokyoDate(now), language });
+    const caseInput = getCaseInput({ caseRecord, members, cases, today: getTokyoDate(now), language });
     return evaluate(resolveCase(caseInput));
   } catch (error) {
     // A defect in one procedure's rules would otherwise fail every retry of the batch, and block the device's outbox.
