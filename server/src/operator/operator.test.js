@@ -3,7 +3,9 @@ import { execFile } from 'node:child_process';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { createApiClient } from '../../dev/createApiClient.js';
 import { setUpTestServer } from '../../test/setUpTestServer.js';
+import { createSession } from '../sessions/tokens.js';
 import { parseCommandLine } from './parseCommandLine.js';
 
 const server = setUpTestServer();
@@ -61,6 +63,16 @@ test('removing a staff member revokes their sessions', async () => {
   await runCommand('remove-staff --email ito@example.test');
 
   assert.equal((await advisor.get('/staff')).body.error.code, 'session_revoked');
+});
+
+test('a sign-in that finishes after the staff member was removed gives no access', async () => {
+  await runCommand('add-advisor --name Abe --email abe@example.test');
+  const { staffId } = await server.signInStaff('abe@example.test');
+  await runCommand('remove-staff --email abe@example.test');
+
+  const token = await createSession(server.services, { role: 'advisor', staffId, deviceName: 'Console' });
+
+  assert.equal((await createApiClient(server.url, token).get('/threads')).status, 401);
 });
 
 test('names the option or record that is wrong', async () => {

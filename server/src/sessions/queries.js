@@ -12,10 +12,6 @@
  * @property {Date} lastSeenAt
  */
 
-const SELECT_SESSIONS = `
-  SELECT sessions.id, coalesce(staff.role, 'account') AS role, account_id, staff_id, office_id, last_seen_at
-  FROM sessions LEFT JOIN staff ON staff.id = sessions.staff_id`;
-
 /**
  * @param {Queryable} queryable
  * @param {{ accountId?: string, staffId?: string, deviceName: string, now: Date, expiresAt: Date }} session
@@ -36,7 +32,12 @@ export async function insertSession(queryable, { accountId, staffId, deviceName,
  * @returns {Promise<Session | undefined>}
  */
 export function findSession(queryable, sessionId) {
-  return queryable.queryOne(`${SELECT_SESSIONS} WHERE sessions.id = $1`, [sessionId]);
+  return queryable.queryOne(
+    `SELECT sessions.id, coalesce(staff.role, 'account') AS role, account_id, staff_id, office_id, last_seen_at
+     FROM sessions LEFT JOIN staff ON staff.id = sessions.staff_id
+     WHERE sessions.id = $1 AND staff.is_active IS NOT false`,
+    [sessionId],
+  );
 }
 
 /**
