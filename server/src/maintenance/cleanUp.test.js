@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { startServerProcess } from '../../dev/startServerProcess.js';
 import { buildValueMutation, createAccountWithDraft, createSyncClient } from '../../test/createSyncClient.js';
 import { listStoredPaths, uploadFile } from '../../test/files.js';
 import { createEngagedCase } from '../../test/participants.js';
 import { setUpTestServer } from '../../test/setUpTestServer.js';
+import { waitUntil } from '../../test/waitUntil.js';
 import { deleteAbandonedFiles } from '../files/deleteFiles.js';
 import { listFiles } from '../files/queries.js';
 import { DAY } from '../time.js';
@@ -55,4 +57,18 @@ test('deletes old mutation results, after which a replay still undoes no correct
 
   assert.equal(await countRows('mutation_results'), 1);
   assert.equal((await device.synchronize([mutation])).changes.answers[0].value, 'corrected');
+});
+
+test('a process cleans up when it starts, so frequent restarts skip no clean-up', async (context) => {
+  server.clock.set(Date.now() - 8 * DAY);
+  const user = await server.signIn();
+  await uploadFile(user);
+  const liveCodeCount = await countRows('sign_in_codes');
+  await server.anonymous.post('/auth/codes', { channel: 'email', recipient: user.email, language: 'en' });
+
+  const peer = await startServerProcess(server.environment);
+  context.after(() => peer.stop('SIGKILL'));
+
+  await waitUntil(async () => (await listFiles(server.services.database, user.accountId)).length === 0);
+  await waitUntil(async () => (await countRows('sign_in_codes')) === liveCodeCount);
 });

@@ -7,16 +7,17 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 
 // Every process runs every task, so each task must be safe to run concurrently.
+// `firstDelay` keeps a process that restarts more often than `interval` from never running the task.
 const PERIODIC_TASKS = [
   { run: disconnectStaleSockets, interval: 10 * SECOND },
   { run: sendUnreadMails, interval: MINUTE },
-  { run: deleteExpiredRows, interval: HOUR },
-  { run: deleteAbandonedFiles, interval: HOUR },
-  { run: downloadAllBlanks, interval: DAY },
+  { run: deleteExpiredRows, interval: HOUR, firstDelay: 0 },
+  { run: deleteAbandonedFiles, interval: HOUR, firstDelay: 0 },
+  { run: downloadAllBlanks, interval: DAY, firstDelay: HOUR },
 ];
 
-async function repeatTask(services, { run, interval }, signal) {
-  while (await setTimeout(interval, true, { signal }).catch(() => false)) {
+async function repeatTask(services, { run, interval, firstDelay = interval }, signal) {
+  for (let delay = firstDelay; await setTimeout(delay, true, { signal }).catch(() => false); delay = interval) {
     try {
       await run(services, signal);
     } catch (error) {
