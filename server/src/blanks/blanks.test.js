@@ -72,6 +72,16 @@ test('retries a failed download only after an interval', async () => {
   assert.equal((await getBlank(blank)).status, 200);
 });
 
+test('downloads again at once when the database failed to store a download', async (context) => {
+  const blank = publishBlank('unstored');
+  const user = await server.signIn();
+  const failQuery = () => Promise.reject(new Error('Connection terminated'));
+  context.mock.method(server.services.database, 'query', failQuery, { times: 1 });
+
+  assert.equal((await user.get(`/blanks/${blank.sha256}`)).status, 503);
+  assert.equal((await user.get(`/blanks/${blank.sha256}`)).status, 200);
+});
+
 test('keeps serving a stored blank after the daily download finds a new edition', async () => {
   const blank = publishBlank('superseded');
   await getBlank(blank);

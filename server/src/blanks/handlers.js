@@ -25,7 +25,11 @@ export function registerBlankHandlers(app, services) {
     if (!attempts.has(sha256) || attempts.get(sha256).retryAt <= now) {
       attempts.set(sha256, { download: downloadBlank(services, blank), retryAt: addMilliseconds(now, RETRY_INTERVAL) });
     }
-    await attempts.get(sha256).download;
+    // A download rejects only when the database fails, which is no reason to wait for RETRY_INTERVAL.
+    await attempts.get(sha256).download.catch((error) => {
+      attempts.delete(sha256);
+      throw error;
+    });
     return findBlankBytes(database, sha256);
   }
 

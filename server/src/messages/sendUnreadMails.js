@@ -5,6 +5,8 @@ import { addMilliseconds, HOUR } from '../time.js';
 
 const RETRY_DELAY = HOUR;
 const FIRST_PERMANENT_SMTP_CODE = 500;
+// A refusal of any other command, such as AUTH, is about the operator's settings, and ends when they are corrected.
+const MAIL_SPECIFIC_COMMANDS = ['RCPT TO', 'DATA'];
 
 const SUBJECT = {
   ja: 'Sorotta に新しいメッセージがあります',
@@ -54,7 +56,9 @@ async function sendUnreadMail({ mailer, logger }, { email, language }) {
   try {
     await mailer.sendMail({ to: email, subject: SUBJECT[language], text: BODY[language] });
   } catch (error) {
-    if (!(error.responseCode >= FIRST_PERMANENT_SMTP_CODE)) {
+    const isPermanent =
+      error.responseCode >= FIRST_PERMANENT_SMTP_CODE && MAIL_SPECIFIC_COMMANDS.includes(error.command);
+    if (!isPermanent) {
       throw error;
     }
     logger.warn({ err: error }, 'unread mail was rejected');

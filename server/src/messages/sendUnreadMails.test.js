@@ -59,3 +59,21 @@ test('retries after a mail server outage', async (context) => {
 
   assert.equal(listMails(office).length, 1);
 });
+
+const SMTP_REFUSALS = [
+  ["retries after the mail server refuses the operator's login", { command: 'AUTH PLAIN', responseCode: 535 }, 1],
+  ['does not retry an address that the mail server refuses', { command: 'RCPT TO', responseCode: 550 }, 0],
+];
+
+for (const [description, refusal, expectedMailCount] of SMTP_REFUSALS) {
+  test(description, async (context) => {
+    const { office } = await createSentCase(server);
+    const error = Object.assign(new Error('refused'), refusal);
+    context.mock.method(server.services.mailer, 'sendMail', () => Promise.reject(error), { times: 1 });
+    await Promise.allSettled([runTaskAfter(5 * MINUTE)]);
+
+    await runTaskAfter(HOUR);
+
+    assert.equal(listMails(office).length, expectedMailCount);
+  });
+}
