@@ -12,16 +12,15 @@ export const errorSchema = z
   })
   .openapi('Error');
 
+/** Text as typed, less NUL and lone surrogates, which PostgreSQL refuses. */
+export const storableTextSchema = z.string().overwrite((text) => text.replaceAll('\0', '').toWellFormed());
+
 /**
- * Creates a schema for free text that PostgreSQL can store.
+ * Creates a schema for trimmed free text.
  *
  * @param {number} maxLength
  * @returns {z.ZodString}
  */
 export function createTextSchema(maxLength) {
-  return z
-    .string()
-    .overwrite((text) => text.replaceAll('\0', '').toWellFormed())
-    .trim()
-    .max(maxLength);
+  return storableTextSchema.trim().max(maxLength);
 }

@@ -170,3 +170,20 @@ test('keeps pipelined messages in order, and pages through them from any id', as
   assert.deepEqual(await getPage(`afterId=${messageIds[0]}`), [texts.slice(1, 101), true]);
   assert.deepEqual(await getPage(`afterId=${messageIds[100]}`), [texts.slice(101), false]);
 });
+
+test('closes the socket of a multi-megabyte message, and neither stores nor charges it', async () => {
+  const { user, threadId } = await createOfficeThread();
+
+  await assert.rejects(user.sendMessage(threadId, 'a'.repeat(8_000_000)), /disconnected/);
+
+  const { lastMessage, freeLeft } = await user.findThread('office');
+  assert.deepEqual([lastMessage, freeLeft], [null, 3]);
+});
+
+test('keeps emoji in a message, drops NUL and replaces a lone surrogate', async () => {
+  const { user, threadId } = await createOfficeThread();
+
+  const { message } = await user.sendMessage(threadId, '👨‍👩‍👧\0𠮷\ud83d');
+
+  assert.equal(message.text, '👨‍👩‍👧𠮷\ufffd');
+});

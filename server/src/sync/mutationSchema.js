@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { MAX_ANSWER_LENGTH } from '@sorotta/domain/limits.js';
 import { MEMBER_PROPERTIES } from '@sorotta/domain/members/memberFields.js';
-import { createTextSchema, dateSchema, idSchema } from '../http/schemas.js';
+import { createTextSchema, dateSchema, idSchema, storableTextSchema } from '../http/schemas.js';
 
 const MAX_READ_FIELD_COUNT = 40;
 
@@ -11,8 +11,6 @@ export const outcomeSchema = z.enum(['granted', 'denied']);
 
 const keySchema = z.string().regex(/^[a-z][\w.:-]{0,199}$/);
 const memberKeySchema = z.enum(MEMBER_PROPERTIES).openapi('MemberKey');
-// A value is stored as typed, spaces included, less the code points that PostgreSQL refuses.
-const valueSchema = z.string().overwrite((text) => text.replaceAll('\0', '').toWellFormed());
 
 export const newDocumentSchema = z.object({
   id: idSchema,
@@ -24,7 +22,7 @@ export const newDocumentSchema = z.object({
     .array(z.enum(['tilt', 'dark', 'finger', 'corner']))
     .max(4)
     .optional(),
-  issuedOn: valueSchema.max(100).optional(),
+  issuedOn: storableTextSchema.max(100).optional(),
   readFields: z
     .record(keySchema, createTextSchema(500))
     .refine(
@@ -43,7 +41,7 @@ function defineValueMutation(entity, key) {
     entity: z.literal(entity),
     entityId: idSchema,
     key,
-    value: valueSchema,
+    value: storableTextSchema,
     source: sourceSchema,
     baseRevision: revisionSchema,
   });
@@ -59,7 +57,7 @@ export const mutationSchema = z
     ]),
     defineMutation('createMember', {
       memberId: idSchema,
-      values: z.partialRecord(memberKeySchema, valueSchema.max(MAX_ANSWER_LENGTH)),
+      values: z.partialRecord(memberKeySchema, storableTextSchema.max(MAX_ANSWER_LENGTH)),
       sources: z.partialRecord(memberKeySchema, sourceSchema),
     }),
     defineMutation('deleteMember', { memberId: idSchema }),
