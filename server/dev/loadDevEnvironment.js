@@ -6,7 +6,7 @@ import path from 'node:path';
 import { createDatabaseIfAbsent, getDevelopmentDatabaseUrl } from './databases.js';
 
 // Every checkout on a machine uses the same database, so the files and secrets of that database are shared too.
-const DATA_DIRECTORY = path.join(homedir(), '.local', 'share', 'sorotta-dev');
+const DATA_DIRECTORY = path.join(process.env.XDG_DATA_HOME || path.join(homedir(), '.local', 'share'), 'sorotta-dev');
 
 // The dev server is reachable from the local network, so its secrets are random and never committed.
 async function loadSecret(fileName) {

@@ -1,11 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 
-const TIMEOUT_MILLISECONDS = 30_000;
+const DEFAULT_TIMEOUT_MILLISECONDS = 30_000;
 const POLL_INTERVAL_MILLISECONDS = 20;
 
 /** Polls `getValue` until it returns a truthy value, and returns that value. */
-export async function waitUntil(getValue) {
-  const deadline = Date.now() + TIMEOUT_MILLISECONDS;
+export async function waitUntil(getValue, timeoutMilliseconds = DEFAULT_TIMEOUT_MILLISECONDS) {
+  const deadline = Date.now() + timeoutMilliseconds;
   while (Date.now() < deadline) {
     const value = await getValue();
     if (value) {
@@ -13,5 +13,5 @@ export async function waitUntil(getValue) {
     }
     await setTimeout(POLL_INTERVAL_MILLISECONDS);
   }
-  throw new Error(`${getValue} stayed falsy for ${TIMEOUT_MILLISECONDS} ms`);
+  throw new Error(`${getValue} stayed falsy for ${timeoutMilliseconds} ms`);
 }
