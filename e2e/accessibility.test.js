@@ -80,3 +80,11 @@ test('findTextProblems reports each type of problem, and ignores text that scrol
 
   assert.deepEqual(types, ['raw-key', 'clipped', 'clipped', 'split-word', 'ellipsis']);
 });
+
+test('findTextProblems reports English on a Vietnamese page', async () => {
+  const { page } = await harness.openDevice();
+  const fixturePage = await page.context().newPage();
+  await fixturePage.setContent('<p>Add your passport</p><p>Chụp thẻ theo hướng dẫn</p>');
+
+  assert.deepEqual(await findTextProblems(fixturePage, 'vi'), [{ type: 'english', text: 'Add your passport' }]);
+});

@@ -51,7 +51,7 @@ export function createSceneRunner(harness, { outputDirectory, isFullHeight, shou
       await waitForLayout(page);
     }
     await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
-    for (const { type, text } of await findTextProblems(page)) {
+    for (const { type, text } of await findTextProblems(page, variant.language)) {
       // An ellipsis is deliberate in a preview line, so it needs a look but does not fail the run.
       (type === 'ellipsis' ? onNotice : onProblem)(`${name}: ${type}: ${text}`);
     }

@@ -17,11 +17,13 @@ export async function findAccessibilityViolations(page) {
 }
 
 /** Runs in the page. */
-function listTextProblems() {
+function listTextProblems(language) {
   const TOLERANCE_PX = 2;
   // Screens under the current one, and drawings.
   const IGNORED_SELECTOR = '[aria-hidden=true]:has([role=heading]), svg';
   const RAW_KEY = /\{\w+\}|\b(undefined|null|NaN)\b|\[object |^(?!.*\.(pdf|jpg|png|js)$)[a-z]{2,}([A-Z_.:][a-zA-Z]+)+$/;
+  // None of these is also a Vietnamese word.
+  const ENGLISH_WORD = /(^|\s)([Tt]he|[Yy]our?|and|is|are|with|this|not|for|from|of)\s/;
   // A longer word, which may exceed a whole line of large text, can break anywhere.
   const WORD = /(?<=^|\s)[\p{Script=Latin}\p{Script=Devanagari}\d¥,]{2,12}(?=$|[\s.,:?])/gu;
 
@@ -68,6 +70,9 @@ function listTextProblems() {
     if (RAW_KEY.test(node.data)) {
       return 'raw-key';
     }
+    if (language !== 'en' && ENGLISH_WORD.test(node.data)) {
+      return 'english';
+    }
     if (getComputedStyle(element).textOverflow === 'ellipsis') {
       const lineHeight = Number.parseFloat(getComputedStyle(element).lineHeight);
       if (element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + lineHeight / 2) {
@@ -93,9 +98,10 @@ function listTextProblems() {
 }
 
 /**
- * Returns `{ type, text }` for each visible text that is a `raw-key`, is `clipped` by a container or the viewport, has
- * a `split-word` because its column is too narrow, or is shortened with an `ellipsis`.
+ * Returns `{ type, text }` for each visible text that is a `raw-key`, is `english` although `language` is not, is
+ * `clipped` by a container or the viewport, has a `split-word` because its column is too narrow, or is shortened with
+ * an `ellipsis`.
  */
-export function findTextProblems(page) {
-  return page.evaluate(listTextProblems);
+export function findTextProblems(page, language = 'en') {
+  return page.evaluate(listTextProblems, language);
 }
