@@ -41,6 +41,35 @@ test('each visitor gets two pages in English with day-first dates', async () => 
   assert.match(text, /^DANGTHIHONG21\/11\/1968.*VIETNAM.*30DAYS06\/02\/2027HANEDAAIRPORT.*SONCOMPANYEMPLOYEE/);
 });
 
+describe('the place of stay on the visa form', () => {
+  async function getText(days) {
+    const plan = { ...createPlan({ arrivalDate: '2027-04-03', dayCount: days.length }, SHINJUKU), days };
+    return (await layoutDocument('visa-application:hung', { answers: getPlanChanges(caseInput.answers, plan) })).text;
+  }
+
+  test("is the inviter's home when a night is spent there", async () => {
+    const text = await getText([
+      { activity: 'arrival', overnight: true },
+      { activity: 'toHome' },
+      { activity: 'departure' },
+    ]);
+
+    assert.match(text, /AIRLINESNGUYENVANAN090-1234-5678東京都新宿区/i);
+  });
+
+  test('is the hotel when every night is spent near the airport', async () => {
+    const night = { overnight: true, lodging: 'ホテル見本羽田 03-0000-0000' };
+
+    const text = await getText([
+      { activity: 'arrival', ...night },
+      { activity: 'airportStay', ...night },
+      { activity: 'departure' },
+    ]);
+
+    assert.match(text, /SEESCHEDULEOFSTAYホテル見本羽田03-0000-0000NONE/);
+  });
+});
+
 test('ticks Yes only for the declarations that the visitor makes', async () => {
   const answers = { 'visitors.hung.hasVisaDeclaration': 'yes', 'visitors.hung.visaDeclarations': 'deportation' };
 

@@ -1,6 +1,6 @@
 import { selectDayFirstDate, selectEnglishChoices } from './englishSources.js';
 import { indentAnswers } from './indentAnswers.js';
-import { OF_INVITER, PASSPORT_NAME } from './personSources.js';
+import { LODGING_ADDRESS, LODGING_NAME, LODGING_PHONE } from './lodgingSources.js';
 
 function getStayLengthText(answers) {
   const dayCount = answers.getValue('stayDayCount');
@@ -248,22 +248,19 @@ const VISIT_ITEMS = [
   },
   {
     type: 'textLine',
-    ...PASSPORT_NAME,
-    ...OF_INVITER,
+    ...LODGING_NAME,
     en: { text: 'Name', x: 33, y: 193.5, right: 42.6 },
     line: { left: 42.5, right: 143.1, y: 194.5 },
   },
   {
     type: 'textLine',
-    fieldKey: 'phone',
-    ...OF_INVITER,
+    ...LODGING_PHONE,
     en: { text: 'Tel.', x: 148, y: 193.5, right: 153.6 },
     line: { left: 153.5, right: 194.1, y: 194.5 },
   },
   {
     type: 'textLine',
-    fieldKey: 'address',
-    ...OF_INVITER,
+    ...LODGING_ADDRESS,
     en: { text: 'Address', x: 33, y: 204.8, right: 46 },
     line: { left: 45.9, right: 194.1, y: 205.7 },
     height: 10,
