@@ -170,7 +170,7 @@ const WORK_HISTORY_ITEMS = [
     rowHeight: 6.8,
     rowCount: 3,
     secondBlockOffset: SECOND_BLOCK_OFFSET,
-    pointer: { right: 187.5, y: 161.8 },
+    pointer: { right: 186.3, y: 161.6 },
     columns: [
       { ...selectDatePart('startMonth', 'year'), label: '入社年', left: 18.6, right: 27.7, size: 9 },
       { ...selectDatePart('startMonth', 'month'), label: '入社月', left: 27.7, right: 36.9, size: 9 },

@@ -169,7 +169,7 @@ export const PERSONAL_HISTORY_ITEMS = [
     ...EVENT_TABLE,
     getRows: (answers) => listEvents(answers).slice(LEFT_BLOCK_ROW_COUNT),
     rowCount: 2,
-    pointer: { right: 185.5, y: 224.8 },
+    pointer: { right: 184.3, y: 224.8 },
     columns: createEventColumns([101.6, 110.5, 119.4, 186.1]),
   },
   {

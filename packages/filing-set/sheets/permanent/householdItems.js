@@ -129,7 +129,7 @@ export const RELATIVES_IN_JAPAN_ITEMS = [
     top: 91.6,
     rowHeight: 7.28,
     rowCount: 5,
-    pointer: { right: 185.5, y: 76 },
+    pointer: { right: 184.3, y: 76 },
     columns: createRelativeColumns([26.2, 43.5, 82.3, 99.6, 116.9, 134.2, 160.1, 186], {
       ja: { text: 'はい・いいえ', x: 117.9, y: 94.3, right: 133.4, size: 8.4 },
       en: { text: 'Yes / No', x: 121.5, y: 97.8, right: 129.8 },

@@ -75,25 +75,7 @@ const INTERNSHIP_TABLE = {
   columns: [
     {
       type: 'static',
-      captions: [
-        { text: 'Occupation / Operations', x: 17.4, y: 177.4, right: 41.5 },
-        {
-          text: '(Fill in the occupation /operations under Appended Table II of the Ordinance for Enforcement of the Act on Proper Technical Intern Training',
-          x: 45,
-          y: 177.9,
-          right: 191.1,
-          size: 6.8,
-          typeface: 'gothic',
-        },
-        {
-          text: 'and Protection of Technical Intern Trainees)',
-          x: 45,
-          y: 180.6,
-          right: 92,
-          size: 6.8,
-          typeface: 'gothic',
-        },
-      ],
+      captions: [{ text: 'Occupation / Operations', x: 17.4, y: 177.4, right: 41.5 }],
     },
     {
       type: 'textLine',
@@ -196,6 +178,19 @@ const TOTAL_STAY_ITEMS = [
   },
 ];
 
+const TRADE_NOTE_START =
+  '(Fill in the occupation /operations under Appended Table II of the Ordinance for Enforcement of the Act on Proper Technical Intern Training';
+
+/** The note in each row of INTERNSHIP_TABLE, whose first line ends one word later on the renewal form. */
+function createTradeNoteItem(firstLine, secondLine) {
+  const style = { x: 45, size: 6.8, typeface: 'gothic' };
+  const captions = [0, INTERNSHIP_TABLE.rowHeight].flatMap((offsetY) => [
+    { ...style, ...firstLine, y: 177.9 + offsetY },
+    { ...style, ...secondLine, y: 180.6 + offsetY },
+  ]);
+  return { type: 'static', captions };
+}
+
 export const V_APPLICANT_2_SHEETS = createSheetVariants({
   sheetNumber: 2,
   blankPageNumber: 3,
@@ -211,5 +206,17 @@ export const V_APPLICANT_2_SHEETS = createSheetVariants({
     ...LANGUAGE_PROOF_ITEMS,
     INTERNSHIP_TABLE,
     ...TOTAL_STAY_ITEMS,
+  ],
+  changeItems: [
+    createTradeNoteItem(
+      { text: TRADE_NOTE_START, right: 191.1 },
+      { text: 'and Protection of Technical Intern Trainees)', right: 92 },
+    ),
+  ],
+  renewalItems: [
+    createTradeNoteItem(
+      { text: `${TRADE_NOTE_START} and`, right: 186 },
+      { text: 'Protection of Technical Intern Trainees)', right: 83.9 },
+    ),
   ],
 });

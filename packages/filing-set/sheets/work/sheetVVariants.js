@@ -1,8 +1,8 @@
 /** @typedef {import('../types.js').Sheet} Sheet */
 
 /**
- * Builds one applicant's sheet V for a change and for a renewal. The two differ in wording only by their heading, so
- * both take the positions measured from the change form.
+ * Builds one applicant's sheet V for a change and for a renewal. The two official sheets have the same items at the
+ * same positions.
  *
  * @param {object} definition
  * @param {number} definition.sheetNumber
@@ -10,6 +10,8 @@
  * @param {Sheet['captionStyles']} definition.captionStyles
  * @param {import('../types.js').ItemBackground} definition.purposeHeading As on the change form.
  * @param {Sheet['items']} definition.items
+ * @param {Sheet['items']} [definition.changeItems] Only on the change form.
+ * @param {Sheet['items']} [definition.renewalItems] Only on the renewal form.
  * @returns {Sheet[]}
  */
 export function createSheetVariants({
@@ -18,6 +20,8 @@ export function createSheetVariants({
   captionStyles,
   purposeHeading: { ja, en },
   items,
+  changeItems = [],
+  renewalItems = [],
 }) {
   const title = `申請人等作成用${sheetNumber}`;
   const renewalHeading = {
@@ -31,8 +35,14 @@ export function createSheetVariants({
       title,
       blank: { id: 'converted/isa-change-v-specified-skilled-libreoffice', pageNumber: blankPageNumber },
       captionStyles,
-      items: [{ type: 'static', ja, en }, ...items],
+      items: [{ type: 'static', ja, en }, ...items, ...changeItems],
     },
-    { id: `extension-v-applicant-${sheetNumber}`, title, captionStyles, items: [renewalHeading, ...items] },
+    {
+      id: `extension-v-applicant-${sheetNumber}`,
+      title,
+      blank: { id: 'converted/isa-extension-v-specified-skilled-libreoffice', pageNumber: blankPageNumber },
+      captionStyles,
+      items: [renewalHeading, ...items, ...renewalItems],
+    },
   ];
 }
