@@ -35,6 +35,12 @@ await registerRuleExamples('renewal-engineer', [
     nearMiss: { relatives: [], answers: { hasRelativesInJapan: 'no' } },
   },
   {
+    name: 'a work history without the present job',
+    expected: 'warning present_job_unlisted workHistory',
+    trigger: { answers: { 'workHistory.002.endMonth': '2026-12' } },
+    nearMiss: { answers: { 'workHistory.002.endMonth': '2026-12', employmentStartDate: '2027-02-01' } },
+  },
+  {
     name: 'a short postal code',
     expected: 'error postal_code_invalid postalCode',
     trigger: { applicant: { postalCode: '12345' } },

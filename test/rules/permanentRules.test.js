@@ -25,11 +25,24 @@ await registerRuleExamples('permanent-work', [
     triggerValue: 'no',
   }),
   {
+    name: 'a reason letter that gives no reason',
+    expected: 'warning settling_reason_missing mentionsSettling',
+    trigger: { answers: { mentionsSettling: 'no' } },
+    nearMiss: { answers: { mentionsSettling: 'no', mentionsOwnWords: 'yes' } },
+  },
+  {
+    name: 'a pupil with no school',
+    expected: 'warning relative_affiliation_missing relatives.aarav.affiliationName',
+    trigger: { answers: { 'relatives.aarav.affiliationName': '' } },
+    nearMiss: { answers: { 'relatives.anita.affiliationName': '' } },
+  },
+  {
     name: 'a missing reason letter',
     expected: 'error reason_letter_missing mentionsArrival',
     trigger: {
       answers: {
         mentionsArrival: 'no',
+        mentionsSettling: 'no',
         mentionsWork: 'no',
         mentionsHousehold: 'no',
         mentionsPayments: 'no',

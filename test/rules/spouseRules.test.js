@@ -60,6 +60,14 @@ await registerRuleExamples('renewal-spouse-of-permanent-resident', [
 ]);
 
 await registerRuleExamples('change-spouse', [
+  {
+    name: 'a questionnaire with no parent or sibling of the applicant',
+    expected: 'warning parents_and_siblings_unlisted otherRelatives',
+    trigger: {
+      answers: { 'otherRelatives.001.relativeKinship': 'child', 'otherRelatives.002.relativeKinship': 'child' },
+    },
+    nearMiss: { answers: { 'otherRelatives.001.relativeKinship': 'child' } },
+  },
   createAnswerExample({
     name: 'a past removal in the questionnaire',
     expected: 'warning deportation_declared hasDeportation',

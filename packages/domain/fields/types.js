@@ -19,6 +19,7 @@
  * @property {string} value
  * @property {LocalizedText} label
  * @property {string} [printedText] Text for forms, when it differs from `label.ja`.
+ * @property {{ male: string, female: string }} [printedTextBySex] Replaces it, by the sex of the person described.
  * @property {LocalizedText} [hint]
  */
 

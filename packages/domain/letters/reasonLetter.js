@@ -118,9 +118,14 @@ export function composeReasonLetter(resolvedCase) {
 }
 
 function checkReasonLetter(resolvedCase) {
-  if (!resolvedCase.procedure.isReasonLetterRequired || listChosenTopics(resolvedCase).length > 0) return [];
-  const firstTopic = LETTER_TOPICS.find(({ key }) => resolvedCase.fields.has(key));
-  return [{ severity: 'error', code: 'reason_letter_missing', fieldKey: firstTopic.key }];
+  const { procedure, fields, values } = resolvedCase;
+  if (!procedure.isReasonLetterRequired) return [];
+  if (listChosenTopics(resolvedCase).length === 0) {
+    const firstTopic = LETTER_TOPICS.find(({ key }) => fields.has(key));
+    return [{ severity: 'error', code: 'reason_letter_missing', fieldKey: firstTopic.key }];
+  }
+  const hasReason = values.mentionsSettling === 'yes' || values.mentionsOwnWords === 'yes';
+  return hasReason ? [] : [{ severity: 'warning', code: 'settling_reason_missing', fieldKey: 'mentionsSettling' }];
 }
 
 /** @type {import('../check/types.js').Rule} */
@@ -158,6 +163,29 @@ export const REASON_LETTER_RULE = {
         vi: 'Hãy chọn nội dung cho thư.',
         zh: '请选择理由书要写的内容。',
         ne: 'पत्रमा के लेख्ने, छान्नुहोस्।',
+      },
+    },
+    settling_reason_missing: {
+      title: {
+        ja: '理由書に永住を希望する理由がありません',
+        en: 'The letter does not say why you want to stay',
+        vi: 'Thư chưa nêu lý do bạn muốn vĩnh trú',
+        zh: '理由书没有写希望永住的原因',
+        ne: 'पत्रमा स्थायी रूपमा बस्न चाहनुको कारण छैन',
+      },
+      reason: {
+        ja: '理由書は、永住許可を必要とする理由を説明する書類です。',
+        en: 'Its purpose is to explain why you need permanent residence.',
+        vi: 'Thư này dùng để giải thích vì sao bạn cần vĩnh trú.',
+        zh: '理由书用于说明您为何需要永住许可。',
+        ne: 'यो पत्र स्थायी बसोबास किन चाहिएको हो भनेर बताउनका लागि हो।',
+      },
+      remedy: {
+        ja: '当てはまる理由を選ぶか、自分の言葉で書き加えてください。',
+        en: 'Choose the reasons that apply, or add them in your own words.',
+        vi: 'Hãy chọn các lý do phù hợp hoặc tự viết thêm.',
+        zh: '请选择符合的原因，或用自己的话补充。',
+        ne: 'मिल्ने कारण छान्नुहोस् वा आफ्नै शब्दमा थप्नुहोस्।',
       },
     },
   },

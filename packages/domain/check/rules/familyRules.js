@@ -1,3 +1,5 @@
+import { OCCUPATIONS_WITHOUT_EMPLOYER } from '../../fields/options/occupations.js';
+import { getRows } from '../../fields/rows.js';
 import { isSameAddress } from '../../text/compareAddresses.js';
 import { createCaseRule } from '../createCaseRule.js';
 import { listAnswers } from '../ruleFactories.js';
@@ -100,3 +102,64 @@ export const SEPARATE_ADDRESS_RULE = createCaseRule({
     suggestsProfessional: true,
   },
 });
+
+function listRelativesWithAffiliation(resolvedCase) {
+  return getRows(resolvedCase, 'relatives').filter(
+    ({ member: { occupation } }) => occupation && !OCCUPATIONS_WITHOUT_EMPLOYER.includes(occupation),
+  );
+}
+
+/** A sponsor's employer is a required answer of their own section, which then fills their row. */
+function isAskedInSponsorSection({ id, status }, { sponsor, fields }) {
+  return id === sponsor?.id && status !== 'student' && fields.has('sponsor.employerName');
+}
+
+function checkRelativeAffiliations(resolvedCase) {
+  return listRelativesWithAffiliation(resolvedCase)
+    .filter(({ member, values }) => !values.affiliationName && !isAskedInSponsorSection(member, resolvedCase))
+    .map(({ keyPrefix }) => ({
+      severity: 'warning',
+      code: 'relative_affiliation_missing',
+      fieldKey: `${keyPrefix}affiliationName`,
+    }));
+}
+
+/** @type {import('../types.js').Rule} */
+export const RELATIVE_AFFILIATIONS_RULE = {
+  code: 'relative_affiliations',
+  source: APPLICATION_FORM_SOURCE,
+  check: checkRelativeAffiliations,
+  hasInput: (resolvedCase) => listRelativesWithAffiliation(resolvedCase).some(({ values }) => values.affiliationName),
+  title: {
+    ja: '在日親族の勤務先・通学先は記入済み',
+    en: 'Your relatives’ employers and schools are given',
+    vi: 'Đã ghi nơi làm việc hoặc trường học của người thân',
+    zh: '已填写在日亲属的工作单位或学校',
+    ne: 'नातेदारका रोजगारदाता र विद्यालय लेखिएका छन्',
+  },
+  messages: {
+    relative_affiliation_missing: {
+      title: {
+        ja: '親族の勤務先・通学先が空欄です',
+        en: 'A relative’s employer or school is blank',
+        vi: 'Chưa ghi nơi làm việc hoặc trường học của người thân',
+        zh: '亲属的工作单位或学校未填写',
+        ne: 'नातेदारको रोजगारदाता वा विद्यालय खाली छ',
+      },
+      reason: {
+        ja: '「家族」では、働いているか通学していることになっています。',
+        en: 'Family says that they work or study, and the form asks where.',
+        vi: 'Mục Gia đình ghi người này đang đi làm hoặc đi học, và đơn hỏi ở đâu.',
+        zh: '“家人”中显示此人在工作或上学，申请表要求填写名称。',
+        ne: '“परिवार” अनुसार उहाँ काम गर्नुहुन्छ वा पढ्नुहुन्छ, र फारमले कहाँ भनेर सोध्छ।',
+      },
+      remedy: {
+        ja: '勤務先か学校の名称を入力してください。',
+        en: 'Enter the name of the employer or school.',
+        vi: 'Hãy nhập tên nơi làm việc hoặc trường học.',
+        zh: '请填写工作单位或学校的名称。',
+        ne: 'रोजगारदाता वा विद्यालयको नाम लेख्नुहोस्।',
+      },
+    },
+  },
+};

@@ -280,3 +280,57 @@ export const WORK_HISTORY_RULE = {
     },
   },
 };
+
+/** Other procedures name a future employer, which the work history does not list. */
+function hasPresentJob({ procedure, groups, values }) {
+  return ['renewal', 'permanent'].includes(procedure.group) && groups.has('workHistory') && 'employerName' in values;
+}
+
+function checkPresentJob(resolvedCase) {
+  const { values, filingDate } = resolvedCase;
+  if (!hasPresentJob(resolvedCase) || values.employmentStartDate > filingDate) return [];
+  const filingMonth = filingDate.slice(0, 7);
+  return getRows(resolvedCase, 'workHistory').every((row) => row.values.endMonth < filingMonth)
+    ? [{ severity: 'warning', code: 'present_job_unlisted', fieldKey: 'workHistory' }]
+    : [];
+}
+
+/** @type {Rule} */
+export const PRESENT_JOB_RULE = {
+  code: 'present_job',
+  source: APPLICATION_FORM_SOURCE,
+  check: checkPresentJob,
+  hasInput: hasPresentJob,
+  title: {
+    ja: '職歴に今の仕事がある',
+    en: 'Your work history has your present job',
+    vi: 'Quá trình làm việc đã có công việc hiện tại',
+    zh: '工作经历中已有现在的工作',
+    ne: 'कामको अनुभवमा अहिलेको काम छ',
+  },
+  messages: {
+    present_job_unlisted: {
+      title: {
+        ja: '職歴に今の仕事がありません',
+        en: 'Your present job is not in your work history',
+        vi: 'Quá trình làm việc chưa có công việc hiện tại',
+        zh: '工作经历中没有现在的工作',
+        ne: 'कामको अनुभवमा अहिलेको काम छैन',
+      },
+      reason: {
+        ja: '申請書には勤務先が書かれていますが、職歴には在職中の仕事がありません。',
+        en: 'The form names an employer, but lists no job that you still hold.',
+        vi: 'Đơn có ghi nơi làm việc, nhưng không có công việc nào bạn đang làm.',
+        zh: '申请表写有工作单位，但工作经历中没有在职的工作。',
+        ne: 'फारममा रोजगारदाताको नाम छ, तर अहिले गरिरहेको कुनै काम लेखिएको छैन।',
+      },
+      remedy: {
+        ja: '今の仕事を追加し、退社は空欄にしてください。',
+        en: 'Add your present job, and leave its end date blank.',
+        vi: 'Hãy thêm công việc hiện tại và để trống tháng nghỉ việc.',
+        zh: '请添加现在的工作，离职年月留空。',
+        ne: 'अहिलेको काम थप्नुहोस् र छोडेको मिति खाली राख्नुहोस्।',
+      },
+    },
+  },
+};

@@ -65,3 +65,12 @@ export const KINSHIP_OPTIONS = [
     },
   },
 ];
+
+/**
+ * For a question in a member's own row, where the member's sex is known.
+ *
+ * @type {import('../types.js').Option[]}
+ */
+export const MEMBER_KINSHIP_OPTIONS = KINSHIP_OPTIONS.map((option) =>
+  option.value === 'siblingInLaw' ? { ...option, printedTextBySex: { male: '義兄弟', female: '義姉妹' } } : option,
+);

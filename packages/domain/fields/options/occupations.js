@@ -105,3 +105,6 @@ export const OCCUPATION_OPTIONS = [
   },
   { value: 'unemployed', label: { ja: '無職', en: 'Not working', vi: 'Không đi làm', zh: '无业', ne: 'काम नगर्ने' } },
 ];
+
+/** The occupations that have neither an employer nor a school. */
+export const OCCUPATIONS_WITHOUT_EMPLOYER = ['housewife', 'househusband', 'pensioner', 'preschooler', 'unemployed'];

@@ -1,10 +1,8 @@
 import { createCaseRule } from '../../check/createCaseRule.js';
 import { CONSULT_PROFESSIONAL_REMEDY, createAnswerRule } from '../../check/ruleFactories.js';
-import { APPLICATION_FORM_SOURCE } from '../../check/sources.js';
 import { addMonths } from '../../dates/calendarDates.js';
-import { getRows } from '../../fields/rows.js';
 import { interpolateText } from '../../text/localizedText.js';
-import { PARENT_AND_SIBLING_KINSHIPS } from '../spouse/relativeGroups.js';
+import { RELATIVES_LIST_RULE } from '../spouse/relativesListRule.js';
 import { REQUIREMENTS } from './conditionTexts.js';
 import { GUIDELINE_URL, PERIOD_OF_STAY_CONDITION } from './conditions.js';
 
@@ -267,51 +265,6 @@ const PENDING_STAY_RULE = createCaseRule({
     },
   },
 });
-
-function checkRelativesList(resolvedCase) {
-  const rows = ['closeRelatives', 'otherRelatives'].flatMap((groupKey) => getRows(resolvedCase, groupKey));
-  if (rows.some(({ values }) => PARENT_AND_SIBLING_KINSHIPS.includes(values.relativeKinship))) return [];
-  return [{ severity: 'warning', code: 'parents_and_siblings_unlisted', fieldKey: 'otherRelatives' }];
-}
-
-/** @type {Rule} */
-const RELATIVES_LIST_RULE = {
-  code: 'relatives_list',
-  source: APPLICATION_FORM_SOURCE,
-  check: checkRelativesList,
-  title: {
-    ja: '親族一覧表に親か兄弟姉妹がいる',
-    en: 'The list of relatives has a parent or sibling',
-    vi: 'Danh sách người thân có cha mẹ hoặc anh chị em',
-    zh: '亲属一览表列有父母或兄弟姐妹',
-    ne: 'नातेदारको सूचीमा आमाबुबा वा दाजुभाइ-दिदीबहिनी छन्',
-  },
-  messages: {
-    parents_and_siblings_unlisted: {
-      title: {
-        ja: '親も兄弟姉妹も記載されていません',
-        en: 'No parent or sibling is listed',
-        vi: 'Chưa ghi cha mẹ hay anh chị em nào',
-        zh: '未列出父母或兄弟姐妹',
-        ne: 'आमाबुबा वा दाजुभाइ-दिदीबहिनी कोही लेखिएको छैन',
-      },
-      reason: {
-        ja: '国外に住む方も含め、配偶者・子・親・兄弟姉妹の全員を記載します。',
-        en: 'The list asks for your spouse and all your children, parents and siblings, abroad too.',
-        vi: 'Danh sách yêu cầu ghi đủ vợ/chồng, con, cha mẹ và anh chị em, kể cả ở nước ngoài.',
-        zh: '须列出配偶及所有子女、父母和兄弟姐妹，包括住在国外的。',
-        ne: 'सूचीमा विदेशमा बस्नेसहित जीवनसाथी, सबै सन्तान, आमाबुबा र दाजुभाइ-दिदीबहिनी लेख्नुपर्छ।',
-      },
-      remedy: {
-        ja: '該当する方がいれば追加してください。',
-        en: 'Add them if you have any.',
-        vi: 'Nếu có, hãy thêm vào.',
-        zh: '如有，请添加。',
-        ne: 'हुनुहुन्छ भने थप्नुहोस्।',
-      },
-    },
-  },
-};
 
 /** The further rules of every route to permanent residence. */
 export const PERMANENT_RULES = [

@@ -17,6 +17,7 @@ import { QUESTIONNAIRE_SECTIONS } from './answerSheets.js';
 import { GUARANTOR_SECTION } from './guarantorSection.js';
 import { APPLICANT_WORK_SECTION } from './householdSections.js';
 import { NO_TAX_PROOF_FIELD } from './incomeDocuments.js';
+import { RELATIVES_LIST_RULE } from './relativesListRule.js';
 import { SHEET_T_RULES } from './rules.js';
 import { LIVING_COSTS_SECTION, MARRIAGE_BASIS_SECTION } from './sheetTSections.js';
 import {
@@ -101,5 +102,5 @@ export const CHANGE_SPOUSE = {
     RESIDENCE_CARD,
     ...NEW_SPOUSE_DOCUMENTS,
   ],
-  rules: [...SHEET_T_RULES, DEPORTATION_RULE],
+  rules: [...SHEET_T_RULES, DEPORTATION_RULE, RELATIVES_LIST_RULE],
 };

@@ -23,6 +23,7 @@ import { GUARANTOR_SECTION } from './guarantorSection.js';
 import { APPLICANT_WORK_SECTION } from './householdSections.js';
 import { NO_TAX_PROOF_FIELD } from './incomeDocuments.js';
 import { DEPORTATION_KEYS } from './questionnaire/deportationSection.js';
+import { RELATIVES_LIST_RULE } from './relativesListRule.js';
 import { SHEET_T_RULES } from './rules.js';
 import { LIVING_COSTS_SECTION, MARRIAGE_BASIS_SECTION } from './sheetTSections.js';
 import {
@@ -104,5 +105,5 @@ export const SPONSOR_SPOUSE = {
     ...NEW_SPOUSE_DOCUMENTS,
     RETURN_ENVELOPE,
   ],
-  rules: [...SHEET_T_RULES, ...COE_RULES],
+  rules: [...SHEET_T_RULES, ...COE_RULES, RELATIVES_LIST_RULE],
 };

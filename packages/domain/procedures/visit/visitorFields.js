@@ -1,11 +1,11 @@
-import { KINSHIP_OPTIONS } from '../../fields/options/kinships.js';
+import { MEMBER_KINSHIP_OPTIONS } from '../../fields/options/kinships.js';
+import { OCCUPATIONS_WITHOUT_EMPLOYER } from '../../fields/options/occupations.js';
 import { BIRTHPLACE_FIELD, MARITAL_STATUS_FIELD } from '../../fields/sections/applicantSections.js';
 import { inferKinship } from '../../members/kinship.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { ACQUAINTANCE_OPTION } from '../sharedTexts.js';
 import { findSeparateGuarantor, getInviter } from './participants.js';
 
-const OCCUPATIONS_WITHOUT_EMPLOYER = ['housewife', 'househusband', 'pensioner', 'preschooler', 'unemployed'];
 const OCCUPATIONS_WITH_OPTIONAL_EMPLOYER = ['selfEmployed', 'farmer', 'fisher', 'student'];
 
 /**
@@ -23,7 +23,7 @@ const EMPLOYER_CONDITIONS = {
 
 /** A guarantor, unlike an inviter, need not be related to the visitors. */
 const GUARANTOR_KINSHIP_OPTIONS = [
-  ...KINSHIP_OPTIONS.filter(({ value }) => value !== 'cohabitant'),
+  ...MEMBER_KINSHIP_OPTIONS.filter(({ value }) => value !== 'cohabitant'),
   ACQUAINTANCE_OPTION,
 ];
 
@@ -45,7 +45,7 @@ const IDENTITY_FIELDS = [
   {
     key: 'kinshipToInviter',
     type: 'choice',
-    options: KINSHIP_OPTIONS,
+    options: MEMBER_KINSHIP_OPTIONS,
     isCaseSpecific: true,
     label: {
       ja: '招へい人との続柄',
