@@ -205,3 +205,18 @@ test('removes the buttons and form fields of an official blank', async () => {
 
   assert.deepEqual(await page.getAnnotations(), []);
 });
+
+test('prints a Japanese sister-in-law by her kanji name and as a sister', async () => {
+  const relative = {
+    ...caseInput.relatives[0],
+    relation: 'other',
+    kinship: 'siblingInLaw',
+    nationality: 'JPN',
+    nameKanji: '佐藤 由美',
+  };
+
+  const { pages } = await layoutApplication(changeCase(caseInput, { relatives: [relative] }));
+
+  const readCell = (key) => listLines(listAnswerOperations(pages[0], `relatives.mai.${key}`));
+  assert.deepEqual(['kinshipToApplicant', 'familyName'].flatMap(readCell), ['義姉妹', '佐藤 由美']);
+});

@@ -13,8 +13,8 @@ const { caseInput } = await loadScenario('renewal-engineer');
 const municipalities = (await loadPostalTable()).listMunicipalities();
 
 /** Returns the cells at spreadsheet addresses such as B2. Row 2 holds the common worksheet, and row 4 sheet N. */
-function readCells(changes, addresses) {
-  const csvBytes = buildOnlineApplicationCsv(resolveCase(changeCase(caseInput, changes)), municipalities);
+function readCells(changes, addresses, input = caseInput) {
+  const csvBytes = buildOnlineApplicationCsv(resolveCase(changeCase(input, changes)), municipalities);
   const rows = parse(Buffer.from(csvBytes), { bom: true });
   return addresses.map((address) => {
     const columnNumber = [...address.slice(0, -1)].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
@@ -84,4 +84,10 @@ test('counts a dispatch from 1 April to 31 March as 12 months', () => {
   const answers = { employmentType: 'dispatched', dispatchStartDate: '2026-04-01', dispatchEndDate: '2027-03-31' };
 
   assert.deepEqual(readCells({ answers }, ['EK4']), ['12']);
+});
+
+test('gives the Roman name of a guarantor in Family whom the form names in kanji', async () => {
+  const spouseRenewal = await loadScenario('renewal-spouse-of-japanese');
+
+  assert.deepEqual(readCells({}, ['HE4'], spouseRenewal.caseInput), ['SATO KENJI']);
 });

@@ -36,7 +36,8 @@ export function formatPostalCode(postalCode) {
 export function formatPhone(phone) {
   return phone
     .replace(/^(0[5-9]0|0[36])(\d{4})(\d{4})$/, '$1-$2-$3')
-    .replace(/^(011|04[45]|052|07[58]|09[23])([1-9]\d{2})(\d{4})$/, '$1-$2-$3');
+    .replace(/^(011|04[45]|052|07[58]|09[23])([1-9]\d{2})(\d{4})$/, '$1-$2-$3')
+    .replace(/^(02[25]|043|054|072|08[26]|096)(2\d{2})(\d{4})$/, '$1-$2-$3');
 }
 
 const FORMATTERS = {
@@ -86,7 +87,8 @@ export function getPrintedValue(resolvedCase, fieldKey) {
   if (resolvedField.field.getPrintedText) return resolvedField.field.getPrintedText(resolvedField.value);
   if (resolvedField.field.type === 'romanName') return romanizeName(resolvedField.value);
   if (!resolvedField.options) return formatTypedValue(resolvedField, 'ja');
+  const sex = resolvedCase.storedMembers.get(resolvedField.memberId)?.sex;
   return getSelectedOptions(resolvedField)
-    .map(({ label, printedText }) => printedText ?? label.ja)
+    .map(({ label, printedText, printedTextBySex }) => printedTextBySex?.[sex] ?? printedText ?? label.ja)
     .join('、');
 }

@@ -1,6 +1,7 @@
 import { isSameSpelling, romanizeName } from '../text/romanize.js';
+import { isJapanese } from './memberTraits.js';
 
-/** @typedef {{ familyName?: string, givenName?: string, nameKanji?: string }} NameParts */
+/** @typedef {{ familyName?: string, givenName?: string, nameKanji?: string, nationality?: string }} NameParts */
 
 /**
  * Returns the name for the screen: family name first, accents kept.
@@ -13,13 +14,23 @@ export function getFullName({ familyName, givenName }) {
 }
 
 /**
- * Returns the name for a form: unaccented capitals, then the kanji name if there is one.
+ * Returns the name in unaccented capitals, then the kanji name if there is one.
+ *
+ * @param {NameParts} member
+ * @returns {string}
+ */
+export function getRomanAndKanjiName(member) {
+  return [romanizeName(getFullName(member)), member.nameKanji].filter(Boolean).join(' ');
+}
+
+/**
+ * Returns the name for a form. A Japanese national's kanji name stands alone, as in the family register.
  *
  * @param {NameParts} member
  * @returns {string}
  */
 export function getPrintedName(member) {
-  return [romanizeName(getFullName(member)), member.nameKanji].filter(Boolean).join(' ');
+  return isJapanese(member) && member.nameKanji ? member.nameKanji : getRomanAndKanjiName(member);
 }
 
 /**
@@ -33,7 +44,7 @@ export function hasName(member, name) {
   if (!member) return false;
   const spellings = [
     getFullName(member),
-    getPrintedName(member),
+    getRomanAndKanjiName(member),
     member.nameKanji,
     `${member.givenName} ${member.familyName}`,
   ];

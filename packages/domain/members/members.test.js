@@ -35,3 +35,10 @@ test('kinship is relative to the applicant, not to the account holder', () => {
 test('a kinship that does not follow from the family is left unanswered', () => {
   assert.equal(inferKinship(WIFE, { relation: 'other', kinship: 'cousin' }), undefined);
 });
+
+test('prints a Japanese national by the kanji name alone', () => {
+  assert.equal(
+    getPrintedName({ familyName: 'Sato', givenName: 'Kenji', nameKanji: '佐藤 健二', nationality: 'JPN' }),
+    '佐藤 健二',
+  );
+});

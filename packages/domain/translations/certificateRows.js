@@ -1,5 +1,5 @@
 import { inferKinship } from '../members/kinship.js';
-import { getPrintedName } from '../members/memberNames.js';
+import { getRomanAndKanjiName } from '../members/memberNames.js';
 import { capitalizeText } from '../text/capitalizeText.js';
 import { interpolateText } from '../text/localizedText.js';
 import { CERTIFICATE_ITEMS, CERTIFICATE_ROLES } from './certificateItems.js';
@@ -43,7 +43,7 @@ const SOURCE_CAPTION_HINT = {
 };
 
 const MEMBER_ITEM_GETTERS = {
-  name: getPrintedName,
+  name: getRomanAndKanjiName,
   sex: (member) => member.sex,
   birthDate: (member) => member.birthDate,
   birthYear: (member) => member.birthDate?.slice(0, 4),

@@ -1,6 +1,8 @@
 import { SPONSOR_PREFIX } from '@sorotta/domain/cases/knownFacts.js';
+import { getFullName, hasName } from '@sorotta/domain/members/memberNames.js';
 import { isSupported } from '@sorotta/domain/procedures/spouse/householdSections.js';
 import { getQualifyingEvent } from '@sorotta/domain/procedures/spouse/personalStatuses.js';
+import { romanizeName } from '@sorotta/domain/text/romanize.js';
 import { selectChoiceOrOther } from '../sheets/family/familySources.js';
 import { createAddressColumns, readChoice, readPhone, readText, readValue, scopeColumns } from './columns.js';
 import { AGENT_COLUMNS, REPRESENTATIVE_COLUMNS } from './sheetNColumns.js';
@@ -77,10 +79,11 @@ const SUPPORTER_COLUMNS = scopeColumns(
   (answers) => (isSupported(answers.resolvedCase) ? SPONSOR_PREFIX : undefined),
 );
 
-/** The column takes only Roman capitals, so a name in kanji alone is left for the office to fill in. */
+/** The column takes only Roman capitals, so a kanji name that is not in Family is left for the office to fill in. */
 function readGuarantorRomanName(answers) {
-  return readText('guarantorName')(answers)
-    .toUpperCase()
+  const name = answers.getText('guarantorName');
+  const member = name && answers.resolvedCase.family.find((candidate) => hasName(candidate, name));
+  return romanizeName(member ? getFullName(member) : name)
     .match(/[A-Z]+/g)
     ?.join(' ');
 }

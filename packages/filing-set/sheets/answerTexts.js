@@ -1,5 +1,6 @@
 import { MONTHS_PER_YEAR, splitDate } from '@sorotta/domain/dates/calendarDates.js';
 import { isMobilePhone } from '@sorotta/domain/fields/phoneNumbers.js';
+import { getPrintedName } from '@sorotta/domain/members/memberNames.js';
 
 /**
  * @typedef {import('../layout/createAnswerReader.js').AnswerReader} AnswerReader
@@ -17,8 +18,14 @@ export function joinAnswers(keys, separator = ' ') {
   return (answers) => keys.map(answers.getText).filter(Boolean).join(separator);
 }
 
-/** The Roman name of the person in scope, followed by their kanji name. */
-export const getFullNameText = joinAnswers(['familyName', 'givenName', 'nameKanji']);
+/**
+ * @param {AnswerReader} answers
+ * @returns {string} The name of the person in scope, with their kanji name.
+ */
+export function getFullNameText(answers) {
+  const keys = ['familyName', 'givenName', 'nameKanji', 'nationality'];
+  return getPrintedName(Object.fromEntries(keys.map((key) => [key, answers.getValue(key)])));
+}
 
 /**
  * Returns an `isPrinted` that holds when the field `key` has one of `values`.

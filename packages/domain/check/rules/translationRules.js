@@ -1,4 +1,4 @@
-import { getPrintedName, hasName } from '../../members/memberNames.js';
+import { getRomanAndKanjiName, hasName } from '../../members/memberNames.js';
 import { findRoleMember } from '../../translations/findRoleMember.js';
 import { createAnswerRule } from '../ruleFactories.js';
 import { ENFORCEMENT_REGULATION_URL } from '../sources.js';
@@ -96,7 +96,7 @@ function checkTranslatedNames(resolvedCase) {
           severity: 'warning',
           code: isSwapped ? 'translated_names_swapped' : 'translated_name_differs',
           fieldKey,
-          parameters: { expectedName: getPrintedName(member) },
+          parameters: { expectedName: getRomanAndKanjiName(member) },
         },
       ];
     });

@@ -3,7 +3,7 @@ import { inferKinship } from '../../members/kinship.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { livesInJapan } from '../../members/memberTraits.js';
 import { isSameAddress } from '../../text/compareAddresses.js';
-import { KINSHIP_OPTIONS } from '../options/kinships.js';
+import { MEMBER_KINSHIP_OPTIONS } from '../options/kinships.js';
 
 /**
  * @param {import('../../cases/types.js').CaseContext} context
@@ -16,7 +16,9 @@ export function listFamilyInJapan({ family }) {
 /** The sponsor's row follows what the sponsor's own section says, so that two sheets do not disagree. */
 function suggestKinship({ applicant, person, sponsor, values }) {
   const statedKinship = person.id === sponsor?.id && values['sponsor.kinshipToApplicant'];
-  return KINSHIP_OPTIONS.some(({ value }) => value === statedKinship) ? statedKinship : inferKinship(applicant, person);
+  return MEMBER_KINSHIP_OPTIONS.some(({ value }) => value === statedKinship)
+    ? statedKinship
+    : inferKinship(applicant, person);
 }
 
 function suggestAffiliation({ person, sponsor, values, knownFacts }) {
@@ -36,7 +38,7 @@ export const KINSHIP_TO_APPLICANT_FIELD = {
   key: 'kinshipToApplicant',
   type: 'choice',
   isCaseSpecific: true,
-  options: KINSHIP_OPTIONS,
+  options: MEMBER_KINSHIP_OPTIONS,
   label: {
     ja: '申請人との続柄',
     en: 'Relationship to the applicant',

@@ -6,7 +6,7 @@ export const RELATIVES_TABLE = {
   top: 214.6,
   rowHeight: 7.45,
   rowCount: 6,
-  pointer: { right: 193.5, y: 263.4 },
+  pointer: { right: 192.3, y: 263.4 },
   columns: [
     { fieldKey: 'kinshipToApplicant', label: '続柄', left: 15.3, right: 29.9, size: 9 },
     { fieldKey: 'familyName', getText: getFullNameText, label: '氏名', left: 29.9, right: 72.2, size: 9 },

@@ -1,6 +1,6 @@
 import { getFamilyEvent } from '@sorotta/domain/fields/sections/supporterSections.js';
 
-import { joinAnswers, selectLandlinePhone, selectMobilePhone } from '../answerTexts.js';
+import { getFullNameText, selectLandlinePhone, selectMobilePhone } from '../answerTexts.js';
 
 /**
  * @typedef {import('../types.js').ItemSource} ItemSource
@@ -18,7 +18,7 @@ export const PASSPORT_NUMBER_SOURCE = {
 export const SPONSOR_CONTACT = {
   name: {
     fieldKey: 'sponsor.familyName',
-    getText: joinAnswers(['sponsor.familyName', 'sponsor.givenName', 'sponsor.nameKanji']),
+    getText: (answers) => getFullNameText(answers.createScopedReader('sponsor.')),
   },
   kinship: { fieldKey: 'sponsor.kinshipToApplicant' },
   address: { fieldKey: 'sponsor.address' },
