@@ -113,12 +113,32 @@ test('the checklist names the office, deadline, fee, signatures, originals and p
     /14 March 2027/,
     /¥10,000/,
     /Who signs where/,
-    /Originals to bring[^]*Passport/,
+    /Passport\nBring the original/,
     /A4/,
   ]) {
     assert.match(checklist, expectedText);
   }
   assert.doesNotMatch(checklist, /Still open/);
+});
+
+test('the checklist asks for the original of a dated certificate, but not of the face photo', async () => {
+  const checklist = await readChecklist(caseInput, 'en');
+
+  assert.deepEqual(checklist.match(/.+(?=\nHand in the original)/g), ['Resident tax certificates']);
+});
+
+test('the checklist of a visit asks for no original of a certificate', async () => {
+  const visit = await loadScenario('family-visit');
+
+  assert.doesNotMatch(await readChecklist(visit.caseInput, 'en'), /Hand in the original/);
+});
+
+test('the checklist never leaves its footnotes alone on a page', async () => {
+  const change = await loadScenario('change-engineer');
+
+  const { entries } = await layoutManifest(resolveCase(change.caseInput), fontSet);
+
+  assert.match(listLines(listPageOperations(entries.at(-1).pages.at(-1))).join(''), /署名/);
 });
 
 test('the checklist lists what is open', async () => {
@@ -142,6 +162,16 @@ test('an answer sheet lists the printed answers of its sections in the given ord
 
   const lines = listLines(pages[0].answers.flatMap((answer) => answer.operations));
   assert.deepEqual(lines.slice(0, 5), ['技術・人文知識・国際業務', '3年', '2027年3月14日', 'AB12345678CD', 'NGUYEN']);
+});
+
+test('an answer sheet keeps the row of a blank answer only if it is required', async () => {
+  const slot = { name: { ja: '申請書' }, template: { sectionKeys: ['contact'] } };
+  const draft = resolveCase({ ...caseInput, applicant: { ...caseInput.applicant, phone: '' } });
+
+  const { pages } = await fontSet.runLayout(() => layoutAnswerSheet(slot, { resolvedCase: draft, fontSet }));
+
+  const phoneLabels = listLines(listPageOperations(pages[0])).filter((line) => line.endsWith('電話番号'));
+  assert.deepEqual(phoneLabels, ['電話番号']);
 });
 
 test('does not name the CSV of a notice for online application', async () => {

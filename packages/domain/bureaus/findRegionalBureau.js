@@ -47,12 +47,16 @@ export function findRegionalBureau(postalCode) {
 }
 
 /**
- * Finds the bureau at which a case is filed.
+ * Finds the bureau at which a case is filed. A newborn has no saved address, so the one on the form decides.
  *
- * @param {Pick<import('../cases/types.js').CaseContext, 'procedure' | 'applicant' | 'sponsor'>} context
+ * @param {Pick<import('../cases/types.js').CaseContext, 'procedure' | 'applicant' | 'sponsor'>
+ *   & { values?: Record<string, string> }} context
  * @returns {RegionalBureau | null} Null when the case is filed elsewhere or the deciding postal code is unknown.
  */
-export function findCaseBureau({ procedure, applicant, sponsor }) {
-  const resident = { applicantBureau: applicant, sponsorBureau: sponsor }[procedure.venue];
-  return findRegionalBureau(resident?.postalCode);
+export function findCaseBureau({ procedure, applicant, sponsor, values }) {
+  const postalCodeByVenue = {
+    applicantBureau: applicant?.postalCode ?? values?.postalCode,
+    sponsorBureau: sponsor?.postalCode,
+  };
+  return findRegionalBureau(postalCodeByVenue[procedure.venue]);
 }

@@ -35,3 +35,9 @@ test('a sponsor’s filing follows the sponsor’s address', () => {
 
   assert.equal(findCaseBureau(context).code, 'osaka');
 });
+
+test('an applicant with no saved postal code follows the one on the form', () => {
+  const context = { procedure: { venue: 'applicantBureau' }, applicant: {}, values: { postalCode: '5400002' } };
+
+  assert.equal(findCaseBureau(context).code, 'osaka');
+});

@@ -32,3 +32,13 @@ export function buildBilingualTexts(text, primaryLanguage, secondaryLanguage) {
   };
   return primary.text === secondary.text ? [primary] : [primary, secondary];
 }
+
+/**
+ * @param {LocalizedText} text
+ * @param {Language} primaryLanguage
+ * @param {Language} secondaryLanguage
+ * @returns {string} `text` in both languages on one line, or once if it is the same in both.
+ */
+export function joinBilingualText(text, primaryLanguage, secondaryLanguage) {
+  return [...new Set([text[primaryLanguage], text[secondaryLanguage]])].join('　');
+}

@@ -1,4 +1,4 @@
-import { COMMON_LABELS } from '../../domain/text/commonLabels.js';
+import { COMMON_LABELS } from '@sorotta/domain/text/commonLabels.js';
 
 /** @type {Record<string, import('@sorotta/domain/text/localizedText.js').LocalizedText>} */
 export const CHECKLIST_TEXTS = {
@@ -54,12 +54,26 @@ export const CHECKLIST_TEXTS = {
     ne: 'आधिकारिक फारममा सार्नुहोस्',
   },
   signatures: { ja: '署名', en: 'Who signs where', vi: 'Ai ký ở đâu', zh: '谁在哪里签名', ne: 'कसले कहाँ हस्ताक्षर गर्ने' },
-  originals: {
-    ja: '持参する原本',
-    en: 'Originals to bring',
-    vi: 'Bản gốc cần mang theo',
-    zh: '需携带的原件',
-    ne: 'लैजानुपर्ने सक्कल',
+  signatureTask: {
+    ja: '{name}：{signature}',
+    en: '{name}: {signature}',
+    vi: '{name}: {signature}',
+    zh: '{name}：{signature}',
+    ne: '{name}: {signature}',
+  },
+  originalShown: {
+    ja: '原本を持参する',
+    en: 'Bring the original',
+    vi: 'Mang theo bản gốc',
+    zh: '携带原件',
+    ne: 'सक्कल लैजानुहोस्',
+  },
+  originalSubmitted: {
+    ja: '原本を提出する',
+    en: 'Hand in the original',
+    vi: 'Nộp bản gốc',
+    zh: '提交原件',
+    ne: 'सक्कल बुझाउनुहोस्',
   },
   printing: { ja: '印刷', en: 'How to print', vi: 'Cách in', zh: '打印方法', ne: 'कसरी छाप्ने' },
   printSettings: {
@@ -70,11 +84,18 @@ export const CHECKLIST_TEXTS = {
     ne: 'A4 मा, एकातिर मात्र, वास्तविक आकार (100%) मा छाप्नुहोस्। फोटो भएको पाना रङ्गीन छाप्नुहोस्।',
   },
   disclaimer: {
-    ja: 'Sorottaは政府とは無関係のアプリです。許可を判断するのは審査機関だけです。提出前に公式情報を確認してください。出典の確認日：{date}',
-    en: 'Sorotta is independent of the government, and only the authorities decide. Check the official source before you file. Source checked: {date}',
-    vi: 'Sorotta độc lập với chính phủ, và chỉ cơ quan có thẩm quyền mới quyết định. Hãy xem nguồn chính thức trước khi nộp. Ngày kiểm tra nguồn: {date}',
-    zh: 'Sorotta 与政府无关，是否许可仅由主管机关决定。提交前请核对官方信息。来源确认日期：{date}',
-    ne: 'Sorotta सरकारसँग सम्बन्धित छैन, र निर्णय आधिकारिक निकायले मात्र गर्छ। बुझाउनुअघि आधिकारिक स्रोत हेर्नुहोस्। स्रोत जाँचेको मिति: {date}',
+    ja: 'Sorottaは政府とは無関係のアプリです。許可を判断するのは審査機関だけです。提出前に公式情報を確認してください。',
+    en: 'Sorotta is independent of the government, and only the authorities decide. Check the official source before you file.',
+    vi: 'Sorotta độc lập với chính phủ, và chỉ cơ quan có thẩm quyền mới quyết định. Hãy xem nguồn chính thức trước khi nộp.',
+    zh: 'Sorotta 与政府无关，是否许可仅由主管机关决定。提交前请核对官方信息。',
+    ne: 'Sorotta सरकारसँग सम्बन्धित छैन, र निर्णय आधिकारिक निकायले मात्र गर्छ। बुझाउनुअघि आधिकारिक स्रोत हेर्नुहोस्।',
+  },
+  sourceDate: {
+    ja: '出典の確認日：{date}',
+    en: 'Source checked: {date}',
+    vi: 'Ngày kiểm tra nguồn: {date}',
+    zh: '来源确认日期：{date}',
+    ne: 'स्रोत जाँचेको मिति: {date}',
   },
   formCredit: {
     ja: '様式は、出入国在留管理庁・外務省が公開する様式をSorottaが加工して作成したものです。',

@@ -1,7 +1,8 @@
 import { getPrintedValue } from '@sorotta/domain/fields/formatValue.js';
+import { createLocalizedText } from '@sorotta/domain/text/localizedText.js';
 
 import { layoutFlow } from '../layout/flow/layoutFlow.js';
-import { buildBilingualTexts } from './bilingualText.js';
+import { buildBilingualTexts, joinBilingualText } from './bilingualText.js';
 
 const INSTRUCTION = {
   ja: 'これは提出用の様式ではありません。下の内容を公式の様式に書き写してください。',
@@ -12,6 +13,7 @@ const INSTRUCTION = {
 };
 const COLUMNS = [{ width: 2, isShaded: true }, { width: 3 }];
 const ANSWER_SIZE = 11;
+const MAX_UNSPLIT_ROW_COUNT = 12;
 
 function listPrintedFields(fields) {
   return fields.filter(({ field }) => field.isPrinted !== false);
@@ -24,19 +26,25 @@ function listTables({ section, items }) {
   for (const item of items) {
     if (item.group) {
       tables.push(
-        ...item.rows.map((row, index) => ({ title: `${item.group.label.ja} ${index + 1}`, fields: row.fields })),
+        ...item.rows.map((row, index) => ({
+          title: createLocalizedText((language) => `${item.group.label[language]} ${index + 1}`),
+          fields: row.fields,
+        })),
       );
       singleFieldTable = null;
     } else if (singleFieldTable) {
       singleFieldTable.fields.push(item);
     } else {
-      singleFieldTable = { title: section.title.ja, fields: [item] };
+      singleFieldTable = { title: section.title, fields: [item] };
       tables.push(singleFieldTable);
     }
   }
-  return tables
-    .map(({ title, fields }) => ({ title, fields: listPrintedFields(fields) }))
-    .filter(({ fields }) => fields.length > 0);
+  return tables.map(({ title, fields }) => ({ title, fields: listPrintedFields(fields) }));
+}
+
+/** A blank optional answer leaves nothing to copy. A blank required one keeps its row, to be filled in by hand. */
+function hasRow({ value, isRequired }) {
+  return value !== undefined || isRequired;
 }
 
 function buildRow({ fieldKey, field, value }, resolvedCase) {
@@ -47,10 +55,13 @@ function buildRow({ fieldKey, field, value }, resolvedCase) {
   ];
 }
 
-function buildTableBlocks(title, rows) {
+function buildTableBlocks(title, rows, language) {
+  if (rows.length === 0) {
+    return [];
+  }
   return [
-    { type: 'heading', text: title },
-    { type: 'table', columns: COLUMNS, rows },
+    { type: 'heading', text: joinBilingualText(title, 'ja', language), size: 10 },
+    { type: 'table', columns: COLUMNS, rows, keepTogether: rows.length <= MAX_UNSPLIT_ROW_COUNT, spaceAfter: 1.5 },
   ];
 }
 
@@ -59,7 +70,7 @@ function buildSummaryBlocks({ title, rows }, language) {
     buildBilingualTexts(label, 'ja', language),
     { text, size: ANSWER_SIZE },
   ]);
-  return buildTableBlocks(title.ja, tableRows);
+  return buildTableBlocks(title, tableRows, language);
 }
 
 /**
@@ -87,7 +98,8 @@ export function layoutAnswerSheet({ name, template }, { resolvedCase, fontSet })
     ...tables.flatMap(({ title, fields }) =>
       buildTableBlocks(
         title,
-        fields.map((field) => buildRow(field, resolvedCase)),
+        fields.filter(hasRow).map((field) => buildRow(field, resolvedCase)),
+        resolvedCase.language,
       ),
     ),
   ];

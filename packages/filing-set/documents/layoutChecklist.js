@@ -2,13 +2,14 @@ import { findCaseBureau } from '@sorotta/domain/bureaus/findRegionalBureau.js';
 import { checkCase } from '@sorotta/domain/check/checkCase.js';
 import { describeFinding } from '@sorotta/domain/check/describeFinding.js';
 import { localizeDate } from '@sorotta/domain/dates/formatDate.js';
+import { isOriginalSubmitted } from '@sorotta/domain/documents/isOriginalSubmitted.js';
 import { getPrintedName } from '@sorotta/domain/members/memberNames.js';
 import { getFee, summarizeFee } from '@sorotta/domain/procedures/fees.js';
 import { listApplicants } from '@sorotta/domain/procedures/visit/participants.js';
 import { createLocalizedText, interpolateText } from '@sorotta/domain/text/localizedText.js';
 
 import { layoutFlow } from '../layout/flow/layoutFlow.js';
-import { buildBilingualTexts, getLanguageTypeface } from './bilingualText.js';
+import { buildBilingualTexts, getLanguageTypeface, joinBilingualText } from './bilingualText.js';
 import { CHECKLIST_TEXTS as TEXTS } from './checklistTexts.js';
 
 const CHECK_BOX = { text: '□', typeface: 'gothic' };
@@ -20,7 +21,7 @@ function buildCell(text, language) {
 }
 
 function buildHeading(text, language) {
-  return { type: 'heading', text: language === 'ja' ? text.ja : `${text[language]}　${text.ja}`, spaceBefore: 1.5 };
+  return { type: 'heading', text: joinBilingualText(text, language, 'ja'), spaceBefore: 1.5 };
 }
 
 function buildTaskList(heading, tasks, language) {
@@ -59,6 +60,7 @@ function buildSummaryTable(resolvedCase) {
     [TEXTS.venue, buildVenueCell(resolvedCase)],
     [TEXTS.deadline, buildCell(deadline ? localizeDate(deadline) : procedure.filingWindow, language)],
     [TEXTS.fee, [...buildCell(summarizeFee(fee), language), ...feeNote]],
+    [TEXTS.printing, buildCell(TEXTS.printSettings, language)],
   ];
   return {
     type: 'table',
@@ -74,18 +76,32 @@ function getAbsenceStatus(slot) {
   return slot.isWaived ? TEXTS.waived : TEXTS.missing;
 }
 
+/** Says what to do with an entry besides printing it. A slot's translation or explanation letter is only printed. */
+function getEntryStatus({ id, slot: { docCode, template } }, procedure) {
+  if (id !== docCode) {
+    return null;
+  }
+  if (template.kind === 'answerSheet') {
+    return TEXTS.answerSheet;
+  }
+  if (template.isOriginalShown) {
+    return TEXTS.originalShown;
+  }
+  return isOriginalSubmitted(template, procedure) ? TEXTS.originalSubmitted : null;
+}
+
 function buildDocumentCell({ name, status }, language) {
   const typeface = getLanguageTypeface(language);
   return [{ text: name[language], typeface }, ...(status ? [{ text: status[language], typeface, isBold: true }] : [])];
 }
 
-function buildDocumentTable(entries, { documentSlots, language }) {
+function buildDocumentTable(entries, { documentSlots, procedure, language }) {
   const absentSlots = documentSlots.filter((slot) => slot.isRequired && !entries.some(({ id }) => id === slot.docCode));
   const rows = [
-    ...entries.map(({ name, slot }, index) => ({
+    ...entries.map((entry, index) => ({
       number: String(index + 1),
-      name,
-      status: slot?.template.kind === 'answerSheet' ? TEXTS.answerSheet : null,
+      name: entry.name,
+      status: getEntryStatus(entry, procedure),
     })),
     ...absentSlots.map((slot) => ({ number: '', name: slot.name, status: getAbsenceStatus(slot) })),
   ];
@@ -117,16 +133,16 @@ function listOpenItems(resolvedCase) {
 
 function listSignatures(entries) {
   return entries.flatMap(({ name, signatures = [] }) =>
-    signatures.map((signature) => createLocalizedText((language) => `${name[language]}: ${signature[language]}`)),
+    signatures.map((signature) => interpolateText(TEXTS.signatureTask, { name, signature })),
   );
 }
 
 function buildFootnotes({ procedure, language }) {
-  const disclaimer = interpolateText(TEXTS.disclaimer, { date: localizeDate(procedure.sourceCheckedAt) });
+  const sourceDate = interpolateText(TEXTS.sourceDate, { date: localizeDate(procedure.sourceCheckedAt) });
   const texts = [
-    ...buildCell(disclaimer, language),
-    { text: procedure.sourceUrl },
+    ...buildCell(TEXTS.disclaimer, language),
     ...buildCell(TEXTS.formCredit, language),
+    { text: `${sourceDate[language]}　${procedure.sourceUrl}` },
   ];
   return texts.map((text, index) => ({
     type: 'paragraph',
@@ -144,20 +160,18 @@ function buildFootnotes({ procedure, language }) {
  * @returns {import('../layout/types.js').DocumentLayout}
  */
 export function layoutChecklist(entries, { resolvedCase, fontSet }) {
-  const { documentSlots, language } = resolvedCase;
-  const filedSlots = documentSlots.filter(
-    (slot) => !slot.isWaived && (slot.isRequired || entries.some((entry) => entry.slot === slot)),
-  );
-  const originals = filedSlots.filter((slot) => slot.template.isOriginalShown).map((slot) => slot.name);
+  const { language } = resolvedCase;
   const blocks = [
     { ...buildHeading(TEXTS.title, language), type: 'title', size: 15, spaceAfter: 3 },
     buildSummaryTable(resolvedCase),
     ...buildTaskList(TEXTS.openItems, listOpenItems(resolvedCase), language),
     buildHeading(TEXTS.documents, language),
     buildDocumentTable(entries, resolvedCase),
-    ...buildTaskList(TEXTS.signatures, listSignatures(entries), language),
-    ...buildTaskList(TEXTS.originals, originals, language),
-    ...buildTaskList(TEXTS.printing, [TEXTS.printSettings], language),
+    // Kept with the footnotes, which would otherwise take a page of their own.
+    ...buildTaskList(TEXTS.signatures, listSignatures(entries), language).map((block) => ({
+      ...block,
+      keepWithNext: true,
+    })),
     ...buildFootnotes(resolvedCase),
   ];
   return { pages: layoutFlow(blocks, { fontSet, typeface: getLanguageTypeface(language) }) };

@@ -3,6 +3,7 @@ import { LANDLINE_PHONE_FIELD, MARITAL_STATUS_FIELD } from '../../fields/section
 import { isPartTimePermissionRequested } from '../../fields/sections/partTimeSections.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { COMMON_LABELS } from '../../text/commonLabels.js';
+import { ANSWER_SHEET_SIGNATURE } from './applicationForm.js';
 
 /**
  * Items 1 to 10 of the form, in its order.
@@ -64,15 +65,7 @@ export const PART_TIME_APPLICATION = {
     zh: '请取得官方表格，并照此抄写。',
     ne: 'आधिकारिक फारम लिएर यी उत्तर त्यसमा सार्नुहोस्।',
   },
-  signatures: [
-    {
-      ja: '書き写した公式の様式に、申請人（法定代理人）が署名し、日付を書きます。',
-      en: 'The applicant or legal representative signs and dates the official form by hand.',
-      vi: 'Người nộp đơn hoặc người đại diện ký tay và ghi ngày vào mẫu chính thức.',
-      zh: '由申请人或法定代理人在官方表格上亲笔签名并写日期。',
-      ne: 'आवेदक वा कानुनी प्रतिनिधिले आधिकारिक फारममा हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
-    },
-  ],
+  signatures: [ANSWER_SHEET_SIGNATURE],
 };
 
 /** @type {import('../types.js').DocumentTemplate} */

@@ -31,6 +31,14 @@ const PARENT_SIGNATURE = {
   ne: 'बुबा वा आमाले हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
 };
 
+const QUESTIONNAIRE_SIGNATURE = {
+  ja: '父または母が署名し、日付と出生子との関係（父・母）を書きます。',
+  en: 'A parent signs and dates it by hand, and writes 父 (father) or 母 (mother) below the signature.',
+  vi: 'Cha hoặc mẹ ký tay, ghi ngày và viết 父 (cha) hoặc 母 (mẹ) dưới chữ ký.',
+  zh: '由父亲或母亲亲笔签名并写日期，在签名下方写“父”或“母”。',
+  ne: 'बुबा वा आमाले हातैले हस्ताक्षर गरी मिति र हस्ताक्षरमुनि 父 (बुबा) वा 母 (आमा) लेख्नुपर्छ।',
+};
+
 const JAPANESE_PARENT_RULE = createCaseRule({
   code: 'newborn_may_be_japanese',
   source: 'Usual practice; no official page confirms it',
@@ -91,7 +99,7 @@ const DOCUMENTS = [
         ne: 'आमाबुबाबारे प्रश्नावली',
       },
       sheetIds: ['acquisition-questionnaire'],
-      signatures: [PARENT_SIGNATURE],
+      signatures: [QUESTIONNAIRE_SIGNATURE],
     }),
     code: 'newborn-questionnaire',
   },

@@ -40,10 +40,13 @@ function layoutBlock(block, flow) {
   }
   const isTable = block.type === 'table';
   const styledBlock = { typeface: flow.typeface, ...(isTable ? TABLE_STYLE : TEXT_BLOCK_STYLES[block.type]), ...block };
-  const { spaceBefore = 0, spaceAfter, keepWithNext } = styledBlock;
+  const { spaceBefore = 0, spaceAfter, keepWithNext, keepTogether = keepWithNext } = styledBlock;
   const contentStrips = (isTable ? layoutTableBlock : layoutTextBlock)(styledBlock, flow);
-  const strips = [{ height: spaceBefore, keepWithNext: true }, ...contentStrips, { height: spaceAfter }];
-  return keepWithNext ? strips.map((strip) => ({ ...strip, keepWithNext })) : strips;
+  return [
+    { height: spaceBefore, keepWithNext: true },
+    ...(keepTogether ? contentStrips.map((strip) => ({ ...strip, keepWithNext: true })) : contentStrips),
+    { height: spaceAfter, keepWithNext },
+  ];
 }
 
 /** Returns the height of the strip at `startIndex` together with those that must share its page, if one page holds them. */

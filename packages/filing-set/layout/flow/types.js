@@ -26,7 +26,7 @@
  *   align?: import('../drawOperations.js').Alignment }[], rows: FlowCell[][], size?: number, hasBorder?: boolean }}
  *   TableBlock Column widths are relative. The header row repeats on every page.
  * @typedef {(TextBlock | TableBlock | { type: 'pageBreak' }) & { spaceBefore?: number, spaceAfter?: number,
- *   keepWithNext?: boolean }} Block
+ *   keepWithNext?: boolean, keepTogether?: boolean }} Block `keepTogether` avoids a page break inside the block.
  */
 
 /**

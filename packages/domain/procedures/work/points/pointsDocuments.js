@@ -1,4 +1,5 @@
 import { formatDate } from '../../../dates/formatDate.js';
+import { ANSWER_SHEET_SIGNATURE } from '../../../documents/templates/applicationForm.js';
 import { getPrintedName } from '../../../members/memberNames.js';
 import { COMMON_LABELS } from '../../../text/commonLabels.js';
 import { interpolateText } from '../../../text/localizedText.js';
@@ -93,6 +94,7 @@ export function createPointsDocuments(assessment) {
       },
       officialFormUrl: 'https://www.moj.go.jp/isa/content/930001673.xls',
       sectionKeys: [key],
+      signatures: [ANSWER_SHEET_SIGNATURE],
       getSummary: (resolvedCase) => buildBreakdown(resolvedCase, assessment),
     },
     {
