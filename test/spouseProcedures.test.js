@@ -63,3 +63,9 @@ test('the meaning of the account is shown only until it is edited', () => {
   assert.match(COURTSHIP_SECTION.getNote(resolveCase(changeInput)).en, /We got to know each other at work/);
   assert.match(COURTSHIP_SECTION.getNote(editedCase).en, /^You edited/);
 });
+
+test('the questionnaire suggests those who share the spouse’s address as living there', () => {
+  const { values } = resolveCase({ ...changeInput, answers: {} });
+
+  assert.equal(values['sponsor.cohabitantNames'], 'PHAM THUY LINH');
+});

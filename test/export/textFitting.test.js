@@ -157,3 +157,13 @@ test('moves a heading to the page of the text that follows it', async () => {
 
   assert.deepEqual(listLines(pages[1].background), ['見出し', '本文', '2 / 2']);
 });
+
+test('shrinks a name onto one line when two lines would fill its cell from rule to rule', async () => {
+  const box = { left: 0, top: 0, right: 41.1, bottom: 7.45 };
+
+  const { operations } = await fontSet.runLayout(() =>
+    fitText('SHRESTHA AAYUSHA KUMARI', { box, maxSize: 9, fontSet }),
+  );
+
+  assert.deepEqual(listLines(operations), ['SHRESTHA AAYUSHA KUMARI']);
+});

@@ -25,7 +25,7 @@ export const CAREER_TOPICS = [
         ne: 'म {entryDate} मा जापान आएँ।',
       },
       {
-        ja: '現在は、在留資格「{status}」で在留しております。',
+        ja: '在留資格は「{status}」です。',
         en: 'My present status is {status}.',
         vi: 'Tư cách lưu trú hiện tại của tôi là {status}.',
         zh: '目前的在留资格为“{status}”。',

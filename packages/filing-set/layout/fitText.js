@@ -7,6 +7,8 @@ export const MIN_ANSWER_SIZE = 6.5;
 const SIZE_STEP = 0.5;
 const LINE_HEIGHT_EMS = 1.15;
 const BASELINE_EMS = 0.92;
+// In mm. Above the minimum size, wrapped text leaves this much of its box's height free, so that it touches no rule.
+const WRAPPED_TEXT_CLEARANCE = 0.6;
 const VERTICAL_ALIGNMENT_RATIOS = { top: 0, middle: 0.5, bottom: 1 };
 const CONTINUATION_MARKS = ['（別紙に続く）', '(別紙)', '別紙', '*'];
 
@@ -20,9 +22,11 @@ function getCapacity(box, ruledLineCount, size) {
 /** Returns the largest size above the minimum at which no word is broken and every line has room. */
 function findFittingSize(paragraphs, { box, ruledLineCount, maxSize }) {
   const widestWordWidth = paragraphs.flat().reduce((width, word) => Math.max(width, word.visibleWidth), 0);
+  const wrappingBox = { ...box, top: box.top + WRAPPED_TEXT_CLEARANCE };
   for (let size = maxSize; size > MIN_ANSWER_SIZE; size -= SIZE_STEP) {
     const { maxWidth, maxLineCount } = getCapacity(box, ruledLineCount, size);
-    if (widestWordWidth <= maxWidth && wrapParagraphs(paragraphs, maxWidth).length <= maxLineCount) {
+    const lineLimit = Math.max(getCapacity(wrappingBox, ruledLineCount, size).maxLineCount, Math.min(maxLineCount, 1));
+    if (widestWordWidth <= maxWidth && wrapParagraphs(paragraphs, maxWidth).length <= lineLimit) {
       return size;
     }
   }

@@ -5,7 +5,9 @@ import { layoutFlow } from './flow/layoutFlow.js';
 import { layoutSheet } from './layoutSheet.js';
 
 const ADDENDUM_TABLE_SIZE = 8;
-const ADDENDUM_COLUMN_PADDING = 30;
+// A column's relative width is that on the sheet or that of its header, whichever is larger, plus the padding.
+const ADDENDUM_CHARACTER_WIDTH = 3.6;
+const ADDENDUM_COLUMN_PADDING = 10;
 
 function buildOverflowBlocks({ label, fieldKey, text, columns, rows }) {
   const heading = { type: 'heading', text: label };
@@ -14,7 +16,7 @@ function buildOverflowBlocks({ label, fieldKey, text, columns, rows }) {
   }
   const tableColumns = columns.map((column) => ({
     header: column.label,
-    width: column.width + ADDENDUM_COLUMN_PADDING,
+    width: Math.max(column.width, column.label.length * ADDENDUM_CHARACTER_WIDTH) + ADDENDUM_COLUMN_PADDING,
   }));
   return [heading, { type: 'table', size: ADDENDUM_TABLE_SIZE, columns: tableColumns, rows }];
 }

@@ -93,13 +93,14 @@ function buildProfileTable(resolvedCase) {
  * @returns {import('../layout/types.js').DocumentLayout}
  */
 export function layoutResume(slot, { resolvedCase, fontSet }) {
+  const qualifications = listQualifications(resolvedCase);
   const blocks = [
     { type: 'title', text: slot.name.ja },
     { type: 'paragraph', text: `${formatDate(resolvedCase.filingDate, 'ja')}現在`, align: 'right', spaceAfter: 2 },
     buildProfileTable(resolvedCase),
     buildHistoryTable('学歴', listSchoolEvents(resolvedCase)),
     buildHistoryTable('職歴', listJobEvents(resolvedCase)),
-    buildHistoryTable('免許・資格', listQualifications(resolvedCase)),
+    ...(qualifications.length > 0 ? [buildHistoryTable('免許・資格', qualifications)] : []),
     { type: 'paragraph', text: '以上', align: 'right', spaceBefore: 3 },
   ];
   const historyFields = HISTORY_GROUP_KEYS.flatMap((groupKey) => getRows(resolvedCase, groupKey)).flatMap(

@@ -19,7 +19,8 @@ export function layoutTranslation({ docCode, fields }, { resolvedCase, fontSet }
   const readAnswer = (fieldKey) => ({ fieldKey, text: getPrintedValue(resolvedCase, fieldKey) });
   const createTranslatorLine = (label, { text, fieldKey }) => ({
     type: 'paragraph',
-    text: `${label}　${text}`,
+    marker: `${label} `,
+    text,
     fieldKey,
     indent: TRANSLATOR_INDENT,
     spaceAfter: 2,

@@ -7,13 +7,13 @@ import { getVisitorPrefix, listVisitors } from './participants.js';
 const PURPOSE_OPTIONS = [
   {
     value: 'familyTime',
-    printedText: '私の自宅で家族団らんの時間を過ごします。',
+    printedText: '家族団らんの時間を過ごします。',
     label: {
-      ja: '自宅で家族と過ごす',
-      en: 'Spend time together at home',
-      vi: 'Sum họp gia đình tại nhà',
-      zh: '在家中团聚',
-      ne: 'घरमा सँगै समय बिताउन',
+      ja: '家族と過ごす',
+      en: 'Spend time together',
+      vi: 'Sum họp gia đình',
+      zh: '与家人团聚',
+      ne: 'सँगै समय बिताउन',
     },
   },
   {
@@ -185,9 +185,8 @@ export function composePurpose(context, getValue) {
     return '';
   }
   const kinships = listVisitors(context).map((visitor) => getValue(`${getVisitorPrefix(visitor)}kinshipToInviter`));
-  const relatives = KINSHIP_OPTIONS.filter(({ value }) => kinships.includes(value))
-    .map(({ label }) => label.ja)
-    .join('と');
+  const labels = KINSHIP_OPTIONS.filter(({ value }) => kinships.includes(value)).map(({ label }) => label.ja);
+  const relatives = labels.join(labels.length > 2 ? '、' : 'と');
   const [arrivalDate, dayCount] = [getValue('plannedEntryDate'), getValue('stayDayCount')];
   const period = arrivalDate && dayCount ? `${formatDate(arrivalDate, 'ja')}から${dayCount}日間、` : '';
   return `${period}私の${relatives || '親族'}を日本に招きます。${purposes}`;

@@ -76,7 +76,7 @@ const REGISTRATION_SENTENCES = [
     ne: 'जापानमा हामीले {marriageJapanDate} मा विवाह दर्ता गर्‍यौं।',
   },
   {
-    ja: '本国等では、{marriageForeignDate}に婚姻を届け出ました。',
+    ja: '本国では、{marriageForeignDate}に婚姻を届け出ました。',
     en: 'With the home country, we registered our marriage on {marriageForeignDate}.',
     vi: 'Tại nước nhà, chúng tôi đăng ký kết hôn vào {marriageForeignDate}.',
     zh: '在本国，我们于{marriageForeignDate}登记结婚。',

@@ -1,7 +1,18 @@
 import { hasScopeValue } from '../../../cases/conditions.js';
 import { showFieldsWhen } from '../../../fields/sections/showFieldsWhen.js';
 import { MEMBER_FIELDS } from '../../../members/memberFields.js';
+import { getPrintedName } from '../../../members/memberNames.js';
+import { livesInJapan } from '../../../members/memberTraits.js';
 import { COMMON_LABELS } from '../../../text/commonLabels.js';
+import { isSameAddress } from '../../../text/compareAddresses.js';
+
+function suggestCohabitantNames({ applicant, family, person }) {
+  const names = [applicant, ...family]
+    .filter((member) => member.id !== person.id && livesInJapan(member))
+    .filter(({ address }) => address && person.address && isSameAddress(address, person.address))
+    .map(getPrintedName);
+  return names.join('、') || undefined;
+}
 
 /**
  * The part of the questionnaire's item 1 that the application does not ask.
@@ -56,6 +67,7 @@ export const SPOUSE_HOME_SECTION = {
     },
     {
       key: 'cohabitantNames',
+      getSuggestedValue: suggestCohabitantNames,
       type: 'text',
       isRequired: false,
       label: {
