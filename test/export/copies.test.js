@@ -134,7 +134,7 @@ test('the checklist of a visit asks for no original of a certificate', async () 
 });
 
 test('the checklist never leaves its footnotes alone on a page', async () => {
-  const change = await loadScenario('change-engineer');
+  const change = await loadScenario('change-specified-skilled');
 
   const { entries } = await layoutManifest(resolveCase(change.caseInput), fontSet);
 
