@@ -86,3 +86,12 @@ export function findSpouse(subject, family) {
 export function findParents(subject, family) {
   return family.filter((member) => getRelativeRole(subject, member) === 'parent');
 }
+
+/**
+ * @param {string | undefined} kinship A value of KINSHIP_OPTIONS.
+ * @returns {'male' | 'female' | undefined} Undefined for a kinship that either sex can have.
+ */
+export function inferSex(kinship) {
+  const kinshipPairs = Object.values(KINSHIP_BY_ROLE_AND_SEX);
+  return ['male', 'female'].find((sex) => kinshipPairs.some((pair) => pair[sex] === kinship));
+}

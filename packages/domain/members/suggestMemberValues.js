@@ -1,3 +1,4 @@
+import { findSpouse, inferSex } from './kinship.js';
 import { isJapanese } from './memberTraits.js';
 
 const ADDRESS_PROPERTIES = ['postalCode', 'address'];
@@ -14,7 +15,8 @@ function listSharedProperties({ relation, kinship }, holder) {
 }
 
 /**
- * Returns the values that a new member usually shares with the account holder.
+ * Returns the values that a new member usually shares with the account holder, and those that the kinship implies.
+ * A parent or parent-in-law takes the home-country address of the other one.
  *
  * @param {{ relation?: string, kinship?: string }} relationship
  * @param {import('../cases/types.js').Member[]} members
@@ -22,9 +24,12 @@ function listSharedProperties({ relation, kinship }, holder) {
  */
 export function suggestMemberValues(relationship, members) {
   const holder = members.find((member) => member.relation === 'self') ?? {};
-  return Object.fromEntries(
-    listSharedProperties(relationship, holder)
-      .filter((property) => holder[property])
-      .map((property) => [property, holder[property]]),
-  );
+  const entries = listSharedProperties(relationship, holder).map((property) => [property, holder[property]]);
+  if (relationship.relation === 'other') {
+    entries.push(
+      ['sex', inferSex(relationship.kinship)],
+      ['homeCountryAddress', findSpouse(relationship, members)?.homeCountryAddress],
+    );
+  }
+  return Object.fromEntries(entries.filter(([, value]) => value));
 }
