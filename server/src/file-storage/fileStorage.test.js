@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
@@ -18,7 +18,7 @@ function testFileStorage(settings, createBackend) {
     const storage = await createFileStorage(settings);
     const storageKey = randomUUID();
     await storage.writeObject(storageKey, bytes);
-    return { storage, storageKey, backend: createBackend() };
+    return { storage, storageKey, backend: await createBackend() };
   }
 
   test('another process reads an object of the maximum size', async () => {
@@ -62,6 +62,13 @@ describe('directory storage', () => {
   after(() => rm(settings.FILE_DIRECTORY, { recursive: true }));
 
   testFileStorage(settings, () => createDirectoryStorage(settings.FILE_DIRECTORY));
+
+  test('refuses an unusable FILE_DIRECTORY at the start', async () => {
+    const filePath = path.join(settings.FILE_DIRECTORY, 'file');
+    await writeFile(filePath, '');
+
+    await assert.rejects(createFileStorage({ ...settings, FILE_DIRECTORY: filePath }), /Check FILE_DIRECTORY/);
+  });
 });
 
 describe('S3 storage', { skip: !TEST_S3_ENDPOINT && 'TEST_S3_ENDPOINT is not set' }, () => {
