@@ -1,15 +1,16 @@
-// Captures the scenes of e2e/screenshots/<area>.js, and exits with 1 on clipped text, a raw key, a console error or,
-// with --axe, a WCAG violation. Each filter takes a comma-separated list and defaults to all. --sample replaces the
-// full matrix with three variants per scene, in a language that rotates from scene to scene.
+// Captures the scenes of e2e/screenshots/<area>.js, and exits with 1 on a text problem, a console error or a WCAG
+// violation. Each filter takes a comma-separated list. docs/screens.md describes the options.
 // Usage: npm run screenshots -- [--area home] [--scene empty] [--language en,ne] [--size 360,390,768,tablet]
 //   [--theme light,dark] [--large-text] [--sample] [--full-height] [--axe] [--output-directory screenshots]
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { LANGUAGES } from '@sorotta/domain/text/localizedText.js';
 import { createSceneRunner } from './support/createSceneRunner.js';
 import {
   convertToConsoleVariants,
+  DEFAULT_SIZES,
   listAllVariants,
   listSampleVariants,
   SIZES,
@@ -18,7 +19,8 @@ import {
 import { startHarness } from './support/startHarness.js';
 import { withWebBuild } from './support/webBuild.js';
 
-const MAX_WORKER_COUNT = 2;
+// A worker spends much of its time waiting for frames.
+const MAX_WORKER_COUNT = Math.min(availableParallelism() + 1, 6);
 const AREAS = (await readdir(path.join(import.meta.dirname, 'screenshots'))).map((name) => path.parse(name).name);
 
 const { values: options } = parseArgs({
@@ -36,8 +38,8 @@ const { values: options } = parseArgs({
   },
 });
 
-function parseFilter(optionName, allowedValues) {
-  const values = options[optionName]?.split(',') ?? allowedValues;
+function parseFilter(optionName, allowedValues, defaultValues = allowedValues) {
+  const values = options[optionName]?.split(',') ?? defaultValues;
   if (!values.every((value) => allowedValues.includes(value))) {
     throw new RangeError(`--${optionName} "${values}" has a value outside ${allowedValues.join(', ')}`);
   }
@@ -51,7 +53,7 @@ const allScenes = areas.flatMap(({ scenes }) => scenes);
 const sceneNames = parseFilter('scene', [...new Set(allScenes.map(({ name }) => name))]);
 const filters = {
   languages: parseFilter('language', LANGUAGES),
-  sizes: parseFilter('size', SIZES),
+  sizes: parseFilter('size', SIZES, DEFAULT_SIZES),
   themes: parseFilter('theme', THEMES),
   isLargeText: options['large-text'],
 };
@@ -92,7 +94,7 @@ async function runWorker(buildDirectory, areaQueue) {
 }
 
 await withWebBuild((buildDirectory) => {
-  const areaQueue = areas.values();
+  const areaQueue = areas.toSorted((first, second) => second.scenes.length - first.scenes.length).values();
   const workerCount = Math.min(MAX_WORKER_COUNT, areas.length);
   return Promise.all(Array.from({ length: workerCount }, () => runWorker(buildDirectory, areaQueue)));
 });

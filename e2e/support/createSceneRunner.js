@@ -2,6 +2,7 @@ import path from 'node:path';
 import { VIEWPORTS } from './openDevice.js';
 import { findAccessibilityViolations, findTextProblems } from './pageInspection.js';
 import { measureOverflowHeight, setFontScale, waitForLayout } from './pageLayout.js';
+import { isDefaultAxeVariant } from './screenshotVariants.js';
 
 const LARGE_TEXT_SCALE = 2;
 
@@ -56,7 +57,7 @@ export function createSceneRunner(harness, { outputDirectory, isFullHeight, shou
       (type === 'ellipsis' ? onNotice : onProblem)(`${name}: ${type}: ${text}`);
     }
     // Large text changes neither roles nor colours.
-    if (shouldRunAxe && !variant.isLargeText) {
+    if (!variant.isLargeText && (shouldRunAxe || isDefaultAxeVariant(variant))) {
       (await findAccessibilityViolations(page)).forEach((violation) => onProblem(`${name}: ${violation}`));
     }
   }
