@@ -74,6 +74,8 @@
  * @property {Uint8Array | Uint8Array[]} bytes A ZIP is in chunks, since joining them would double its memory.
  */
 
+/** @typedef {{ promptMessage: string, cancelLabel: string }} BiometricPromptText */
+
 /**
  * Everything that differs between a phone and a browser. A `subscribe` function returns its unsubscribe function.
  *
@@ -95,7 +97,7 @@
  * @property {{ openUrl(url: string): Promise<void>, openSettings(): Promise<void> }} links
  * @property {{ playSelection(): void, playSuccess(): void, playWarning(): void }} haptics
  * @property {{ createId(): string }} ids
- * @property {{ isAvailable(): Promise<boolean>, authenticate(promptMessage: string): Promise<boolean> }} biometrics
+ * @property {{ isAvailable(): Promise<boolean>, authenticate(text: BiometricPromptText): Promise<boolean> }} biometrics
  * @property {{ setAccountId(accountId: string | null): void, reportError(error: Error): void }} crashReports
  * @property {{ name: string, languageCodes: string[], appVersion: string }} device
  */

@@ -20,15 +20,13 @@ export function createAccountLifecycle(dependencies) {
   const refreshAccount = () => Promise.all([sync.synchronize(), account.refresh()]);
 
   async function openAccount(accountId, { isSignIn }) {
-    await Promise.all([accountStore.open(accountId), chatStorage.open(accountId)]);
+    await Promise.all([accountStore.open(accountId), chatStorage.open(accountId), appLock.load({ isSignIn })]);
     platform.crashReports.setAccountId(accountId);
     sync.start();
     chat.start();
     if (isSignIn) {
       account.markLanguageChanged();
       await refreshAccount();
-    } else {
-      await appLock.load();
     }
   }
 

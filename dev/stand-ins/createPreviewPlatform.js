@@ -32,7 +32,7 @@ const notifications = {
 
 const biometrics = {
   isAvailable: async () => true,
-  authenticate: async (promptMessage) => window.confirm(promptMessage),
+  authenticate: async ({ promptMessage }) => window.confirm(promptMessage),
 };
 
 /**

@@ -43,7 +43,7 @@ const network = {
 // The device passcode counts too: the system prompt falls back to it.
 const biometrics = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
-  authenticate: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+  authenticate: async (promptText) => (await authenticateAsync(promptText)).success,
 };
 
 /**

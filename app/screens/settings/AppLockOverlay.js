@@ -5,17 +5,18 @@ import { useStore } from 'zustand';
 import { Button, EmptyState, YStack } from '../../components/index.js';
 import { Overlay } from '../../components/overlay/Overlay.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useLockPromptText } from './useLockPromptText.js';
 import { useSignOut } from './useSignOut.js';
 
 function UnlockPrompt() {
   const { t } = useTranslation('settings');
   const { appLock } = useServices();
   const signOut = useSignOut();
-  const promptMessage = t('lock.prompt');
+  const promptText = useLockPromptText();
 
   useEffect(() => {
-    appLock.unlock(promptMessage);
-  }, [appLock, promptMessage]);
+    appLock.unlock(promptText);
+  }, [appLock, promptText]);
 
   return (
     <EmptyState
@@ -23,7 +24,7 @@ function UnlockPrompt() {
       title={t('lock.lockedTitle')}
       message={t('lock.lockedMessage')}
       actionLabel={t('lock.unlock')}
-      onAction={() => appLock.unlock(promptMessage)}
+      onAction={() => appLock.unlock(promptText)}
     >
       <Button label={t('signOut.action')} variant="text" onPress={signOut} />
     </EmptyState>

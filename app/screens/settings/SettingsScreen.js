@@ -20,6 +20,7 @@ import { usePreferences } from '../../hooks/usePreferences.js';
 import { useServices } from '../../hooks/useServices.js';
 import { LANGUAGE_NAMES } from '../../i18n/languages.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
+import { useLockPromptText } from './useLockPromptText.js';
 import { useSignOut } from './useSignOut.js';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value], language: value }));
@@ -77,6 +78,7 @@ function RemindersRow() {
 function AppLockRow() {
   const { t } = useTranslation('settings');
   const { appLock, platform } = useServices();
+  const promptText = useLockPromptText();
   const isEnabled = useStore(appLock.store, (state) => state.isEnabled);
   const { data: isAvailable = true } = useQuery({ queryKey: ['biometrics'], queryFn: platform.biometrics.isAvailable });
   return (
@@ -88,7 +90,7 @@ function AppLockRow() {
       subtitle={isAvailable ? t('lock.subtitle') : t('lock.unavailable')}
       value={isEnabled}
       isDisabled={!isAvailable && !isEnabled}
-      onChange={(value) => appLock.setEnabled(value, t('lock.prompt'))}
+      onChange={(value) => appLock.setEnabled(value, promptText)}
     />
   );
 }

@@ -5,12 +5,15 @@ const STORAGE_KEY = 'isAppLockEnabled';
 // The camera, a picker or a share sheet may put the app in the background for a moment.
 const LOCK_DELAY_MILLISECONDS = 60_000;
 
+/** @typedef {import('../../platform/types.js').BiometricPromptText} PromptText */
+
 /**
  * @typedef {object} AppLock
  * @property {import('zustand').StoreApi<{ isEnabled: boolean, isLocked: boolean }>} store
- * @property {() => Promise<void>} load Locks the app if the lock is enabled.
- * @property {(isEnabled: boolean, promptMessage: string) => Promise<void>} setEnabled Authenticates first.
- * @property {(promptMessage: string) => Promise<void>} unlock
+ * @property {(options: { isSignIn: boolean }) => Promise<void>} load Locks the app if the lock is enabled, unless the
+ *   user has just signed in.
+ * @property {(isEnabled: boolean, promptText: PromptText) => Promise<void>} setEnabled Authenticates first.
+ * @property {(promptText: PromptText) => Promise<void>} unlock
  * @property {() => Promise<void>} reset
  */
 
@@ -23,8 +26,8 @@ export function createAppLock({ platform: { secureStorage, biometrics }, clock, 
   let backgroundedAt = null;
 
   // Removing the device's passcode requires that passcode, and must not lock the user out of the app.
-  async function authenticateUser(promptMessage) {
-    return !(await biometrics.isAvailable()) || biometrics.authenticate(promptMessage);
+  async function authenticateUser(promptText) {
+    return !(await biometrics.isAvailable()) || biometrics.authenticate(promptText);
   }
 
   async function saveIsEnabled(isEnabled) {
@@ -46,17 +49,17 @@ export function createAppLock({ platform: { secureStorage, biometrics }, clock, 
 
   return {
     store,
-    async load() {
+    async load({ isSignIn }) {
       const isEnabled = (await secureStorage.getItem(STORAGE_KEY)) !== null;
-      store.setState({ isEnabled, isLocked: isEnabled });
+      store.setState({ isEnabled, isLocked: isEnabled && !isSignIn });
     },
-    async setEnabled(isEnabled, promptMessage) {
-      if (await authenticateUser(promptMessage)) {
+    async setEnabled(isEnabled, promptText) {
+      if (await authenticateUser(promptText)) {
         await saveIsEnabled(isEnabled);
       }
     },
-    async unlock(promptMessage) {
-      if (await authenticateUser(promptMessage)) {
+    async unlock(promptText) {
+      if (await authenticateUser(promptText)) {
         store.setState({ isLocked: false });
       }
     },

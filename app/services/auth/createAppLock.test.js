@@ -31,3 +31,15 @@ test('opens when the device no longer has a screen lock', async () => {
 
   expect(appLock.store.getState().isLocked).toBe(false);
 });
+
+test('stays enabled after an expired session, a restart and a new sign-in', async () => {
+  const { auth: expiredAuth, platform } = await startWithLock();
+  const token = expiredAuth.getToken();
+  await expiredAuth.handleUnauthorized({ code: 'session_expired' });
+  const { api, auth, appLock } = await createTestServices({ platform, isSignedIn: false });
+  jest.spyOn(api, 'post').mockResolvedValueOnce({ data: { token } });
+
+  await auth.verifyCode({ channel: 'email', recipient: 'an@example.com', code: '123456' });
+
+  expect(appLock.store.getState()).toEqual({ isEnabled: true, isLocked: false });
+});
