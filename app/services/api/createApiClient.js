@@ -2,7 +2,7 @@ import axios from 'axios';
 import { ApiError } from './ApiError.js';
 import { fetchBytes } from './fetchBytes.js';
 
-const TIMEOUT_MILLISECONDS = 15_000;
+const DEFAULT_TIMEOUT_MILLISECONDS = 15_000;
 
 // axios sends the whole buffer behind a view, whatever the view's offset and length.
 function extractViewBytes(data) {
@@ -10,16 +10,17 @@ function extractViewBytes(data) {
   return isPartialView ? data.buffer.slice(data.byteOffset, data.byteOffset + data.byteLength) : data;
 }
 
-// axios's own `timeout` limits the total duration, which would fail every large file on a slow connection.
+// Applies `timeout` to each period without progress. axios applies it to the total duration, which would fail every
+// large file on a slow connection.
 function addInactivityTimeout(adapter) {
-  return async (config) => {
+  return async ({ timeout, ...config }) => {
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    let timer = setTimeout(abortRequest, TIMEOUT_MILLISECONDS);
+    let timer = setTimeout(abortRequest, timeout);
     const trackProgress = (listener) => (event) => {
       if (timer !== null) {
         clearTimeout(timer);
-        timer = setTimeout(abortRequest, TIMEOUT_MILLISECONDS);
+        timer = setTimeout(abortRequest, timeout);
       }
       listener?.(event);
     };
@@ -28,13 +29,14 @@ function addInactivityTimeout(adapter) {
     try {
       return await adapter({
         ...config,
+        timeout: 0,
         signal: controller.signal,
         onUploadProgress: trackProgress(config.onUploadProgress),
         onDownloadProgress: trackProgress(config.onDownloadProgress),
       });
     } catch (error) {
       if (controller.signal.aborted && !config.signal?.aborted) {
-        throw new ApiError({ code: 'timeout', message: `no activity for ${TIMEOUT_MILLISECONDS} ms` });
+        throw new ApiError({ code: 'timeout', message: `no activity for ${timeout} ms` });
       }
       throw error;
     } finally {
@@ -75,6 +77,7 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized }) {
     baseURL: apiUrl,
     // An absolute URL would carry the bearer token to another host.
     allowAbsoluteUrls: false,
+    timeout: DEFAULT_TIMEOUT_MILLISECONDS,
     adapter: addInactivityTimeout(sendRequest),
     transformRequest: [extractViewBytes, ...axios.defaults.transformRequest],
   });
