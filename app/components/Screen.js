@@ -5,14 +5,12 @@ import { useContext, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_MAX_WIDTH, SPACE, WIDE_CONTENT_MAX_WIDTH } from '../theme/tokens.js';
+import { CONTENT_MAX_WIDTH, FOCUSED_FIELD_MARGIN, SPACE, WIDE_CONTENT_MAX_WIDTH } from '../theme/tokens.js';
 import { useLayout } from '../theme/useLayout.js';
 import { GradientHeader, TopBar } from './ScreenHeader.js';
 import { ScreenScrollView } from './ScreenScrollView.js';
 import { XStack, YStack } from './Stacks.js';
 
-/** Space under the caret for the rest of the focused field and two lines of its error. */
-const FOCUSED_FIELD_MARGIN = 80;
 const SIDEBAR_STYLE = { flexGrow: 0, width: '38%' };
 const SIDEBAR_CONTENT_STYLE = {
   gap: SPACE.sm,

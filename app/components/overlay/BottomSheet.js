@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { IconButton } from '../Button.js';
 import { XStack, YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
 import { Overlay } from './Overlay.js';
+import { SheetScrollView } from './SheetScrollView.js';
 
 const TOP_MARGIN = 60;
 const ENTRY_OFFSET = 320;
@@ -28,7 +29,6 @@ const styles = StyleSheet.create({
   },
   centeredContainer: { justifyContent: 'center' },
   centeredPanel: { marginBottom: TOP_MARGIN, paddingBottom: 0, borderRadius: RADIUS.sheet, overflow: 'hidden' },
-  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
 });
 
 function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, children }) {
@@ -40,10 +40,17 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }), [offset]);
   const resetOffset = () => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .runOnJS(true)
     .activeOffsetY(SPACE.sm)
     .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => (translationY > DISMISS_DRAG_DISTANCE ? onClose() : resetOffset()));
+    .onEnd(({ translationY }) => {
+      // The sheet can stay open after `onClose`, as a form with unsaved input does.
+      resetOffset();
+      if (translationY > DISMISS_DRAG_DISTANCE) {
+        onClose();
+      }
+    });
   const panelStyle = {
     flexGrow: isScrollable ? 0 : 1,
     marginTop: insets.top + TOP_MARGIN,
@@ -58,6 +65,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
       style={[styles.container, isWide && styles.centeredContainer]}
     >
       <Animated.View
+        testID="sheet-panel"
         onLayout={resetOffset}
         style={[styles.panel, panelStyle, isWide && styles.centeredPanel, offsetStyle]}
       >
@@ -86,13 +94,7 @@ function SheetPanel({ title, subtitle, onClose, footer, isScrollable = true, chi
             </XStack>
           </View>
         </GestureDetector>
-        {isScrollable ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <YStack flex={1}>{children}</YStack>
-        )}
+        {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : <YStack flex={1}>{children}</YStack>}
         {footer && (
           <YStack gap="$sm" padding="$lg" paddingTop="$md" borderTopWidth={1} borderColor="$divider">
             {footer}

@@ -24,8 +24,9 @@ export function ConfirmationDialog() {
   const { title, message, confirmLabel, cancelLabel = t('cancel'), isDestructive } = confirmation;
   const padding = isLargeText ? SPACE.lg : SPACE.xl;
 
+  // The key moves a new request to the top layer. The one that it replaces may be under the app lock.
   return (
-    <Overlay role="alertdialog" label={title} onClose={() => resolveConfirmation(false)}>
+    <Overlay key={title} role="alertdialog" label={title} onClose={() => resolveConfirmation(false)}>
       <YStack
         width={isLargeText ? '94%' : '88%'}
         maxWidth={400}

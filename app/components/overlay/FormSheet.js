@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { BottomSheet } from './BottomSheet.js';
-import { useConfirm } from './overlayStore.js';
+import { useDiscardConfirmation } from './useDiscardConfirmation.js';
 
 /**
  * An open sheet that asks before it closes over unsaved input.
@@ -10,18 +9,10 @@ import { useConfirm } from './overlayStore.js';
  * @returns {import('react').ReactElement}
  */
 export function FormSheet({ isDirty, onClose, ...sheetProps }) {
-  const { t } = useTranslation('family');
-  const confirm = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
 
   async function requestClose() {
-    const request = {
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    };
-    if (!isDirty || (await confirm(request))) {
+    if (!isDirty || (await confirmDiscard())) {
       onClose();
     }
   }

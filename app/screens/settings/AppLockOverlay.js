@@ -32,7 +32,7 @@ function UnlockPrompt() {
 }
 
 /**
- * Covers the app while it is locked. With the lock enabled, it also covers the app switcher's picture.
+ * Covers the app while it is locked. With the lock enabled, it also covers the app switcher's picture on iOS.
  *
  * @returns {import('react').ReactNode}
  */
