@@ -1,10 +1,14 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Icon, Text, Touchable, XStack, YStack } from '../components/index.js';
 import { UnreadBadge } from '../components/UnreadBadge.js';
 import { useUnreadCount } from '../hooks/useChat.js';
 import { CONTENT_MAX_WIDTH } from '../theme/tokens.js';
+
+// iOS has no trait for 'tab', so VoiceOver would not say that a tab can be pressed.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The tabs' icons by route name, in tab order. */
 export const TAB_ICONS = {
@@ -44,7 +48,7 @@ export function TabBar({ state, navigation, insets }) {
             <Touchable
               key={key}
               testID={`tab-${name}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}

@@ -11,7 +11,8 @@ export function StageImage({ uri, style }) {
   const { t } = useTranslation('capture');
   return (
     <View style={[{ position: 'absolute', pointerEvents: 'none' }, style]}>
-      <Image accessible aria-label={t('review.photo')} source={{ uri }} style={{ flex: 1 }} />
+      {/* By default, Android decodes a file at the view's first size, so zooming in would reveal no detail. */}
+      <Image accessible aria-label={t('review.photo')} source={{ uri }} resizeMethod="scale" style={{ flex: 1 }} />
     </View>
   );
 }
