@@ -33,7 +33,6 @@ import { CloudOff } from '@tamagui/lucide-icons/icons/CloudOff';
 import { CloudUpload } from '@tamagui/lucide-icons/icons/CloudUpload';
 import { Crop } from '@tamagui/lucide-icons/icons/Crop';
 import { Download } from '@tamagui/lucide-icons/icons/Download';
-import { Ellipsis } from '@tamagui/lucide-icons/icons/Ellipsis';
 import { ExternalLink } from '@tamagui/lucide-icons/icons/ExternalLink';
 import { Eye } from '@tamagui/lucide-icons/icons/Eye';
 import { EyeOff } from '@tamagui/lucide-icons/icons/EyeOff';
@@ -138,7 +137,6 @@ export const ICONS = {
   'cloud-upload': CloudUpload,
   crop: Crop,
   download: Download,
-  ellipsis: Ellipsis,
   'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,

@@ -49,7 +49,7 @@ export function CaptureFlow({ title, options, initialDrafts = [], firstPageIndex
   const [tool, setTool] = useState(null);
   const [isFinished, setIsFinished] = useState(false);
   const { mutate: runTask, isPending, error, reset: clearError } = useMutation({ mutationFn: (task) => task() });
-  const [draft, ...laterDrafts] = drafts;
+  const [draft, ...queuedDrafts] = drafts;
 
   const fileImport = useFileImport(options, {
     onPdf: onSave,
@@ -95,22 +95,22 @@ export function CaptureFlow({ title, options, initialDrafts = [], firstPageIndex
   }
 
   async function editDraft(applyEdit, edit) {
-    setDrafts([await applyEdit(platform, draft, edit), ...laterDrafts]);
+    setDrafts([await applyEdit(platform, draft, edit), ...queuedDrafts]);
     setTool(null);
   }
 
   function rejectDraft() {
     clearError();
-    setDrafts(laterDrafts);
+    setDrafts(queuedDrafts);
   }
 
   async function saveDraft(faceCrop) {
     await onSave(await encodeDraft(platform, draft, faceCrop), draft);
     platform.haptics.playSuccess();
     const hasNextPage = draft.isFromCamera && options.isMultiple && pageIndex + 1 < getExpectedPageCount(options.shape);
-    if (laterDrafts.length > 0 || hasNextPage) {
+    if (queuedDrafts.length > 0 || hasNextPage) {
       setPageIndex(pageIndex + 1);
-      setDrafts(laterDrafts);
+      setDrafts(queuedDrafts);
     } else {
       setIsFinished(true);
     }
@@ -146,7 +146,7 @@ export function CaptureFlow({ title, options, initialDrafts = [], firstPageIndex
       {...stepProps}
       key={draft.uri}
       mayShowMyNumber={options.mayShowMyNumber}
-      laterCount={laterDrafts.length}
+      queuedCount={queuedDrafts.length}
       fileImport={fileImport}
       onOpenTool={setTool}
       onRotate={() => runTask(() => editDraft(transformDraft, { rotationDegrees: 90 }))}

@@ -45,7 +45,7 @@ export function ScanMemberScreen({ navigation }) {
     setCapturedPageIndex(pageIndex);
   }
 
-  async function keepPhoto(file) {
+  async function storePhoto(file) {
     const uri = await platform.temporaryFiles.writeJpeg(file.bytes);
     const photo = { id: uri, uri, file, size: getPhotoSize(file), readBytes: async () => file.bytes };
     setPhotos([...photos.slice(0, capturedPageIndex), photo, ...photos.slice(capturedPageIndex + 1)]);
@@ -65,7 +65,7 @@ export function ScanMemberScreen({ navigation }) {
         title={t(capturedPageIndex === BACK_INDEX ? 'read.back.capture' : 'scanMember')}
         options={CARD_OPTIONS}
         firstPageIndex={capturedPageIndex}
-        onSave={keepPhoto}
+        onSave={storePhoto}
         onFinish={() =>
           setCapturedPageIndex(capturedPageIndex === FRONT_INDEX && !photos[BACK_INDEX] ? BACK_INDEX : null)
         }

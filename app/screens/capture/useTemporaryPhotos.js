@@ -12,15 +12,15 @@ import { useServices } from '../../hooks/useServices.js';
 export function useTemporaryPhotos(initialPhotos) {
   const { temporaryFiles } = useServices().platform;
   const [photos, setPhotos] = useState(initialPhotos);
-  const heldUris = useRef([]);
+  const activeUrisRef = useRef([]);
 
   useEffect(() => {
     const uris = photos.map(({ uri }) => uri);
-    heldUris.current.filter((uri) => !uris.includes(uri)).forEach((uri) => temporaryFiles.remove(uri));
-    heldUris.current = uris;
+    activeUrisRef.current.filter((uri) => !uris.includes(uri)).forEach((uri) => temporaryFiles.remove(uri));
+    activeUrisRef.current = uris;
   }, [photos, temporaryFiles]);
 
-  useEffect(() => () => heldUris.current.forEach((uri) => temporaryFiles.remove(uri)), [temporaryFiles]);
+  useEffect(() => () => activeUrisRef.current.forEach((uri) => temporaryFiles.remove(uri)), [temporaryFiles]);
 
   return [photos, setPhotos];
 }

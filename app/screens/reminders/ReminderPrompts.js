@@ -44,9 +44,9 @@ export function ReminderPrompts() {
   const { reminders, preferences, accountStore, appLock } = useServices();
   const { isLargeText } = useLayout();
   const today = useToday();
-  const canAsk = useStore(reminders.store, ({ permission }) => permission === 'undetermined');
+  const canRequestPermission = useStore(reminders.store, ({ permission }) => permission === 'undetermined');
   const isPromptDue =
-    usePreferences((state) => state.areRemindersEnabled && !state.hasAnsweredReminderPrompt) && canAsk;
+    usePreferences((state) => state.areRemindersEnabled && !state.hasAnsweredReminderPrompt) && canRequestPermission;
   const hasCard = useStore(accountStore, ({ members }) => isPromptDue && listCards(members, today).length > 0);
   const isLocked = useStore(appLock.store, (state) => state.isLocked);
   const isOnTabs = useIsOnTabs();

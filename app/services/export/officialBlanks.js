@@ -28,7 +28,7 @@ async function downloadBlanks({ platform: { files }, api }, blanks) {
   await Promise.all(listedBlanks.map((blank) => downloadBlank(blank).catch(ignoreApiError)));
 }
 
-function checkAreCached({ files }, blanks) {
+function getCachedFlags({ files }, blanks) {
   return Promise.all(blanks.map((blank) => blank && files.exists(getBlankPath(blank))));
 }
 
@@ -41,14 +41,14 @@ function checkAreCached({ files }, blanks) {
  */
 export async function cacheOfficialBlanks(services, resolvedCase) {
   const blanks = await listBlanks(resolvedCase);
-  const wereCached = await checkAreCached(services.platform, blanks);
-  const missingBlanks = blanks.filter((blank, index) => blank && !wereCached[index]);
+  const initialCachedFlags = await getCachedFlags(services.platform, blanks);
+  const missingBlanks = blanks.filter((blank, index) => blank && !initialCachedFlags[index]);
   if (missingBlanks.length > 0 && services.environment.store.getState().isOnline) {
     await downloadBlanks(services, missingBlanks).catch(ignoreApiError);
   }
-  const areCached = await checkAreCached(services.platform, blanks);
-  if (areCached.some(Boolean)) {
-    return areCached.every(Boolean) ? 'official' : 'mixed';
+  const cachedFlags = await getCachedFlags(services.platform, blanks);
+  if (cachedFlags.some(Boolean)) {
+    return cachedFlags.every(Boolean) ? 'official' : 'mixed';
   }
   return blanks.length > 0 ? 'typeset' : null;
 }

@@ -87,7 +87,7 @@ export function Viewfinder({
   const isFace = options.shape === 'face';
   const [isFrontFacing, setIsFrontFacing] = useState(isFace);
   const { pickPhotos, pickFiles, isImporting, failures } = fileImport;
-  const isWorking = isBusy || isImporting;
+  const isProcessing = isBusy || isImporting;
   const sampleImage = getPageSampleImage(options, pageIndex);
   const sensorSize = windowSize.width > windowSize.height ? { width: 4, height: 3 } : { width: 3, height: 4 };
 
@@ -149,11 +149,11 @@ export function Viewfinder({
       )}
       <Toolbar {...COLUMN_PROPS} paddingTop="$lg" paddingBottom={SPACE.lg + insets.bottom}>
         <XStack flexGrow={1} flexBasis={0} justifyContent="center">
-          <ToolButton icon="image" label={t('library')} isDisabled={isWorking} onPress={pickPhotos} />
-          {pickFiles && <ToolButton icon="file-plus" label={t('pdf')} isDisabled={isWorking} onPress={pickFiles} />}
+          <ToolButton icon="image" label={t('library')} isDisabled={isProcessing} onPress={pickPhotos} />
+          {pickFiles && <ToolButton icon="file-plus" label={t('pdf')} isDisabled={isProcessing} onPress={pickFiles} />}
         </XStack>
         <Shutter
-          isBusy={isWorking}
+          isBusy={isProcessing}
           isDisabled={!isReady}
           onPress={() => onCapture(() => cameraRef.current.takePictureAsync({ quality: 0.92 }))}
         />
@@ -162,7 +162,7 @@ export function Viewfinder({
             <ToolButton
               icon="circle-check"
               label={t('camera.done', { number: pageIndex })}
-              isDisabled={isWorking}
+              isDisabled={isProcessing}
               onPress={onDone}
             />
           )}

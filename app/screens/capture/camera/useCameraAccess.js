@@ -10,13 +10,13 @@ import { useServices } from '../../../hooks/useServices.js';
 export function useCameraAccess() {
   const { appState } = useServices().platform;
   const [permission, requestPermission, getPermission] = useCameraPermissions({ get: false });
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasRequested, setHasRequested] = useState(false);
 
   useEffect(() => {
-    requestPermission().finally(() => setHasAsked(true));
+    requestPermission().finally(() => setHasRequested(true));
     return appState.subscribe((state) => state === 'active' && getPermission());
   }, [appState, requestPermission, getPermission]);
 
   if (permission?.granted) return 'granted';
-  return hasAsked ? 'denied' : 'pending';
+  return hasRequested ? 'denied' : 'pending';
 }

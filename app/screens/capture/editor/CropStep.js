@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, InlineError, Screen, Text } from '../../../components/index.js';
+import { Screen } from '../../../components/index.js';
 import { clampValue, getBoundingRectangle, scaleRectangle } from '../../../services/documents/rectangles.js';
 import { FrameMask } from '../stage/FrameMask.js';
 import { Stage } from '../stage/Stage.js';
 import { StageOverlay } from '../stage/StageOverlay.js';
 import { StageImage } from '../stage/StageImage.js';
 import { DRAG_MARGIN, DragSurface } from './DragSurface.js';
+import { EditorFooter } from './EditorFooter.js';
 
 // Lengths are fractions of the photo.
 const DOCUMENT_MARGIN = 0.03;
@@ -47,7 +48,7 @@ export function CropStep({ draft, isBusy, errorText, onApply }) {
   const { t } = useTranslation('capture');
   const { corners } = draft.report;
   const [crop, setCrop] = useState(corners.length > 0 ? getBoundingRectangle(corners, DOCUMENT_MARGIN) : DEFAULT_CROP);
-  const dragStart = useRef(null);
+  const dragStartRef = useRef(null);
 
   return (
     <Screen
@@ -55,13 +56,7 @@ export function CropStep({ draft, isBusy, errorText, onApply }) {
       title={t('crop.title')}
       isScrollable={false}
       footer={
-        <>
-          <Text variant="secondary" textAlign="center">
-            {t('crop.hint')}
-          </Text>
-          <InlineError message={errorText} />
-          <Button label={t('apply')} isLoading={isBusy} onPress={() => onApply(crop)} />
-        </>
+        <EditorFooter hint={t('crop.hint')} errorText={errorText} isLoading={isBusy} onPress={() => onApply(crop)} />
       }
     >
       <Stage contentSize={draft} padding={DRAG_MARGIN}>
@@ -74,9 +69,9 @@ export function CropStep({ draft, isBusy, errorText, onApply }) {
             <DragSurface
               size={size}
               onStart={(anchorPoint) => {
-                dragStart.current = { crop, anchorPoint };
+                dragStartRef.current = { crop, anchorPoint };
               }}
-              onMove={(point) => setCrop(dragCorner(dragStart.current, point))}
+              onMove={(point) => setCrop(dragCorner(dragStartRef.current, point))}
               onTap={(point) => setCrop(moveNearestCorner(crop, point))}
             />
           </>

@@ -27,16 +27,16 @@ export function createTapGesture(onTap) {
  */
 export function DragSurface({ size, onStart, onMove, onTap }) {
   const getPoint = ({ x, y }) => ({ x: (x - DRAG_MARGIN) / size.width, y: (y - DRAG_MARGIN) / size.height });
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(TAP_TOLERANCE)
     .maxPointers(1)
     .onBegin((event) => onStart(getPoint(event)))
     .onUpdate((event) => onMove(getPoint(event)));
-  const tap = createTapGesture((event) => onTap(getPoint(event)));
+  const tapGesture = createTapGesture((event) => onTap(getPoint(event)));
 
   return (
-    <GestureDetector gesture={Gesture.Race(pan, tap)}>
+    <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
       <View testID="drag-surface" collapsable={false} style={{ position: 'absolute', inset: -DRAG_MARGIN }} />
     </GestureDetector>
   );

@@ -21,10 +21,10 @@ const ZOOM_STEP = 1.12;
 function FaceFrame({ uri, crop, size, onAdjust }) {
   const width = size.width / crop.width;
   const height = size.height / crop.height;
-  const tap = createTapGesture(({ x, y }) =>
+  const tapGesture = createTapGesture(({ x, y }) =>
     onAdjust({ offsetX: x / size.width - 0.5, offsetY: y / size.height - 0.5 }),
   );
-  const panAndPinch = Gesture.Simultaneous(
+  const transformGesture = Gesture.Simultaneous(
     Gesture.Pan()
       .runOnJS(true)
       .averageTouches(true)
@@ -37,7 +37,7 @@ function FaceFrame({ uri, crop, size, onAdjust }) {
   );
 
   return (
-    <GestureDetector gesture={Gesture.Race(panAndPinch, tap)}>
+    <GestureDetector gesture={Gesture.Race(transformGesture, tapGesture)}>
       <View testID="face-frame" collapsable={false} style={{ ...size, overflow: 'hidden' }}>
         <StageImage uri={uri} style={{ width, height, left: -crop.x * width, top: -crop.y * height }} />
         <StageOverlay size={size}>

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Rect } from 'react-native-svg';
-import { Button, InlineError, Screen, Text } from '../../../components/index.js';
+import { Screen } from '../../../components/index.js';
 import { getBoundingRectangle, scaleRectangle } from '../../../services/documents/rectangles.js';
 import { Stage } from '../stage/Stage.js';
 import { STAGE_COLORS } from '../stage/stageColors.js';
@@ -9,6 +9,7 @@ import { StageOverlay } from '../stage/StageOverlay.js';
 import { Toolbar, ToolButton } from '../stage/Toolbar.js';
 import { StageImage } from '../stage/StageImage.js';
 import { DragSurface } from './DragSurface.js';
+import { EditorFooter } from './EditorFooter.js';
 
 /** A fraction of the photo. It lets a straight stroke along a number cover one line of print. */
 const STROKE_MARGIN = 0.012;
@@ -24,11 +25,11 @@ export function RedactStep({ draft, isBusy, errorText, onApply }) {
   const { t } = useTranslation('capture');
   const [areas, setAreas] = useState([]);
   const [tappedCorner, setTappedCorner] = useState(null);
-  const dragStart = useRef(null);
+  const dragStartRef = useRef(null);
 
   function resizeArea(point) {
-    const { earlierAreas, startPoint } = dragStart.current;
-    setAreas([...earlierAreas, getBoundingRectangle([startPoint, point], STROKE_MARGIN)]);
+    const { previousAreas, startPoint } = dragStartRef.current;
+    setAreas([...previousAreas, getBoundingRectangle([startPoint, point], STROKE_MARGIN)]);
     setTappedCorner(null);
   }
 
@@ -43,18 +44,13 @@ export function RedactStep({ draft, isBusy, errorText, onApply }) {
       title={t('redact.title')}
       isScrollable={false}
       footer={
-        <>
-          <Text variant="secondary" textAlign="center">
-            {t('redact.hint')}
-          </Text>
-          <InlineError message={errorText} />
-          <Button
-            label={t('apply')}
-            isDisabled={areas.length === 0}
-            isLoading={isBusy}
-            onPress={() => onApply(areas)}
-          />
-        </>
+        <EditorFooter
+          hint={t('redact.hint')}
+          errorText={errorText}
+          isDisabled={areas.length === 0}
+          isLoading={isBusy}
+          onPress={() => onApply(areas)}
+        />
       }
     >
       <Stage contentSize={draft}>
@@ -84,7 +80,7 @@ export function RedactStep({ draft, isBusy, errorText, onApply }) {
             <DragSurface
               size={size}
               onStart={(startPoint) => {
-                dragStart.current = { earlierAreas: areas, startPoint };
+                dragStartRef.current = { previousAreas: areas, startPoint };
               }}
               onMove={resizeArea}
               onTap={addCorner}

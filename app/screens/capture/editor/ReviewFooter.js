@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, InlineError, XStack } from '../../../components/index.js';
 
 /**
- * @typedef {import('../CaptureFlow.js').StepProps & { laterCount: number, mayShowMyNumber: boolean,
+ * @typedef {import('../CaptureFlow.js').StepProps & { queuedCount: number, mayShowMyNumber: boolean,
  *   fileImport: import('../import/useFileImport.js').FileImport,
  *   onOpenTool: (tool: 'crop' | 'redact') => void, onRotate: () => void, onReject: () => void,
  *   onAccept: (faceCrop?: import('../../../platform/types.js').Rectangle) => void }} ReviewProps
@@ -16,7 +16,7 @@ const BUTTON_PROPS = { flexGrow: 1, flexBasis: 0, paddingHorizontal: '$sm' };
  * @param {ReviewProps} props
  * @returns {import('react').ReactNode}
  */
-export function ReviewFooter({ draft, laterCount, isBusy, errorText, onReject, onAccept }) {
+export function ReviewFooter({ draft, queuedCount, isBusy, errorText, onReject, onAccept }) {
   const { t } = useTranslation('capture');
   const hasIssues = draft.report.issues.length > 0;
 
@@ -26,7 +26,7 @@ export function ReviewFooter({ draft, laterCount, isBusy, errorText, onReject, o
       <XStack gap="$sm">
         <Button
           variant={hasIssues ? 'primary' : 'outline'}
-          label={t(laterCount > 0 ? 'review.skip' : 'review.retake')}
+          label={t(queuedCount > 0 ? 'review.skip' : 'review.retake')}
           isDisabled={isBusy}
           {...BUTTON_PROPS}
           onPress={onReject}

@@ -15,7 +15,7 @@ import { ReviewFooter } from './ReviewFooter.js';
  * @returns {import('react').ReactNode}
  */
 export function ReviewStep(props) {
-  const { title, draft, laterCount, fileImport, mayShowMyNumber, isBusy, onOpenTool, onRotate } = props;
+  const { title, draft, queuedCount, fileImport, mayShowMyNumber, isBusy, onOpenTool, onRotate } = props;
   const { t } = useTranslation('capture');
   const { issues } = draft.report;
 
@@ -25,7 +25,7 @@ export function ReviewStep(props) {
       title={title}
       isScrollable={false}
       headerAccessory={
-        laterCount > 0 && <Chip alignSelf="center" label={t('review.remaining', { number: laterCount })} />
+        queuedCount > 0 && <Chip alignSelf="center" label={t('review.remaining', { number: queuedCount })} />
       }
       footer={<ReviewFooter {...props} />}
     >

@@ -17,7 +17,7 @@ const LIMITS_BY_CODE = {
 };
 
 /**
- * @returns {(error: Error & { code?: string }) => string} Words why a file was not added, and what to do.
+ * @returns {(error: Error & { code?: string }) => string} Returns the message for an import error's `code`.
  */
 export function useFileErrorText() {
   const { t } = useTranslation('capture');

@@ -72,15 +72,15 @@ export function ReadConfirmation({
     );
   }
 
-  const shownPhotos = hasBackAddress && backPhoto ? [frontPhoto, backPhoto] : [frontPhoto];
+  const visiblePhotos = hasBackAddress && backPhoto ? [frontPhoto, backPhoto] : [frontPhoto];
   const photoHeader = (
     <XStack alignSelf="center" width={photoWidth} gap="$sm">
-      {shownPhotos.map(({ id, uri, size }) => (
+      {visiblePhotos.map(({ id, uri, size }) => (
         <ZoomablePhoto
           key={id}
           uri={uri}
           imageSize={size}
-          height={photoWidth / CARD_ASPECT_RATIO / shownPhotos.length}
+          height={photoWidth / CARD_ASPECT_RATIO / visiblePhotos.length}
         />
       ))}
     </XStack>
@@ -101,9 +101,9 @@ export function ReadConfirmation({
   const readFields = hasBackAddress ? replaceAddress(fields, backRead.data) : fields;
   const rows = compareReadFields({ ...readFields, ...nameSplit }, member);
   const selectedRows = rows.filter(({ key, status }) => selections[key] ?? status === 'new');
-  const asksAboutBack = documentType === 'residenceCard';
+  const hasBackQuestion = documentType === 'residenceCard';
   const pendingText = [
-    asksAboutBack && !backAnswer && t('read.back.pending'),
+    hasBackQuestion && !backAnswer && t('read.back.pending'),
     backRead.isFetching && t('read.reading'),
     selectedRows.some(({ values }) => !values) && t('read.splitName'),
   ].find(Boolean);
@@ -129,7 +129,7 @@ export function ReadConfirmation({
       }
     >
       {isLargeText && photoHeader}
-      {asksAboutBack && (
+      {hasBackQuestion && (
         <BackAddressQuestion
           answer={backAnswer}
           hasPhoto={Boolean(backPhoto)}
