@@ -3,6 +3,7 @@ import { useCase } from '../hooks/useCases.js';
 import { COMPLETE_CASE, TEST_MEMBERS } from '../test/fixtures.js';
 import { renderScreen } from '../test/renderScreen.js';
 import { ErrorBoundary } from './ErrorBoundary.js';
+import { BottomSheet } from './overlay/BottomSheet.js';
 import { Text } from './Text.js';
 
 test('reports a render error and offers a way back with the draft intact', async () => {
@@ -25,4 +26,23 @@ test('reports a render error and offers a way back with the draft intact', async
 
   expect(onError).toHaveBeenCalledWith(new Error('render failure'));
   expect(screen.getByText('Last edit')).toBeOnTheScreen();
+});
+
+test("catches a render error in a screen's sheet", async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const onError = jest.fn();
+  function FailingContent() {
+    throw new Error('render failure');
+  }
+
+  await renderScreen(
+    <ErrorBoundary onError={onError}>
+      <BottomSheet isOpen title="Sheet" onClose={jest.fn()}>
+        <FailingContent />
+      </BottomSheet>
+    </ErrorBoundary>,
+  );
+
+  expect(onError.mock.calls).toEqual([[new Error('render failure')]]);
+  expect(screen.getByRole('button', { name: 'Back to Home' })).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { useEffect, useId, useLayoutEffect, useRef } from 'react';
+import { useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens.js';
 import { useColors } from '../../theme/useColors.js';
+import { ErrorBoundary } from '../ErrorBoundary.js';
 import { useOverlayStore } from './overlayStore.js';
 
 /** Subscribes once, because Android calls the most recent listener first and that must be the top layer's. */
@@ -23,6 +24,15 @@ function useAndroidBackButton(onPress) {
   }, []);
 }
 
+/** A layer renders outside the screens' error boundary, so its error is thrown again from the calling screen. */
+function useErrorPropagation() {
+  const [error, setError] = useState(null);
+  if (error) {
+    throw error;
+  }
+  return setError;
+}
+
 /**
  * While mounted, renders `children` as a modal layer above a scrim. `children` see the app's providers, but no context
  * from the calling screen.
@@ -36,6 +46,7 @@ export function Overlay({ label, role = 'dialog', onClose, children }) {
   const colors = useColors();
   const setLayer = useOverlayStore((state) => state.setLayer);
   const removeLayer = useOverlayStore((state) => state.removeLayer);
+  const propagateError = useErrorPropagation();
   useAndroidBackButton(onClose);
 
   useLayoutEffect(() => {
@@ -56,7 +67,7 @@ export function Overlay({ label, role = 'dialog', onClose, children }) {
         <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={StyleSheet.absoluteFill}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flex: 1, backgroundColor: colors.scrim }} />
         </Animated.View>
-        {children}
+        <ErrorBoundary onError={propagateError}>{children}</ErrorBoundary>
       </View>,
     );
   });
