@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { CONTENT_MAX_WIDTH, FOCUSED_FIELD_MARGIN, SPACE, WIDE_CONTENT_MAX_WIDTH 
 import { useLayout } from '../theme/useLayout.js';
 import { GradientHeader, TopBar } from './ScreenHeader.js';
 import { ScreenScrollView } from './ScreenScrollView.js';
+import { ScrollContent } from './ScrollContent.js';
 import { XStack, YStack } from './Stacks.js';
 
 const SIDEBAR_STYLE = { flexGrow: 0, width: '38%' };
@@ -60,6 +61,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const layout = useLayout();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const sidebarRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const isTab = tabBarHeight !== undefined;
   const [hasBackButton] = useState(() => !isTab && navigation.canGoBack());
@@ -91,12 +93,10 @@ export function Screen({
       </TopBar>
       <XStack {...rowProps} flex={1}>
         {sidebar && (
-          <ScrollView
-            style={SIDEBAR_STYLE}
-            contentContainerStyle={SIDEBAR_CONTENT_STYLE}
-            keyboardShouldPersistTaps="handled"
-          >
-            {sidebar}
+          <ScrollView ref={sidebarRef} style={SIDEBAR_STYLE} keyboardShouldPersistTaps="handled">
+            <ScrollContent scrollRef={sidebarRef} style={SIDEBAR_CONTENT_STYLE}>
+              {sidebar}
+            </ScrollContent>
           </ScrollView>
         )}
         <YStack flex={1} overflow="hidden">

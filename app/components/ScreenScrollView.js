@@ -1,10 +1,7 @@
-import { useCallback, useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
+import { useImperativeHandle, useRef } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
-import { SPACE } from '../theme/tokens.js';
+import { ScrollContent } from './ScrollContent.js';
 import { useRefreshControl } from './useRefreshControl.js';
-import { ScrollToViewContext } from './useScrollIntoView.js';
 
 /**
  * A screen's scrolling area. It keeps the focused input `bottomOffset` above the keyboard.
@@ -15,18 +12,8 @@ import { ScrollToViewContext } from './useScrollIntoView.js';
  */
 export function ScreenScrollView({ ref, bottomOffset, onRefresh, children }) {
   const scrollRef = useRef(null);
-  const contentRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
   const refreshControl = useRefreshControl(onRefresh);
   useImperativeHandle(ref, () => scrollRef.current);
-
-  const scrollToView = useCallback(
-    (view) =>
-      view.measureLayout(contentRef.current, (left, top) => {
-        scrollRef.current?.scrollTo({ y: Math.max(top - SPACE.lg, 0), animated: !isMotionReduced });
-      }),
-    [isMotionReduced],
-  );
 
   return (
     <KeyboardAwareScrollView
@@ -39,9 +26,9 @@ export function ScreenScrollView({ ref, bottomOffset, onRefresh, children }) {
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1 }}
     >
-      <View ref={contentRef} collapsable={false} style={{ flexGrow: 1 }}>
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
-      </View>
+      <ScrollContent scrollRef={scrollRef} style={{ flexGrow: 1 }}>
+        {children}
+      </ScrollContent>
     </KeyboardAwareScrollView>
   );
 }
