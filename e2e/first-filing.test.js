@@ -47,9 +47,9 @@ async function answerForm(device) {
   }
 }
 
-async function attachDocument(device, { docCode, template, files: [file], items }) {
+async function attachDocument(device, { name, template, files: [file], items }) {
   const { page } = device;
-  await page.getByTestId(`slot-${docCode}`).click();
+  await page.getByRole('button', { name: `Next: ${name.en}` }).click();
   await pickFiles(
     page,
     { [file.fileName]: fileBytes.get(file.fileId) },
@@ -61,7 +61,6 @@ async function attachDocument(device, { docCode, template, files: [file], items 
     await pressButton(device, 'capture:myNumber.pdfConfirm');
   }
   await fillAnswers(device, items);
-  await page.getByTestId('document-detail-screen').getByRole('button', { name: 'Done' }).click();
 }
 
 async function downloadSet(device) {
@@ -83,6 +82,7 @@ test('a new user signs in, answers, attaches documents and downloads a filled se
   for (const slot of documentSlots.filter(({ files }) => files.length > 0)) {
     await attachDocument(device, slot);
   }
+  await device.page.getByTestId('finish-document').click();
   await pressButton(device, 'common:done');
 
   const files = await downloadSet(device);

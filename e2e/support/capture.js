@@ -103,11 +103,8 @@ export async function tapPhoto(device, point) {
 }
 
 /** Returns a slot's files with their bytes, once the device is back on DocumentDetail and the server has them. */
-export async function readSlotFiles({ page, t, account }, docCode) {
-  await page
-    .getByTestId('document-detail-screen')
-    .getByRole('button', { name: t('common:done'), exact: true })
-    .waitFor();
+export async function readSlotFiles({ page, account }, docCode) {
+  await page.getByTestId('finish-document').waitFor();
   const files = await page.evaluate(
     async (slotId) => {
       const { caseViews, actions, sync } = globalThis.sorotta.services;

@@ -13,6 +13,7 @@ import { useCase } from '../../hooks/useCases.js';
 import { useDocumentSlot } from '../../hooks/useDocumentSlot.js';
 import { useCheckResult, useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { isOpenSlot, listOpenSlots } from '../../services/documents/slotStates.js';
 import { countPages, isPhoto } from '../../services/documents/storedFiles.js';
 import { ShootingGuideSheet } from '../capture/camera/ShootingGuideSheet.js';
 import { getCaptureOptions } from '../capture/captureOptions.js';
@@ -40,17 +41,44 @@ function getAddTitleKey(shape, files) {
   return shape === 'card' && countPages(files) === 1 ? 'addBack' : 'addPages';
 }
 
-/** Leads on to an unfinished translation, whose questions are on another screen, and otherwise goes back. */
-function FinishButton({ caseId, slot: { docCode, fields }, errors }) {
-  const { t } = useTranslation('letters');
+/**
+ * Leads on to an unfinished translation, whose questions are on another screen, or else to the next open slot. It goes
+ * back when there is neither. Leaving becomes the main action only once `slot` needs no more work.
+ */
+function FinishButton({ caseId, slot, documentSlots, checkResult }) {
+  const { docCode, fields } = slot;
+  const { t } = useTranslation('documents');
   const navigation = useNavigation();
-  const isTranslationIncomplete = fields.some(
-    ({ field, fieldKey }) => field.screen === 'translation' && errors.some((error) => error.fieldKey === fieldKey),
+  const localize = useLocalizedText();
+  const openTranslationField = fields.find(
+    ({ field, fieldKey }) =>
+      field.screen === 'translation' && checkResult.errors.some((error) => error.fieldKey === fieldKey),
   );
-  return isTranslationIncomplete ? (
-    <Button label={t('common:continue')} onPress={() => navigation.navigate('Translation', { caseId, docCode })} />
-  ) : (
-    <Button label={t('common:done')} onPress={() => navigation.goBack()} />
+  const slotIndex = documentSlots.findIndex((candidate) => candidate.docCode === docCode);
+  const [nextSlot] = listOpenSlots(documentSlots.slice(slotIndex + 1), checkResult);
+  const variant = isOpenSlot(slot, checkResult) ? 'outline' : 'primary';
+
+  if (openTranslationField) {
+    const { fieldKey } = openTranslationField;
+    return (
+      <Button
+        label={t('common:continue')}
+        onPress={() => navigation.navigate('Translation', { caseId, docCode, fieldKey })}
+      />
+    );
+  }
+  if (nextSlot) {
+    return (
+      <Button
+        testID="finish-document"
+        variant={variant}
+        label={t('next', { name: localize(nextSlot.name) })}
+        onPress={() => navigation.replace('DocumentDetail', { caseId, docCode: nextSlot.docCode })}
+      />
+    );
+  }
+  return (
+    <Button testID="finish-document" variant={variant} label={t('common:done')} onPress={() => navigation.goBack()} />
   );
 }
 
@@ -84,10 +112,13 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
   const addButtons = (
     <AddFileButtons fileImport={fileImport} isMainAction={isAwaitingFile} onOpenCamera={() => openCapture()} />
   );
+  const finishButton = (
+    <FinishButton caseId={caseId} slot={slot} documentSlots={resolvedCase.documentSlots} checkResult={checkResult} />
+  );
   const addTitleKey = getAddTitleKey(options.shape, files);
   const isBackMissing = addTitleKey === 'addBack';
   const addSection = canAttach && hasFiles && <Section title={t(addTitleKey)}>{addButtons}</Section>;
-  const guideCard = <DocumentGuideCard slot={slot} checkResult={checkResult} />;
+  const guideCard = <DocumentGuideCard slot={slot} procedure={resolvedCase.procedure} checkResult={checkResult} />;
 
   return (
     <Screen
@@ -95,7 +126,7 @@ function DocumentDetail({ caseId, slot, fieldKey }) {
       title={localize(slot.name)}
       headerAccessory={<SyncIndicator />}
       scrollRef={scrollRef}
-      footer={isAwaitingFile ? addButtons : <FinishButton caseId={caseId} slot={slot} errors={checkResult.errors} />}
+      footer={isAwaitingFile ? addButtons : finishButton}
     >
       <ImportStatus fileImport={fileImport} />
       {!isEditable && <Banner tone="neutral" icon="lock" title={t('readOnly')} />}

@@ -18,12 +18,16 @@ const LONG_CASE = {
 };
 const EARLIER_CASE = { ...CARD_CASE, id: 'earlier-case' };
 
-async function renderCardSlot(cases, options) {
-  const params = { caseId: BLANK_CASE.id, docCode: 'residence-card' };
+async function renderDetail(params, cases, options) {
   const services = await createTestServices({ members: TEST_MEMBERS, cases, ...options });
   // The fixtures have no stored bytes, so their thumbnails stay in the loading state.
   jest.spyOn(services.actions, 'getDocumentUri').mockReturnValue(new Promise(() => {}));
-  await renderScreen('DocumentDetail', { params, services });
+  return renderScreen('DocumentDetail', { params, services });
+}
+
+async function renderCardSlot(cases, options) {
+  const params = { caseId: BLANK_CASE.id, docCode: 'residence-card' };
+  const { services } = await renderDetail(params, cases, options);
   return () =>
     services.caseViews
       .getResolvedCase(params.caseId)
@@ -113,4 +117,40 @@ test('"I cannot get this" leads to the explanation letter', async () => {
   await pressButton('See the explanation letter');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Preview', params: { entryId: 'explanation:tax-certificates' } });
+});
+
+test('leads from a finished document to the next open one', async () => {
+  const params = { caseId: COMPLETE_CASE.id, docCode: 'passport' };
+  const documents = COMPLETE_CASE.documents.filter(({ docCode }) => docCode !== 'tax-certificates');
+  const { getCurrentRoute } = await renderDetail(params, [{ ...COMPLETE_CASE, documents }]);
+
+  await pressButton('Next: Resident tax certificates');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'DocumentDetail', params: { docCode: 'tax-certificates' } });
+});
+
+test('opens an unfinished translation at its first open question', async () => {
+  const docCode = 'marriage-certificate';
+  const caseRecord = {
+    id: 'dependent-case',
+    procedureCode: 'renewal-dependent',
+    memberId: 'mai',
+    sponsorMemberId: 'an',
+    answers: { [`documents.${docCode}.translationMethod`]: 'inApp' },
+    documents: [{ ...FRONT, docCode }],
+  };
+  const { getCurrentRoute } = await renderDetail({ caseId: caseRecord.id, docCode }, [caseRecord]);
+
+  await pressButton('Continue');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Translation',
+    params: { fieldKey: expect.stringContaining(docCode) },
+  });
+});
+
+test('says that the original of a dated certificate is handed in', async () => {
+  await renderDetail({ caseId: COMPLETE_CASE.id, docCode: 'tax-certificates' }, [COMPLETE_CASE]);
+
+  expect(screen.getByText('Hand in the original when you file')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { isOriginalSubmitted } from '@sorotta/domain/documents/isOriginalSubmitted.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -39,10 +40,11 @@ function Fact({ icon, text, japaneseName }) {
  * Shows what a document looks like, where to get it, and the conditions that it must meet.
  *
  * @param {{ slot: import('@sorotta/domain/documents/types.js').DocumentSlot,
+ *   procedure: import('@sorotta/domain/procedures/types.js').Procedure,
  *   checkResult: import('@sorotta/domain/check/types.js').CheckResult }} props
  * @returns {import('react').ReactNode}
  */
-export function DocumentGuideCard({ slot, checkResult }) {
+export function DocumentGuideCard({ slot, procedure, checkResult }) {
   const { t } = useTranslation('documents');
   const localize = useLocalizedText();
   const { width } = useWindowDimensions();
@@ -91,6 +93,7 @@ export function DocumentGuideCard({ slot, checkResult }) {
         <Fact icon="calendar-clock" text={t('facts.maxAge', { count: maxAgeMonths })} />
       )}
       {isOriginalShown && <Fact icon="landmark" text={t('facts.original')} />}
+      {isOriginalSubmitted(slot.template, procedure) && <Fact icon="landmark" text={t('facts.originalSubmitted')} />}
       {isUnconfirmed && <Fact icon="info" text={t('facts.unconfirmed')} />}
       {mayShowMyNumber && <Fact icon="eye-off" text={t('facts.myNumber')} />}
       {alternatives && (

@@ -25,14 +25,21 @@ export function getSlotState(slot, { errors, warnings }) {
 }
 
 /**
+ * @param {DocumentSlot} slot
+ * @param {CheckResult} checkResult
+ * @returns {boolean} Whether `slot` is an attachment that still needs the user's work.
+ */
+export function isOpenSlot(slot, checkResult) {
+  return slot.template.kind === 'attachment' && OPEN_STATES.includes(getSlotState(slot, checkResult));
+}
+
+/**
  * @param {DocumentSlot[]} slots
  * @param {CheckResult} checkResult
- * @returns {DocumentSlot[]} The attachments that still need the user's work.
+ * @returns {DocumentSlot[]}
  */
 export function listOpenSlots(slots, checkResult) {
-  return slots.filter(
-    (slot) => slot.template.kind === 'attachment' && OPEN_STATES.includes(getSlotState(slot, checkResult)),
-  );
+  return slots.filter((slot) => isOpenSlot(slot, checkResult));
 }
 
 /**
