@@ -1,12 +1,15 @@
+import { locateItem } from '@sorotta/domain/cases/locateItem.js';
 import { useTranslation } from 'react-i18next';
 import { Chip, ListCard, ListRow, Text } from '../../components/index.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useAnswerText } from './useAnswerText.js';
 
-function AnswerChangeRow({ resolvedField, previousValue, value }) {
+function AnswerChangeRow({ resolvedCase, fieldKey, previousValue, value }) {
   const { t } = useTranslation('send');
   const language = useLanguage();
   const formatAnswer = useAnswerText();
+  const resolvedField = resolvedCase.fields.get(fieldKey);
+  const { name, location } = locateItem({ fieldKey }, resolvedCase, language);
 
   function formatValue(text) {
     const field = text === resolvedField.rawValue ? resolvedField : { ...resolvedField, value: text };
@@ -14,12 +17,7 @@ function AnswerChangeRow({ resolvedField, previousValue, value }) {
   }
 
   return (
-    <ListRow
-      testID={`changed-${resolvedField.fieldKey}`}
-      icon="pen-line"
-      tone="warning"
-      title={resolvedField.field.label[language]}
-    >
+    <ListRow testID={`changed-${fieldKey}`} icon="pen-line" tone="warning" title={name[language]} subtitle={location}>
       <Text variant="secondary">{t('changes.before', { value: formatValue(previousValue) })}</Text>
       <Text variant="label">{t('changes.after', { value: formatValue(value) })}</Text>
     </ListRow>
@@ -33,15 +31,10 @@ function AnswerChangeRow({ resolvedField, previousValue, value }) {
  *   resolvedCase: import('@sorotta/domain/cases/types.js').ResolvedCase, children?: import('react').ReactNode }} props
  * @returns {import('react').ReactNode}
  */
-export function ChangeList({
-  resolvedCase: { fields, documentSlots },
-  changedAnswers,
-  addedDocuments,
-  removedDocuments,
-  children,
-}) {
+export function ChangeList({ resolvedCase, changedAnswers, addedDocuments, removedDocuments, children }) {
   const { t } = useTranslation('send');
   const language = useLanguage();
+  const { fields, documentSlots } = resolvedCase;
   const visibleChanges = changedAnswers.filter(({ fieldKey }) => fields.has(fieldKey));
   const otherChangeCount = changedAnswers.length - visibleChanges.length;
 
@@ -61,8 +54,8 @@ export function ChangeList({
       {children}
       {renderDocumentRows(addedDocuments, 'added', { icon: 'file-plus', tone: 'info' })}
       {renderDocumentRows(removedDocuments, 'removed', { icon: 'trash-2', tone: 'neutral' })}
-      {visibleChanges.map(({ fieldKey, ...values }) => (
-        <AnswerChangeRow key={fieldKey} resolvedField={fields.get(fieldKey)} {...values} />
+      {visibleChanges.map((change) => (
+        <AnswerChangeRow key={change.fieldKey} resolvedCase={resolvedCase} {...change} />
       ))}
       {otherChangeCount > 0 && (
         <ListRow icon="pen-line" tone="warning" title={t('changes.otherCount', { count: otherChangeCount })} />

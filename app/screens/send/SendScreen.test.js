@@ -1,3 +1,6 @@
+import { buildCaseInput } from '@sorotta/domain/cases/buildCaseInput.js';
+import { freezeCase } from '@sorotta/domain/cases/freezeCase.js';
+import { resolveCase } from '@sorotta/domain/cases/resolveCase.js';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { COMPLETE_CASE, TEST_MEMBERS } from '../../test/fixtures.js';
 import { renderOnlineScreen, TEST_OFFICES } from '../../test/renderOnlineScreen.js';
@@ -40,4 +43,25 @@ test('opens a missing document', async () => {
   await fireEventAsync.press(screen.getByTestId('missing-passport'));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'DocumentDetail', params: { docCode: 'passport' } });
+});
+
+test('names the relative whose answer changed after the set was sent', async () => {
+  const [applicant, spouse, child] = TEST_MEMBERS;
+  const sentInput = buildCaseInput({
+    caseRecord: COMPLETE_CASE,
+    members: TEST_MEMBERS,
+    cases: [],
+    today: '2027-01-08',
+    language: 'en',
+  });
+  const snapshot = freezeCase(resolveCase(sentInput));
+
+  await renderOnlineScreen('Send', {
+    params: { caseId: COMPLETE_CASE.id },
+    members: [applicant, { ...spouse, cardNumber: 'XY11112222ZZ' }, child],
+    cases: [{ ...COMPLETE_CASE, state: 'sent', officeId: TEST_OFFICES[0].id, snapshot }],
+    bodiesByUrl: { '/offices': { offices: TEST_OFFICES } },
+  });
+
+  expect(screen.getByTestId('changed-relatives.mai.cardNumber')).toHaveTextContent(/Family in Japan · Trần Thị Mai/);
 });

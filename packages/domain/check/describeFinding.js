@@ -1,6 +1,6 @@
+import { locateItem } from '../cases/locateItem.js';
 import { formatDate } from '../dates/formatDate.js';
 import { getMaxLength } from '../fields/normalizeValue.js';
-import { getFullName } from '../members/memberNames.js';
 import { formatText } from '../text/localizedText.js';
 import { VALIDATION_MESSAGES } from './validationMessages.js';
 
@@ -19,19 +19,6 @@ function formatParameters(parameters, language) {
   );
 }
 
-/** Returns the name of the finding's field or document, and where it is: section or document, then person. */
-function locateFinding({ fieldKey, docCode }, { fields, groups, documentSlots, procedure, family, language }) {
-  const item = fields.get(fieldKey) ?? groups.get(fieldKey);
-  const slot = documentSlots.find((candidate) => candidate.docCode === (docCode ?? item?.docCode));
-  const section = procedure.sections.find(({ key }) => key === item?.sectionKey);
-  const member = family.find(({ id }) => id === (item ?? slot)?.memberId);
-  const container = item ? (slot?.name ?? section.title) : null;
-  return {
-    name: item ? (item.field ?? item.group).label : (slot?.name ?? ''),
-    location: [container?.[language], member && getFullName(member)].filter(Boolean).join(' · '),
-  };
-}
-
 /**
  * Words a finding in the case's language.
  *
@@ -42,7 +29,7 @@ function locateFinding({ fieldKey, docCode }, { fields, groups, documentSlots, p
  */
 export function describeFinding(finding, resolvedCase, language = resolvedCase.language) {
   const message = findMessage(finding, resolvedCase.procedure);
-  const { name, location } = locateFinding(finding, { ...resolvedCase, language });
+  const { name, location } = locateItem(finding, resolvedCase, language);
   const parameters = { name, ...formatParameters(finding.parameters ?? {}, language) };
   return {
     title: formatText(message.title, language, parameters),
