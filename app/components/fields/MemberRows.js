@@ -12,6 +12,11 @@ import { Text } from '../Text.js';
 import { GroupRow, hasSummaryValue } from './GroupRow.js';
 import { useRowExpansion } from './useRowExpansion.js';
 
+/** A blank card number stays open: it is optional only until the status is known, and the form has a column for it. */
+function isSkippable({ field, isRequired, binding }) {
+  return !isRequired && binding.entity === 'member' && field.key !== 'cardNumber';
+}
+
 /** Lists the cells that need no input: valid values, and optional Member properties that are blank. */
 function listCompleteKeys(caseViews, { caseId, focusedFieldKey }, cells) {
   const { fields } = caseViews.getResolvedCase(caseId);
@@ -19,7 +24,7 @@ function listCompleteKeys(caseViews, { caseId, focusedFieldKey }, cells) {
   const openKeys = new Set([focusedFieldKey, ...[...errors, ...warnings].map(({ fieldKey }) => fieldKey)]);
   return cells
     .flatMap(({ fieldKey }) => fields.get(fieldKey) ?? [])
-    .filter(({ value, isRequired, binding }) => value !== undefined || (!isRequired && binding.entity === 'member'))
+    .filter((cell) => cell.value !== undefined || isSkippable(cell))
     .map(({ fieldKey }) => fieldKey)
     .filter((fieldKey) => !openKeys.has(fieldKey));
 }

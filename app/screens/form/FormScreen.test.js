@@ -43,6 +43,18 @@ test('gives a relative’s known value an input when opened at that field', asyn
   expect(getInput('Residence card number')).toHaveDisplayValue('EF23456789GH');
 });
 
+test('asks for the card number of a relative whose status is not known', async () => {
+  const [applicant, spouse] = TEST_MEMBERS;
+
+  await renderScreen('Form', {
+    params: { caseId, fieldKey: 'relatives' },
+    members: [applicant, { ...spouse, status: '', cardNumber: '' }],
+    cases: [BLANK_CASE],
+  });
+
+  expect(screen.getByTestId('field-relatives.mai.cardNumber')).toBeOnTheScreen();
+});
+
 describe('a long list of relatives', () => {
   const siblings = ['Bình', 'Châu', 'Dũng'].map((givenName, index) => ({
     ...TEST_MEMBERS[1],
