@@ -1,11 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { MAX_MEMBER_COUNT } from '@sorotta/domain/limits.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
+import { normalizeMember } from '@sorotta/domain/members/normalizeMember.js';
 import { suggestMemberValues } from '@sorotta/domain/members/suggestMemberValues.js';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Screen, useConfirm, useToast } from '../../components/index.js';
+import { useDiscardConfirmation } from '../../components/overlay/useDiscardConfirmation.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useMember, useMembers } from '../../hooks/useMembers.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -13,22 +15,19 @@ import { useToday } from '../../hooks/useToday.js';
 import { MemberFields } from './MemberFields.js';
 import { MEMBER_SECTIONS, resolveMemberForm, toFormValues } from './memberSchema.js';
 
+/** The account holder starts with the sign-in identities. Normalising drops a phone number from outside Japan. */
+function getSelfValues(account, today) {
+  const phone = account?.identities.find(({ channel }) => channel === 'phone')?.recipient;
+  return normalizeMember({ relation: 'self', email: account?.email, phone }, today);
+}
+
 /** Asks before unsaved changes are dropped. Returns a function that leaves the screen without asking. */
 function useDiscardGuard(navigation, isDirty) {
-  const { t } = useTranslation('family', { keyPrefix: 'discard' });
-  const confirm = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
   const [isFinished, setIsFinished] = useState(false);
 
   usePreventRemove(isDirty && !isFinished, async ({ data }) => {
-    if (
-      await confirm({
-        title: t('title'),
-        message: t('message'),
-        confirmLabel: t('confirm'),
-        cancelLabel: t('cancel'),
-        isDestructive: true,
-      })
-    ) {
+    if (await confirmDiscard()) {
       navigation.dispatch(data.action);
     }
   });
@@ -62,7 +61,7 @@ export function MemberEditScreen({ navigation, route }) {
   const [relationship, setRelationship] = useState({});
   const [scrollRequest, setScrollRequest] = useState(null);
   const isNewSelf = !memberId && canBeSelf && !initialValues;
-  const selfValues = isNewSelf ? { relation: 'self', email: account?.email } : {};
+  const selfValues = isNewSelf ? getSelfValues(account, today) : {};
   const suggestedValues = suggestMemberValues(relationship, members);
   const storedValues = toFormValues(
     member ?? { ...selfValues, ...suggestedValues, ...initialValues, ...readFields },

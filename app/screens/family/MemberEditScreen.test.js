@@ -113,3 +113,14 @@ test('names the member limit before anything is typed', async () => {
   expect(screen.getByText('An account holds at most 30 people.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+test.each([
+  ['+818012345678', '080-1234-5678'],
+  ['+9779841234567', ''],
+])('the account holder who signed in as %s starts with the phone number "%s"', async (recipient, expectedText) => {
+  const account = { email: null, identities: [{ id: 'identity-1', channel: 'phone', recipient }] };
+
+  await renderScreen('MemberEdit', { members: [], account });
+
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue(expectedText);
+});
