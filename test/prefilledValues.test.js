@@ -143,3 +143,10 @@ test('only the figures about past events outlive their season', () => {
 
   assert.deepEqual(Object.keys(answers).sort(), ['foreignFeeAmount', 'weddingGuestCount']);
 });
+
+test('only a child under school age is pre-filled as a preschooler', () => {
+  const getOccupation = (birthDate) =>
+    resolveCase({ ...child, applicant: { ...child.applicant, occupation: undefined, birthDate } }).values.occupation;
+
+  assert.deepEqual(['2024-11-20', '2020-11-20'].map(getOccupation), ['preschooler', undefined]);
+});

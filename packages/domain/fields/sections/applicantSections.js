@@ -1,4 +1,5 @@
 import { hasScopeValue } from '../../cases/conditions.js';
+import { getAge } from '../../dates/calendarDates.js';
 import { MEMBER_FIELDS } from '../../members/memberFields.js';
 import { findSpouse } from '../../members/kinship.js';
 import { isMobilePhone } from '../phoneNumbers.js';
@@ -8,6 +9,12 @@ import { isMinor } from './representativeSection.js';
  * @typedef {import('../types.js').Field} Field
  * @typedef {import('../types.js').Section} Section
  */
+
+const SCHOOL_AGE = 6;
+
+function suggestOccupation({ person: { birthDate }, filingDate }) {
+  return birthDate && getAge(birthDate, filingDate) < SCHOOL_AGE ? 'preschooler' : undefined;
+}
 
 function suggestMaritalStatus(context) {
   const otherMembers = [context.applicant, ...context.family].filter(({ id }) => id !== context.person.id);
@@ -144,7 +151,7 @@ export function createIdentitySection(extraFields = []) {
       MEMBER_FIELDS.sex,
       ...extraFields,
       MARITAL_STATUS_FIELD,
-      MEMBER_FIELDS.occupation,
+      { ...MEMBER_FIELDS.occupation, getSuggestedValue: suggestOccupation },
       MEMBER_FIELDS.passportNumber,
       MEMBER_FIELDS.passportExpiry,
     ],
