@@ -1,5 +1,6 @@
 // Each operation returns a new plan, which is a draft again until the user confirms it.
 import { countDaysBetween } from '../dates/calendarDates.js';
+import { getDistanceKm } from '../postal/geometry.js';
 import { getActivityKind } from './activities.js';
 import { findDestination } from './destinations/index.js';
 import { createPlan } from './planner/createPlan.js';
@@ -11,13 +12,21 @@ import { repairDays } from './repairDays.js';
  * @typedef {import('./types.js').Origin} Origin
  */
 
+// Tokyo's wards count as separate cities, but one hotel serves them all.
+const MAX_SHARED_LODGING_KM = 20;
+
 function removeEmptyProperties(day) {
   return Object.fromEntries(Object.entries(day).filter(([, value]) => value || value === 0));
 }
 
 function sharesLodging(day, nextDay) {
-  const [city, nextCity] = [day, nextDay].map(({ destinationId }) => findDestination(destinationId)?.city);
-  return day.overnight && nextDay.overnight && day.destinationId !== nextDay.destinationId && city === nextCity;
+  const [destination, nextDestination] = [day, nextDay].map(({ destinationId }) => findDestination(destinationId));
+  if (!day.overnight || !nextDay.overnight || !destination || !nextDestination || destination === nextDestination) {
+    return false;
+  }
+  return (
+    destination.city === nextDestination.city || getDistanceKm(destination, nextDestination) <= MAX_SHARED_LODGING_KM
+  );
 }
 
 // The nights of one trip are kept together, so that planning again never leaves half of it.
@@ -44,7 +53,7 @@ export function countEditedDays(plan) {
 
 /**
  * Changes one day. A suggestion elsewhere for the same destination becomes a day at home, and the next night
- * in the same city follows a change of lodging.
+ * in the same city, or nearby, follows a change of lodging.
  *
  * @param {Plan} plan
  * @param {{ index: number, changes: PlanDay }} edit An undefined or empty value in `changes` clears its property.

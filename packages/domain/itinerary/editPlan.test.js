@@ -56,6 +56,16 @@ describe('updateDay', () => {
     assert.equal(editDay(TOUR_INDEX, { lodging: '京都ホテル' }).days[TOUR_INDEX + 1].lodging, '京都ホテル');
   });
 
+  test('carries a hotel over to a second night in another ward of Tokyo', () => {
+    const days = [...PLAN.days];
+    days[TOUR_INDEX] = { activity: 'trip', destinationId: '浅草寺', overnight: true };
+    days[TOUR_INDEX + 1] = { activity: 'trip', destinationId: '明治神宮', overnight: true };
+
+    const plan = updateDay({ ...PLAN, days }, { index: TOUR_INDEX, changes: { lodging: '浅草ホテル' } }, OSAKA);
+
+    assert.equal(plan.days[TOUR_INDEX + 1].lodging, '浅草ホテル');
+  });
+
   test('prints details after the activity', () => {
     const [arrival] = describePlan(editDay(0, { details: 'VN384便' }), SHINJUKU);
 
