@@ -41,7 +41,7 @@ function DownloadFooter({ documentCount, byteCount, progress, isExporting, onDow
   const { t } = useTranslation('review');
   const status = progress
     ? t('export.progress', { number: progress.completedCount + 1, total: progress.totalCount })
-    : t('export.summary', { count: documentCount, megabytes: (byteCount / BYTES_PER_MEGABYTE).toFixed(1) });
+    : t('export.summary', { count: documentCount, megabytes: Math.ceil(byteCount / BYTES_PER_MEGABYTE) });
   return (
     <>
       <Text variant="secondary" textAlign="center">

@@ -30,8 +30,8 @@ import { PDF_FONTS } from '../../services/export/pdfFonts.js';
  * @property {Map<string, 'error' | 'warning' | 'info'>} tones Of everything that can be opened, by fieldKey or docCode.
  */
 
-// Lets a screen transition or a burst of typing finish first.
-const LAYOUT_DELAY_MS = 250;
+// Lets a burst of typing finish. The first layout does not wait: the stack's transition runs on the UI thread.
+const RELAYOUT_DELAY_MS = 250;
 
 function createFileItem(entry, document) {
   if (document.mime === 'application/pdf') {
@@ -85,6 +85,7 @@ export function useSetPreview(resolvedCase) {
       return undefined;
     }
     let isCancelled = false;
+    const delayMs = sourceCase ? RELAYOUT_DELAY_MS : 0;
     const timer = setTimeout(async () => {
       const layout = await layoutPreview(services, resolvedCase).catch((error) => {
         services.platform.crashReports.reportError(error);
@@ -93,7 +94,7 @@ export function useSetPreview(resolvedCase) {
       if (!isCancelled) {
         setLayout({ ...layout, sourceCase: resolvedCase });
       }
-    }, LAYOUT_DELAY_MS);
+    }, delayMs);
     return () => {
       isCancelled = true;
       clearTimeout(timer);
