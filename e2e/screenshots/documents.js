@@ -58,6 +58,11 @@ export const scenes = [
   { name: 'list-complete', account: COMPLETE_CASE, prepare: openList },
   { name: 'list-to-bring', account: { scenarioName: 'sponsor-dependent' }, prepare: openList },
   {
+    name: 'list-none-needed',
+    account: { ...CASE_WITHOUT_DOCUMENTS, scenarioName: 'card-address-notice' },
+    prepare: openList,
+  },
+  {
     name: 'list-offline',
     account: CASE_WITH_OLD_CERTIFICATE,
     prepare: (device) => openList(device).then(() => device.setOffline(true)),

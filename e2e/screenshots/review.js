@@ -11,6 +11,14 @@ const INCOMPLETE_ACCOUNT = {
   }),
 };
 
+const OVERSIZED_ACCOUNT = {
+  ...COMPLETE_ACCOUNT,
+  changeCase: (record) => ({
+    ...record,
+    documents: record.documents.map((document) => ({ ...document, byteCount: 5_000_000 })),
+  }),
+};
+
 async function openReview({ page, navigate, account }) {
   await navigate('Review', { caseId: account.caseId });
   await page.getByTestId('thumbnail-0').waitFor();
@@ -81,6 +89,9 @@ export const scenes = [
   ),
   createReviewScene('confirm', INCOMPLETE_ACCOUNT, ({ page, t }) =>
     page.getByRole('button', { name: t('review:export.download') }),
+  ),
+  createReviewScene('over-online-limit', OVERSIZED_ACCOUNT, ({ page, t }) =>
+    page.getByText(t('review:copy.overOnlineLimit', { limit: 25 })),
   ),
   createReviewScene('passed', COMPLETE_ACCOUNT, ({ page }) => page.getByTestId('passed-rules')),
   createReviewScene('single-documents', COMPLETE_ACCOUNT, ({ page }) => page.getByTestId('single-documents')),
