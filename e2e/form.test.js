@@ -67,7 +67,7 @@ test('answering every section in turn completes the case', async () => {
   });
   const device = await openForm(keepNestedAnswers);
   const { page } = device;
-  await page.getByRole('button', { name: 'About you', expanded: false }).click();
+  await page.getByRole('button', { name: 'Personal details', expanded: false }).click();
 
   for (const { items } of sections.filter(({ section }) => !section.screen)) {
     for (const item of items.filter(({ source, rawValue }) => source === 'typed' && rawValue)) {

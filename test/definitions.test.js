@@ -39,6 +39,17 @@ test('no translation names a parameter that the English text lacks', () => {
   assert.deepEqual(allTexts.filter(hasUnknownParameter), []);
 });
 
+test('no section or rule title addresses the reader, who may be an office or a relative', () => {
+  const titles = new Set(
+    PROCEDURES.flatMap(({ sections, rules }) => [...sections, ...rules]).map(({ title }) => title),
+  );
+
+  assert.deepEqual(
+    [...titles].flatMap(Object.values).filter((text) => /\byour?\b|あなた|bạn|您|तपाईं/i.test(text)),
+    [],
+  );
+});
+
 test('every field has a known type', () => {
   assert.deepEqual(
     allFields.filter(({ type }) => !FIELD_TYPES.includes(type)),

@@ -110,7 +110,7 @@ test('selects the sponsor who is added from the form', async () => {
 
 test('opens at the first incomplete section, and moves on with Next section', async () => {
   await renderForm();
-  expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Your request/);
+  expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Request/);
 
   fireEvent.press(screen.getByRole('button', { name: 'Next section' }));
 
@@ -146,7 +146,7 @@ test('a keystroke that changes the count re-renders only its field and its secti
 
   const renderedTexts = new Set(Text.mock.calls.map(([props]) => props.children));
   expect([...renderedTexts]).toEqual([
-    'Your employer',
+    'Employer',
     'Direct hire or dispatched',
     expect.stringMatching(/^1\/\d+$/),
     'Company name',

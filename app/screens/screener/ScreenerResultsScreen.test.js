@@ -17,7 +17,7 @@ test('lists a condition that the revision changes under both dates', async () =>
   await renderResults({});
 
   expect(screen.getByTestId('screener-results-screen')).toHaveTextContent(
-    /If you file today.*Period of stay you hold.*From 1 April 2027.*Period of stay you hold/,
+    /If you file today.*Present period of stay.*From 1 April 2027.*Present period of stay/,
   );
 });
 

@@ -23,14 +23,14 @@ export function CaseFindings({ resolvedCase, checkResult: { errors, warnings, pa
   return (
     <>
       {findings.length > 0 ? (
-        <Section title={t('review:findings.otherCount', { count: findings.length })}>
+        <Section title={t('review:findings.otherCount', { count: findings.length })} description={t('clientWording')}>
           <ListCard testID="case-findings">{findings.map(renderFinding)}</ListCard>
         </Section>
       ) : (
         <Banner tone="primary" title={t('noFindings')} />
       )}
       {passedRules.length > 0 && (
-        <Section title={t('review:passed.title', { count: passedRules.length })} description={t('clientWording')}>
+        <Section title={t('review:passed.title', { count: passedRules.length })}>
           <Card>
             <Grid>
               {passedRules.map(({ code, title }) => (

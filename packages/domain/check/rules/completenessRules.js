@@ -285,8 +285,8 @@ export const SIGNATURE_RULE = createAnswerRule({
   severity: 'warning',
   title: {
     ja: '手書きの署名を確認済み',
-    en: 'You will sign by hand',
-    vi: 'Bạn sẽ ký tay',
+    en: 'Signing by hand is confirmed',
+    vi: 'Đã xác nhận sẽ ký tay',
     zh: '已确认亲笔签名',
     ne: 'हातैले हस्ताक्षर गर्ने पक्का भयो',
   },

@@ -72,10 +72,10 @@ export const SEPARATE_ADDRESS_RULE = createCaseRule({
   isTriggered: ({ values, sponsor }) => Boolean(sponsor?.address) && !isSameAddress(values.address, sponsor.address),
   title: {
     ja: '扶養者と別居していない',
-    en: 'You do not live apart from your sponsor',
-    vi: 'Bạn không sống khác nơi với người bảo lãnh',
+    en: 'The applicant and the sponsor do not live apart',
+    vi: 'Không sống khác nơi với người bảo lãnh',
     zh: '未与扶养人分居',
-    ne: 'तपाईं प्रायोजकबाट छुट्टै बस्नुहुन्न',
+    ne: 'आवेदक प्रायोजकबाट छुट्टै बस्नुहुन्न',
   },
   message: {
     title: {
@@ -132,7 +132,7 @@ export const RELATIVE_AFFILIATIONS_RULE = {
   hasInput: (resolvedCase) => listRelativesWithAffiliation(resolvedCase).some(({ values }) => values.affiliationName),
   title: {
     ja: '在日親族の勤務先・通学先は記入済み',
-    en: 'Your relatives’ employers and schools are given',
+    en: 'Relatives’ employers and schools are given',
     vi: 'Đã ghi nơi làm việc hoặc trường học của người thân',
     zh: '已填写在日亲属的工作单位或学校',
     ne: 'नातेदारका रोजगारदाता र विद्यालय लेखिएका छन्',

@@ -195,7 +195,7 @@ export const PHOTO_READ_RULE = {
   hasInput: ({ documents }) => documents.some(hasReadFields),
   title: {
     ja: '入力内容は撮影した書類と一致',
-    en: 'Answers match what was read from your photos',
+    en: 'Answers match what was read from the photos',
     vi: 'Câu trả lời khớp với nội dung đọc từ ảnh',
     zh: '填写内容与照片识别结果一致',
     ne: 'उत्तरहरू फोटोबाट पढिएकोसँग मिल्छन्',

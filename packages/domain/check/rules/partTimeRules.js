@@ -67,8 +67,8 @@ const PERMISSION_RULE = createAnswerRule({
   severity: 'warning',
   title: {
     ja: 'アルバイトの許可を受けている',
-    en: 'You hold permission for your part-time work',
-    vi: 'Bạn có giấy phép làm thêm',
+    en: 'The part-time work has a permit',
+    vi: 'Đã có giấy phép làm thêm',
     zh: '已取得打工许可',
     ne: 'पार्ट-टाइम कामको अनुमति छ',
   },

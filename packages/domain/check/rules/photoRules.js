@@ -182,7 +182,7 @@ export const SCAN_QUALITY_RULE = {
   hasInput: ({ documents }) => documents.some((document) => document.mime === 'image/jpeg'),
   title: {
     ja: '書類の写真に問題は見つからない',
-    en: 'No problem was found in the photos of your papers',
+    en: 'No problem was found in the photos of the papers',
     vi: 'Không thấy lỗi trong ảnh chụp giấy tờ',
     zh: '材料照片未发现问题',
     ne: 'कागजातका फोटोमा समस्या भेटिएन',

@@ -18,10 +18,10 @@ export const APPLICANT_STATUS_RULE = {
   hasInput: ({ procedure, values }) => Boolean(values.status && procedure.applicantStatuses),
   title: {
     ja: '在留資格はこの手続きの対象',
-    en: 'Your status can use this procedure',
-    vi: 'Tư cách của bạn phù hợp với thủ tục này',
-    zh: '您的在留资格适用本手续',
-    ne: 'यो प्रक्रिया तपाईंको बसोबास योग्यतालाई मिल्छ',
+    en: 'The status can use this procedure',
+    vi: 'Tư cách lưu trú phù hợp với thủ tục này',
+    zh: '在留资格适用本手续',
+    ne: 'यो प्रक्रिया बसोबास योग्यतालाई मिल्छ',
   },
   messages: {
     status_not_eligible: {
@@ -60,8 +60,8 @@ export const CRIMINAL_RECORD_RULE = createAnswerRule({
   title: {
     ja: '処分歴の申告はない',
     en: 'No penalty is declared',
-    vi: 'Bạn khai chưa từng bị xử phạt',
-    zh: '您填写了没有处分记录',
+    vi: 'Đã khai chưa từng bị xử phạt',
+    zh: '已填写没有处分记录',
     ne: 'कुनै सजाय उल्लेख छैन',
   },
   message: {
@@ -131,7 +131,7 @@ export const BASIS_RULE = createAnswerRule({
   severity: 'warning',
   title: {
     ja: '在留資格の基礎は続いている',
-    en: 'The basis of your status continues',
+    en: 'The basis of the status continues',
     vi: 'Cơ sở của tư cách lưu trú vẫn còn',
     zh: '在留资格的基础仍然存在',
     ne: 'बसोबास योग्यताको आधार कायम छ',
@@ -170,7 +170,7 @@ export const ADDRESS_ON_CARD_RULE = createAnswerRule({
   severity: 'warning',
   title: {
     ja: '住所は在留カードと同じ',
-    en: 'Your address is the one on your card',
+    en: 'The address is the one on the card',
     vi: 'Địa chỉ giống trên thẻ cư trú',
     zh: '住址与在留卡一致',
     ne: 'ठेगाना कार्डमा भएकै हो',
@@ -209,8 +209,8 @@ export const TEMPORARY_VISITOR_RULE = createCaseRule({
   severity: 'warning',
   title: {
     ja: '短期滞在からの変更ではない',
-    en: 'You are not changing from a short stay',
-    vi: 'Bạn không đổi từ tư cách lưu trú ngắn hạn',
+    en: 'The change is not from a short stay',
+    vi: 'Không đổi từ tư cách lưu trú ngắn hạn',
     zh: '不是从短期滞在变更',
     ne: 'छोटो बसाइबाट परिवर्तन गर्न लागेको होइन',
   },

@@ -153,7 +153,7 @@ export const STAY_EXPIRY_RULE = {
   hasInput: ({ values }) => 'stayExpiry' in values,
   title: {
     ja: '在留期間は残っている',
-    en: 'Your period of stay has not ended',
+    en: 'The period of stay has not ended',
     vi: 'Thời hạn lưu trú vẫn còn',
     zh: '在留期间尚未届满',
     ne: 'बसाइ अवधि सकिएको छैन',

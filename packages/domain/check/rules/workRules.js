@@ -165,7 +165,7 @@ export const DUTIES_RULE = createAnswerRule({
   severity: 'warning',
   title: {
     ja: '仕事は学歴・職歴と関連している',
-    en: 'Your work is linked to your studies or career',
+    en: 'The work is linked to past studies or jobs',
     vi: 'Công việc liên quan đến ngành học hoặc kinh nghiệm',
     zh: '工作与学历或经历相关',
     ne: 'काम पढाइ वा अनुभवसँग सम्बन्धित छ',
@@ -249,7 +249,7 @@ export const WORK_HISTORY_RULE = {
   hasInput: hasAnswer('organizationChangeDate'),
   title: {
     ja: '職歴に転職が反映されている',
-    en: 'Your work history shows the job change',
+    en: 'The work history shows the job change',
     vi: 'Quá trình làm việc đã ghi việc chuyển việc',
     zh: '工作经历已体现换工作的情况',
     ne: 'कामको अनुभवमा काम बदलेको देखिन्छ',
@@ -303,7 +303,7 @@ export const PRESENT_JOB_RULE = {
   hasInput: hasPresentJob,
   title: {
     ja: '職歴に今の仕事がある',
-    en: 'Your work history has your present job',
+    en: 'The work history has the present job',
     vi: 'Quá trình làm việc đã có công việc hiện tại',
     zh: '工作经历中已有现在的工作',
     ne: 'कामको अनुभवमा अहिलेको काम छ',

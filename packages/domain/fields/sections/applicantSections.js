@@ -134,7 +134,7 @@ export function createIdentitySection(extraFields = []) {
   return {
     key: 'identity',
     icon: 'user',
-    title: { ja: '本人について', en: 'About you', vi: 'Thông tin cá nhân', zh: '本人信息', ne: 'तपाईंको बारेमा' },
+    title: { ja: '本人について', en: 'Personal details', vi: 'Thông tin cá nhân', zh: '本人信息', ne: 'व्यक्तिगत विवरण' },
     summary: {
       ja: '氏名・生年月日・旅券',
       en: 'Name, birth, passport',
@@ -204,10 +204,10 @@ export const RESIDENCE_SECTION = {
   icon: 'id-card',
   title: {
     ja: '現在の在留資格',
-    en: 'Your residence card',
-    vi: 'Thẻ cư trú của bạn',
-    zh: '您的在留卡',
-    ne: 'तपाईंको रेसिडेन्स कार्ड',
+    en: 'Residence card',
+    vi: 'Thẻ cư trú',
+    zh: '在留卡',
+    ne: 'रेसिडेन्स कार्ड',
   },
   summary: {
     ja: '資格・期間・カード番号',

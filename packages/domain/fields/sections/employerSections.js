@@ -13,7 +13,7 @@ export const isApplicantFillingEmployerSheets = hasValue('isEmployerFilling', 'n
 export const EMPLOYER_SECTION = {
   key: 'employer',
   icon: 'building',
-  title: { ja: '勤務先', en: 'Your employer', vi: 'Nơi làm việc', zh: '工作单位', ne: 'तपाईंको रोजगारदाता' },
+  title: { ja: '勤務先', en: 'Employer', vi: 'Nơi làm việc', zh: '工作单位', ne: 'रोजगारदाता' },
   summary: {
     ja: '直接雇用か派遣か',
     en: 'Direct hire or dispatched',

@@ -26,7 +26,7 @@ export const FILING_SECTION = {
   key: 'filing',
   icon: 'calendar',
   screen: 'review',
-  title: { ja: '提出の前に', en: 'Before you file', vi: 'Trước khi nộp', zh: '提交之前', ne: 'बुझाउनुअघि' },
+  title: { ja: '提出の前に', en: 'Before filing', vi: 'Trước khi nộp', zh: '提交之前', ne: 'बुझाउनुअघि' },
   summary: {
     ja: '提出日と署名',
     en: 'Filing date and signature',

@@ -228,7 +228,7 @@ export function createJobSection({ mainOptions, otherOptions }) {
     key: 'job',
     icon: 'briefcase',
     isVisible: isApplicantFillingEmployerSheets,
-    title: { ja: '仕事の内容', en: 'Your job', vi: 'Công việc của bạn', zh: '工作内容', ne: 'तपाईंको काम' },
+    title: { ja: '仕事の内容', en: 'Job', vi: 'Công việc', zh: '工作内容', ne: 'कामको विवरण' },
     summary: {
       ja: '契約・給与・職務',
       en: 'Contract, pay, duties',

@@ -26,7 +26,7 @@ export function createRequestSection({ group, periodMonthCounts, reasonOptions }
   return {
     key: 'request',
     icon: 'calendar',
-    title: { ja: '申請の内容', en: 'Your request', vi: 'Nội dung xin phép', zh: '申请内容', ne: 'तपाईंको अनुरोध' },
+    title: { ja: '申請の内容', en: 'Request', vi: 'Nội dung xin phép', zh: '申请内容', ne: 'अनुरोधको विवरण' },
     summary: {
       ja: '希望する期間と理由',
       en: 'Period and reason',

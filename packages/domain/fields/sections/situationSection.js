@@ -102,7 +102,7 @@ export function createSituationSection(fields) {
   return {
     key: 'situation',
     icon: 'list-checks',
-    title: { ja: '今の状況', en: 'Your situation', vi: 'Tình hình hiện tại', zh: '目前情况', ne: 'तपाईंको अवस्था' },
+    title: { ja: '今の状況', en: 'Present situation', vi: 'Tình hình hiện tại', zh: '目前情况', ne: 'अहिलेको अवस्था' },
     summary: {
       ja: 'チェック用（印字なし）',
       en: 'For the check. Not printed',

@@ -39,7 +39,7 @@ const NEW_ADDRESS_SECTION = overrideFields(HOLDER_CONTACT_SECTION, {
 const MOVE_SECTION = {
   key: 'move',
   icon: 'map-pin',
-  title: { ja: '引っ越し', en: 'Your move', vi: 'Việc chuyển nhà', zh: '搬家情况', ne: 'बसाइँसराइ' },
+  title: { ja: '引っ越し', en: 'The move', vi: 'Việc chuyển nhà', zh: '搬家情况', ne: 'बसाइँसराइ' },
   summary: {
     ja: '引っ越した日、前の住所',
     en: 'Date and old address',

@@ -27,7 +27,7 @@ const NEW_DETAILS_SECTION = {
   ...HOLDER_SECTION,
   title: {
     ja: '本人について（変更後）',
-    en: 'Your details after the change',
+    en: 'Details after the change',
     vi: 'Thông tin sau khi thay đổi',
     zh: '变更后的本人信息',
     ne: 'परिवर्तनपछिको विवरण',

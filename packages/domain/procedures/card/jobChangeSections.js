@@ -34,7 +34,7 @@ export const JOB_CHANGE_SECTION = {
   icon: 'arrow-left-right',
   title: {
     ja: '届出の事由',
-    en: 'What you are reporting',
+    en: 'What is reported',
     vi: 'Nội dung thông báo',
     zh: '申报事由',
     ne: 'के जनाउँदै हुनुहुन्छ',
@@ -102,7 +102,7 @@ export const PREVIOUS_JOB_SECTION = {
   icon: 'history',
   title: {
     ja: '前の勤務先',
-    en: 'Your previous employer',
+    en: 'Previous employer',
     vi: 'Nơi làm việc cũ',
     zh: '原工作单位',
     ne: 'अघिल्लो रोजगारदाता',
@@ -154,7 +154,7 @@ export const NEW_JOB_SECTION = {
   icon: 'building',
   title: {
     ja: '新しい勤務先',
-    en: 'Your new employer',
+    en: 'New employer',
     vi: 'Nơi làm việc mới',
     zh: '新工作单位',
     ne: 'नयाँ रोजगारदाता',

@@ -73,10 +73,10 @@ export const NEW_EMPLOYER_PERMISSION_RULE = createAnswerRule({
   severity: 'warning',
   title: {
     ja: '新しい勤務先での許可を受けている',
-    en: 'Your status covers the new employer',
-    vi: 'Tư cách của bạn áp dụng cho nơi làm việc mới',
+    en: 'The status covers the new employer',
+    vi: 'Tư cách lưu trú áp dụng cho nơi làm việc mới',
     zh: '已获准在新单位工作',
-    ne: 'तपाईंको योग्यताले नयाँ रोजगारदातालाई समेट्छ',
+    ne: 'बसोबास योग्यताले नयाँ रोजगारदातालाई समेट्छ',
   },
   message: {
     title: {

@@ -23,7 +23,7 @@ export const CONDITION_TITLES = {
   },
   periodOfStay: {
     ja: '現在の在留期間',
-    en: 'Period of stay you hold',
+    en: 'Present period of stay',
     vi: 'Thời hạn lưu trú hiện có',
     zh: '现有在留期间',
     ne: 'अहिलेको बसाइ अवधि',

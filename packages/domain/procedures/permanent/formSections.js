@@ -174,7 +174,7 @@ export const HISTORY_SECTION = {
   icon: 'graduation-cap',
   title: {
     ja: '経歴',
-    en: 'Your history in Japan',
+    en: 'History in Japan',
     vi: 'Quá trình ở Nhật',
     zh: '在日经历',
     ne: 'जापानमा पढाइ र काम',

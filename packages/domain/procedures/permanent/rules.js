@@ -82,10 +82,10 @@ const TRANSITIONAL_PERIOD_RULE = createCaseRule({
     PERIOD_OF_STAY_CONDITION.assess(resolvedCase, resolvedCase.filingDate).state === 'unknown',
   title: {
     ja: '在留期間の経過措置に頼っていません',
-    en: 'You do not rely on the transitional rule for 3-year stays',
-    vi: 'Bạn không dựa vào quy định chuyển tiếp cho thời hạn 3 năm',
+    en: 'The case does not rely on the transitional rule for 3-year stays',
+    vi: 'Không dựa vào quy định chuyển tiếp cho thời hạn 3 năm',
     zh: '未依赖3年期间的过渡措施',
-    ne: 'तपाईं 3 वर्षे अवधिको सङ्क्रमणकालीन नियममा भर पर्नुभएको छैन',
+    ne: 'आवेदन 3 वर्षे अवधिको सङ्क्रमणकालीन नियममा भर परेको छैन',
   },
   message: {
     title: {
@@ -175,7 +175,7 @@ const FREQUENT_ABSENCES_RULE = createDisclosureRule({
   key: 'hasFrequentAbsences',
   title: {
     ja: '出国の日数は多くありません',
-    en: 'Your trips abroad were short',
+    en: 'Trips abroad were short',
     vi: 'Các chuyến ra nước ngoài đều ngắn',
     zh: '出境天数不多',
     ne: 'विदेश यात्रा छोटा थिए',
@@ -204,8 +204,8 @@ const TAX_DEPENDENTS_RULE = createDisclosureRule({
   key: 'hasUnprovenTaxDependants',
   title: {
     ja: '税の扶養親族は実態どおりです',
-    en: 'You can prove your tax dependants',
-    vi: 'Bạn chứng minh được người phụ thuộc',
+    en: 'Tax dependants can be proved',
+    vi: 'Chứng minh được người phụ thuộc',
     zh: '税务扶养亲属与实际相符',
     ne: 'करका आश्रितको प्रमाण छ',
   },
@@ -236,8 +236,8 @@ const PENDING_STAY_RULE = createCaseRule({
     stayExpiry >= filingDate && stayExpiry <= addMonths(filingDate, PENDING_MONTH_COUNT),
   title: {
     ja: '審査中に在留期間が終わる見込みはありません',
-    en: 'Your stay is not likely to end during the examination',
-    vi: 'Dự kiến bạn vẫn còn hạn lưu trú trong lúc xét duyệt',
+    en: 'The stay is not likely to end during the examination',
+    vi: 'Dự kiến vẫn còn hạn lưu trú trong lúc xét duyệt',
     zh: '在留期间预计不会在审查中届满',
     ne: 'जाँचकै बेला बसाइ अवधि सकिने सम्भावना छैन',
   },

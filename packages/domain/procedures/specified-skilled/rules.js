@@ -31,7 +31,7 @@ const TOTAL_STAY_RULE = {
   hasInput: hasAnswer('totalStayYears'),
   title: {
     ja: '通算の在留期間は5年以内',
-    en: 'Your total stay is within 5 years',
+    en: 'The total stay is within 5 years',
     vi: 'Tổng thời gian lưu trú trong 5 năm',
     zh: '累计在留期间在5年以内',
     ne: 'जम्मा बसाइ 5 वर्षभित्र छ',

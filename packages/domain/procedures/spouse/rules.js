@@ -85,10 +85,10 @@ const MARRIAGE_RULE = restrictRule(
       getFamilyEvent(resolvedCase) !== 'marriage' || resolvedCase.values.maritalStatus === 'single',
     title: {
       ja: '申請人と配偶者は婚姻しています',
-      en: 'You are married to the person named as spouse',
-      vi: 'Bạn đang kết hôn với người được khai là vợ/chồng',
+      en: 'The applicant is married to the person named as spouse',
+      vi: 'Người nộp đơn đã kết hôn với người được khai là vợ/chồng',
       zh: '申请人与所填配偶存在婚姻关系',
-      ne: 'जीवनसाथी भनिएको व्यक्तिसँग तपाईंको विवाह भएको छ',
+      ne: 'जीवनसाथी भनिएको व्यक्तिसँग आवेदकको विवाह भएको छ',
     },
     message: {
       title: {
@@ -146,8 +146,8 @@ const SPOUSE_ADDRESSES_RULE = restrictRule(
     hasInput: hasBothAddresses,
     title: {
       ja: '夫婦は同居、または別居の理由を説明済み',
-      en: 'You live together, or have explained why not',
-      vi: 'Hai bạn sống chung hoặc đã giải thích lý do sống riêng',
+      en: 'The couple live together, or have explained why not',
+      vi: 'Vợ chồng sống chung hoặc đã giải thích lý do sống riêng',
       zh: '夫妻同住，或已说明分居理由',
       ne: 'सँगै बस्नुहुन्छ, वा नबस्नुको कारण खुलाइएको छ',
     },

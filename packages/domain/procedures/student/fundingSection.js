@@ -116,7 +116,7 @@ const SUPPORTERS_GROUP = {
 export const FUNDING_SECTION = {
   key: 'funding',
   icon: 'wallet',
-  title: { ja: '滞在費の支弁', en: 'Paying for your stay', vi: 'Chi phí lưu trú', zh: '费用来源', ne: 'बसाइको खर्च' },
+  title: { ja: '滞在費の支弁', en: 'Paying for the stay', vi: 'Chi phí lưu trú', zh: '费用来源', ne: 'बसाइको खर्च' },
   summary: {
     ja: '生活費・学費・家賃',
     en: 'Living costs, tuition and rent',

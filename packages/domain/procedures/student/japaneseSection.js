@@ -14,7 +14,7 @@ export const JAPANESE_SECTION = {
   key: 'japanese',
   icon: 'languages',
   isVisible: hasValue('schoolType', 'vocational', 'highSchool'),
-  title: { ja: '日本語能力', en: 'Your Japanese', vi: 'Năng lực tiếng Nhật', zh: '日语能力', ne: 'जापानी भाषा' },
+  title: { ja: '日本語能力', en: 'Japanese ability', vi: 'Năng lực tiếng Nhật', zh: '日语能力', ne: 'जापानी भाषा' },
   summary: {
     ja: '試験・学習歴',
     en: 'Tests and classes',

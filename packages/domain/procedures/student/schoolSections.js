@@ -27,7 +27,7 @@ export const SCHOOL_NAME_FIELD = {
 export const SCHOOL_SECTION = {
   key: 'school',
   icon: 'graduation-cap',
-  title: { ja: '通学先', en: 'Your school', vi: 'Trường của bạn', zh: '就读学校', ne: 'तपाईंको स्कुल' },
+  title: { ja: '通学先', en: 'School', vi: 'Trường đang học', zh: '就读学校', ne: 'पढ्ने स्कुल' },
   summary: {
     ja: '学校・卒業後の予定',
     en: 'Where you study, and what comes next',
@@ -192,7 +192,7 @@ export const PREVIOUS_SCHOOL_SECTION = {
   key: 'previousSchool',
   icon: 'history',
   isVisible: hasChangedSchool,
-  title: { ja: '最終学歴', en: 'Your previous school', vi: 'Trường trước đây', zh: '最终学历', ne: 'अघिल्लो स्कुल' },
+  title: { ja: '最終学歴', en: 'Previous school', vi: 'Trường trước đây', zh: '最终学历', ne: 'अघिल्लो स्कुल' },
   summary: {
     ja: '進学・転学の前の学校',
     en: 'The school you are moving from',

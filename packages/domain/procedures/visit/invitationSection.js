@@ -217,7 +217,7 @@ function getLetterPreview(context) {
 export const INVITATION_SECTION = {
   key: 'invitation',
   icon: 'mail',
-  title: { ja: '招へい理由', en: 'Why you are inviting them', vi: 'Lý do mời', zh: '邀请理由', ne: 'बोलाउनुको कारण' },
+  title: { ja: '招へい理由', en: 'Reason for the invitation', vi: 'Lý do mời', zh: '邀请理由', ne: 'बोलाउनुको कारण' },
   summary: {
     ja: '選ぶと日本語の文になります',
     en: 'Your choices become Japanese sentences',

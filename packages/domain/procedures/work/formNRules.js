@@ -74,7 +74,7 @@ const DISPATCH_PERIOD_RULE = {
   hasInput: hasAnswer('dispatchEndDate'),
   title: {
     ja: '申請時に派遣先が決まっている',
-    en: 'Your host company is settled when you file',
+    en: 'The host company is settled by the filing date',
     vi: 'Đã có nơi được phái cử đến khi nộp đơn',
     zh: '申请时派遣接收单位已确定',
     ne: 'आवेदनका बेला खटिने कम्पनी तय छ',

@@ -103,7 +103,7 @@ export const PURPOSE_SECTION = {
   icon: 'briefcase',
   title: {
     ja: '活動内容と在留目的',
-    en: 'Purpose of your stay',
+    en: 'Purpose of the stay',
     vi: 'Mục đích lưu trú',
     zh: '活动内容与在留目的',
     ne: 'बसाइको उद्देश्य',

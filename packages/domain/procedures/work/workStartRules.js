@@ -27,7 +27,7 @@ export const WORK_START_RULE = {
   hasInput: isTakingUpWork,
   title: {
     ja: '入社日は申請より後',
-    en: 'The job starts after you file',
+    en: 'The job starts after the filing date',
     vi: 'Ngày vào làm sau ngày nộp đơn',
     zh: '入职日期在申请之后',
     ne: 'काम आवेदनपछि सुरु हुन्छ',
@@ -88,7 +88,7 @@ export const APRIL_START_RULE = {
   hasInput: (resolvedCase) => findAprilStart(resolvedCase) !== null,
   title: {
     ja: '4月入社の申請時期に遅れていない',
-    en: 'You are not late for an April start',
+    en: 'It is not too late for an April start',
     vi: 'Không nộp trễ cho kỳ vào làm tháng 4',
     zh: '未错过4月入职的申请时期',
     ne: 'अप्रिलमा काम थाल्न आवेदन ढिलो भएको छैन',

@@ -43,7 +43,7 @@ export const COURTSHIP_SECTION = {
   icon: 'heart',
   title: {
     ja: '結婚に至った経緯',
-    en: 'How you met and married',
+    en: 'Meeting and marriage',
     vi: 'Quá trình quen và kết hôn',
     zh: '相识到结婚的经过',
     ne: 'भेटदेखि विवाहसम्म',

@@ -48,7 +48,7 @@ const ACQUAINTANCE_OPTIONS = [
 export const INTRODUCER_SECTION = {
   key: 'introducer',
   icon: 'user-plus',
-  title: { ja: '紹介者', en: 'Who introduced you', vi: 'Người giới thiệu', zh: '介绍人', ne: 'चिनाउने व्यक्ति' },
+  title: { ja: '紹介者', en: 'Introducer', vi: 'Người giới thiệu', zh: '介绍人', ne: 'चिनाउने व्यक्ति' },
   summary: {
     ja: '人または結婚相談所',
     en: 'A person or an agency',

@@ -100,10 +100,10 @@ export const LANGUAGES_SECTION = {
   icon: 'languages',
   title: {
     ja: '夫婦間の会話で使う言語',
-    en: 'Languages between you',
+    en: 'The couple’s languages',
     vi: 'Ngôn ngữ giữa hai vợ chồng',
     zh: '夫妻间使用的语言',
-    ne: 'तपाईंहरूबीचको भाषा',
+    ne: 'दम्पतीबीचको भाषा',
   },
   summary: {
     ja: '母国語・理解の程度・通訳',

@@ -116,10 +116,10 @@ export function createPointsRule(assessments) {
     source: 'https://www.moj.go.jp/isa/content/001398882.pdf',
     title: {
       ja: '回答によるポイントは基準以上',
-      en: 'By your answers, the points reach the threshold',
+      en: 'By the answers given, the points reach the threshold',
       vi: 'Theo câu trả lời, số điểm đạt mức chuẩn',
       zh: '按回答计算的积分达到标准',
-      ne: 'तपाईंका उत्तरअनुसार अङ्क मापदण्डमा पुग्छ',
+      ne: 'दिइएका उत्तरअनुसार अङ्क मापदण्डमा पुग्छ',
     },
     check: (resolvedCase) =>
       listAnsweredAssessments(resolvedCase).flatMap((assessment) => checkAssessment(resolvedCase, assessment)),
