@@ -2,6 +2,9 @@ import { MAX_MESSAGE_LENGTH } from '@sorotta/domain/limits.js';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { renderOnlineScreen, TEST_OFFICES } from '../../test/renderOnlineScreen.js';
 
+// VirtualizedList updates itself on a timer, which could otherwise fire outside act().
+jest.useFakeTimers();
+
 const THREAD = {
   id: 'thread-1',
   kind: 'office',
