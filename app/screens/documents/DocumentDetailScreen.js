@@ -50,16 +50,18 @@ function FinishButton({ caseId, slot, documentSlots, checkResult }) {
   const { t } = useTranslation('documents');
   const navigation = useNavigation();
   const localize = useLocalizedText();
-  const openTranslationField = fields.find(
-    ({ field, fieldKey }) =>
-      field.screen === 'translation' && checkResult.errors.some((error) => error.fieldKey === fieldKey),
+  const translationFields = fields.filter(({ field }) => field.screen === 'translation');
+  const openTranslationField = translationFields.find(({ fieldKey }) =>
+    checkResult.errors.some((error) => error.fieldKey === fieldKey),
   );
   const slotIndex = documentSlots.findIndex((candidate) => candidate.docCode === docCode);
   const [nextSlot] = listOpenSlots(documentSlots.slice(slotIndex + 1), checkResult);
   const variant = isOpenSlot(slot, checkResult) ? 'outline' : 'primary';
 
   if (openTranslationField) {
-    const { fieldKey } = openTranslationField;
+    // A translation that was not started opens at the top, where its pre-filled rows are checked.
+    const isStarted = translationFields.some(({ source, rawValue }) => source === 'typed' && rawValue);
+    const fieldKey = isStarted ? openTranslationField.fieldKey : undefined;
     return (
       <Button
         label={t('common:continue')}

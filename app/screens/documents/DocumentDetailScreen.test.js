@@ -129,24 +129,28 @@ test('leads from a finished document to the next open one', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'DocumentDetail', params: { docCode: 'tax-certificates' } });
 });
 
-test('opens an unfinished translation at its first open question', async () => {
+test.each([
+  ['a new translation at its top', {}, undefined],
+  [
+    'a started translation at its first open question',
+    { 'documents.marriage-certificate.certificateRegistrationPlace': 'UBND Quận 1' },
+    'documents.marriage-certificate.certificateRegistrationDate',
+  ],
+])('opens %s', async (description, answers, expectedFieldKey) => {
   const docCode = 'marriage-certificate';
   const caseRecord = {
     id: 'dependent-case',
     procedureCode: 'renewal-dependent',
     memberId: 'mai',
     sponsorMemberId: 'an',
-    answers: { [`documents.${docCode}.translationMethod`]: 'inApp' },
+    answers: { [`documents.${docCode}.translationMethod`]: 'inApp', ...answers },
     documents: [{ ...FRONT, docCode }],
   };
   const { getCurrentRoute } = await renderDetail({ caseId: caseRecord.id, docCode }, [caseRecord]);
 
   await pressButton('Continue');
 
-  expect(getCurrentRoute()).toMatchObject({
-    name: 'Translation',
-    params: { fieldKey: expect.stringContaining(docCode) },
-  });
+  expect(getCurrentRoute()).toMatchObject({ name: 'Translation', params: { fieldKey: expectedFieldKey } });
 });
 
 test('says that the original of a dated certificate is handed in', async () => {
