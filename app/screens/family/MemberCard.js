@@ -1,7 +1,6 @@
 import { formatDate } from '@sorotta/domain/dates/formatDate.js';
 import { getFullName } from '@sorotta/domain/members/memberNames.js';
 import { isForeignResident, isJapanese } from '@sorotta/domain/members/memberTraits.js';
-import { normalizeMember } from '@sorotta/domain/members/normalizeMember.js';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, IconButton, JapaneseName, Text, YStack } from '../../components/index.js';
 import { MemberAvatar } from '../../components/members/MemberAvatar.js';
@@ -9,13 +8,14 @@ import { getOptionLabel, getRelationLabel } from '../../components/members/membe
 import { useToday } from '../../hooks/useToday.js';
 import { useLanguage } from '../../i18n/useLanguage.js';
 import { useLocalizedText } from '../../i18n/useLocalizedText.js';
+import { getCardExpiry } from '../../services/reminders/listCards.js';
 import { SPACE } from '../../theme/tokens.js';
 
 function ResidenceChip({ member, isExpiring }) {
   const { t } = useTranslation('family');
   const language = useLanguage();
   const today = useToday();
-  const { cardExpiry } = normalizeMember(member, today);
+  const cardExpiry = getCardExpiry(member, today);
 
   if (!isForeignResident(member)) {
     return <Chip icon="globe" label={t(isJapanese(member) ? 'card.japanese' : 'card.abroad')} />;

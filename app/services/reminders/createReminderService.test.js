@@ -95,3 +95,15 @@ test('keeps reminders when the session expires', async () => {
 
   expect(Object.keys(await listFireTimes(services))).toHaveLength(3);
 });
+
+test.each([
+  ['dependent', ['mai:d90', 'mai:d30', 'mai:d7']],
+  ['permanentResident', []],
+  ['temporaryVisitor', []],
+])('without a card expiry, the end of stay of a %s schedules %j', async (status, expectedIds) => {
+  const services = await createTestServices({
+    members: [{ ...MEMBER, status, cardExpiry: '', stayExpiry: '2027-06-30' }],
+  });
+
+  expect(Object.keys(await listFireTimes(services))).toEqual(expectedIds);
+});
