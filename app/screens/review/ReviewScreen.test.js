@@ -46,7 +46,7 @@ test('counts several blank answers per section', async () => {
   await renderReview({ answers: { employerName: '', employerPhone: '', salary: '' } });
 
   expect(screen.getByText('3 questions are not answered')).toBeOnTheScreen();
-  expect(screen.getByTestId('finding-employerName')).toHaveTextContent('Your employer2');
+  expect(screen.getByTestId('finding-employerName')).toHaveTextContent('Employer2');
 });
 
 test('shares a set with errors only after a confirmation', async () => {
