@@ -47,9 +47,8 @@ async function answerForm(device) {
   }
 }
 
-async function attachDocument(device, { name, template, files: [file], items }) {
+async function attachFile(device, template, file) {
   const { page } = device;
-  await page.getByRole('button', { name: `Next: ${name.en}` }).click();
   await pickFiles(
     page,
     { [file.fileName]: fileBytes.get(file.fileId) },
@@ -59,6 +58,13 @@ async function attachDocument(device, { name, template, files: [file], items }) 
     await page.getByTestId('accept-photo').click();
   } else if (template.mayShowMyNumber) {
     await pressButton(device, 'capture:myNumber.pdfConfirm');
+  }
+}
+
+async function attachDocument(device, { name, template, files, items }) {
+  await device.page.getByRole('button', { name: `Next: ${name.en}` }).click();
+  for (const file of files) {
+    await attachFile(device, template, file);
   }
   await fillAnswers(device, items);
 }
