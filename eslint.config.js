@@ -19,7 +19,7 @@ const PACKAGE_IMPORTS = { regex: '^[^.]', message: 'The domain package has no de
 const ICON_ROOT_IMPORT = { regex: '^@tamagui/lucide-icons$', message: 'Import each icon from icons/<Name>.' };
 const NATIVE_IMPORTS = {
   regex:
-    '^(expo-(media-library|secure-store|file-system|notifications|sharing|print|local-authentication)|@bugsnag/expo)',
+    '^(expo-(media-library|secure-store|file-system|notifications|sharing|print|local-authentication|screen-capture)|@bugsnag/expo)',
   message: 'This module throws in a browser. Only app/platform/device/ may import it.',
 };
 const APP_RESTRICTIONS = [DEV_IMPORTS, NODE_IMPORTS, ICON_ROOT_IMPORT];

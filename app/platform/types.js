@@ -98,6 +98,7 @@
  * @property {{ playSelection(): void, playSuccess(): void, playWarning(): void }} haptics
  * @property {{ createId(): string }} ids
  * @property {{ isAvailable(): Promise<boolean>, authenticate(text: BiometricPromptText): Promise<boolean> }} biometrics
+ * @property {{ prevent(): Promise<void>, allow(): Promise<void> }} screenCapture
  * @property {{ setAccountId(accountId: string | null): void, reportError(error: Error): void }} crashReports
  * @property {{ name: string, languageCodes: string[], appVersion: string }} device
  */

@@ -131,6 +131,7 @@ export function createMemoryPlatform({
     haptics: { playSelection() {}, playSuccess() {}, playWarning() {} },
     ids: { createId: () => randomUUID() },
     biometrics: { isAvailable: async () => true, authenticate: async () => true },
+    screenCapture: { prevent: async () => {}, allow: async () => {} },
     crashReports: { setAccountId() {}, reportError: recordCall('reportedErrors') },
     device: { name: 'Test phone', languageCodes: [language], appVersion: '1.0.0' },
   };

@@ -86,6 +86,7 @@ export function createBrowserPlatform() {
     notifications,
     network,
     biometrics: { isAvailable: async () => false, authenticate: async () => false },
+    screenCapture: { prevent: async () => {}, allow: async () => {} },
     links: { openUrl, openSettings: doNothing },
     haptics: { playSelection: doNothing, playSuccess: doNothing, playWarning: doNothing },
     ids: { createId: () => crypto.randomUUID() },

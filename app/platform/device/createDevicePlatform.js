@@ -5,6 +5,7 @@ import { File } from 'expo-file-system';
 import { openSettings, openURL } from 'expo-linking';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import { createSharedAdapters } from '../sharedAdapters.js';
 import { createCrashReports } from './crashReports.js';
@@ -64,6 +65,7 @@ export function createDevicePlatform({ bugsnagApiKey } = {}) {
     notifications: createNotifications(),
     network,
     biometrics,
+    screenCapture: { prevent: preventScreenCaptureAsync, allow: allowScreenCaptureAsync },
     links: { openUrl: openURL, openSettings },
     haptics,
     ids: { createId: randomUUID },

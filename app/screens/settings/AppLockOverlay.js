@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, EmptyState, YStack } from '../../components/index.js';
 import { Overlay } from '../../components/overlay/Overlay.js';
@@ -31,8 +31,20 @@ function UnlockPrompt() {
   );
 }
 
+// Android takes the app switcher's picture before a cover can be drawn, so there the window is marked as secure.
+function useSecureWindow(isEnabled) {
+  const { screenCapture, crashReports } = useServices().platform;
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    screenCapture.prevent().catch(crashReports.reportError);
+    return () => screenCapture.allow().catch(crashReports.reportError);
+  }, [isEnabled, screenCapture, crashReports]);
+}
+
 /**
- * Covers the app while it is locked. With the lock enabled, it also covers the app switcher's picture on iOS.
+ * Covers the app while it is locked. With the lock enabled, it also hides the app switcher's picture.
  *
  * @returns {import('react').ReactNode}
  */
@@ -41,6 +53,7 @@ export function AppLockOverlay() {
   const { appLock, environment } = useServices();
   const { isEnabled, isLocked } = useStore(appLock.store);
   const isHidden = useStore(environment.store, ({ appState }) => isEnabled && appState !== 'active');
+  useSecureWindow(isEnabled);
   if (!isLocked && !isHidden) {
     return null;
   }

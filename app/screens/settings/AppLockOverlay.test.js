@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { Button, useConfirm } from '../../components/index.js';
 import { createTestServices } from '../../test/createTestServices.js';
 import { renderScreen } from '../../test/renderScreen.js';
@@ -33,4 +34,16 @@ test('the sign-out dialog opens above the lock when another dialog is under it',
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   expect(screen.getByTestId('confirm-button')).toHaveTextContent('Sign out');
+});
+
+test('only Android prevents screen capture, and only while the lock is enabled', async () => {
+  const { services } = await renderScreen(<AppLockOverlay />);
+  const calls = [];
+  services.platform.screenCapture.prevent = async () => calls.push('prevent');
+  services.platform.screenCapture.allow = async () => calls.push('allow');
+
+  await act(() => services.appLock.setEnabled(true));
+  await act(() => services.appLock.setEnabled(false));
+
+  expect(calls).toEqual(Platform.OS === 'android' ? ['prevent', 'allow'] : []);
 });
