@@ -46,6 +46,7 @@ const ACCEPTED_INPUTS = [
   },
   { field: { type: 'yen' }, expected: '120000000', inputs: ['1億2,000万円', '1.2亿', '1億2千万', '120百万円'] },
   { field: { type: 'integer' }, expected: '42', inputs: ['４２', '42名', '042', '42 người', '४२ जना', '42 hours'] },
+  { field: { type: 'integer' }, expected: '60', inputs: ['60日間', '60 days', '60 ngày', '60天', '६० दिन'] },
   {
     field: { type: 'corporateNumber' },
     expected: '1180301018771',

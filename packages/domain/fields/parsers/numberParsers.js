@@ -41,7 +41,10 @@ function validateAmount(amount, { maxValue = MAX_AMOUNT }) {
 export function parseInteger(text, field) {
   return validateAmount(
     parseAmount(
-      text.replace(/(名|人|回|年|日|時間|点|次|小时|người|năm|giờ|lần|जना|वर्ष|घण्टा|पटक|people|years?|hours?|h)$/i, ''),
+      text.replace(
+        /(名|人|回|年|日間?|時間|点|次|天|小时|người|năm|ngày|giờ|lần|जना|वर्ष|दिन|घण्टा|पटक|people|years?|days?|hours?|h)$/i,
+        '',
+      ),
     ),
     field,
   );
