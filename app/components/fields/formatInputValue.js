@@ -5,8 +5,9 @@ const FORMATTERS = { yen: formatAmount, postalCode: formatPostalCode, phone: for
 /**
  * @param {import('@sorotta/domain/fields/types.js').Field} field
  * @param {string} value Normalised and not blank.
+ * @param {import('@sorotta/domain/text/localizedText.js').Language} [language] Sets an amount's group separator.
  * @returns {string} The text that the field's input shows while it is not being edited.
  */
-export function formatInputValue(field, value) {
-  return FORMATTERS[field.type]?.(value) ?? value;
+export function formatInputValue(field, value, language) {
+  return FORMATTERS[field.type]?.(value, language) ?? value;
 }

@@ -62,7 +62,7 @@ export function useCaseField({ caseId, control, setValue, isReadOnly, focusedFie
   const resolvedField = useResolvedField(caseId, fieldKey) ?? blankCell;
   const finding = useFinding(caseId, fieldKey);
   const { field, value, rawValue = '', options } = resolvedField ?? {};
-  const storedText = value === undefined ? rawValue : formatInputValue(field, value);
+  const storedText = value === undefined ? rawValue : formatInputValue(field, value, language);
   const name = toControlName(fieldKey);
   const { field: controller, fieldState } = useController({ control, name, defaultValue: storedText });
   const [isTyping, setIsTyping] = useState(false);
