@@ -65,7 +65,7 @@ export const SETTING_FIELDS = {
     },
     hint: {
       ja: '遠出は週末に入れます。',
-      en: 'Far trips go on weekends.',
+      en: 'Longer trips are planned for weekends.',
       vi: 'Các chuyến đi xa sẽ xếp vào cuối tuần.',
       zh: '远途行程会安排在周末。',
       ne: 'टाढाका यात्रा शनिबार र आइतबार राखिन्छ।',

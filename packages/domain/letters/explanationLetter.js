@@ -98,7 +98,7 @@ export const WAIVER_QUESTIONS = [
     },
     hint: {
       ja: '代わりに、理由を説明する書面を加えます。',
-      en: 'A letter that explains why goes into your set instead.',
+      en: 'An explanation letter goes into your set instead.',
       vi: 'Một bản giải trình lý do sẽ được thêm vào hồ sơ.',
       zh: '将改为附上一份说明理由的文件。',
       ne: 'यसको सट्टा कारण खुलाउने पत्र सेटमा थपिन्छ।',

@@ -97,7 +97,7 @@ export const CARD_JOB_CHANGE = {
   filingWindow: {
     ja: '退職、新しい契約のそれぞれから14日以内。',
     en: 'Within 14 days of leaving, and within 14 days of a new contract.',
-    vi: 'Trong 14 ngày kể từ khi nghỉ việc, và trong 14 ngày kể từ hợp đồng mới.',
+    vi: 'Trong 14 ngày kể từ khi nghỉ việc, và trong 14 ngày kể từ khi ký hợp đồng mới.',
     zh: '离职、订立新合同后各14天内。',
     ne: 'काम छोडेको 14 दिनभित्र, र नयाँ सम्झौता भएको 14 दिनभित्र।',
   },

@@ -64,7 +64,7 @@ export const SPONSOR_DEPENDENT = {
       en: 'Sheets 2 and 3 are typeset from a copy of form R from November 2026. The current form may differ.',
       vi: 'Tờ 2 và 3 được dựng theo bản mẫu R tháng 11/2026. Mẫu hiện hành có thể khác.',
       zh: '第2、3页依据2026年11月的R表副本排版，可能与最新表格不同。',
-      ne: 'पाना 2 र 3 नोभेम्बर 2026 को फारम R को प्रतिबाट बनाइएका हुन्। हालको फारम फरक हुन सक्छ।',
+      ne: 'दोस्रो र तेस्रो पाना नोभेम्बर 2026 को फारम R को प्रतिबाट बनाइएका हुन्। हालको फारम फरक हुन सक्छ।',
     },
   ],
   sections: [

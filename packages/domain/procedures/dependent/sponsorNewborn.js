@@ -125,7 +125,7 @@ const DOCUMENTS = [
     name: {
       ja: '出生したことを証する書類',
       en: 'Proof of the birth',
-      vi: 'Giấy tờ chứng minh bé đã ra đời',
+      vi: 'Giấy tờ chứng nhận khai sinh',
       zh: '出生证明材料',
       ne: 'जन्म भएको प्रमाण',
     },
@@ -212,7 +212,7 @@ export const SPONSOR_NEWBORN = {
     },
     {
       ja: 'この書類一覧は家族滞在の場合です。ほかの在留資格は入管に確認してください。',
-      en: 'These papers are for Dependent. For another status, ask the bureau for its list.',
+      en: 'These papers are for Dependent status. For another status, ask the bureau for its list.',
       vi: 'Danh sách này dành cho diện gia đình. Với tư cách khác, hãy hỏi Cục Xuất nhập cảnh.',
       zh: '此清单适用于家族滞在，其他在留资格请向入管局确认。',
       ne: 'यी कागजात डिपेन्डेन्टका लागि हुन्। अरू योग्यताका लागि अध्यागमन कार्यालयमा सोध्नुहोस्।',

@@ -28,7 +28,7 @@ const NOTES = [
     en: 'Sheets 2 and 3 are typeset from form V of February to March 2026, which may not be the newest edition.',
     vi: 'Trang 2 và 3 được dựng theo mẫu V tháng 2–3/2026, có thể không phải bản mới nhất.',
     zh: '申请书第2、3页依据2026年2至3月的V表排版，可能不是最新版本。',
-    ne: 'पाना 2 र 3 फेब्रुअरी–मार्च 2026 को फारम V अनुसार बनाइएका हुन्, जुन पछिल्लो संस्करण नहुन सक्छ।',
+    ne: 'दोस्रो र तेस्रो पाना फेब्रुअरी–मार्च 2026 को फारम V अनुसार बनाइएका हुन्, जुन पछिल्लो संस्करण नहुन सक्छ।',
   },
 ];
 

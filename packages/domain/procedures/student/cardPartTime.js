@@ -63,7 +63,7 @@ export const CARD_PART_TIME = {
       ja: '公式の様式を入手し、記入内容一覧を書き写します。',
       en: 'Download the official form, and copy your answer sheet onto it.',
       vi: 'Tải mẫu đơn chính thức rồi chép bảng câu trả lời vào.',
-      zh: '下载官方表格，照填写内容一览抄写。',
+      zh: '下载官方表格，将“填写内容一览”抄到表格上。',
       ne: 'आधिकारिक फारम डाउनलोड गरी उत्तर पानाबाट सार्नुहोस्।',
     },
     PRINT_STEP,

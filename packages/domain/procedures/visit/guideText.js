@@ -83,7 +83,7 @@ export const GUIDE_NOTES = [
   {
     ja: 'フィリピン：PSAの出生・婚姻証明書は1年以内、その他は3か月以内のものです。A4でホチキス留めをせず、署名は手書きにします。日本側の書類は写しで足ります。',
     en: 'The Philippines: PSA birth and marriage certificates must be at most a year old, and other papers 3 months. Use A4 with no staples, and sign by hand. Copies of the papers from Japan are accepted.',
-    vi: 'Philippines: giấy khai sinh và kết hôn của PSA phải được cấp trong vòng 1 năm, giấy tờ khác 3 tháng. Dùng khổ A4, không bấm ghim và ký tay. Giấy tờ phía Nhật được dùng bản sao.',
+    vi: 'Philippines: giấy khai sinh và kết hôn của PSA phải được cấp trong vòng 1 năm, giấy tờ khác 3 tháng. Dùng khổ A4, ký tay và không bấm ghim. Giấy tờ phía Nhật được dùng bản sao.',
     zh: '菲律宾：PSA出生及结婚证明须为1年内签发，其他材料须为3个月内开具。用A4纸，不要装订，须手写签名。日方材料可用复印件。',
     ne: 'फिलिपिन्स: PSA को जन्म र विवाह प्रमाणपत्र एक वर्षभित्रको र अरू कागज 3 महिनाभित्रका हुनुपर्छ। स्टेपल नगरी A4 मा दिनुहोस् र हातैले हस्ताक्षर गर्नुहोस्। जापानका कागजको प्रतिलिपि चल्छ।',
   },

@@ -62,7 +62,7 @@ const INVITER_DETAILS = {
 export const INVITER_SECTIONS = [
   {
     ...createSponsorChoiceSection({
-      ja: '招く人',
+      ja: '招へい人の選択',
       en: 'Who is inviting?',
       vi: 'Ai là người mời?',
       zh: '由谁邀请？',

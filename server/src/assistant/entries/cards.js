@@ -23,8 +23,8 @@ export const CARD_ENTRIES = [
     },
     answer: {
       ja: 'まず警察に届けて受理番号をもらい、気づいた日（海外なら再入国日）から14日以内に入管で再交付を申請します。写真とパスポートが必要です。無料で、通常は当日に受け取れます。',
-      en: 'Report it to the police and keep the report number. Then apply for a reissue at the bureau within 14 days of noticing, or of returning if you were abroad. Take a photo and your passport. It is free and usually ready the same day.',
-      vi: 'Báo cảnh sát và lấy số tiếp nhận. Sau đó xin cấp lại tại Cục trong 14 ngày từ khi biết bị mất, hoặc từ ngày trở lại Nhật nếu khi đó đang ở nước ngoài. Mang ảnh và hộ chiếu. Miễn phí và thường nhận trong ngày.',
+      en: 'Report it to the police and keep the report number. Then apply for a reissue at the bureau within 14 days of noticing, or of returning if you were abroad. Bring an ID photo and your passport. It is free and usually ready the same day.',
+      vi: 'Báo cảnh sát và lấy số tiếp nhận. Sau đó xin cấp lại tại Cục Xuất nhập cảnh trong 14 ngày từ khi biết bị mất, hoặc từ ngày trở lại Nhật nếu khi đó đang ở nước ngoài. Mang ảnh và hộ chiếu. Miễn phí và thường nhận trong ngày.',
       zh: '先向警察报失并取得受理号码，再于发现之日（在海外则为返日之日）起14天内到入管局申请补发。需带照片和护照。免费，通常当天领取。',
       ne: 'प्रहरीमा उजुरी गरेर नम्बर लिनुहोस्। थाहा पाएको (विदेशमा भए फर्केको) 14 दिनभित्र फोटो र राहदानी लिएर अध्यागमनमा नयाँ कार्डको आवेदन दिनुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ।',
     },
@@ -92,7 +92,7 @@ export const CARD_ENTRIES = [
     caseTopics: ['documents', 'when', 'where'],
     screenLink: { route: 'ProcedurePicker', params: { group: 'renewal' } },
     question: {
-      ja: '氏名や国籍が変わったらどうしますか？',
+      ja: '氏名や国籍が変わったらどうすればいいですか？',
       en: 'What if my name or nationality changes?',
       vi: 'Đổi họ tên hoặc quốc tịch thì phải làm gì?',
       zh: '姓名或国籍变更后怎么办？',
@@ -101,7 +101,7 @@ export const CARD_ENTRIES = [
     answer: {
       ja: '氏名、生年月日、性別、国籍が変わったら、14日以内に入管へ届け出ます。写真、パスポート、在留カードと、変更を証明する書類が必要です。',
       en: 'Report a change of name, birth date, sex or nationality at the immigration bureau within 14 days. Take a photo, your passport, residence card and proof of the change.',
-      vi: 'Khi đổi họ tên, ngày sinh, giới tính hoặc quốc tịch, hãy khai báo tại Cục trong 14 ngày. Mang ảnh, hộ chiếu, thẻ cư trú và giấy chứng minh thay đổi.',
+      vi: 'Khi đổi họ tên, ngày sinh, giới tính hoặc quốc tịch, hãy khai báo tại Cục Xuất nhập cảnh trong 14 ngày. Mang ảnh, hộ chiếu, thẻ cư trú và giấy chứng minh thay đổi.',
       zh: '姓名、出生日期、性别或国籍变更后，须在14天内到入管局申报。需带照片、护照、在留卡和变更证明。',
       ne: 'नाम, जन्ममिति, लिङ्ग वा राष्ट्रियता बदलिएको 14 दिनभित्र अध्यागमनमा जानकारी दिनुहोस्। फोटो, राहदानी, कार्ड र परिवर्तनको प्रमाण लैजानुहोस्।',
     },
