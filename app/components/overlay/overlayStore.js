@@ -25,7 +25,7 @@ export function createOverlayStore() {
     },
     requestConfirmation(request) {
       get().confirmation?.resolve(false);
-      return new Promise((resolve) => set({ confirmation: { ...request, resolve } }));
+      return new Promise((resolve) => set({ confirmation: { ...request, resolve }, toast: null }));
     },
     resolveConfirmation(isConfirmed) {
       get().confirmation?.resolve(isConfirmed);

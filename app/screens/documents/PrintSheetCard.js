@@ -43,7 +43,7 @@ export function PrintSheetCard({ file }) {
       )}
       {isError && <Banner tone="error" title={t('printSheet.failed')} />}
       <Button
-        variant="secondary"
+        variant="outline"
         icon="download"
         label={t('printSheet.save')}
         isLoading={isPending}

@@ -25,7 +25,7 @@ function DocumentChips({ template }) {
   const chips = [
     kind !== 'attachment' && kind !== 'physical' && { label: t('documents.generated'), tone: 'primary' },
     kind === 'answerSheet' && { label: t('officialForm.title'), tone: 'warning' },
-    isRequired === false && !isUnconfirmed && { label: t('common:optional') },
+    isRequired === false && !isUnconfirmed && { label: t('documents:states.optional') },
     isUnconfirmed && { label: t('documents.unconfirmed') },
     maxAgeMonths && {
       label: t(captureShape === 'face' ? 'documents.photoAge' : 'documents.maxAge', { monthCount: maxAgeMonths }),

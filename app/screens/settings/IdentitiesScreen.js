@@ -68,7 +68,7 @@ export function IdentitiesScreen({ navigation }) {
       onRefresh={account.refresh}
     >
       {!isOnline && <OfflineNotice message={t('offline')} />}
-      <Text color="$secondaryText">{t('identities.description')}</Text>
+      {identities?.length === 1 && <Text color="$secondaryText">{t('identities.description')}</Text>}
       {identities ? (
         <ListCard>
           {identities.map((identity) => (

@@ -16,7 +16,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { useSignInErrorText } from './useSignInErrorText.js';
 
 const RECIPIENT_INPUT_PROPS = {
-  email: { inputMode: 'email', autoComplete: 'email', placeholder: 'name@example.com' },
+  email: { inputMode: 'email', autoComplete: 'email', placeholder: 'me@example.jp' },
   phone: { inputMode: 'tel', autoComplete: 'tel', placeholder: '090-1234-5678' },
 };
 

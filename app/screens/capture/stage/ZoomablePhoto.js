@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clampValue, getContainedSize } from '../../../services/documents/rectangles.js';
 import { RADIUS } from '../../../theme/tokens.js';
 import { StageImage } from './StageImage.js';
-import { STAGE_COLORS } from './stageColors.js';
 
 const MAX_ZOOM = 4;
 
@@ -48,13 +47,7 @@ export function ZoomablePhoto({ uri, imageSize, height, renderOverlay }) {
       <View
         collapsable={false}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={{
-          flexGrow: 1,
-          height,
-          overflow: 'hidden',
-          borderRadius: RADIUS.input,
-          backgroundColor: STAGE_COLORS.background,
-        }}
+        style={{ flexGrow: 1, height, overflow: 'hidden', borderRadius: RADIUS.input }}
       >
         <View
           style={{
