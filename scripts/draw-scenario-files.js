@@ -37,17 +37,17 @@ function drawFacePhoto() {
   return canvas.encode('jpeg', 80);
 }
 
-function drawDocumentPhoto(template) {
+function drawDocumentPhoto(template, { isBack }) {
   const canvas = createCanvas(1012, 638);
   const context = canvas.getContext('2d');
   context.fillStyle = '#E8EEF4';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.fillStyle = '#B9C5D3';
-  context.fillRect(740, 180, 210, 280);
+  if (!isBack) context.fillRect(740, 180, 210, 280);
   for (let y = 190; y < 460; y += 60) context.fillRect(60, y, 600, 18);
   context.font = '48px Specimen';
   context.fillStyle = '#141B26';
-  context.fillText(template.name.ja, 60, 110, 890);
+  context.fillText(isBack ? `${template.name.ja}（裏面）` : template.name.ja, 60, 110, 890);
   context.fillStyle = '#C2332B';
   context.fillText(SPECIMEN_MARK, 60, 570);
   return canvas.encode('jpeg', 70);
@@ -76,7 +76,8 @@ async function drawPdf(template) {
 
 function drawSpecimen(template, filePath) {
   if (template.captureShape === 'face') return drawFacePhoto();
-  return filePath.endsWith('.pdf') ? drawPdf(template) : drawDocumentPhoto(template);
+  if (filePath.endsWith('.pdf')) return drawPdf(template);
+  return drawDocumentPhoto(template, { isBack: filePath.endsWith('-back.jpg') });
 }
 
 GlobalFonts.registerFromPath(FONT_PATH, 'Specimen');

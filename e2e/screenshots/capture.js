@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { drawPhoto, drawPortrait, SURFACES } from '../../test/support/drawPhoto.js';
 import {
   answerFileChooser,
@@ -63,13 +64,18 @@ function defineReadScene(name, response, interact) {
   };
 }
 
-const drawCard = () => drawPhoto({ document: 'card', surface: SURFACES.wood });
+// The browser's preview mirrors the fake camera, as it does a front camera.
+const drawCard = async () =>
+  sharp(await drawPhoto({ document: 'card', surface: SURFACES.wood }))
+    .flop()
+    .toBuffer();
+const drawCardBack = () => drawPhoto({ document: 'cardBack', surface: SURFACES.wood });
 const cardResponse = { json: { documentType: 'residenceCard', fields: CARD_FIELDS } };
 const createErrorResponse = (status, code) => ({ status, json: { error: { code, message: code } } });
 
 export const scenes = [
   defineCameraScene('camera-card', 'residence-card', drawCard),
-  defineCameraScene('camera-card-back', 'residence-card', drawCard, async (device) => {
+  defineCameraScene('camera-card-back', 'residence-card', drawCardBack, async (device) => {
     await pressShutter(device.page);
     await pressButton(device, 'capture:review.use');
     await waitForPreview(device.page);

@@ -91,7 +91,10 @@ export const scenes = [
   defineDetailScene('pdf-added', COMPLETE_CASE, 'tax-certificates'),
   defineDetailScene('card-front-only', CASE_WITH_CARD_FRONT, 'residence-card'),
   defineDetailScene('card-added', COMPLETE_CASE, 'residence-card'),
-  defineDetailScene('card-offline', COMPLETE_CASE, 'residence-card', (device) => device.setOffline(true)),
+  defineDetailScene('card-offline', COMPLETE_CASE, 'residence-card', async ({ page, setOffline }) => {
+    await page.getByTestId('file-list').locator('img').nth(1).waitFor({ state: 'attached' });
+    await setOffline(true);
+  }),
   defineDetailScene('file', COMPLETE_CASE, 'residence-card', (device) =>
     pressButton(device, 'capture:pages.cardFront'),
   ),

@@ -99,7 +99,10 @@ export const scenes = [
   {
     name: 'island',
     account: NEW_VISIT,
-    prepare: (device) => createPlan(device, { postalCode: '9070004', dayCount: 90 }),
+    async prepare(device) {
+      await createPlan(device, { postalCode: '9070004', dayCount: 90 });
+      await device.page.getByTestId('day-2027-07-01').waitFor();
+    },
   },
   {
     name: 'unknown-home',

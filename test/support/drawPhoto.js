@@ -24,6 +24,8 @@ const DOCUMENTS = {
     ${drawTextLines({ left: -330, top: -150, width: 420, lineCount: 8 })}
     <rect x="150" y="-130" width="190" height="250" fill="#B4CFEA"/>
     <ellipse cx="245" cy="-10" rx="62" ry="84" fill="#D9A47E"/>`,
+  cardBack: `<rect x="-380" y="-240" width="760" height="480" rx="26" fill="#DCE6EE"/>
+    ${drawTextLines({ left: -330, top: -150, width: 660, lineCount: 8 })}`,
 };
 
 function renderSvg(content, brightness = 1) {
