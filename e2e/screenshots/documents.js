@@ -59,7 +59,7 @@ export const scenes = [
   { name: 'list-to-bring', account: { scenarioName: 'sponsor-dependent' }, prepare: openList },
   {
     name: 'list-none-needed',
-    account: { ...CASE_WITHOUT_DOCUMENTS, scenarioName: 'card-address-notice' },
+    account: { ...CASE_WITHOUT_DOCUMENTS, scenarioName: 'card-job-change' },
     prepare: openList,
   },
   {

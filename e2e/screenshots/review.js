@@ -1,4 +1,7 @@
-import { pressButton } from '../support/capture.js';
+import { randomBytes } from 'node:crypto';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { BYTES_PER_MEGABYTE } from '@sorotta/domain/limits.js';
+import { openDocument, pickFiles, pressButton } from '../support/capture.js';
 
 const COMPLETE_ACCOUNT = { scenarioName: 'renewal-engineer' };
 const NEW_ACCOUNT = { ...COMPLETE_ACCOUNT, changeCase: (record) => ({ ...record, answers: {}, documents: [] }) };
@@ -10,18 +13,24 @@ const INCOMPLETE_ACCOUNT = {
     documents: record.documents.filter(({ docCode }) => docCode !== 'face-photo'),
   }),
 };
-
-const OVERSIZED_ACCOUNT = {
-  ...COMPLETE_ACCOUNT,
-  changeCase: (record) => ({
-    ...record,
-    documents: record.documents.map((document) => ({ ...document, byteCount: 5_000_000 })),
-  }),
-};
+const LARGE_PDF_BYTE_COUNT = Math.round(24.9 * BYTES_PER_MEGABYTE);
 
 async function openReview({ page, navigate, account }) {
   await navigate('Review', { caseId: account.caseId });
   await page.getByTestId('thumbnail-0').waitFor();
+}
+
+/** Adds a PDF just under the limit of one file, which takes the whole set over the online system's. */
+async function openOversizedSet(device) {
+  const { page, t } = device;
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  pdf.context.register(pdf.context.stream(randomBytes(LARGE_PDF_BYTE_COUNT)));
+  await openDocument(device, 'category-proof');
+  await pickFiles(page, { 'scan.pdf': await pdf.save() });
+  await page.getByTestId('file-list').getByText('scan.pdf').waitFor();
+  await openReview(device);
+  await page.getByText(t('review:copy.overOnlineLimit', { limit: 25 })).scrollIntoViewIfNeeded();
 }
 
 function createReviewScene(name, account, getLocator) {
@@ -90,9 +99,7 @@ export const scenes = [
   createReviewScene('confirm', INCOMPLETE_ACCOUNT, ({ page, t }) =>
     page.getByRole('button', { name: t('review:export.download') }),
   ),
-  createReviewScene('over-online-limit', OVERSIZED_ACCOUNT, ({ page, t }) =>
-    page.getByText(t('review:copy.overOnlineLimit', { limit: 25 })),
-  ),
+  { name: 'over-online-limit', account: COMPLETE_ACCOUNT, prepare: openOversizedSet, isIsolated: true },
   createReviewScene('passed', COMPLETE_ACCOUNT, ({ page }) => page.getByTestId('passed-rules')),
   createReviewScene('single-documents', COMPLETE_ACCOUNT, ({ page }) => page.getByTestId('single-documents')),
   createLayoutScene('preview-loading', 'Preview', { shouldFail: false }),
