@@ -1,5 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@sorotta/domain/limits.js';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { COMPLETE_CASE, TEST_MEMBERS } from '../../test/fixtures.js';
 import { renderOnlineScreen, TEST_OFFICES } from '../../test/renderOnlineScreen.js';
 
 // VirtualizedList updates itself on a timer, which could otherwise fire outside act().
@@ -17,6 +18,19 @@ const THREAD = {
   unreadCount: 0,
 };
 
+function renderMessages(threadProperties, messages, serviceOptions) {
+  const thread = { ...threadProperties, lastMessage: messages.at(-1) };
+  return renderOnlineScreen('Thread', {
+    ...serviceOptions,
+    params: { threadId: thread.id },
+    bodiesByUrl: {
+      '/threads': { threads: [thread], nextOffset: null },
+      '/threads/thread-1': thread,
+      '/threads/thread-1/messages': { messages },
+    },
+  });
+}
+
 function renderThread(properties, messageProperties) {
   const lastMessage = messageProperties && {
     id: 'message-1',
@@ -25,15 +39,7 @@ function renderThread(properties, messageProperties) {
     text: 'Text',
     ...messageProperties,
   };
-  const thread = { ...THREAD, lastMessage, ...properties };
-  return renderOnlineScreen('Thread', {
-    params: { threadId: thread.id },
-    bodiesByUrl: {
-      '/threads': { threads: [thread], nextOffset: null },
-      '/threads/thread-1': thread,
-      '/threads/thread-1/messages': { messages: lastMessage ? [lastMessage] : [] },
-    },
-  });
+  return renderMessages({ ...THREAD, ...properties }, lastMessage ? [lastMessage] : []);
 }
 
 function renderAnswer(details) {
@@ -149,4 +155,44 @@ test('does not re-render the message list on a keystroke', async () => {
   await fireEventAsync.changeText(screen.getByTestId('message-input'), 'Hello');
 
   expect(screen.getByTestId('message-list').props === expectedProps).toBe(true);
+});
+
+describe('a document request', () => {
+  const details = { caseId: COMPLETE_CASE.id, procedureCode: COMPLETE_CASE.procedureCode };
+  const request = { sender: 'office', kind: 'documentRequest', details: { ...details, docCode: 'passport' } };
+  const createSubmission = (caseId) => ({
+    sender: 'user',
+    kind: 'submission',
+    details: { ...details, caseId, submissionKind: 'addition', fileCount: 1 },
+  });
+
+  function renderHistory(history) {
+    const messages = history.map((message, index) => ({
+      id: `message-${index + 1}`,
+      sequence: index + 1,
+      sentAt: THREAD.consentAt,
+      text: '',
+      ...message,
+    }));
+    return renderMessages(THREAD, messages, {
+      members: TEST_MEMBERS,
+      cases: [{ ...COMPLETE_CASE, state: 'sent', officeId: THREAD.office.id }],
+    });
+  }
+
+  test('is answered by a later submission of its case', async () => {
+    await renderHistory([request, createSubmission(COMPLETE_CASE.id)]);
+
+    expect(screen.getByText('Answered')).toBeOnTheScreen();
+    expect(screen.queryByTestId('add-requested-document')).toBeNull();
+  });
+
+  test.each([
+    ['an earlier submission', [createSubmission(COMPLETE_CASE.id), request]],
+    ['a submission of another case', [request, createSubmission('case-2')]],
+  ])('keeps its button despite %s', async (description, history) => {
+    await renderHistory(history);
+
+    expect(screen.getByTestId('add-requested-document')).toBeEnabled();
+  });
 });

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { COMPLETE_CASE, TEST_MEMBERS } from '../../../test/fixtures.js';
+import { renderOnlineScreen, TEST_OFFICES } from '../../../test/renderOnlineScreen.js';
 import { renderScreen } from '../../../test/renderScreen.js';
 
 const pressButton = (testID) => fireEventAsync.press(screen.getByTestId(testID));
@@ -61,4 +62,22 @@ test("asks for the new expiry date after a grant, and saves it as the member's",
 
   expect(services.accountStore.getState().members[0].cardExpiry).toBe('2030-03-14');
   expect(screen.queryByTestId('new-card-prompt')).toBeNull();
+});
+
+test('points to an unread document request of the office', async () => {
+  const [office] = TEST_OFFICES;
+  const details = { caseId: COMPLETE_CASE.id, procedureCode: COMPLETE_CASE.procedureCode, docCode: 'passport' };
+  const lastMessage = { id: 'message-1', sequence: 1, sender: 'office', kind: 'documentRequest', text: '', details };
+  const thread = { id: 'thread-1', kind: 'office', office, unreadCount: 1, lastMessage };
+
+  await renderOnlineScreen('Case', {
+    params: { caseId: COMPLETE_CASE.id },
+    members: TEST_MEMBERS,
+    cases: [{ ...COMPLETE_CASE, state: 'sent', officeId: office.id }],
+    bodiesByUrl: { '/threads': { threads: [thread], nextOffset: null } },
+  });
+
+  const threadRow = within(screen.getByTestId('open-office-thread'));
+  expect(threadRow.getByText('Paper requested')).toBeOnTheScreen();
+  expect(threadRow.getByLabelText('1 unread message')).toBeOnTheScreen();
 });

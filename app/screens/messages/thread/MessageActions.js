@@ -1,8 +1,9 @@
 import { OTHER_DOCUMENTS } from '@sorotta/domain/documents/templates/otherDocuments.js';
 import { isCaseEditable } from '@sorotta/domain/sync/caseRules.js';
 import { useTranslation } from 'react-i18next';
-import { Button, Text, XStack } from '../../../components/index.js';
+import { Button, Chip, Text, XStack } from '../../../components/index.js';
 import { useCase } from '../../../hooks/useCases.js';
+import { useChat } from '../../../hooks/useChat.js';
 import { useDocumentSlot } from '../../../hooks/useDocumentSlot.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useLocalizedText } from '../../../i18n/useLocalizedText.js';
@@ -106,6 +107,22 @@ function AddDocumentButton({ caseId, docCode }) {
   );
 }
 
+function DocumentRequestActions({ threadId, request }) {
+  const { t } = useTranslation('messages');
+  const { caseId, docCode } = request.details;
+  const isAnswered = useChat(({ histories }) =>
+    histories[threadId]?.some(
+      ({ kind, sequence, details }) =>
+        kind === 'submission' && sequence > request.sequence && details.caseId === caseId,
+    ),
+  );
+  return isAnswered ? (
+    <Chip tone="primary" icon="check" label={t('requestAnswered')} />
+  ) : (
+    <AddDocumentButton caseId={caseId} docCode={docCode ?? OTHER_DOCUMENTS.code} />
+  );
+}
+
 /**
  * @param {import('../../../services/chat/createChatStore.js').Thread} thread
  * @param {import('../../../services/chat/createChatStore.js').Message} message
@@ -122,9 +139,7 @@ export function renderMessageActions(thread, message) {
     return null;
   }
   if (message.kind === 'documentRequest') {
-    return (
-      <AddDocumentButton caseId={message.details.caseId} docCode={message.details.docCode ?? OTHER_DOCUMENTS.code} />
-    );
+    return <DocumentRequestActions threadId={thread.id} request={message} />;
   }
   return message.id === thread.openQuoteId ? <AcceptQuoteButton thread={thread} /> : null;
 }
