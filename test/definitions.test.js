@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { listDocumentQuestions } from '@sorotta/domain/documents/documentQuestions.js';
+import { BLACKED_OUT_QUESTION } from '@sorotta/domain/documents/templates/municipalDocuments.js';
 import { FIELD_TYPES } from '@sorotta/domain/fields/normalizeValue.js';
 import { PROCEDURES } from '@sorotta/domain/procedures/index.js';
 import { LETTER_TOPICS } from '@sorotta/domain/letters/reasonLetter.js';
@@ -106,3 +107,11 @@ for (const procedure of PROCEDURES) {
     });
   });
 }
+
+test('every template that asks about blacked-out photos also confirms a PDF at import', () => {
+  const unconfirmedCodes = PROCEDURES.flatMap(({ documents }) => documents)
+    .filter(({ questions, mayShowMyNumber }) => questions?.includes(BLACKED_OUT_QUESTION) && !mayShowMyNumber)
+    .map(({ code }) => code);
+
+  assert.deepEqual(unconfirmedCodes, []);
+});

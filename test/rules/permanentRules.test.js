@@ -23,6 +23,7 @@ await registerRuleExamples('permanent-work', [
     expected: 'warning numbers_not_blacked_out pension-record',
     fieldKey: 'documents.pension-record.areNumbersBlackedOut',
     triggerValue: 'no',
+    changes: { documentChanges: { 'pension-record': { mime: 'image/jpeg' } } },
   }),
   {
     name: 'a reason letter that gives no reason',

@@ -158,3 +158,27 @@ test('says that the original of a dated certificate is handed in', async () => {
 
   expect(screen.getByText('Hand in the original when you file')).toBeOnTheScreen();
 });
+
+describe('the question about blacked-out numbers', () => {
+  const docCode = 'pension-record';
+  const queryQuestion = () => screen.queryByTestId(`field-documents.${docCode}.areNumbersBlackedOut`);
+
+  function renderPensionRecord(mimes) {
+    const documents = mimes.map((mime, position) => ({ ...FRONT, id: `page-${position}`, docCode, mime, position }));
+    const caseRecord = { ...BLANK_CASE, procedureCode: 'permanent-spouse', documents };
+    return renderDetail({ caseId: caseRecord.id, docCode }, [caseRecord]);
+  }
+
+  test('is not repeated for a PDF, which was confirmed at import', async () => {
+    await renderPensionRecord(['application/pdf']);
+
+    expect(screen.getByTestId('finish-document')).toBeOnTheScreen();
+    expect(queryQuestion()).toBeNull();
+  });
+
+  test('is asked when the slot also holds a photo', async () => {
+    await renderPensionRecord(['application/pdf', 'image/jpeg']);
+
+    expect(queryQuestion()).toBeOnTheScreen();
+  });
+});

@@ -36,10 +36,15 @@ export const INCOME_AND_PAYMENT_QUESTION = {
   },
 };
 
-/** @type {import('../../fields/types.js').Field} */
+/**
+ * Asked about photos only: a template with `mayShowMyNumber` gets the same confirmation for each PDF at import.
+ *
+ * @type {import('../../fields/types.js').Field}
+ */
 export const BLACKED_OUT_QUESTION = {
   ...FILE_QUESTION,
   key: 'areNumbersBlackedOut',
+  isVisible: ({ files }) => files.some(({ mime }) => mime !== 'application/pdf'),
   label: {
     ja: '基礎年金番号や保険の番号を黒塗りしましたか',
     en: 'Are the pension and insurance numbers blacked out?',
