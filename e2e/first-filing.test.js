@@ -16,7 +16,8 @@ const SHOULDERS_BOX = { left: 168, top: 59, right: 182, bottom: 61 };
 const harness = await setUpBrowserTests();
 const { caseInput, fileBytes } = await loadScenario('renewal-engineer');
 const answers = { maritalStatus: 'single', hasRelativesInJapan: 'no' };
-const { sections, documentSlots } = resolveCase(changeCase(caseInput, { relatives: [], answers }));
+const resolvedCase = resolveCase(changeCase(caseInput, { relatives: [], answers }));
+const { sections, documentSlots } = resolvedCase;
 
 async function fillAnswers(device, items) {
   for (const field of items.filter(
@@ -40,7 +41,9 @@ async function startRenewal(device) {
 
 async function answerForm(device) {
   await device.page.getByTestId('case-row-Form').click();
-  const formSections = sections.filter(({ section }) => (section.screen ?? 'form') === 'form');
+  const formSections = sections.filter(
+    ({ section }) => (section.screen ?? 'form') === 'form' && !section.isSkipped?.(resolvedCase),
+  );
   for (const [index, { items }] of formSections.entries()) {
     await fillAnswers(device, items);
     await pressButton(device, index < formSections.length - 1 ? 'form:nextSection' : 'common:done');

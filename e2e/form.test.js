@@ -60,7 +60,8 @@ test('the form opens with the requested field focused and in view', async () => 
 });
 
 test('answering every section in turn completes the case', async () => {
-  const { sections } = resolveCase((await loadScenario(scenarioName)).caseInput);
+  const resolvedCase = resolveCase((await loadScenario(scenarioName)).caseInput);
+  const sections = resolvedCase.sections.filter(({ section }) => !section.screen && !section.isSkipped?.(resolvedCase));
   const keepNestedAnswers = (record) => ({
     ...record,
     answers: Object.fromEntries(Object.entries(record.answers).filter(([fieldKey]) => fieldKey.includes('.'))),
@@ -69,7 +70,7 @@ test('answering every section in turn completes the case', async () => {
   const { page } = device;
   await page.getByRole('button', { name: 'Personal details', expanded: false }).click();
 
-  for (const { items } of sections.filter(({ section }) => !section.screen)) {
+  for (const { items } of sections) {
     for (const item of items.filter(({ source, rawValue }) => source === 'typed' && rawValue)) {
       await fillField(device, item, item.value);
     }

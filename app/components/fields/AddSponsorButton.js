@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useResolvedCase } from '../../hooks/useResolvedCase.js';
 import { Button } from '../Button.js';
 
 /**
  * Opens the member form, and selects the person who is added there.
  *
- * @param {{ options: import('@sorotta/domain/fields/types.js').Option[], onSelect: (memberId: string) => void }} props
+ * @param {{ caseId: string, field: import('@sorotta/domain/fields/types.js').Field,
+ *   options: import('@sorotta/domain/fields/types.js').Option[], onSelect: (memberId: string) => void }} props
  * @returns {import('react').ReactNode}
  */
-export function AddSponsorButton({ options, onSelect }) {
+export function AddSponsorButton({ caseId, field, options, onSelect }) {
   const { t } = useTranslation('family');
   const navigation = useNavigation();
+  const initialValues = useResolvedCase(caseId, field.getNewMemberValues);
   const [previousIds, setPreviousIds] = useState(null);
   const memberIds = options.map(({ value }) => value);
   const addedId = previousIds && memberIds.find((memberId) => !previousIds.includes(memberId));
@@ -25,7 +28,7 @@ export function AddSponsorButton({ options, onSelect }) {
 
   function openMemberForm() {
     setPreviousIds(memberIds);
-    navigation.navigate('MemberEdit');
+    navigation.navigate('MemberEdit', { initialValues });
   }
 
   return (

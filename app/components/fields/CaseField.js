@@ -59,7 +59,7 @@ export const CaseField = memo(function CaseField({ form, fieldKey, nextFieldKey,
         />
       )}
       {fieldKey === 'sponsorMemberId' && !form.isReadOnly && (
-        <AddSponsorButton options={options} onSelect={inputProps.onChange} />
+        <AddSponsorButton caseId={form.caseId} field={field} options={options} onSelect={inputProps.onChange} />
       )}
     </FieldInput>
   );

@@ -18,10 +18,11 @@ const CARD_OPTIONS = { ...getCaptureOptions(RESIDENCE_CARD), isMultiple: false, 
 /**
  * Starts a new family member from both sides of their residence card, which are kept for that member's next case.
  *
- * @param {{ navigation: object }} props
+ * @param {import('../../navigation/routes.js').ScreenProps<{ initialValues?: Record<string, string> } | undefined>} props
+ *   `initialValues` are passed on to the member form.
  * @returns {import('react').ReactNode}
  */
-export function ScanMemberScreen({ navigation }) {
+export function ScanMemberScreen({ navigation, route }) {
   const { t } = useTranslation('capture');
   const { platform, scannedCards } = useServices();
   const { blocker } = useReadAvailability();
@@ -36,7 +37,11 @@ export function ScanMemberScreen({ navigation }) {
     const [front, back] = photos.map(({ file }) => file);
     // One side alone would pass the check as the whole card.
     if (back) scannedCards.setPendingScan([{ ...front, readFields }, back]);
-    navigation.replace('MemberEdit', { readFields: acceptedValues, hasPendingScan: Boolean(back) });
+    navigation.replace('MemberEdit', {
+      initialValues: route.params?.initialValues,
+      readFields: acceptedValues,
+      hasPendingScan: Boolean(back),
+    });
   }
 
   function openCamera(pageIndex) {

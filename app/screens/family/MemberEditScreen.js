@@ -58,9 +58,9 @@ export function MemberEditScreen({ navigation, route }) {
   const members = useMembers();
   const member = useMember(memberId);
   const [canBeSelf] = useState(member?.relation === 'self' || !members.some(({ relation }) => relation === 'self'));
-  const [relationship, setRelationship] = useState({});
+  const [relationship, setRelationship] = useState({ relation: initialValues?.relation });
   const [scrollRequest, setScrollRequest] = useState(null);
-  const isNewSelf = !memberId && canBeSelf && !initialValues;
+  const isNewSelf = !memberId && canBeSelf && (!initialValues || initialValues.relation === 'self');
   const selfValues = isNewSelf ? getSelfValues(account, today) : {};
   const suggestedValues = suggestMemberValues(relationship, members);
   const storedValues = toFormValues(
@@ -151,7 +151,7 @@ export function MemberEditScreen({ navigation, route }) {
           label={t('capture:scanMember')}
           icon="scan-line"
           variant="outline"
-          onPress={() => navigation.replace('ScanMember')}
+          onPress={() => navigation.replace('ScanMember', { initialValues })}
         />
       )}
       <MemberFields

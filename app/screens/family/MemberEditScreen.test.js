@@ -37,6 +37,22 @@ test('a new child starts with the account holder’s address and nationality, an
   expect(screen.getByLabelText('Family name')).toHaveDisplayValue('Lê');
 });
 
+test('a preselected relation brings its suggested values', async () => {
+  await renderMemberEdit({ initialValues: { relation: 'spouse' } }, [TEST_MEMBERS[0]]);
+
+  expect(screen.getByRole('radio', { name: 'Spouse' })).toBeChecked();
+  expect(screen.getByLabelText('Address in Japan')).toHaveDisplayValue(TEST_MEMBERS[0].address);
+});
+
+test('passes a preselected relation to the card scan', async () => {
+  const params = { initialValues: { relation: 'spouse' } };
+  const { getCurrentRoute } = await renderMemberEdit(params, [TEST_MEMBERS[0]]);
+
+  await pressButton(/scan/i);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ScanMember', params });
+});
+
 test('names the calendar of a Bikram Sambat birth date', async () => {
   await renderMemberEdit({ memberId: 'an' });
 

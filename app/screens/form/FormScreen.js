@@ -31,6 +31,13 @@ function findIncompleteKey({ sections }, sectionKeys) {
   return sectionKeys.find((key) => !sections[key].isComplete);
 }
 
+function findNextKey(resolvedCase, sectionKeys, currentKey) {
+  const laterKeys = sectionKeys.slice(sectionKeys.indexOf(currentKey) + 1);
+  return resolvedCase.sections
+    .map(({ section }) => section)
+    .find(({ key, isSkipped }) => laterKeys.includes(key) && !isSkipped?.(resolvedCase))?.key;
+}
+
 /** The questions address the applicant, who may not be the person holding the phone. A visit's questions name each person. */
 function ApplicantNote({ caseId }) {
   const { t } = useTranslation('form');
@@ -61,7 +68,9 @@ function CaseForm({ caseId, fieldKey, procedure, sectionKeys, previewEntryId }) 
       findIncompleteKey(caseViews.getProgress(caseId), sectionKeys),
   }));
   const expandedKey = selection.sectionKey ?? (isWide ? sectionKeys[0] : undefined);
-  const nextKey = expandedKey && !fieldKey ? sectionKeys[sectionKeys.indexOf(expandedKey) + 1] : undefined;
+  const nextKey = useResolvedCase(caseId, (resolvedCase) =>
+    expandedKey && !fieldKey ? findNextKey(resolvedCase, sectionKeys, expandedKey) : undefined,
+  );
   const expandSection = (sectionKey) => setSelection({ sectionKey });
 
   return (

@@ -108,6 +108,73 @@ test('selects the sponsor who is added from the form', async () => {
   expect(screen.getByRole('radio', { name: 'Nguyễn Văn An' })).toBeChecked();
 });
 
+describe('a person added from the Spouse section', () => {
+  const [holder, spouse] = TEST_MEMBERS;
+
+  async function openMemberForm(applicant) {
+    const view = await renderScreen('Form', {
+      params: { caseId, fieldKey: 'sponsorMemberId' },
+      members: [applicant],
+      cases: [{ id: caseId, procedureCode: 'permanent-spouse', memberId: applicant.id }],
+    });
+    await fireEventAsync.press(screen.getByTestId('add-sponsor'));
+    return view;
+  }
+
+  test.each([
+    { applicant: holder, expectedRelation: 'spouse' },
+    { applicant: spouse, expectedRelation: 'self' },
+  ])(
+    'starts as $expectedRelation when the applicant is $applicant.relation',
+    async ({ applicant, expectedRelation }) => {
+      const { getCurrentRoute } = await openMemberForm(applicant);
+
+      expect(getCurrentRoute()).toMatchObject({
+        name: 'MemberEdit',
+        params: { initialValues: { relation: expectedRelation } },
+      });
+    },
+  );
+});
+
+describe('the Legal representative section', () => {
+  const getHeader = () => screen.getByTestId('section-representative');
+
+  function leavePreviousSection() {
+    const headers = screen.getAllByTestId(/^section-/);
+    fireEvent.press(headers[headers.indexOf(getHeader()) - 1]);
+    fireEvent.press(screen.getByRole('button', { name: 'Next section' }));
+  }
+
+  test('is skipped by Next section for an adult', async () => {
+    await renderForm();
+
+    leavePreviousSection();
+
+    expect(screen.getByTestId('section-situation')).toBeExpanded();
+  });
+
+  test('opens on a press for an adult', async () => {
+    await renderForm();
+
+    fireEvent.press(getHeader());
+
+    expect(getHeader()).toBeExpanded();
+  });
+
+  test.each([
+    ['a minor', { birthDate: '2010-01-01' }, {}],
+    ['an adult who has a representative', {}, { hasLegalRepresentative: 'yes' }],
+  ])('is a stop of Next section for %s', async (description, properties, answers) => {
+    const members = [{ ...TEST_MEMBERS[0], ...properties }];
+    await renderScreen('Form', { params: { caseId }, members, cases: [{ ...BLANK_CASE, answers }] });
+
+    leavePreviousSection();
+
+    expect(getHeader()).toBeExpanded();
+  });
+});
+
 test('opens at the first incomplete section, and moves on with Next section', async () => {
   await renderForm();
   expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Request/);

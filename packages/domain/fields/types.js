@@ -45,6 +45,8 @@
  * @property {number} [digitCount] For `digits`.
  * @property {number} [maxValue] For `integer`.
  * @property {string} [addressKey] For `postalCode`: the key, in the same scope, of the address that it fills in.
+ * @property {(context: CaseContext) => Record<string, string> | undefined} [getNewMemberValues] For `sponsorMemberId`:
+ *   pre-fills a person who is added from the field.
  */
 
 /**
@@ -80,6 +82,7 @@
  * @property {'applicant' | 'sponsor'} [person] Whom the fields describe. Sponsor fieldKeys start with `sponsor.`.
  * @property {'form' | 'letters' | 'reasonLetter' | 'itinerary' | 'review'} [screen] Defaults to 'form'.
  * @property {Condition} [isVisible]
+ * @property {Condition} [isSkipped] "Next section" does not stop at the section, which stays listed.
  * @property {(context: CaseContext) => LocalizedText | null} [getNote] Computed text shown under the fields.
  * @property {(Field | FieldGroup)[]} fields
  */

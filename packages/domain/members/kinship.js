@@ -88,6 +88,14 @@ export function findParents(subject, family) {
 }
 
 /**
+ * @param {import('../cases/types.js').Member} subject
+ * @returns {'self' | 'spouse' | 'other'} The relation of `subject`'s spouse to the account holder.
+ */
+export function inferSpouseRelation({ relation }) {
+  return { self: 'spouse', spouse: 'self' }[relation] ?? 'other';
+}
+
+/**
  * @param {string | undefined} kinship A value of KINSHIP_OPTIONS.
  * @returns {'male' | 'female' | undefined} Undefined for a kinship that either sex can have.
  */

@@ -39,6 +39,11 @@ function suggestFromParent(getValue) {
 
 const hasRepresentative = hasValue('hasLegalRepresentative', 'yes');
 
+function isAdultWithoutRepresentative(context) {
+  const { applicant } = context;
+  return Boolean(applicant.birthDate) && !isMinor({ ...context, person: applicant }) && !hasRepresentative(context);
+}
+
 /** @type {import('../types.js').Section} */
 export const REPRESENTATIVE_SECTION = {
   key: 'representative',
@@ -57,6 +62,7 @@ export const REPRESENTATIVE_SECTION = {
     zh: '由父母或监护人申请时',
     ne: 'अभिभावकले आवेदन दिँदा',
   },
+  isSkipped: isAdultWithoutRepresentative,
   fields: [
     {
       key: 'hasLegalRepresentative',

@@ -60,7 +60,7 @@ const SPOUSE_FIELDS = [
   ...HOME_ADDRESS_FIELDS,
   MEMBER_FIELDS.phone,
 ].map((field) => ({ ...field, isPrinted: false }));
-const SPOUSE_SECTIONS = createSponsorSections({ title: COMMON_LABELS.spouse, fields: SPOUSE_FIELDS });
+const SPOUSE_SECTIONS = createSponsorSections({ title: COMMON_LABELS.spouse, isSpouse: true, fields: SPOUSE_FIELDS });
 const SUPPORTER_SECTIONS = createSponsorSections({
   title: SUPPORTER_CHOICE_SECTION.title,
   isVisible: isSupported,

@@ -32,6 +32,7 @@ import { COPY_ANSWERS_STEP, SHEET_T_IDS, SHEET_T_PERIOD_MONTH_COUNTS } from './s
 
 const SPONSOR_SECTIONS = createSponsorSections({
   title: SPOUSE_OR_SUPPORTER_TITLE,
+  isSpouse: isApplyingAsSpouse,
   isVisible: (context) => isApplyingAsSpouse(context) || isSupported(context),
   isWorkVisible: isSupported,
   fields: [...SUPPORTER_SECTION.fields, ...UNPRINTED_ADDRESS_FIELDS],

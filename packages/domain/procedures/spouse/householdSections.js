@@ -123,14 +123,15 @@ export const UNPRINTED_ADDRESS_FIELDS = HOME_ADDRESS_FIELDS.map((field) => ({ ..
  *
  * @param {object} options
  * @param {import('../../text/localizedText.js').LocalizedText} options.title What the procedure calls that person.
+ * @param {boolean | import('../../cases/types.js').Condition} [options.isSpouse] Whether it is the applicant's spouse.
  * @param {Section['isVisible']} [options.isVisible]
  * @param {Section['isVisible']} [options.isWorkVisible]
  * @param {Section['fields']} options.fields The questions on who the person is.
  * @returns {Section[]}
  */
-export function createSponsorSections({ title, isVisible, isWorkVisible, fields }) {
+export function createSponsorSections({ title, isSpouse, isVisible, isWorkVisible, fields }) {
   return [
-    { ...createSponsorChoiceSection(title), isVisible },
+    { ...createSponsorChoiceSection(title, isSpouse), isVisible },
     overrideFields(
       { ...SUPPORTER_SECTION, title: interpolateText(ABOUT_TITLE, { person: title }), isVisible, fields },
       { ...SPONSOR_RESIDENCE_OVERRIDES, nameKanji: SPONSOR_KANJI_NAME_OVERRIDE },

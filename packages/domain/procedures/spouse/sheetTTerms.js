@@ -36,5 +36,6 @@ export const SPOUSE_REQUEST = {
 /** The questionnaire asks about the spouse's job whoever pays the living costs. */
 export const NEW_SPOUSE_SECTIONS = createSponsorSections({
   title: COMMON_LABELS.spouse,
+  isSpouse: true,
   fields: SUPPORTER_SECTION.fields,
 });
