@@ -27,7 +27,7 @@ const getPersonId = ({ slot, resolvedCase }) => slot.memberId ?? resolvedCase.ap
 const getPeriodId = ({ instance }) => (instance?.memberId ? undefined : instance?.id);
 
 function canFillSlot(source, target) {
-  const { code, sampleImage } = target.slot.template;
+  const { code, sampleImage, mayShowMyNumber } = target.slot.template;
   const [sourcePeriodId, targetPeriodId] = [source.slot, target.slot].map(getPeriodId);
   const isHouseholdDocument = HOUSEHOLD_DOCUMENT_TYPES.includes(sampleImage);
   const isSameDocument =
@@ -37,6 +37,8 @@ function canFillSlot(source, target) {
   return (
     source.slot.files.length > 0 &&
     isSameDocument &&
+    // Otherwise the files were imported without the question about My Number, or are another kind of document.
+    source.slot.template.mayShowMyNumber === mayShowMyNumber &&
     (isHouseholdDocument || getPersonId(source) === getPersonId(target)) &&
     (!sourcePeriodId || !targetPeriodId || sourcePeriodId === targetPeriodId)
   );

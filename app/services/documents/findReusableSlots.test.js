@@ -50,3 +50,10 @@ test('lists a file that two cases share once', () => {
 
   expect(countOffers(resolvedCase, resolvedCase, resolvedCase)).toBe(1);
 });
+
+test('does not offer a foreign proof of residence as a resident record', () => {
+  const recordCase = createCase('an', 'resident-record');
+  recordCase.documentSlots[0].template.mayShowMyNumber = true;
+
+  expect(countOffers(recordCase, createCase('mai', 'resident-record', { code: 'local-residence-proof' }))).toBe(0);
+});
