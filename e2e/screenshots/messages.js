@@ -188,6 +188,12 @@ const preparations = {
     await openConversation(device, harness);
     await device.page.getByTestId('accept-quote').click();
   },
+  async 'request-answered'(device, harness) {
+    const { user, caseId, officeId } = await openConversation(device, harness);
+    await user.addPhoto(caseId, 'residence-card');
+    await user.submitCase(caseId, { officeId }, { kind: 'addition' });
+    await device.page.getByText(device.t('messages:requestAnswered')).waitFor();
+  },
   async 'quote-accepted'(device, harness) {
     const { user, threadId, quoteId } = await openConversation(device, harness);
     await user.socket.emit('quote:accept', { threadId, messageId: quoteId });

@@ -160,10 +160,10 @@ test('does not re-render the message list on a keystroke', async () => {
 describe('a document request', () => {
   const details = { caseId: COMPLETE_CASE.id, procedureCode: COMPLETE_CASE.procedureCode };
   const request = { sender: 'office', kind: 'documentRequest', details: { ...details, docCode: 'passport' } };
-  const createSubmission = (caseId) => ({
+  const createSubmission = (caseId, docCode = 'passport') => ({
     sender: 'user',
     kind: 'submission',
-    details: { ...details, caseId, submissionKind: 'addition', fileCount: 1 },
+    details: { ...details, caseId, submissionKind: 'addition', fileCount: 1, addedDocCodes: [docCode] },
   });
 
   function renderHistory(history) {
@@ -180,7 +180,7 @@ describe('a document request', () => {
     });
   }
 
-  test('is answered by a later submission of its case', async () => {
+  test('is answered by a later submission of that document', async () => {
     await renderHistory([request, createSubmission(COMPLETE_CASE.id)]);
 
     expect(screen.getByText('Answered')).toBeOnTheScreen();
@@ -190,6 +190,7 @@ describe('a document request', () => {
   test.each([
     ['an earlier submission', [createSubmission(COMPLETE_CASE.id), request]],
     ['a submission of another case', [request, createSubmission('case-2')]],
+    ['a submission of another document', [request, createSubmission(COMPLETE_CASE.id, 'residence-card')]],
   ])('keeps its button despite %s', async (description, history) => {
     await renderHistory(history);
 

@@ -16,6 +16,7 @@ const detailsSchema = z
     submissionKind: submissionKindSchema,
     fileCount: z.int(),
     changedAnswerCount: z.int(),
+    addedDocCodes: z.array(z.string()),
     state: caseStateSchema,
     outcome: outcomeSchema.nullable(),
     docCode: z.string(),
@@ -24,7 +25,8 @@ const detailsSchema = z
   .describe(
     'By kind. answer: isAnswered, sourceUrl, screenLink, followUpQuestions. quoteAccepted: quoteId. ' +
       'caseShared: caseId, procedureCode. The following kinds have those two as well. ' +
-      'submission: submissionKind, fileCount, changedAnswerCount. milestone: state, outcome. documentRequest: docCode.',
+      'submission: submissionKind, fileCount, changedAnswerCount, addedDocCodes. ' +
+      'milestone: state, outcome. documentRequest: docCode.',
   );
 
 export const messageSchema = z

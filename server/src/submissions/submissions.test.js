@@ -221,3 +221,12 @@ test('after a withdrawal, a case whose applicant was deleted is sent as the app 
   assert.equal(status, 200);
   assert.deepEqual((await getSharedCase(office, caseId)).caseInput.applicant, snapshot.applicant);
 });
+
+test("an addition's message names the documents that it adds", async () => {
+  const { user, office, threadId, caseId } = await createSentCase(server);
+  await user.addPhoto(caseId, 'passport');
+
+  await user.submitCase(caseId, office, { kind: 'addition' });
+
+  assert.deepEqual((await user.listMessages(threadId)).at(-1).details.addedDocCodes, ['passport']);
+});

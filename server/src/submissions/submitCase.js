@@ -31,13 +31,15 @@ function createSentProgress({ milestones }, today) {
   return { state: 'sent', outcome: null, milestones: [readyMilestone, { state: 'sent', occurredOn: today }] };
 }
 
-function createSubmissionMessage({ kind, caseId, fileCount, addedDocumentIds, changedAnswers, sentAt }, procedureCode) {
+function createSubmissionMessage({ kind, caseId, fileCount, addedDocumentIds, changedAnswers, sentAt }, caseInput) {
+  const addedDocuments = caseInput.documents.filter(({ id }) => addedDocumentIds.includes(id));
   const details = {
     caseId,
-    procedureCode,
+    procedureCode: caseInput.procedureCode,
     submissionKind: kind,
     fileCount: kind === 'set' ? fileCount : addedDocumentIds.length,
     changedAnswerCount: changedAnswers.length,
+    addedDocCodes: [...new Set(addedDocuments.map(({ docCode }) => docCode))],
   };
   return { sender: 'user', kind: 'submission', details, sentAt };
 }
@@ -78,11 +80,7 @@ async function createSubmission(transaction, request) {
   const submission = await storeSubmission(transaction, request, { thread, ...contents });
   const progress = request.kind === 'set' ? createSentProgress(caseRecord, caseInput.today) : caseRecord;
   await writeCaseProgress(transaction, { ...progress, accountId, caseId, officeId });
-  const message = await insertMessage(
-    transaction,
-    thread,
-    createSubmissionMessage(submission, caseInput.procedureCode),
-  );
+  const message = await insertMessage(transaction, thread, createSubmissionMessage(submission, caseInput));
   return { submission, messages: [message] };
 }
 

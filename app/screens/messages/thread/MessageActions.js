@@ -112,8 +112,8 @@ function DocumentRequestActions({ threadId, request }) {
   const { caseId, docCode } = request.details;
   const isAnswered = useChat(({ histories }) =>
     histories[threadId]?.some(
-      ({ kind, sequence, details }) =>
-        kind === 'submission' && sequence > request.sequence && details.caseId === caseId,
+      ({ sequence, details }) =>
+        sequence > request.sequence && details.caseId === caseId && details.addedDocCodes?.includes(docCode),
     ),
   );
   return isAnswered ? (
