@@ -21,7 +21,7 @@ export const FACE_PHOTO = {
   sampleImage: 'face-photo',
   captureShape: 'face',
   maxAgeMonths: 6,
-  name: { ja: '写真（縦4cm×横3cm）', en: 'Face photo', vi: 'Ảnh thẻ', zh: '证件照', ne: 'फोटो' },
+  name: { ja: '写真（縦4cm×横3cm）', en: 'Face photo', vi: 'Ảnh thẻ', zh: '证件照', ne: 'अनुहारको फोटो' },
   hint: {
     ja: '6か月以内に撮った、正面・無帽・無背景の写真です。申請書に印刷されます。',
     en: 'Taken within 6 months, facing front, with no hat and a plain background. It is printed on the form.',

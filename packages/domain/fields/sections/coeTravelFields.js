@@ -40,7 +40,7 @@ export const COE_TRAVEL_FIELDS = [
     isCaseSpecific: true,
     label: {
       ja: '同伴者の有無',
-      en: 'Is anyone travelling with them?',
+      en: 'Is anyone travelling with you?',
       vi: 'Có ai đi cùng không?',
       zh: '是否有同行者？',
       ne: 'सँगै अरू कोही आउँदै हुनुहुन्छ?',
@@ -52,14 +52,14 @@ export const COE_TRAVEL_FIELDS = [
     example: 'Hanoi',
     label: {
       ja: '査証申請予定地',
-      en: 'City where they will apply for the visa',
+      en: 'City where you will apply for the visa',
       vi: 'Thành phố sẽ xin visa',
       zh: '预定申请签证的城市',
       ne: 'भिसा आवेदन दिने सहर',
     },
     hint: {
       ja: '住所地を管轄する日本大使館・総領事館のある都市です。',
-      en: 'The city of the Japanese embassy or consulate for their home.',
+      en: 'The city of the Japanese embassy or consulate for your home.',
       vi: 'Nơi có đại sứ quán hoặc lãnh sự quán Nhật phụ trách nơi ở.',
       zh: '管辖其住址的日本使领馆所在城市。',
       ne: 'उहाँ बस्ने क्षेत्र हेर्ने जापानी दूतावास वा वाणिज्य दूतावास भएको सहर।',
@@ -72,7 +72,7 @@ export const COE_TRAVEL_FIELDS = [
     isVisible: isFromScreenedCountry,
     label: {
       ja: 'フィリピン・ネパール・ベトナム・インドネシア以外に住んでいる',
-      en: 'They live outside the Philippines, Nepal, Vietnam and Indonesia',
+      en: 'Lives outside the Philippines, Nepal, Vietnam and Indonesia',
       vi: 'Đang sống ngoài Philippines, Nepal, Việt Nam và Indonesia',
       zh: '居住在菲律宾、尼泊尔、越南、印度尼西亚以外',
       ne: 'फिलिपिन्स, नेपाल, भियतनाम र इन्डोनेसियाबाहिर बस्नुहुन्छ',

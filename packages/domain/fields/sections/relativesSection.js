@@ -61,7 +61,7 @@ export const RELATIVES_SECTION = {
     ne: 'जापानमा रहेको परिवार',
   },
   summary: {
-    ja: '親族と同居している人',
+    ja: '親族・同居している人',
     en: 'Relatives and housemates',
     vi: 'Họ hàng và người ở cùng',
     zh: '亲属及同住的人',

@@ -225,7 +225,7 @@ export const PERMANENT_SITUATION_SECTION = createSituationSection([
     label: {
       ja: '国民年金の保険料を自分で納めた期間がありますか',
       en: 'Were National Pension premiums ever paid directly?',
-      vi: 'Có thời gian nào tự đóng lương hưu quốc dân không?',
+      vi: 'Có thời gian nào tự đóng bảo hiểm lương hưu quốc dân không?',
       zh: '是否有自行缴纳国民年金的期间？',
       ne: 'राष्ट्रिय पेन्सन आफैँ तिरेको समय छ?',
     },

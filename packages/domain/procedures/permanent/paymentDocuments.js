@@ -54,7 +54,7 @@ const PENSION_RECORD = {
   name: {
     ja: '年金の納付記録',
     en: 'Pension record',
-    vi: 'Hồ sơ đóng lương hưu',
+    vi: 'Hồ sơ đóng bảo hiểm lương hưu',
     zh: '年金缴纳记录',
     ne: 'पेन्सनको अभिलेख',
   },
@@ -152,7 +152,7 @@ export const HOUSEHOLD_PAYMENT_DOCUMENTS = [
     conditionText: {
       ja: '国民年金の期間がある場合',
       en: 'For any time on the National Pension',
-      vi: 'Nếu có thời gian đóng lương hưu quốc dân',
+      vi: 'Nếu có thời gian đóng bảo hiểm lương hưu quốc dân',
       zh: '有国民年金期间时',
       ne: 'राष्ट्रिय पेन्सनमा रहेको समयका लागि',
     },

@@ -205,7 +205,7 @@ export const OBLIGATION_DOCUMENTS = [
     name: {
       ja: '国民年金の納付記録',
       en: 'National pension record',
-      vi: 'Lịch sử đóng lương hưu quốc dân',
+      vi: 'Lịch sử đóng bảo hiểm lương hưu quốc dân',
       zh: '国民年金缴纳记录',
       ne: 'राष्ट्रिय पेन्सनको अभिलेख',
     },

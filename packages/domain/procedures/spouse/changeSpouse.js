@@ -50,7 +50,7 @@ const SPOUSE_CONTACT_SECTION = {
     en: 'Spouse: contact',
     vi: 'Vợ/chồng: liên lạc',
     zh: '配偶的联系方式',
-    ne: 'जीवनसाथी: सम्पर्क',
+    ne: 'पति/पत्नी: सम्पर्क',
   },
 };
 

@@ -42,7 +42,7 @@ const REPRESENTATIVE_CONTACT_SECTION = {
     en: 'Spouse: contact in Japan',
     vi: 'Vợ/chồng: liên lạc tại Nhật',
     zh: '配偶（代理人）的联系方式',
-    ne: 'जीवनसाथी: जापानमा सम्पर्क',
+    ne: 'पति/पत्नी: जापानमा सम्पर्क',
   },
 };
 

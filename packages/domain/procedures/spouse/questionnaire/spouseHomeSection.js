@@ -28,7 +28,7 @@ export const SPOUSE_HOME_SECTION = {
     en: 'Spouse: home and job',
     vi: 'Vợ/chồng: nhà ở và nghề nghiệp',
     zh: '配偶的住房与职务',
-    ne: 'जीवनसाथी: घर र पेसा',
+    ne: 'पति/पत्नी: घर र पेसा',
   },
   summary: COMMON_LABELS.forQuestionnaire,
   fields: [

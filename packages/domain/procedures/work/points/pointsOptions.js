@@ -40,7 +40,7 @@ export const POINTS_ITEM_LABELS = {
     ja: '日本の大学の学位',
     en: 'Degree from a Japanese university',
     vi: 'Bằng của đại học Nhật Bản',
-    zh: '日本大学的学位',
+    zh: '在日本的大学取得的学位',
     ne: 'जापानी विश्वविद्यालयको उपाधि',
   },
   japaneseLevel: {
