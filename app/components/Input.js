@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { useTextStyle } from '../theme/FontProvider.js';
 import { CONTROL_HEIGHT, SPACE } from '../theme/tokens.js';
 import { useColors } from '../theme/useColors.js';
@@ -34,9 +34,9 @@ export function Input({ hasError = false, icon, suffix, language, minHeight, onF
   const { lineHeight, ...fontStyle } = useTextStyle({ language });
   const [isFocused, setIsFocused] = useState(false);
   const activeColor = hasError ? colors.error : colors.primary;
-  // iOS misplaces the text of a single-line input that has a lineHeight.
+  // iOS misplaces the text of a single-line input that has a lineHeight. Without one, a browser clips accents.
+  const lineStyle = (inputProps.multiline || Platform.OS === 'web') && { lineHeight };
   const multilineStyle = inputProps.multiline && {
-    lineHeight,
     minHeight: minHeight ?? MULTILINE_MIN_HEIGHT,
     textAlignVertical: 'top',
     fieldSizing: 'content',
@@ -63,7 +63,7 @@ export function Input({ hasError = false, icon, suffix, language, minHeight, onF
         inputAccessoryViewButtonLabel={
           inputProps.enterKeyHint && t(inputProps.enterKeyHint === 'done' ? 'done' : 'continue')
         }
-        style={[INPUT_STYLE, fontStyle, { color: colors.color }, multilineStyle, style]}
+        style={[INPUT_STYLE, fontStyle, { color: colors.color }, lineStyle, multilineStyle, style]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

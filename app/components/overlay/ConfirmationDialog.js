@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { SPACE } from '../../theme/tokens.js';
 import { useLayout } from '../../theme/useLayout.js';
 import { Button } from '../Button.js';
-import { YStack } from '../Stacks.js';
+import { Divider, YStack } from '../Stacks.js';
 import { Text } from '../Text.js';
 import { Overlay } from './Overlay.js';
 import { useOverlayStore } from './overlayStore.js';
@@ -38,13 +38,15 @@ export function ConfirmationDialog() {
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
-          contentContainerStyle={{ gap: SPACE.sm, padding, paddingBottom: 0 }}
+          persistentScrollbar
+          contentContainerStyle={{ gap: SPACE.sm, padding, paddingBottom: isLargeText ? SPACE.md : 0 }}
         >
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
           {Boolean(message) && <Text color="$secondaryText">{message}</Text>}
         </ScrollView>
+        {isLargeText && <Divider />}
         <YStack gap="$sm" padding={padding} paddingTop="$lg">
           <Button
             testID="confirm-button"

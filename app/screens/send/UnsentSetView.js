@@ -100,7 +100,7 @@ export function UnsentSetView({ caseRecord: { id: caseId }, resolvedCase }) {
       resolvedCase={resolvedCase}
       errors={errors}
       label={t('sendSet', { office: office.name })}
-      disabledReason={hasConsent ? undefined : t('consent.required')}
+      disabledReason={hasConsent || !isOnline ? undefined : t('consent.required')}
     />
   );
   return (

@@ -13,7 +13,7 @@ function groupFiles(documentSlots, addedIds, localize) {
     files: slot.files.map((document, index, { length }) => ({
       document,
       ordinal: index + 1,
-      title: localize(slot.name) + (length > 1 ? ` (${index + 1})` : ''),
+      title: localize(slot.name) + (length > 1 ? ` (${index + 1}/${length})` : ''),
     })),
   }));
   return [true, false]
