@@ -1,3 +1,4 @@
+import { createFileName } from '@sorotta/filing-set/archive/fileNames.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,7 +65,8 @@ export function FileViewer({ files, index, onIndexChange, onClose }) {
     staleTime: 'static',
     gcTime: 0,
   });
-  const saveFile = () => platform.sharing.shareFile({ fileName: `${title}.${EXTENSIONS_BY_MIME[mime]}`, mime, bytes });
+  const saveFile = () =>
+    platform.sharing.shareFile({ fileName: createFileName(title, EXTENSIONS_BY_MIME[mime]), mime, bytes });
 
   useEffect(() => {
     const actionsByKey = {
