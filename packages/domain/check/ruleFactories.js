@@ -13,7 +13,7 @@ export const CONSULT_PROFESSIONAL_REMEDY = {
   ja: '回答は事実のままにして、提出前に行政書士か弁護士に相談してください。',
   en: 'Keep your answer truthful, and talk to a scrivener or lawyer before you file.',
   vi: 'Hãy giữ câu trả lời đúng sự thật và hỏi chuyên viên hành chính hoặc luật sư trước khi nộp.',
-  zh: '请如实保留回答，并在提交前咨询行政书士或律师。',
+  zh: '请保持如实回答，并在提交前咨询行政书士或律师。',
   ne: 'उत्तर साँचो नै राख्नुहोस् र बुझाउनुअघि ग्योसेइसोसी वा वकिलसँग सल्लाह गर्नुहोस्।',
 };
 

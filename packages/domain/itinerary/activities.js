@@ -77,7 +77,7 @@ export const ACTIVITIES = {
     title: {
       ja: '定期船に乗船',
       en: 'Board the overnight ferry',
-      vi: 'Lên tàu thủy qua đêm',
+      vi: 'Lên phà đi qua đêm',
       zh: '乘坐夜航班轮',
       ne: 'रात्रिकालीन पानीजहाज चढ्ने',
     },

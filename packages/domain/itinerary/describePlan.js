@@ -20,7 +20,7 @@ const NEARBY_HOTEL = {
   zh: '{name}附近的酒店',
   ne: '{name} नजिकको होटल',
 };
-const FERRY_CABIN = { ja: '船中泊', en: 'On the ferry', vi: 'Ngủ trên tàu', zh: '船上过夜', ne: 'पानीजहाजमै बास' };
+const FERRY_CABIN = { ja: '船中泊', en: 'On the ferry', vi: 'Ngủ trên phà', zh: '船上过夜', ne: 'पानीजहाजमै बास' };
 const TRANSPORT_VIA_AIRPORT = {
   ja: '{airport}発着の{transport}',
   en: '{transport}, via {airport}',

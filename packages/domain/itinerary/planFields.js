@@ -60,7 +60,7 @@ export const SETTING_FIELDS = {
       ja: '平日は仕事や学校がある',
       en: 'I work or study on weekdays',
       vi: 'Tôi đi làm hoặc đi học ngày thường',
-      zh: '我平日要上班或上学',
+      zh: '我工作日上班或上学',
       ne: 'म सोमबारदेखि शुक्रबारसम्म काम वा पढाइ गर्छु',
     },
     hint: {
@@ -193,7 +193,7 @@ export const DAY_FIELDS = {
   viaAirport: {
     key: 'viaAirport',
     type: 'choice',
-    label: { ja: '国内線の空港', en: 'Local airport', vi: 'Sân bay nội địa', zh: '国内机场', ne: 'स्थानीय विमानस्थल' },
+    label: { ja: '国内線の空港', en: 'Local airport', vi: 'Sân bay nội địa', zh: '当地机场', ne: 'स्थानीय विमानस्थल' },
     options: AIRPORTS.map(({ code, name }) => ({ value: code, label: name })),
   },
   isEdited: {
@@ -202,7 +202,7 @@ export const DAY_FIELDS = {
     label: {
       ja: '作り直すときに残す',
       en: 'Keep when planning again',
-      vi: 'Giữ lại khi lập lại',
+      vi: 'Giữ lại khi tạo lại',
       zh: '重新规划时保留',
       ne: 'फेरि योजना बनाउँदा राख्ने',
     },

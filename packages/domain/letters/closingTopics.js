@@ -151,10 +151,10 @@ export const CLOSING_TOPICS = [
     },
     sentences: [
       {
-        ja: '今後、日本の法令を守り、誠実に生活してまいります。',
+        ja: '日本の法令を守り、誠実に生活してまいります。',
         en: 'I will obey the laws of Japan and live honestly.',
         vi: 'Tôi sẽ tuân thủ pháp luật Nhật Bản và sống trung thực.',
-        zh: '今后我将遵守日本法律，诚实生活。',
+        zh: '我将遵守日本法律，诚实生活。',
         ne: 'म जापानको कानुन पालना गर्दै इमानदारीपूर्वक बस्नेछु।',
       },
     ],

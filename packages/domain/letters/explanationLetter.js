@@ -141,7 +141,7 @@ export const WAIVER_QUESTIONS = [
       en: 'Add that paper under Other papers.',
       vi: 'Hãy thêm giấy tờ đó vào mục Giấy tờ khác.',
       zh: '请将该材料添加到“其他材料”。',
-      ne: 'त्यो कागजात अन्य कागजातमा थप्नुहोस्।',
+      ne: 'त्यो कागजात “अन्य कागजात” मा थप्नुहोस्।',
     },
   },
 ];

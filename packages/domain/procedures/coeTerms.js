@@ -29,7 +29,7 @@ export const COE_TERMS = {
       ja: '証明書が届いたら本人に送り、本人が日本大使館・総領事館で査証を申請します。',
       en: 'When the certificate arrives, send it to them. They use it to apply for a visa at a Japanese embassy or consulate.',
       vi: 'Khi nhận được giấy chứng nhận, hãy gửi cho người thân để xin visa tại đại sứ quán hoặc lãnh sự quán Nhật.',
-      zh: '收到证明书后寄给本人，由本人到日本使领馆申请签证。',
+      zh: '收到证明书后寄给国外的家人，由其凭证明书到日本使领馆申请签证。',
       ne: 'प्रमाणपत्र आएपछि उहाँलाई पठाउनुहोस्। उहाँले त्यही लिएर जापानी दूतावास वा महावाणिज्य दूतावासमा भिसा आवेदन दिनुपर्छ।',
     },
     {

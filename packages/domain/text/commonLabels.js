@@ -12,7 +12,7 @@ export const COMMON_LABELS = {
   father: { ja: '父', en: 'Father', vi: 'Bố', zh: '父亲', ne: 'बुबा' },
   mother: { ja: '母', en: 'Mother', vi: 'Mẹ', zh: '母亲', ne: 'आमा' },
   otherRelative: { ja: '親族', en: 'Other relative', vi: 'Họ hàng khác', zh: '其他亲属', ne: 'अन्य नातेदार' },
-  friend: { ja: '友人', en: 'Friend', vi: 'Bạn', zh: '朋友', ne: 'साथी' },
+  friend: { ja: '友人', en: 'Friend', vi: 'Bạn bè', zh: '朋友', ne: 'साथी' },
   relationshipToApplicant: {
     ja: '本人との関係',
     en: 'Relationship to the applicant',

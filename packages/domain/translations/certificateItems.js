@@ -19,7 +19,7 @@ export const CERTIFICATE_ROLES = {
   child: COMMON_LABELS.child,
   father: COMMON_LABELS.father,
   mother: COMMON_LABELS.mother,
-  subject: { ja: '本人', en: 'Certificate holder', vi: 'Người được xác nhận', zh: '申请人', ne: 'प्रमाणपत्र वाहक' },
+  subject: { ja: '本人', en: 'Certificate holder', vi: 'Người được xác nhận', zh: '申请人', ne: 'प्रमाणपत्र धारक' },
   relative: { ja: '関係者', en: 'Relative', vi: 'Người thân', zh: '关系人', ne: 'नातेदार' },
   secondRelative: {
     ja: '関係者2',

@@ -33,7 +33,7 @@ export const CHECKLIST_TEXTS = {
     en: 'The Japanese embassy or consulate where the visitor lives',
     vi: 'Đại sứ quán hoặc lãnh sự quán Nhật nơi người thân sinh sống',
     zh: '管辖来访者居住地的日本使领馆',
-    ne: 'आगन्तुक बस्ने ठाउँको जापानी दूतावास वा महावाणिज्य दूतावास',
+    ne: 'पाहुना बस्ने ठाउँको जापानी दूतावास वा महावाणिज्य दूतावास',
   },
   openItems: { ja: '未完了の項目', en: 'Still open', vi: 'Mục chưa hoàn tất', zh: '尚未完成的项目', ne: 'पूरा हुन बाँकी' },
   documents: {

@@ -73,7 +73,7 @@ export const REPLY_TEXTS = {
   noProcessingTime: {
     ja: 'この手続きにかかる期間の目安は分かりません。提出の期限は次のとおりです。',
     en: 'I know of no standard processing time for this. The time limit for filing is:',
-    vi: 'Tôi không có thời gian xử lý tiêu chuẩn của thủ tục này. Hạn nộp như sau:',
+    vi: 'Tôi không có thông tin về thời gian xét duyệt tiêu chuẩn của thủ tục này. Hạn nộp như sau:',
     zh: '我不清楚此手续的标准处理时间。提交期限如下：',
     ne: 'यसमा लाग्ने मानक समय मलाई थाहा छैन। बुझाउने म्याद यस्तो छ:',
   },
@@ -120,7 +120,7 @@ export const REPLY_TEXTS = {
     ne: 'जाँचमा केही छुटेको भेटिएन।',
   },
   regionalOffice: {
-    ja: 'その地域に住む方の提出先は次のとおりです。最寄りの出張所も使えます。',
+    ja: 'その地域に住む方の提出先は次のとおりです。その出張所にも提出できます。',
     en: 'Residents of that area file at this office, or at one of its local branches.',
     vi: 'Người sống ở khu vực đó nộp tại cơ quan sau hoặc chi nhánh gần nhà.',
     zh: '住在该地区的人向以下机构或其附近的出张所提交。',
@@ -131,7 +131,7 @@ export const REPLY_TEXTS = {
 /** @type {Record<string, import('./types.js').LocalizedText>} By `Procedure.venue`. */
 export const VENUE_TEXTS = {
   applicantBureau: {
-    ja: '申請する人の住所を管轄する入管に提出します。',
+    ja: '申請人の住所を管轄する入管に提出します。',
     en: 'File at the immigration bureau for the applicant’s home address.',
     vi: 'Nộp tại Cục Xuất nhập cảnh quản lý địa chỉ của người nộp đơn.',
     zh: '向管辖申请人住址的入管局提交。',

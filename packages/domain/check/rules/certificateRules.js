@@ -23,10 +23,10 @@ function checkCertificateAge({ documentSlots, filingDate }) {
 }
 
 const AGE_LIMIT_REASON = {
-  ja: '提出日に発行から{monthCount}か月以内である必要があります。期限は{lastValidDate}です。',
+  ja: '提出日の時点で、発行から{monthCount}か月以内である必要があります。この書類が使えるのは{lastValidDate}までです。',
   en: 'It must be at most {monthCount} months old when you file. Its last day is {lastValidDate}.',
-  vi: 'Giấy phải được cấp trong vòng {monthCount} tháng tính đến ngày nộp. Hạn cuối là {lastValidDate}.',
-  zh: '提交时须在签发后{monthCount}个月内，最后期限为{lastValidDate}。',
+  vi: 'Giấy phải được cấp trong vòng {monthCount} tháng tính đến ngày nộp. Giấy này dùng được đến hết {lastValidDate}.',
+  zh: '须在签发后{monthCount}个月内提交，这份材料有效至{lastValidDate}。',
   ne: 'बुझाउँदा यो बढीमा {monthCount} महिना पुरानो हुनुपर्छ। अन्तिम दिन {lastValidDate} हो।',
 };
 
@@ -274,7 +274,7 @@ export const BLACKED_OUT_NUMBERS_RULE = createAnswerRule({
     remedy: {
       ja: '撮影し直して、黒塗りツールで隠してください。',
       en: 'Photograph it again and use the black-out tool.',
-      vi: 'Hãy chụp lại và dùng công cụ bôi đen.',
+      vi: 'Hãy chụp lại và dùng công cụ “Che đen”.',
       zh: '请重新拍摄并使用涂黑工具。',
       ne: 'फेरि खिचेर कालो पार्ने टुल प्रयोग गर्नुहोस्।',
     },

@@ -165,7 +165,7 @@ export const REQUIRED_DOCUMENTS_RULE = {
         ja: '説明書で代えます：{name}',
         en: 'Replaced by a letter: {name}',
         vi: 'Thay bằng bản giải trình: {name}',
-        zh: '以说明书代替：{name}',
+        zh: '改交情况说明：{name}',
         ne: 'सट्टामा पत्र बुझाइन्छ: {name}',
       },
       reason: {

@@ -15,7 +15,7 @@ const CORRECT_EITHER_REMEDY = {
   ja: '見比べて、違っているほうを直してください。',
   en: 'Compare the two and correct the wrong one.',
   vi: 'Hãy so sánh và sửa chỗ sai.',
-  zh: '请核对并改正有误的一方。',
+  zh: '请对照两处，改正有误的一处。',
   ne: 'दुवै तुलना गरेर गलत भएको सच्याउनुहोस्।',
 };
 
@@ -271,7 +271,7 @@ export const OTHER_CASES_RULE = {
         ne: 'अर्को आवेदनभन्दा फरक: {name}',
       },
       reason: {
-        ja: '同じ人について、他の案件では「{otherValue}」となっています。',
+        ja: '同じ人について、ほかの手続きでは「{otherValue}」となっています。',
         en: 'Another open case says “{otherValue}” for the same person.',
         vi: 'Một hồ sơ khác ghi “{otherValue}” cho cùng người này.',
         zh: '另一项申请中同一人填写的是“{otherValue}”。',

@@ -258,7 +258,7 @@ export const RELATIVES_DECLARED_RULE = {
       remedy: {
         ja: '「はい」に変えるか、その方を「海外に住んでいる」にしてください。',
         en: 'Answer yes, or mark them in Family as living outside Japan.',
-        vi: 'Hãy chọn Có, hoặc đánh dấu họ đang sống ngoài Nhật Bản.',
+        vi: 'Hãy chọn Có, hoặc vào mục Gia đình đánh dấu họ đang sống ngoài Nhật Bản.',
         zh: '请改为“是”，或在“家人”中将其标为“住在日本境外”。',
         ne: '“हो / छ” छान्नुहोस्, वा “परिवार” मा उहाँको “जापानबाहिर बस्नुहुन्छ” अन गर्नुहोस्।',
       },

@@ -44,7 +44,7 @@ const WEEKLY_HOURS_RULE = {
         en: '{hours} hours a week is over the limit',
         vi: '{hours} giờ mỗi tuần là vượt giới hạn',
         zh: '每周{hours}小时已超过上限',
-        ne: 'हप्तामा {hours} घण्टा सीमाभन्दा बढी हो',
+        ne: 'हप्तामा {hours} घण्टाले सीमा नाघ्छ',
       },
       reason: {
         ja: '上限はすべての仕事の合計で週28時間です。留学生は、学校の長期休業中に限り1日8時間まで働けます。',

@@ -154,7 +154,7 @@ export const PHOTO_EDITING_RULE = createAnswerRule({
       en: 'Beautified, mirrored or old photos do not meet the photo rules.',
       vi: 'Ảnh làm đẹp, lật hoặc ảnh cũ không đạt quy định.',
       zh: '美颜、镜像或旧照片不符合规定。',
-      ne: 'सुन्दर बनाइएको, उल्टिएको वा पुरानो फोटो नियमअनुसार हुँदैन।',
+      ne: 'सुन्दर बनाइएको, दायाँ-बायाँ उल्टिएको वा पुरानो फोटो नियमअनुसार हुँदैन।',
     },
     remedy: NEW_PHOTO_REMEDY,
   },

@@ -73,7 +73,7 @@ export const CRIMINAL_RECORD_RULE = createAnswerRule({
       ne: 'तपाईंले सजाय उल्लेख गर्नुभयो',
     },
     reason: {
-      ja: '審査で考慮されます。事実と違う記載は、不利益な扱いにつながります。',
+      ja: '審査で考慮されます。事実と違う記載は、不利益な扱いにつながることがあります。',
       en: 'The bureau takes it into account. A false statement can itself count against you.',
       vi: 'Cục sẽ xem xét điều này. Khai sai sự thật có thể gây bất lợi cho bạn.',
       zh: '审查时会予以考虑。虚假填写本身也会带来不利。',
@@ -145,7 +145,7 @@ export const BASIS_RULE = createAnswerRule({
       ne: 'नवीकरण होइन, योग्यता परिवर्तन चाहिन सक्छ',
     },
     reason: {
-      ja: '更新は、同じ仕事・学業・婚姻などを続ける方の手続きです。',
+      ja: '更新は、仕事・学業・婚姻などを続ける方の手続きです。',
       en: 'A renewal is for someone whose job, studies or marriage continues.',
       vi: 'Gia hạn dành cho người vẫn tiếp tục công việc, việc học hoặc hôn nhân.',
       zh: '更新适用于工作、学业或婚姻仍在继续的人。',

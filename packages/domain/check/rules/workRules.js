@@ -149,7 +149,7 @@ export const INCOME_AGAINST_TAX_RULE = {
       remedy: {
         ja: '金額を確認してください。転職や休職などの事情があれば、理由書で説明できます。',
         en: 'Check both amounts. If a job change or leave explains it, say so in a reason letter.',
-        vi: 'Hãy kiểm tra cả hai số. Nếu do chuyển việc hoặc nghỉ phép, hãy nêu trong thư lý do.',
+        vi: 'Hãy kiểm tra cả hai số. Nếu do chuyển việc hoặc tạm nghỉ làm, hãy nêu trong thư lý do.',
         zh: '请核对两个金额。如因换工作或休假，可在理由书中说明。',
         ne: 'दुवै रकम जाँच्नुहोस्। काम बदलेको वा बिदाका कारण भए कारण पत्रमा लेख्नुहोस्।',
       },

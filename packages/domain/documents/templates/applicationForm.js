@@ -9,7 +9,7 @@ export const APPLICANT_SIGNATURE = {
 export const ANSWER_SHEET_SIGNATURE = {
   ja: '書き写した公式の様式に、申請人（法定代理人）が署名し、日付を書きます。',
   en: 'The applicant or legal representative signs and dates the official form by hand.',
-  vi: 'Người nộp đơn hoặc người đại diện ký tay và ghi ngày vào mẫu chính thức.',
+  vi: 'Người nộp đơn hoặc người đại diện hợp pháp ký và ghi ngày bằng tay vào mẫu chính thức.',
   zh: '由申请人或法定代理人在官方表格上亲笔签名并写日期。',
   ne: 'आवेदक वा कानुनी प्रतिनिधिले आधिकारिक फारममा हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
 };

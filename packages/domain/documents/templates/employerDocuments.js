@@ -153,7 +153,7 @@ export const EMPLOYMENT_CONTRACT = {
     en: 'The paper that states your duties, term and pay. A director gives the resolution on their pay instead.',
     vi: 'Văn bản ghi công việc, thời hạn và lương. Thành viên ban lãnh đạo nộp nghị quyết về thù lao.',
     zh: '载明工作内容、期限和工资的文件。董事请提交决定报酬的会议记录等。',
-    ne: 'काम, अवधि र तलब लेखिएको कागज। सञ्चालकले पारिश्रमिकको निर्णय बुझाउनुपर्छ।',
+    ne: 'काम, अवधि र तलब लेखिएको कागज। आफैँ कम्पनी सञ्चालक भए यसको सट्टा आफ्नो पारिश्रमिकको निर्णय बुझाउनुपर्छ।',
   },
   questions: [
     {
@@ -225,9 +225,9 @@ export const FINANCIAL_STATEMENTS = {
   hint: {
     ja: '勤務先からもらいます。新しい事業の場合は事業計画書を出します。',
     en: 'Ask your employer. A new business gives its business plan instead.',
-    vi: 'Xin từ công ty. Doanh nghiệp mới nộp kế hoạch kinh doanh thay thế.',
+    vi: 'Xin từ công ty. Nếu công ty mới thành lập thì thay bằng kế hoạch kinh doanh.',
     zh: '向单位索取。新设企业提交事业计划书。',
-    ne: 'रोजगारदातासँग माग्नुहोस्। नयाँ व्यवसायले व्यावसायिक योजना दिन्छ।',
+    ne: 'रोजगारदातासँग माग्नुहोस्। नयाँ व्यवसायले यसको सट्टा व्यावसायिक योजना दिन्छ।',
   },
 };
 
@@ -245,9 +245,9 @@ export const WITHHOLDING_RECORDS = {
     ne: 'तलब करसम्बन्धी कागजात',
   },
   hint: {
-    ja: '法定調書合計表がない会社が用意します。',
+    ja: '前年分の法定調書合計表がない会社が用意します。',
     en: 'From an employer that has no withholding summary for last year.',
-    vi: 'Do công ty chưa có bảng tổng hợp khấu trừ thuế năm trước chuẩn bị.',
+    vi: 'Xin từ công ty nếu công ty không có bảng tổng hợp khấu trừ thuế năm trước.',
     zh: '由没有上年度法定调书合计表的单位准备。',
     ne: 'गत वर्षको कर कट्टी सारांश नभएको रोजगारदाताले दिन्छ।',
   },
@@ -255,9 +255,9 @@ export const WITHHOLDING_RECORDS = {
     {
       ja: '給与支払事務所等の開設届出書と、直近3か月分の所得税徴収高計算書または納期の特例の承認書',
       en: 'Payroll office registration, with 3 months of tax payment slips or the approval to pay twice a year',
-      vi: 'Giấy đăng ký cơ sở trả lương, kèm phiếu nộp thuế 3 tháng hoặc giấy chấp thuận nộp theo kỳ đặc biệt',
+      vi: 'Giấy đăng ký cơ sở trả lương, kèm phiếu nộp thuế 3 tháng hoặc giấy chấp thuận nộp mỗi năm hai lần',
       zh: '工资支付事务所开设申报书，加近3个月的所得税征收额计算书或缴纳期限特例批准书',
-      ne: 'तलब कार्यालय दर्ता, साथमा 3 महिनाको कर भुक्तानी स्लिप वा विशेष भुक्तानी स्वीकृति',
+      ne: 'तलब कार्यालय दर्ता, साथमा 3 महिनाको कर भुक्तानी स्लिप वा वर्षमा दुई पटक तिर्ने स्वीकृति',
     },
     {
       ja: '源泉徴収の免除を証明する資料',
@@ -287,7 +287,7 @@ export const LANGUAGE_PROOF = {
   hint: {
     ja: '仕事で使う言語のものです。日本語ならJLPT N2や、日本の大学・専門学校の卒業などが該当します。',
     en: 'For the language you work in. For Japanese, JLPT N2 or a Japanese university or vocational qualification counts.',
-    vi: 'Cho ngôn ngữ dùng trong công việc. Với tiếng Nhật: JLPT N2 hoặc bằng đại học, senmon tại Nhật.',
+    vi: 'Cho ngôn ngữ dùng trong công việc. Với tiếng Nhật: JLPT N2, hoặc bằng do đại học hay trường senmon tại Nhật cấp.',
     zh: '针对工作中使用的语言。日语可用JLPT N2或日本的大学、专门学校学历等。',
     ne: 'काममा प्रयोग हुने भाषाको। जापानीका लागि JLPT N2 वा जापानको विश्वविद्यालय/सेन्मोनको योग्यता मान्य हुन्छ।',
   },
@@ -297,7 +297,7 @@ export const LANGUAGE_PROOF = {
     ja: 'カテゴリー3・4で、主に語学力を使う対人業務に新たに就く場合',
     en: 'In category 3 or 4, on taking up work that mainly uses languages with people',
     vi: 'Thuộc nhóm 3, 4 và mới làm công việc chủ yếu dùng ngôn ngữ để giao tiếp',
-    zh: '第3、4类单位，且新从事主要运用语言的对人业务时',
-    ne: 'वर्ग 3 वा 4 मा, मुख्यतः भाषा प्रयोग गर्ने काम नयाँ सुरु गर्दा',
+    zh: '第3、4类单位，且新从事主要靠语言与人打交道的工作时',
+    ne: 'वर्ग 3 वा 4 मा, मुख्यतः मानिससँग भाषा प्रयोग गर्ने काम नयाँ सुरु गर्दा',
   },
 };

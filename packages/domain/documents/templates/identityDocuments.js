@@ -46,7 +46,7 @@ export const FACE_PHOTO = {
         en: 'Is it filtered, mirrored, or the same as on an older card or passport?',
         vi: 'Ảnh có chỉnh sửa, bị lật, hoặc trùng ảnh trên thẻ hay hộ chiếu cũ không?',
         zh: '是否经过美颜、镜像，或与旧卡、护照上的照片相同？',
-        ne: 'यो फिल्टर गरिएको, उल्टिएको वा पुरानो कार्ड/राहदानीकै फोटो हो?',
+        ne: 'यो फिल्टर गरिएको, दायाँ-बायाँ उल्टिएको वा पुरानो कार्ड/राहदानीकै फोटो हो?',
       },
     },
   ],

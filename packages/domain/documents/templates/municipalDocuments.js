@@ -134,7 +134,7 @@ export const RESIDENT_RECORD = {
   hint: {
     ja: '市区町村の役所で取ります。世帯全員分で、マイナンバーだけを省いたものを請求します。',
     en: 'From your city office. Ask for the whole household, with only My Number left off.',
-    vi: 'Xin tại tòa thị chính. Yêu cầu bản có cả hộ, chỉ bỏ My Number.',
+    vi: 'Xin tại tòa thị chính. Yêu cầu bản có cả hộ, chỉ lược bỏ My Number.',
     zh: '到市区町村役所开具。需包含全体成员，仅省略个人编号（My Number）。',
     ne: 'नगर कार्यालयबाट लिनुहोस्। माई नम्बरबाहेक सबै विवरण भएको, पूरै घरपरिवारको माग्नुहोस्।',
   },

@@ -2,15 +2,15 @@
 // Japanese names follow the Immigration Services Agency. The other languages follow Unicode CLDR.
 export const COUNTRY_NAMES = {
   CHN: { ja: '中国', en: 'China', vi: 'Trung Quốc', zh: '中国', ne: 'चीन' },
-  VNM: { ja: 'ベトナム', en: 'Vietnam', vi: 'Việt Nam', zh: '越南', ne: 'भिएतनाम' },
+  VNM: { ja: 'ベトナム', en: 'Vietnam', vi: 'Việt Nam', zh: '越南', ne: 'भियतनाम' },
   KOR: { ja: '韓国', en: 'South Korea', vi: 'Hàn Quốc', zh: '韩国', ne: 'दक्षिण कोरिया' },
   PHL: { ja: 'フィリピン', en: 'Philippines', vi: 'Philippines', zh: '菲律宾', ne: 'फिलिपिन्स' },
   BRA: { ja: 'ブラジル', en: 'Brazil', vi: 'Brazil', zh: '巴西', ne: 'ब्राजिल' },
   NPL: { ja: 'ネパール', en: 'Nepal', vi: 'Nepal', zh: '尼泊尔', ne: 'नेपाल' },
-  IDN: { ja: 'インドネシア', en: 'Indonesia', vi: 'Indonesia', zh: '印度尼西亚', ne: 'इन्डोनेशिया' },
+  IDN: { ja: 'インドネシア', en: 'Indonesia', vi: 'Indonesia', zh: '印度尼西亚', ne: 'इन्डोनेसिया' },
   MMR: { ja: 'ミャンマー', en: 'Myanmar (Burma)', vi: 'Myanmar (Miến Điện)', zh: '缅甸', ne: 'म्यान्मार (बर्मा)' },
   TWN: { ja: '台湾', en: 'Taiwan', vi: 'Đài Loan', zh: '台湾', ne: 'ताइवान' },
-  USA: { ja: '米国', en: 'United States', vi: 'Hoa Kỳ', zh: '美国', ne: 'संयुक्त राज्य' },
+  USA: { ja: '米国', en: 'United States', vi: 'Hoa Kỳ', zh: '美国', ne: 'अमेरिका' },
   JPN: { ja: '日本', en: 'Japan', vi: 'Nhật Bản', zh: '日本', ne: 'जापान' },
   AFG: { ja: 'アフガニスタン', en: 'Afghanistan', vi: 'Afghanistan', zh: '阿富汗', ne: 'अफगानिस्तान' },
   ALB: { ja: 'アルバニア', en: 'Albania', vi: 'Albania', zh: '阿尔巴尼亚', ne: 'अल्बेनिया' },

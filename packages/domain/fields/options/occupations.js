@@ -63,7 +63,7 @@ export const OCCUPATION_OPTIONS = [
   },
   {
     value: 'salesClerk',
-    label: { ja: '販売員', en: 'Shop worker', vi: 'Nhân viên bán hàng', zh: '销售员', ne: 'पसल कर्मचारी' },
+    label: { ja: '販売員', en: 'Shop worker', vi: 'Nhân viên bán hàng', zh: '售货员', ne: 'पसल कर्मचारी' },
   },
   {
     value: 'interpreter',

@@ -17,7 +17,7 @@ export const STATUS_OPTIONS = [
   { value: 'student', label: { ja: '留学', en: 'Student', vi: 'Du học', zh: '留学', ne: 'विद्यार्थी' } },
   {
     value: 'skilledLabor',
-    label: { ja: '技能', en: 'Skilled Labor', vi: 'Kỹ năng', zh: '技能', ne: 'सीपयुक्त श्रमिक (कुक आदि)' },
+    label: { ja: '技能', en: 'Skilled Labor', vi: 'Kỹ năng', zh: '技能', ne: 'दक्ष कामदार (कुक आदि)' },
   },
   {
     value: 'specifiedSkilled1',

@@ -90,7 +90,7 @@ export const EMPLOYER_SECTION = {
           label: {
             ja: 'カテゴリー2：源泉徴収税額1,000万円以上、またはオンライン利用承認済み',
             en: '2: Withheld ¥10 million or more in payroll tax, or approved for online filing',
-            vi: '2: Khấu trừ thuế lương từ 10 triệu yên, hoặc được duyệt nộp trực tuyến',
+            vi: '2: Thuế lương đã khấu trừ đạt 10 triệu yên, hoặc được duyệt nộp online',
             zh: '2：代扣工资税1,000万日元以上，或已获准在线申请',
             ne: '2: तलब कर 1 करोड येन वा बढी कटाउने, वा अनलाइन आवेदनको स्वीकृति पाएको',
           },

@@ -116,7 +116,7 @@ const CONTRACT_FIELDS = [
       en: 'First day at this company',
       vi: 'Ngày vào công ty',
       zh: '入职日期',
-      ne: 'यो कम्पनीमा काम सुरु गरेको मिति',
+      ne: 'यो कम्पनीमा कामको पहिलो दिन',
     },
   },
   {
@@ -174,7 +174,7 @@ const POSITION_FIELDS = [
     label: {
       ja: '実務経験年数',
       en: 'Years of experience in this work',
-      vi: 'Số năm kinh nghiệm',
+      vi: 'Số năm trong nghề',
       zh: '实务经验年数',
       ne: 'यो काममा अनुभव (वर्ष)',
     },

@@ -2,7 +2,7 @@ import { hasScopeValue } from '../../cases/conditions.js';
 import { INDUSTRY_OPTIONS } from '../options/industries.js';
 
 const COMPANY_PROFILE_HINT = {
-  ja: '会社のウェブサイトの「会社概要」か、人事担当者に確認できます。',
+  ja: '会社のウェブサイトの「会社概要」を見るか、人事担当者に確認してください。',
   en: 'See 会社概要 on the company’s website, or ask its HR staff.',
   vi: 'Xem mục 会社概要 trên trang web công ty hoặc hỏi phòng nhân sự.',
   zh: '可查看公司网站的“会社概要”或询问人事。',

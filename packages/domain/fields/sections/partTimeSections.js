@@ -149,7 +149,7 @@ export const PART_TIME_WORK_SECTION = {
         ne: 'अहिले पार्ट-टाइम कामको अनुमति छ?',
       },
       hint: {
-        ja: '在留カード裏面の下に「許可」と記載されています。',
+        ja: '在留カード裏面の下部に「許可」の記載があるか確認してください。',
         en: 'Look for 許可 at the bottom of the back of your card.',
         vi: 'Xem chữ 許可 ở phía dưới mặt sau thẻ cư trú.',
         zh: '见在留卡背面下方的“許可”字样。',

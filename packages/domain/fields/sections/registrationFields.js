@@ -167,7 +167,7 @@ export function createRegistrationFields(event, isVisible = () => true) {
         ne: 'विदेशको दर्ता कार्यालय वा दूतावास',
       },
       hint: {
-        ja: '証明書を発行した機関を、ローマ字または漢字で入力します。',
+        ja: '証明書に記載されている機関を、ローマ字または漢字で入力します。',
         en: 'The office named on the certificate, in Roman letters or kanji.',
         vi: 'Cơ quan ghi trên giấy chứng nhận, viết bằng chữ Latinh hoặc chữ Hán.',
         zh: '证书上的登记机关，用拉丁字母或汉字填写。',

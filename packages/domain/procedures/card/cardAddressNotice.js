@@ -155,7 +155,7 @@ export const CARD_ADDRESS_NOTICE = {
     {
       ja: '90日間届け出ないと、在留資格を取り消されることがあります。',
       en: 'If you do not report an address for 90 days, your status can be revoked.',
-      vi: 'Nếu không khai báo trong 90 ngày, tư cách lưu trú có thể bị hủy.',
+      vi: 'Nếu để 90 ngày vẫn không khai báo địa chỉ, tư cách lưu trú có thể bị thu hồi.',
       zh: '90天未申报住址，在留资格可能被取消。',
       ne: '90 दिनसम्म ठेगाना नजनाए बसोबास योग्यता रद्द हुन सक्छ।',
     },

@@ -51,7 +51,7 @@ const RESIDENCE_CARD_COPY = {
   hint: {
     ja: '表と裏。郵送では通常コピーを同封し、窓口には原本を持参します。オンラインでは不要です。',
     en: 'Front and back. By post, a copy is usually enclosed. Take the original to the counter. Not needed online.',
-    vi: 'Hai mặt. Gửi bưu điện thường kèm bản sao. Đến quầy thì mang bản gốc. Nộp trực tuyến không cần.',
+    vi: 'Hai mặt. Nếu gửi bưu điện thì thường kèm bản sao. Đến quầy thì mang bản gốc. Nộp trực tuyến thì không cần.',
     zh: '正反两面。邮寄时通常附复印件，窗口办理请带原件，在线申报不需要。',
     ne: 'अगाडि र पछाडि। हुलाकबाट पठाउँदा प्रायः प्रतिलिपि राखिन्छ। काउन्टरमा सक्कल लैजानुहोस्। अनलाइनमा चाहिँदैन।',
   },

@@ -33,7 +33,7 @@ const LOST_CARD_SECTION = overrideFields(CARD_SECTION, {
       en: 'The lost card’s number, from a photo or copy. Leave it blank if you do not know it.',
       vi: 'Số của thẻ đã mất, xem trên ảnh hoặc bản sao. Để trống nếu không biết.',
       zh: '丢失的卡的号码，可查看照片或复印件。不知道可留空。',
-      ne: 'हराएको कार्डको नम्बर, फोटो वा प्रतिलिपिमा हेर्नुहोस्। थाहा नभए खाली छोड्नुहोस्।',
+      ne: 'हराएको कार्डको नम्बर त्यसको फोटो वा प्रतिलिपिमा हेर्नुहोस्। थाहा नभए खाली छोड्नुहोस्।',
     },
   },
 });

@@ -112,7 +112,7 @@ export const PREVIOUS_JOB_SECTION = {
     en: 'Name, address, corporate number',
     vi: 'Tên, địa chỉ, mã số pháp nhân',
     zh: '名称、地址、法人编号',
-    ne: 'नाम, ठेगाना, संस्था नम्बर',
+    ne: 'नाम, ठेगाना, कर्पोरेट नं.',
   },
   fields: [
     {

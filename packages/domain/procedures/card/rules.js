@@ -94,10 +94,10 @@ export const NEW_EMPLOYER_PERMISSION_RULE = createAnswerRule({
       ne: 'तपाईंको योग्यता तोकिएको रोजगारदातासँग जोडिएको छ।',
     },
     remedy: {
-      ja: '働く前に在留資格の変更を申請してください。すでに働いている場合は、行政書士か弁護士に相談してください。',
+      ja: 'その勤務先で働く前に、在留資格の変更許可を受けてください。すでに働いている場合は、行政書士か弁護士に相談してください。',
       en: 'Get a change of status before you work there. If you have already started, talk to a scrivener or lawyer.',
-      vi: 'Hãy xin đổi tư cách trước khi làm việc. Nếu đã bắt đầu, hãy hỏi chuyên viên hành chính hoặc luật sư.',
-      zh: '请在工作前办理在留资格变更。如已开始工作，请咨询行政书士或律师。',
+      vi: 'Phải được cấp phép đổi tư cách rồi mới làm ở nơi mới. Nếu đã bắt đầu làm, hãy hỏi chuyên viên hành chính hoặc luật sư.',
+      zh: '请先获得在留资格变更许可，再到该单位工作。如已开始工作，请咨询行政书士或律师。',
       ne: 'त्यहाँ काम गर्नुअघि योग्यता परिवर्तन गराउनुहोस्। सुरु गरिसक्नुभएको भए ग्योसेइसोसी वा वकिलसँग सल्लाह लिनुहोस्।',
     },
     suggestsProfessional: true,

@@ -80,7 +80,7 @@ export const CHANGE_DEPENDENT = {
     en: 'For someone whose working or studying spouse or parent will now support them',
     vi: 'Dành cho người sẽ được vợ/chồng hoặc cha mẹ đang đi làm, du học chu cấp',
     zh: '适用于今后由工作或留学的配偶、父母扶养的人',
-    ne: 'अब काम वा पढाइ गर्ने जीवनसाथी वा आमाबुबामा आश्रित हुनेका लागि',
+    ne: 'काम वा पढाइ गर्ने जीवनसाथी वा आमाबुबामा अब आश्रित हुनेका लागि',
   },
   applicantStatuses: STATUS_OPTIONS.map(({ value }) => value).filter((status) => !EXCLUDED_STATUSES.includes(status)),
   onlineApplication: { workbook: 'change', sheetLetter: 'R' },

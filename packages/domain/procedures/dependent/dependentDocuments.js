@@ -14,7 +14,7 @@ const KINSHIP_PROOF = {
   preparedBy: 'homeCountry',
   isWaivable: true,
   hint: {
-    ja: '届出をした国の機関が発行したものです。日本で発行されたものは3か月以内のものに限ります。',
+    ja: '届出先の機関が発行したものです。日本で発行されたものは3か月以内のものに限ります。',
     en: 'From the office where it was registered. One issued in Japan must be at most 3 months old.',
     vi: 'Do nơi đăng ký cấp. Giấy của Nhật phải được cấp trong vòng 3 tháng.',
     zh: '由登记机关出具。日本的证明须为3个月内开具。',
@@ -121,9 +121,9 @@ export const KINSHIP_DOCUMENTS = [
 ];
 
 export const SUPPORTER_SIGNATURE = {
-  ja: '扶養者が、扶養者等作成用に署名し、日付を書きます。',
+  ja: '扶養者が、「扶養者等作成用」の用紙に署名と日付を手書きします。',
   en: 'The sponsor signs and dates their own sheet (扶養者等作成用) by hand.',
-  vi: 'Người bảo lãnh ký tay và ghi ngày vào tờ dành cho người bảo lãnh.',
+  vi: 'Người bảo lãnh ký tay và ghi ngày vào tờ dành cho người bảo lãnh (扶養者等作成用).',
   zh: '由扶养人在扶养人用页亲笔签名并写日期。',
   ne: 'प्रायोजकले आफ्नो पानामा हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ।',
 };

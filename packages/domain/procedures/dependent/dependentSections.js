@@ -58,7 +58,7 @@ const SUPPORT_SECTION = {
       label: {
         ja: '滞在費支弁方法',
         en: 'How are living costs paid?',
-        vi: 'Chi phí sinh hoạt do đâu chi trả?',
+        vi: 'Chi phí sinh hoạt lấy từ đâu?',
         zh: '生活费如何支付？',
         ne: 'बसाइ खर्च कसरी चल्छ?',
       },

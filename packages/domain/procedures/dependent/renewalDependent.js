@@ -74,7 +74,7 @@ export const RENEWAL_DEPENDENT = {
         en: 'Will the sponsor keep supporting you as their spouse or child?',
         vi: 'Bạn có tiếp tục được chu cấp với tư cách vợ/chồng hoặc con không?',
         zh: '今后是否继续作为配偶或子女受扶养？',
-        ne: 'प्रायोजकले जीवनसाथी वा सन्तानका रूपमा तपाईंलाई पालिरहनुहुन्छ?',
+        ne: 'प्रायोजकले जीवनसाथी वा सन्तानका रूपमा तपाईंलाई अब पनि पाल्नुहुनेछ?',
       }),
     ]),
     FILING_SECTION,

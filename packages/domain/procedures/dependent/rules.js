@@ -41,7 +41,7 @@ const SPONSOR_STATUS_RULE = createCaseRule({
       ne: 'विद्यार्थी र धेरैजसो कामदारलाई मिल्छ, निर्दिष्ट सीप 1 र प्रशिक्षार्थीलाई मिल्दैन। जापानी वा स्थायी बासिन्दाको परिवारका लागि अर्कै योग्यता छ।',
     },
     remedy: {
-      ja: '扶養者と手続きが正しいか確認し、行政書士や弁護士に相談してください。',
+      ja: '選んだ扶養者と手続きが正しいか確認し、行政書士や弁護士に相談してください。',
       en: 'Check the sponsor and the procedure, and talk to a scrivener or lawyer.',
       vi: 'Kiểm tra lại người bảo lãnh và thủ tục, rồi hỏi chuyên viên hành chính hoặc luật sư.',
       zh: '请确认扶养人和手续是否正确，并咨询行政书士或律师。',

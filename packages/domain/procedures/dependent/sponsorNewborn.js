@@ -36,7 +36,7 @@ const QUESTIONNAIRE_SIGNATURE = {
   en: 'A parent signs and dates it by hand, and writes 父 (father) or 母 (mother) below the signature.',
   vi: 'Cha hoặc mẹ ký tay, ghi ngày và viết 父 (cha) hoặc 母 (mẹ) dưới chữ ký.',
   zh: '由父亲或母亲亲笔签名并写日期，在签名下方写“父”或“母”。',
-  ne: 'बुबा वा आमाले हातैले हस्ताक्षर गरी मिति र हस्ताक्षरमुनि 父 (बुबा) वा 母 (आमा) लेख्नुपर्छ।',
+  ne: 'बुबा वा आमाले हातैले हस्ताक्षर गरी मिति लेख्नुपर्छ, अनि हस्ताक्षरमुनि 父 (बुबा) वा 母 (आमा) लेख्नुपर्छ।',
 };
 
 const JAPANESE_PARENT_RULE = createCaseRule({
@@ -147,7 +147,7 @@ const DOCUMENTS = [
       en: 'It spares you an address report later. Ask for the whole household, without My Number.',
       vi: 'Nộp giấy này thì sau không phải khai báo địa chỉ. Xin bản cả hộ, không ghi My Number.',
       zh: '提交后可免去之后的住址申报。请开具全体家庭成员、不含个人编号的版本。',
-      ne: 'यो बुझाएमा पछि छुट्टै ठेगाना जनाउनु पर्दैन। My Number बिनाको, पूरा परिवारको माग्नुहोस्।',
+      ne: 'यो बुझाएमा पछि छुट्टै ठेगाना जनाउनु पर्दैन। माई नम्बर नभएको, पूरा परिवारको माग्नुहोस्।',
     },
   },
 ];
@@ -169,7 +169,7 @@ export const SPONSOR_NEWBORN = {
     ja: '日本で生まれ、60日を超えて滞在する子',
     en: 'For a baby born in Japan who will stay more than 60 days',
     vi: 'Dành cho trẻ sinh tại Nhật và sẽ ở quá 60 ngày',
-    zh: '适用于在日本出生并将停留60天以上的婴儿',
+    zh: '适用于在日本出生并将停留超过60天的婴儿',
     ne: 'जापानमा जन्मेर 60 दिनभन्दा बढी बस्ने शिशुका लागि',
   },
   sourceCheckedAt: '2026-10-18',

@@ -50,7 +50,7 @@ export const RESIDENCE_START_FIELDS = [
     hint: {
       ja: '今の在留が始まった入国の日です。再入国許可での旅行は中断になりません。',
       en: 'The arrival that began your present stay. A trip with re-entry permission does not restart it.',
-      vi: 'Ngày nhập cảnh bắt đầu đợt lưu trú này. Chuyến đi có phép tái nhập cảnh không làm tính lại.',
+      vi: 'Ngày nhập cảnh bắt đầu đợt lưu trú này. Ra nước ngoài có phép tái nhập cảnh thì không bị tính lại từ đầu.',
       zh: '本次在留开始时的入境日。持再入国许可的出行不重新起算。',
       ne: 'अहिलेको बसाइ सुरु भएको आगमन। पुनःप्रवेश अनुमतिसहितको यात्राले बसाइ टुटेको मानिँदैन।',
     },
@@ -100,7 +100,7 @@ export const POINTS_ROUTE_FIELD = {
         en: '70 points for 3 years',
         vi: '70 điểm trong 3 năm',
         zh: '70分满3年',
-        ne: '3 वर्षसम्म 70 अङ्क',
+        ne: '3 वर्षदेखि 70 अङ्क',
       },
     },
     {
@@ -110,7 +110,7 @@ export const POINTS_ROUTE_FIELD = {
         en: '80 points for 1 year',
         vi: '80 điểm trong 1 năm',
         zh: '80分满1年',
-        ne: '1 वर्षसम्म 80 अङ्क',
+        ne: '1 वर्षदेखि 80 अङ्क',
       },
     },
   ],
@@ -145,7 +145,7 @@ export const RECORD_FIELDS = [
     label: {
       ja: '税金・年金・保険料を期限後に納めたことがありますか',
       en: 'Have you paid tax, pension or health insurance late?',
-      vi: 'Bạn đã từng nộp muộn thuế, bảo hiểm hưu trí hay bảo hiểm y tế chưa?',
+      vi: 'Bạn đã từng đóng muộn thuế, bảo hiểm lương hưu (nenkin) hay bảo hiểm y tế chưa?',
       zh: '是否逾期缴纳过税金、年金或保险费？',
       ne: 'कर, पेन्सन वा स्वास्थ्य बीमा ढिलो तिर्नुभएको छ?',
     },
@@ -196,10 +196,10 @@ export const RECORD_FIELDS = [
 ];
 
 const PERIOD_HINT = {
-  ja: '書類を出す期間について、配偶者・扶養者の分も含めて答えます。',
+  ja: '提出書類の対象となる期間について、配偶者・扶養者の分も含めて答えます。',
   en: 'Answer for the years that your papers cover, and for your spouse or supporter too.',
   vi: 'Trả lời cho các năm cần nộp giấy tờ, tính cả vợ/chồng hoặc người chu cấp.',
-  zh: '请就需提交材料的期间作答，包括配偶或扶养人。',
+  zh: '请按材料所涵盖的期间作答，配偶或扶养人的情况也包括在内。',
   ne: 'कागजातले समेट्ने वर्षबारे, जीवनसाथी वा पालनकर्ताको समेत उत्तर दिनुहोस्।',
 };
 
@@ -213,7 +213,7 @@ export const PERMANENT_SITUATION_SECTION = createSituationSection([
     label: {
       ja: '住民税が給与から天引きされていない期間がありますか',
       en: 'Was resident tax ever paid directly, not out of pay?',
-      vi: 'Có thời gian nào thuế cư trú không được trừ vào lương không?',
+      vi: 'Có thời gian nào tự nộp thuế cư trú thay vì trừ vào lương không?',
       zh: '是否有住民税未从工资中代扣的期间？',
       ne: 'निवासी कर तलबबाट नकाटी आफैँ तिरेको समय छ?',
     },
@@ -265,7 +265,7 @@ export const PERMANENT_SITUATION_SECTION = createSituationSection([
       ne: 'पालनपोषणको प्रमाण दिन नसक्ने कसैलाई करमा आश्रित देखाउनुभएको छ?',
     },
     hint: {
-      ja: '人数は課税証明書の「扶養」欄にあります。海外の親族なら送金の記録などです。',
+      ja: '人数は課税証明書の「扶養」欄にあります。海外の親族なら、送金の記録などが扶養の証明になります。',
       en: 'The tax certificate counts them under 扶養. For relatives abroad, remittance records are such proof.',
       vi: 'Số người ghi ở mục 扶養 trên giấy thuế. Với người thân ở nước ngoài, bằng chứng là giấy chuyển tiền.',
       zh: '人数见课税证明书的“扶養”栏。海外亲属可用汇款记录证明。',

@@ -13,7 +13,7 @@ export const CONDITION_TITLES = {
     zh: '持工作或居住类资格的年数',
     ne: 'काम वा बसोबासको योग्यतामा बसेको वर्ष',
   },
-  marriage: { ja: '婚姻の年数', en: 'Years of marriage', vi: 'Số năm kết hôn', zh: '婚姻年数', ne: 'विवाह भएको वर्ष' },
+  marriage: { ja: '婚姻の年数', en: 'Years of marriage', vi: 'Số năm kết hôn', zh: '婚姻年数', ne: 'विवाहको अवधि' },
   points: {
     ja: '高度人材ポイント',
     en: 'Highly skilled points',
@@ -31,7 +31,7 @@ export const CONDITION_TITLES = {
   payments: {
     ja: '税金・年金・保険料',
     en: 'Tax, pension and health insurance',
-    vi: 'Thuế, lương hưu và bảo hiểm y tế',
+    vi: 'Thuế, nenkin và bảo hiểm y tế',
     zh: '税金、年金和保险费',
     ne: 'कर, पेन्सन र स्वास्थ्य बीमा',
   },
@@ -84,7 +84,7 @@ export const REQUIREMENTS = {
     ne: 'कम्तीमा {period}को वास्तविक वैवाहिक जीवन।',
   },
   points: {
-    ja: '現在と1年前または3年前の点数が必要です。手続きの中で計算します。',
+    ja: '現在と、1年前または3年前の両方で、基準の点数に達している必要があります。手続きの中で計算します。',
     en: 'Needed both now and 1 or 3 years ago. Sorotta adds them up once you start.',
     vi: 'Cần đủ điểm hiện tại và 1 hoặc 3 năm trước. Sorotta sẽ tính khi bạn bắt đầu.',
     zh: '现在和1年前或3年前都须达标。开始后 Sorotta 会为您计算。',
@@ -107,8 +107,8 @@ export const REQUIREMENTS = {
   transitionalPeriod: {
     ja: '最長の期間。3年は、2027年3月31日に有していて、その満了前に結果が出る最初の申請に限り認められます。',
     en: 'The longest period. 3 years counts only if held on 31 March 2027, for a first application decided before it ends.',
-    vi: 'Thời hạn dài nhất. 3 năm chỉ được tính nếu đang có vào 31/3/2027, cho lần nộp đầu có kết quả trước khi hết hạn.',
-    zh: '最长期间。3年仅限2027年3月31日持有、且在期满前出结果的首次申请。',
+    vi: 'Thời hạn dài nhất. Thời hạn 3 năm chỉ được tính nếu bạn đang có vào ngày 31/3/2027, và chỉ cho lần nộp đầu có kết quả trước khi thời hạn đó hết.',
+    zh: '最长期间。持3年期间的，须在2027年3月31日当天持有，且仅限在该期间届满前出结果的首次申请。',
     ne: 'सबैभन्दा लामो अवधि। 2027 मार्च 31 मा 3 वर्षको अवधि थियो भने मात्र, त्यो नसकिँदै निर्णय हुने पहिलो आवेदनमा 3 वर्ष मान्य हुन्छ।',
   },
   payments: {
@@ -126,7 +126,7 @@ export const REQUIREMENTS = {
     ne: 'फौजदारी जरिवाना वा कैद नभएको।',
   },
   income: {
-    ja: '世帯人数に応じた日本の平均以上。金額は公表されていません。',
+    ja: '世帯人数に応じた日本の平均を上回ること。金額は公表されていません。',
     en: 'Above Japan’s average for your household size. No figure is published.',
     vi: 'Cao hơn mức trung bình ở Nhật theo số người trong hộ. Không có con số công bố.',
     zh: '高于同等人数家庭的日本平均水平。未公布具体金额。',
@@ -158,6 +158,6 @@ export const REQUIREMENTS = {
     en: 'The bureau weighs what you know of the rules, and the pension you can expect.',
     vi: 'Cục sẽ xét hiểu biết của bạn về quy định và mức lương hưu dự kiến.',
     zh: '入管局在审查时会考虑这两项。',
-    ne: 'कार्यालयले नियमबारे तपाईंको ज्ञान र पाउन सक्ने पेन्सन विचार गर्छ।',
+    ne: 'अध्यागमनले नियमबारे तपाईंको ज्ञान र पाउन सक्ने पेन्सन विचार गर्छ।',
   },
 };

@@ -40,7 +40,7 @@ const NATIONAL_TAX_CERTIFICATE = {
   hint: {
     ja: '住所地の税務署で、源泉所得税・申告所得税・消費税・相続税・贈与税の5税目すべてについて取ります。',
     en: 'From your tax office. Ask for all five taxes: withheld income, self-assessed income, consumption, inheritance and gift.',
-    vi: 'Xin tại sở thuế nơi ở, đủ 5 loại: thu nhập khấu trừ, thu nhập tự khai, tiêu dùng, thừa kế, quà tặng.',
+    vi: 'Xin tại sở thuế nơi ở, đủ 5 loại thuế: thu nhập khấu trừ, thu nhập tự khai, tiêu dùng, thừa kế, cho tặng.',
     zh: '在住址所在税务署领取，须含源泉所得税、申报所得税、消费税、继承税、赠与税5项。',
     ne: 'आफ्नो कर कार्यालयबाट। पाँचै कर माग्नुहोस्: कट्टी आयकर, घोषित आयकर, उपभोग, उत्तराधिकार र उपहार।',
   },
@@ -91,7 +91,7 @@ const HEALTH_COVER_PROOF = {
   hint: {
     ja: '世帯全員分の、マイナポータルの資格情報か資格確認書です。保険者番号と記号・番号は黒塗りします。',
     en: 'For the whole household: the Mynaportal screen or the eligibility certificate (資格確認書). Black out the insurer and member numbers.',
-    vi: 'Cho cả hộ: màn hình Mynaportal hoặc giấy xác nhận bảo hiểm (資格確認書). Bôi đen mã bảo hiểm và số thẻ.',
+    vi: 'Cho cả hộ: màn hình Mynaportal hoặc giấy xác nhận bảo hiểm (資格確認書). Bôi đen mã đơn vị bảo hiểm và mã số người tham gia.',
     zh: '全家人的 Mynaportal 资格信息或资格确认书。请涂黑保险者编号和被保险者编号。',
     ne: 'घरका सबै सदस्यको: Mynaportal को स्क्रिन वा बीमा प्रमाणपत्र (資格確認書)। बीमक र सदस्य नम्बर कालो पार्नुहोस्।',
   },
@@ -137,15 +137,15 @@ export const HOUSEHOLD_PAYMENT_DOCUMENTS = [
     name: {
       ja: '国民年金保険料の領収証書の写し',
       en: 'National Pension receipts',
-      vi: 'Biên lai lương hưu quốc dân',
+      vi: 'Biên lai nenkin quốc dân',
       zh: '国民年金保险费收据',
       ne: 'राष्ट्रिय पेन्सनका रसिद',
     },
     hint: {
       ja: '国民年金に加入していた月の分をすべて出します。',
       en: 'One for every month on the National Pension.',
-      vi: 'Đủ các tháng tham gia lương hưu quốc dân.',
-      zh: '提交加入国民年金的所有月份。',
+      vi: 'Đủ biên lai của mọi tháng tham gia bảo hiểm lương hưu quốc dân.',
+      zh: '加入国民年金期间，每个月的收据都要提交。',
       ne: 'राष्ट्रिय पेन्सनमा रहेका सबै महिनाको।',
     },
     isVisible: hasValue('hadNationalPension', 'yes'),
@@ -204,7 +204,7 @@ export const HOUSEHOLD_PAYMENT_DOCUMENTS = [
       en: 'From the pension office. Copies of the receipts are accepted instead.',
       vi: 'Xin tại văn phòng lương hưu. Có thể thay bằng bản sao biên lai.',
       zh: '在年金事务所领取，也可用收据复印件。',
-      ne: 'पेन्सन कार्यालयबाट। रसिदका प्रतिलिपि पनि हुन्छ।',
+      ne: 'पेन्सन कार्यालयबाट। यसको सट्टा रसिदका प्रतिलिपि पनि चल्छन्।',
     },
     isVisible: ({ values }) => [values.isBusinessOwner, values['sponsor.isBusinessOwner']].includes('yes'),
     conditionText: {

@@ -19,7 +19,7 @@ export const PERMANENT_FORM = createApplicationForm({
     {
       ja: '申請人（または法定代理人）が、その2に署名と日付を手書きします。',
       en: 'The applicant, or a legal representative, signs and dates part 2 by hand.',
-      vi: 'Người nộp đơn (hoặc người đại diện theo pháp luật) ký và ghi ngày bằng tay ở phần 2.',
+      vi: 'Người nộp đơn (hoặc người đại diện hợp pháp) ký và ghi ngày bằng tay ở phần 2.',
       zh: '申请人（或法定代理人）在第2页亲笔签名并写日期。',
       ne: 'आवेदक वा कानुनी प्रतिनिधिले भाग 2 मा हातैले हस्ताक्षर गरी मिति लेख्नुहुन्छ।',
     },
@@ -61,7 +61,7 @@ export const DECLARATION_DOCUMENTS = [
       en: 'By signing, you agree to tell the bureau if, before the result, your job, household or payments change, you receive welfare, or you are convicted. If you do not, the permission can be revoked.',
       vi: 'Khi ký, bạn đồng ý báo cho Cục nếu trước khi có kết quả có thay đổi về việc làm, gia đình, việc đóng thuế phí, nhận trợ cấp bảo trợ xã hội (生活保護) hoặc bị kết án. Nếu không báo, giấy phép có thể bị hủy.',
       zh: '签名即表示：出结果前如工作、家庭、缴纳情况有变，领取生活保护或被判刑，须告知入管局，否则许可可能被撤销。',
-      ne: 'हस्ताक्षर गरेपछि, नतिजाअघि जागिर, परिवार वा भुक्तानी बदलिए, जीवननिर्वाह भत्ता (生活保護) लिए वा सजाय भए कार्यालयलाई जानकारी दिनुपर्छ। नदिए अनुमति खारेज हुन सक्छ।',
+      ne: 'हस्ताक्षर गरेपछि, नतिजाअघि जागिर, परिवार वा भुक्तानी बदलिए, जीवननिर्वाह भत्ता (生活保護) लिए वा सजाय भए अध्यागमनलाई जानकारी दिनुपर्छ। नदिए अनुमति खारेज हुन सक्छ।',
     },
   },
   {

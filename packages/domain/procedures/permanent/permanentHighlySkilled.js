@@ -47,7 +47,7 @@ export const PERMANENT_HIGHLY_SKILLED = createPermanentProcedure({
   paymentPeriodText: {
     ja: '通常、70点では直近3年の住民税と直近2年の年金・医療保険、80点ではいずれも直近1年が審査されます。',
     en: 'With 70 points, the bureau usually looks at the last 3 years of resident tax and the last 2 of pension and health insurance. With 80, it is usually 1 year of each.',
-    vi: 'Với 70 điểm, Cục thường xét 3 năm thuế cư trú và 2 năm lương hưu, bảo hiểm y tế gần nhất. Với 80 điểm, thường là 1 năm cho mỗi loại.',
+    vi: 'Với 70 điểm, Cục thường xét việc đóng thuế cư trú trong 3 năm gần nhất, nenkin và bảo hiểm y tế trong 2 năm gần nhất. Với 80 điểm, thường là 1 năm cho mỗi loại.',
     zh: '70分通常审查最近3年的住民税及2年的年金和医疗保险；80分通常各审查1年。',
     ne: '70 अङ्कमा प्रायः पछिल्लो 3 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेरिन्छ। 80 अङ्कमा प्रायः सबैको 1 वर्ष हेरिन्छ।',
   },

@@ -39,7 +39,7 @@ export const PERMANENT_SPOUSE = createPermanentProcedure({
   paymentPeriodText: {
     ja: '夫婦とも、住民税は直近3年、年金と医療保険は直近2年が審査されます。',
     en: 'For both of you, the bureau looks at the last 3 years of resident tax, and the last 2 years of pension and health insurance.',
-    vi: 'Với cả hai vợ chồng, Cục xét thuế cư trú 3 năm, lương hưu và bảo hiểm y tế 2 năm gần nhất.',
+    vi: 'Với cả hai vợ chồng, Cục xét việc đóng thuế cư trú trong 3 năm gần nhất, nenkin và bảo hiểm y tế trong 2 năm gần nhất.',
     zh: '审查夫妻双方最近3年的住民税及2年的年金和医疗保险。',
     ne: 'दुवै जनाको पछिल्लो 3 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेरिन्छ।',
   },

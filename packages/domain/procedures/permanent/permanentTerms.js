@@ -10,7 +10,7 @@ const PERMANENT_FEES = [
     note: {
       ja: '許可された場合にだけ、収入印紙で納めます。',
       en: 'Paid in revenue stamps (収入印紙), and only if permission is granted.',
-      vi: 'Chỉ nộp khi được cấp phép, bằng tem lệ phí (収入印紙).',
+      vi: 'Chỉ trả phí khi được cấp phép, bằng tem lệ phí (収入印紙).',
       zh: '仅在获得许可时以收入印纸缴纳。',
       ne: 'अनुमति पाएमा मात्र, राजस्व टिकट (収入印紙) बाट तिरिन्छ।',
     },
@@ -45,9 +45,9 @@ export const PERMANENT_TERMS = {
     {
       ja: '結果を待つ間も在留期間を更新し、仕事や家族に変化があれば入管に連絡します。',
       en: 'While you wait, keep renewing your stay, and tell the bureau if your job or family changes.',
-      vi: 'Trong lúc chờ, vẫn gia hạn lưu trú và báo cho Cục nếu công việc hay gia đình thay đổi.',
+      vi: 'Trong lúc chờ, bạn vẫn phải gia hạn lưu trú. Nếu công việc hay gia đình thay đổi, hãy báo cho Cục.',
       zh: '等待期间仍须更新在留期间，工作或家庭有变化时告知入管局。',
-      ne: 'पर्खँदा पनि बसाइ नवीकरण गर्नुहोस्, र जागिर वा परिवार बदलिए कार्यालयलाई भन्नुहोस्।',
+      ne: 'पर्खँदा पनि बसाइ नवीकरण गर्नुहोस्, र जागिर वा परिवार बदलिए अध्यागमनलाई भन्नुहोस्।',
     },
     FEE_STEP,
   ],

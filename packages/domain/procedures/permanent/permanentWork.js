@@ -33,9 +33,9 @@ export const PERMANENT_WORK = createPermanentProcedure({
   paymentPeriodText: {
     ja: '住民税は直近5年、年金と医療保険は直近2年が審査されます。',
     en: 'The bureau looks at the last 5 years of resident tax, and the last 2 years of pension and health insurance.',
-    vi: 'Cục xét thuế cư trú 5 năm, lương hưu và bảo hiểm y tế 2 năm gần nhất.',
+    vi: 'Cục xét việc đóng thuế cư trú trong 5 năm gần nhất, nenkin và bảo hiểm y tế trong 2 năm gần nhất.',
     zh: '审查最近5年的住民税及2年的年金和医疗保险。',
-    ne: 'कार्यालयले पछिल्लो 5 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेर्छ।',
+    ne: 'अध्यागमनले पछिल्लो 5 वर्षको निवासी कर र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा हेर्छ।',
   },
   getTaxYearCount: () => TAX_YEAR_COUNT,
   documents: [ASSETS_PROOF],

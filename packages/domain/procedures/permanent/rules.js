@@ -118,7 +118,7 @@ const LATE_PAYMENT_RULE = createDisclosureRule({
   title: {
     ja: '税・年金・保険料は期限内に納付済み',
     en: 'Tax, pension and insurance were paid on time',
-    vi: 'Thuế, lương hưu, bảo hiểm đã nộp đúng hạn',
+    vi: 'Thuế, nenkin, bảo hiểm đã đóng đúng hạn',
     zh: '税金、年金、保险费均按期缴纳',
     ne: 'कर, पेन्सन र बीमा समयमै तिरिएको छ',
   },
@@ -213,14 +213,14 @@ const TAX_DEPENDENTS_RULE = createDisclosureRule({
     title: {
       ja: '扶養を示せない扶養親族がいます',
       en: 'You cannot prove that you support a tax dependant',
-      vi: 'Có người phụ thuộc không chứng minh được',
+      vi: 'Thiếu bằng chứng chu cấp người phụ thuộc',
       zh: '有无法证明的扶养亲属',
-      ne: 'करको एक आश्रितको प्रमाण छैन',
+      ne: 'करमा देखाएको आश्रितलाई पालेको प्रमाण छैन',
     },
     reason: {
       ja: '税を正しく納めていないと見られることがあります。',
       en: 'It can look as though too little tax was paid.',
-      vi: 'Có thể bị coi là nộp thuế không đúng.',
+      vi: 'Có thể bị coi là nộp thiếu thuế.',
       zh: '可能被认为未正确纳税。',
       ne: 'कर कम तिरेको जस्तो देखिन सक्छ।',
     },

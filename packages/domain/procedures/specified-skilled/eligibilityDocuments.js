@@ -65,7 +65,7 @@ export const ELIGIBILITY_DOCUMENTS = [
       en: 'Paper from your country’s own procedure',
       vi: 'Giấy tờ theo thỏa thuận song phương',
       zh: '双边协定规定手续的材料',
-      ne: 'द्विपक्षीय सम्झौताअनुसारको कागजात',
+      ne: 'आफ्नो देशको प्रक्रियाको कागजात',
     },
     hint: {
       ja: '取り方は、本国の大使館か勤務先に確認してください。',

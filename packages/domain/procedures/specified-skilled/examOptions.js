@@ -30,7 +30,7 @@ const SKILL_EXAMS = [
   },
   {
     value: 'nursingCare',
-    label: { ja: '介護技能評価試験', en: 'Nursing care', vi: 'Chăm sóc điều dưỡng', zh: '介护', ne: 'स्याहार सेवा' },
+    label: { ja: '介護技能評価試験', en: 'Nursing care', vi: 'Chăm sóc điều dưỡng', zh: '介护', ne: 'हेरचाह सेवा' },
   },
   {
     value: 'buildingCleaning',
@@ -243,7 +243,7 @@ export const LANGUAGE_EXAM_OPTIONS = [
       en: 'Nursing care Japanese test',
       vi: 'Kỳ thi tiếng Nhật điều dưỡng',
       zh: '介护日语评价考试',
-      ne: 'स्याहार सेवाको जापानी भाषा परीक्षा',
+      ne: 'हेरचाह सेवाको जापानी भाषा परीक्षा',
     },
   },
   OTHER_OPTION,

@@ -148,7 +148,7 @@ export const INTERNSHIP_OPTIONS = [
   },
   {
     value: 'nursingCare',
-    label: { ja: '介護／介護', en: 'Nursing care', vi: 'Chăm sóc điều dưỡng', zh: '介护', ne: 'स्याहार सेवा' },
+    label: { ja: '介護／介護', en: 'Nursing care', vi: 'Chăm sóc điều dưỡng', zh: '介护', ne: 'हेरचाह सेवा' },
   },
   OTHER_OPTION,
 ];

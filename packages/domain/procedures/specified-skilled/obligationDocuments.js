@@ -20,7 +20,7 @@ const CERTIFICATE = {
     en: 'Unless you filed the same one in the past year',
     vi: 'Trừ khi đã nộp bản giống vậy trong 1 năm qua',
     zh: '1年内未提交过相同材料时',
-    ne: 'उही कागजात 1 वर्षभित्र नबुझाएको भएमा',
+    ne: 'उही कागजात बितेको 1 वर्षमा नबुझाएको भए',
   },
 };
 
@@ -70,7 +70,7 @@ export const TAX_PAYMENT_CERTIFICATE = {
     ja: 'すべての納期が過ぎた直近の年度のものを、市区町村の役所で取ります。最新の年度とは限りません。',
     en: 'From the city office, for the latest year whose instalments have all fallen due. That may not be the newest year.',
     vi: 'Xin tại tòa thị chính, cho năm gần nhất mà mọi kỳ nộp đã đến hạn. Có thể không phải năm mới nhất.',
-    zh: '到市区町村窗口开具所有缴纳期限均已届满的最近年度，不一定是最新年度。',
+    zh: '到市区町村窗口开具所有缴纳期限均已届满的最近年度的证明，不一定是最新年度。',
     ne: 'सबै किस्ताको म्याद पुगिसकेको पछिल्लो वर्षको, नगर कार्यालयबाट लिनुहोस्। त्यो सबैभन्दा नयाँ वर्ष नहुन सक्छ।',
   },
   questions: [
@@ -172,7 +172,7 @@ export const OBLIGATION_DOCUMENTS = [
     hint: {
       ja: 'マイナポータルの資格情報か資格確認書です。保険者番号と記号・番号は黒塗りします。',
       en: 'Your details from Mynaportal, or your 資格確認書. Black out the insurer and member numbers.',
-      vi: 'Thông tin từ Mynaportal hoặc 資格確認書. Bôi đen mã bảo hiểm và số thẻ.',
+      vi: 'Thông tin từ Mynaportal hoặc 資格確認書. Bôi đen mã đơn vị bảo hiểm và mã số người tham gia.',
       zh: 'Mynaportal的资格信息或资格确认书。请涂黑保险者编号和被保险者编号。',
       ne: 'Mynaportal को विवरण वा 資格確認書। बीमक र सदस्य नम्बर कालो पार्नुहोस्।',
     },
@@ -236,7 +236,7 @@ export const OBLIGATION_DOCUMENTS = [
     conditionText: {
       ja: '国民年金に加入している場合',
       en: 'If you are on the national pension',
-      vi: 'Nếu tham gia lương hưu quốc dân',
+      vi: 'Nếu tham gia nenkin quốc dân',
       zh: '加入国民年金时',
       ne: 'राष्ट्रिय पेन्सनमा भएमा',
     },
@@ -292,7 +292,7 @@ export const OBLIGATION_DOCUMENTS = [
     conditionText: {
       ja: '税・保険・年金に未納がある場合',
       en: 'If any tax, insurance or pension is unpaid',
-      vi: 'Nếu còn nợ thuế, bảo hiểm hoặc lương hưu',
+      vi: 'Nếu còn nợ thuế, bảo hiểm hoặc nenkin',
       zh: '税、保险或年金有欠缴时',
       ne: 'कर, बीमा वा पेन्सन तिर्न बाँकी भएमा',
     },

@@ -224,7 +224,7 @@ export const CHANGE_ORGANIZATION_DOCUMENTS = [
       en: 'Its outline (form 1-11-1), registry certificate, officers’ resident records, and proof of paying labour insurance, social insurance and tax. Your employer prepares them.',
       vi: 'Bản khái quát (mẫu 1-11-1), giấy đăng ký, phiếu cư dân của lãnh đạo, chứng từ đóng bảo hiểm lao động, xã hội và thuế. Do công ty chuẩn bị.',
       zh: '概要书（第1-11-1号）、登记事项证明、董事住民票，以及劳动保险、社会保险和纳税证明。由工作单位准备。',
-      ne: 'कम्पनीको परिचय (फारम 1-11-1), दर्ता प्रमाणपत्र, सञ्चालकका निवासी अभिलेख, र श्रम बीमा, सामाजिक बीमा तथा कर तिरेको प्रमाण। रोजगारदाताले तयार गर्छ।',
+      ne: 'कम्पनीको परिचय (फारम 1-11-1), दर्ता प्रमाणपत्र, सञ्चालकका जुमिन्ह्यो, र श्रम बीमा, सामाजिक बीमा तथा कर तिरेको प्रमाण। रोजगारदाताले तयार गर्छ।',
     },
   },
   {

@@ -32,7 +32,7 @@ const TOTAL_STAY_RULE = {
   title: {
     ja: '通算の在留期間は5年以内',
     en: 'The total stay is within 5 years',
-    vi: 'Tổng thời gian lưu trú trong 5 năm',
+    vi: 'Lưu trú tổng cộng không quá 5 năm',
     zh: '累计在留期间在5年以内',
     ne: 'जम्मा बसाइ 5 वर्षभित्र छ',
   },
@@ -48,7 +48,7 @@ const TOTAL_STAY_RULE = {
       reason: {
         ja: '特定技能1号は通算5年までで、残りは{remainingMonths}か月です。',
         en: 'Specified Skilled Worker (i) is capped at 5 years in total. Months left: {remainingMonths}.',
-        vi: 'Kỹ năng đặc định số 1 tối đa 5 năm. Bạn còn {remainingMonths} tháng.',
+        vi: 'Kỹ năng đặc định số 1 được ở tổng cộng tối đa 5 năm. Bạn còn {remainingMonths} tháng.',
         zh: '特定技能1号累计最长5年，还剩{remainingMonths}个月。',
         ne: 'निर्दिष्ट सीप 1 जम्मा 5 वर्षसम्म मात्र हो। {remainingMonths} महिना बाँकी छ।',
       },

@@ -113,7 +113,7 @@ export const SITUATION_QUESTIONS = [
     label: {
       ja: '国民年金に加入していますか（厚生年金を除く）',
       en: 'Are you on the national pension, not a company one?',
-      vi: 'Bạn tham gia lương hưu quốc dân (không qua công ty) phải không?',
+      vi: 'Bạn tham gia nenkin quốc dân (không qua công ty) phải không?',
       zh: '是否加入国民年金（不含厚生年金）？',
       ne: 'कम्पनीको नभई राष्ट्रिय पेन्सनमा हुनुहुन्छ?',
     },
@@ -137,7 +137,7 @@ export const SITUATION_QUESTIONS = [
     label: {
       ja: '同じ税・保険・年金の書類を1年以内に提出した',
       en: 'I filed the same tax, insurance and pension papers in the past year',
-      vi: 'Tôi đã nộp cùng giấy thuế, bảo hiểm, lương hưu trong 1 năm qua',
+      vi: 'Tôi đã nộp giấy thuế, bảo hiểm, nenkin y hệt trong 1 năm qua',
       zh: '1年内已提交过相同的税务、保险、年金材料',
       ne: 'उही कर, बीमा र पेन्सनका कागजात 1 वर्षभित्र बुझाएको छु',
     },

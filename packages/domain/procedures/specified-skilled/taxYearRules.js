@@ -119,7 +119,7 @@ export const FULLY_DUE_RULE = createAnswerRule({
       en: 'This tax year still has instalments to come',
       vi: 'Năm thuế này còn kỳ chưa đến hạn',
       zh: '该年度还有未到期的税款',
-      ne: 'यो कर वर्षका किस्ता अझै बाँकी छन्',
+      ne: 'यो कर वर्षका केही किस्ताको म्याद पुगेको छैन',
     },
     reason: FULLY_DUE_REASON,
     remedy: {

@@ -88,7 +88,7 @@ export const GUARANTOR_SECTION = {
         ne: 'जमानीकर्ताको नाम',
       },
       hint: {
-        ja: '通常は日本人か永住者です。配偶者としての申請では、その配偶者がなります。',
+        ja: '通常は日本人か永住者です。配偶者としての申請では、申請人の夫または妻が身元保証人になります。',
         en: 'Usually a Japanese national or permanent resident. If you apply as a spouse, it is your spouse.',
         vi: 'Thường là người Nhật hoặc người vĩnh trú. Nếu nộp theo diện kết hôn thì là vợ/chồng bạn.',
         zh: '通常是日本人或永住者。以配偶身份申请时，由配偶担任。',

@@ -112,7 +112,7 @@ export function createOccupationDocuments({ owner, unemployedProof, isVisible = 
         ja: '自営業などの場合',
         en: 'If self-employed',
         vi: 'Nếu tự kinh doanh',
-        zh: '自营业时',
+        zh: '自雇时',
         ne: 'आफ्नै व्यवसाय भए',
       },
     },

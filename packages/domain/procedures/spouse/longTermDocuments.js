@@ -61,7 +61,7 @@ export const LONG_TERM_DOCUMENTS = [
   {
     ...SPOUSE_FAMILY_REGISTER,
     hint: {
-      ja: '日本人の方が市区町村の役所で取ります。',
+      ja: '日本人である親族が市区町村の役所で取ります。',
       en: 'The Japanese relative gets it at the city office.',
       vi: 'Người thân là người Nhật xin tại tòa thị chính.',
       zh: '由日本籍亲属在市区町村窗口领取。',

@@ -16,14 +16,14 @@ const RELATIVE_LABELS = {
   japaneseSpouse: {
     ja: '日本人の配偶者',
     en: 'a Japanese national’s spouse',
-    vi: 'vợ/chồng người Nhật',
+    vi: 'vợ/chồng của người Nhật',
     zh: '日本人配偶',
     ne: 'जापानी नागरिकको जीवनसाथी',
   },
   permanentSpouse: {
     ja: '永住者の配偶者',
     en: 'a permanent resident’s spouse',
-    vi: 'vợ/chồng người vĩnh trú',
+    vi: 'vợ/chồng của người vĩnh trú',
     zh: '永住者配偶',
     ne: 'स्थायी बासिन्दाको जीवनसाथी',
   },
@@ -44,14 +44,14 @@ const RELATIVE_LABELS = {
   niseiSpouse: {
     ja: '日系2世の配偶者',
     en: 'a second-generation Nikkei’s spouse',
-    vi: 'vợ/chồng người gốc Nhật đời 2',
+    vi: 'vợ/chồng của người gốc Nhật đời 2',
     zh: '第二代日裔配偶',
     ne: 'दोस्रो पुस्ताको निक्केइको जीवनसाथी',
   },
   sanseiSpouse: {
     ja: '日系3世の配偶者',
     en: 'a third-generation Nikkei’s spouse',
-    vi: 'vợ/chồng người gốc Nhật đời 3',
+    vi: 'vợ/chồng của người gốc Nhật đời 3',
     zh: '第三代日裔配偶',
     ne: 'तेस्रो पुस्ताको निक्केइको जीवनसाथी',
   },

@@ -184,7 +184,7 @@ const SPOUSE_ADDRESSES_RULE = restrictRule(
           en: 'Correct the address. If you do live apart, say so under relatives in Japan and explain it in the reason letter.',
           vi: 'Hãy sửa địa chỉ. Nếu thật sự sống riêng, khai ở mục người thân tại Nhật và giải thích trong thư trình bày lý do.',
           zh: '请更正地址。如确实分居，请在在日亲属栏注明并在理由书中说明。',
-          ne: 'ठेगाना सच्याउनुहोस्। छुट्टै बस्ने भए जापानका नातेदारमा त्यही लेखी कारण पत्रमा खुलाउनुहोस्।',
+          ne: 'ठेगाना सच्याउनुहोस्। छुट्टै बस्ने भए जापानका नातेदारको खण्डमा सो कुरा जनाई कारण पत्रमा खुलाउनुहोस्।',
         },
       },
     },

@@ -22,9 +22,9 @@ export const SPOUSE_FAMILY_REGISTER = {
     ne: 'पारिवारिक दर्ता (कोसेकी)',
   },
   hint: {
-    ja: '日本人の配偶者が役所で取ります。婚姻の記載がまだなければ、婚姻届受理証明書も添えます。',
+    ja: '日本人である配偶者が役所で取ります。婚姻の記載がまだなければ、婚姻届受理証明書も添えます。',
     en: 'The Japanese spouse gets it at the city office. If it does not show the marriage yet, add the certificate that the report was accepted.',
-    vi: 'Vợ/chồng người Nhật xin tại tòa thị chính. Nếu chưa ghi việc kết hôn, kèm giấy thụ lý đăng ký kết hôn.',
+    vi: 'Người vợ/chồng có quốc tịch Nhật xin tại tòa thị chính. Nếu chưa ghi việc kết hôn, kèm giấy thụ lý đăng ký kết hôn.',
     zh: '由日本籍配偶在市区町村窗口领取。尚未记载婚姻时，另附结婚登记受理证明。',
     ne: 'जापानी जीवनसाथीले नगर कार्यालयबाट लिनुहुन्छ। विवाह नचढेको भए दर्ता स्वीकृतिको प्रमाणपत्र थप्नुहोस्।',
   },

@@ -161,7 +161,7 @@ export const STUDENT_DOCUMENTS = [
     hint: {
       ja: '申告書と、1年分の通帳・給与明細・送金記録などです。必要かどうかは学校に確認してください。',
       en: 'The statement, with a year of bankbook pages, pay slips or remittance slips. Ask your school whether you need it.',
-      vi: 'Bản khai kèm sổ ngân hàng, phiếu lương hoặc giấy chuyển tiền 1 năm. Hỏi trường xem bạn có cần không.',
+      vi: 'Bản khai kèm chứng từ của 1 năm: sổ ngân hàng, phiếu lương hoặc giấy chuyển tiền. Hỏi trường xem bạn có cần không.',
       zh: '申报书及一年的存折、工资单或汇款记录。是否需要请向学校确认。',
       ne: 'विवरणसँगै एक वर्षको बैंक पासबुक, तलब वा रेमिट्यान्सको रसिद। चाहिन्छ कि चाहिँदैन, स्कुलमा सोध्नुहोस्।',
     },

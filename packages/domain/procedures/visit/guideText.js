@@ -15,10 +15,10 @@ export const VISA_FEES = [
 
 export const FILING_STEPS = [
   {
-    ja: '招へい人が日本で証明書を集め、A4で印刷して、日付と署名を手書きします。',
+    ja: '招へい人が日本で証明書を集め、一式をA4で印刷して、署名が必要な書類に日付と署名を手書きします。',
     en: 'In Japan, the host collects the certificates, prints the set on A4, and dates and signs the letters by hand.',
     vi: 'Tại Nhật, người mời xin các giấy chứng nhận, in hồ sơ khổ A4, rồi ghi ngày và ký tay.',
-    zh: '邀请人在日本备齐证明，用A4纸打印，并手写日期和签名。',
+    zh: '邀请人在日本备齐证明，用A4纸打印整套材料，并在需签名的文件上手写日期和签名。',
     ne: 'जापानमा बोलाउने व्यक्तिले प्रमाणपत्र जुटाएर सेट A4 मा छाप्नुपर्छ, अनि हातैले मिति लेखी हस्ताक्षर गर्नुपर्छ।',
   },
   {
@@ -78,7 +78,7 @@ export const GUIDE_NOTES = [
     en: 'Nepal: file at VFS Global by appointment, not at the embassy. Papers from Japan must be at most 3 months old, and an older notice asks for originals. The photo is reported to be square, so ask for its size when booking.',
     vi: 'Nepal: đặt lịch và nộp tại VFS Global, không nộp ở đại sứ quán. Giấy tờ phía Nhật phải được cấp trong vòng 3 tháng, thông báo cũ yêu cầu bản gốc. Có thông tin ảnh phải vuông, hãy hỏi cỡ ảnh khi đặt lịch.',
     zh: '尼泊尔：预约后交到VFS Global，而非大使馆。日方材料须为3个月内开具，较早的通知要求原件。据称照片须为正方形，请在预约时确认尺寸。',
-    ne: 'नेपाल: दूतावासमा होइन, समय लिएर VFS Global मा बुझाइन्छ। जापानका कागज 3 महिनाभित्रका हुनुपर्छ र पुरानो सूचनाले सक्कल माग्छ। फोटो वर्गाकार चाहिने भनिएकाले समय लिँदा नाप सोध्नुहोस्।',
+    ne: 'नेपाल: दूतावासमा होइन, अपोइन्टमेन्ट लिएर VFS Global मा बुझाइन्छ। जापानका कागज 3 महिनाभित्रका हुनुपर्छ र पुरानो सूचनाले सक्कल माग्छ। फोटो वर्गाकार चाहिने भनिएकाले अपोइन्टमेन्ट लिँदा नाप सोध्नुहोस्।',
   },
   {
     ja: 'フィリピン：PSAの出生・婚姻証明書は1年以内、その他は3か月以内のものです。A4でホチキス留めをせず、署名は手書きにします。日本側の書類は写しで足ります。',

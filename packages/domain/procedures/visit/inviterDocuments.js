@@ -72,7 +72,7 @@ export const INVITER_INCOME_PROOF = {
     en: 'It must show the latest total income. A withholding slip (源泉徴収票) is not accepted.',
     vi: 'Phải ghi tổng thu nhập gần nhất. Không chấp nhận phiếu khấu trừ thuế (源泉徴収票).',
     zh: '须载有最近的总收入。源泉征收票不可用。',
-    ne: 'पछिल्लो कुल आय देखिनुपर्छ। कर कट्टी पर्ची (源泉徴収票) मान्य हुँदैन।',
+    ne: 'पछिल्लो कुल आय देखिनुपर्छ। कर कट्टी विवरण (源泉徴収票) मान्य हुँदैन।',
   },
   alternatives: [
     {
@@ -114,9 +114,9 @@ export const INVITER_RESIDENT_RECORD = {
   hint: {
     ja: '世帯全員分で続柄があり、マイナンバーと住民票コードだけを省いたものです。',
     en: 'For the whole household, with relationships. Leave off only My Number and the resident record code.',
-    vi: 'Của cả hộ, có ghi quan hệ. Chỉ bỏ My Number và mã phiếu cư dân.',
+    vi: 'Của cả hộ, có ghi quan hệ. Chỉ lược bỏ My Number và mã phiếu cư dân.',
     zh: '须为全户并载有亲属关系，仅省略个人编号和住民票代码。',
-    ne: 'नातासहित पूरै परिवारको। माइ नम्बर र बासिन्दा कोड मात्र हटाउनुहोस्।',
+    ne: 'नातासहित पूरै परिवारको। माई नम्बर र बासिन्दा कोडबाहेक सबै विवरण भएको माग्नुहोस्।',
   },
 };
 
@@ -163,7 +163,7 @@ export const INVITER_DOCUMENTS = [
   createInviterForm({
     code: 'invitation-letter',
     signatures: [INVITER_SIGNATURE.date, INVITER_SIGNATURE.name],
-    name: { ja: '招へい理由書', en: 'Invitation letter', vi: 'Giấy lý do mời', zh: '邀请理由书', ne: 'निमन्त्रणा पत्र' },
+    name: { ja: '招へい理由書', en: 'Invitation letter', vi: 'Thư mời', zh: '邀请理由书', ne: 'निमन्त्रणा पत्र' },
   }),
   {
     code: 'invitation-evidence',

@@ -149,7 +149,7 @@ export const DAY_MESSAGES = {
       ja: '日本語かローマ字で書き直してください。',
       en: 'Write it again in Japanese or Roman letters.',
       vi: 'Hãy viết lại bằng tiếng Nhật hoặc chữ Latinh.',
-      zh: '请用日文或罗马字重新填写。',
+      zh: '请用日文或拉丁字母重新填写。',
       ne: 'जापानी वा रोमन अक्षरमा फेरि लेख्नुहोस्।',
     },
   },
@@ -162,7 +162,7 @@ export const DAY_MESSAGES = {
       ne: '{date} को यात्रा एकै दिनका लागि धेरै टाढा छ',
     },
     reason: {
-      ja: '自宅から{maxKm}kmを超えるか飛行機が必要で、無理のある予定に見えます。',
+      ja: '自宅から{maxKm}kmを超えるか飛行機が必要で、無理のある予定に見えるおそれがあります。',
       en: 'It is over {maxKm} km from home or needs a flight, so it may look unrealistic.',
       vi: 'Cách nhà hơn {maxKm} km hoặc phải đi máy bay nên có thể bị xem là thiếu thực tế.',
       zh: '离家超过{maxKm}公里或需要乘飞机，可能显得不现实。',

@@ -94,7 +94,7 @@ const CAREER_PROOF = {
     ja: '学校や以前の勤務先からもらいます。卒業前は、卒業見込証明書で申請できます。',
     en: 'From your school or a past employer. Before graduation, a certificate of expected graduation is enough to file.',
     vi: 'Xin từ trường hoặc công ty cũ. Nếu chưa tốt nghiệp, có thể nộp giấy dự kiến tốt nghiệp.',
-    zh: '向学校或原工作单位索取。毕业前可凭预毕业证明申请。',
+    zh: '向学校或原工作单位索取。毕业前可凭预计毕业证明申请。',
     ne: 'विद्यालय वा पुरानो रोजगारदाताबाट लिनुहोस्। उत्तीर्ण हुनुअघि अपेक्षित उत्तीर्ण प्रमाणपत्रले आवेदन दिन मिल्छ।',
   },
   alternatives: [

@@ -23,10 +23,10 @@ export const STUDENT_SHORTCUT_FIELD = {
     ne: 'विद्यार्थीका लागि कागजात छुट लागू हुन्छ?',
   },
   hint: {
-    ja: '当てはまれば、勤務先の説明書1通で多くの書類を省けます。',
+    ja: '当てはまれば、勤務先が作成する説明書1通で多くの書類を省けます。',
     en: 'If so, one statement from your employer replaces most papers.',
     vi: 'Nếu có, một bản giải trình của công ty thay cho phần lớn giấy tờ.',
-    zh: '如符合，工作单位的一份说明书即可代替大部分材料。',
+    zh: '如符合，工作单位出具的一份书面说明即可代替大部分材料。',
     ne: 'लागू भए रोजगारदाताको एउटा पत्रले धेरै कागजातको ठाउँ लिन्छ।',
   },
   options: [
@@ -56,7 +56,7 @@ export const STUDENT_SHORTCUT_FIELD = {
         ja: '勤務先に元留学生が在籍している',
         en: 'My employer already has a former international student on staff',
         vi: 'Công ty đang có nhân viên là cựu du học sinh',
-        zh: '工作单位已有原留学生在职',
+        zh: '单位已有员工曾是留学生',
         ne: 'रोजगारदाताकहाँ पूर्व विदेशी विद्यार्थी कार्यरत छन्',
       },
     },

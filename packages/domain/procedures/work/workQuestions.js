@@ -39,7 +39,7 @@ export const EMPLOYMENT_CONTINUES_FIELD = createBasisField({
   en: 'Will you keep working for this employer?',
   vi: 'Bạn sẽ tiếp tục làm việc tại công ty này chứ?',
   zh: '今后是否继续在该单位工作？',
-  ne: 'तपाईं यही कम्पनीमा काम गरिरहनुहुन्छ?',
+  ne: 'यही कम्पनीमा काम जारी राख्नुहुन्छ?',
 });
 
 /** @type {import('../../fields/types.js').Field[]} */

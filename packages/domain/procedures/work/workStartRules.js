@@ -49,7 +49,7 @@ export const WORK_START_RULE = {
         ne: 'परिवर्तन स्वीकृत नभएसम्म यो काम थाल्न पाइँदैन।',
       },
       remedy: {
-        ja: '勤務先と入社日を確認してください。すでに働いている場合は、専門家に相談してください。',
+        ja: '入社日を勤務先に確認してください。すでに働いている場合は、専門家に相談してください。',
         en: 'Check the date with your employer. If you have already started, talk to a professional.',
         vi: 'Hãy xác nhận ngày với công ty. Nếu đã đi làm, hãy hỏi chuyên gia.',
         zh: '请与工作单位确认日期。如已开始工作，请咨询专业人士。',

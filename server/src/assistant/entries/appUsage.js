@@ -34,14 +34,14 @@ export const APP_USAGE_ENTRIES = [
       en: 'Is the app free, and what does the paid plan add?',
       vi: 'Ứng dụng có miễn phí không, gói trả phí có gì?',
       zh: '应用免费吗？付费方案多了什么？',
-      ne: 'एप निःशुल्क हो? सशुल्क योजनामा के थपिन्छ?',
+      ne: 'एप निःशुल्क हो? सशुल्क प्लानमा के थपिन्छ?',
     },
     answer: {
       ja: '申請書、理由書、翻訳、チェック、ダウンロードはすべて無料です。無料では質問が1日5回、写真の読み取りが月10回です。年間プランは家族全員が対象で、質問は無制限、読み取りは月100回、アドバイザーにも相談できます。',
       en: 'Forms, letters, translations, the check and downloads are all free, with 5 questions a day and 10 photo reads a month. The yearly plan covers the whole family and adds unlimited questions, 100 reads a month and an advisor.',
       vi: 'Đơn, thư, bản dịch, kiểm tra và tải về đều miễn phí, kèm 5 câu hỏi mỗi ngày và 10 lần đọc ảnh mỗi tháng. Gói năm dùng cho cả nhà, hỏi không giới hạn, 100 lần đọc mỗi tháng và có tư vấn viên.',
       zh: '申请表、理由书、翻译、检查和下载全部免费，每天可提问5次，每月识别照片10次。年度方案全家通用，提问不限次数，每月识别100次，还可咨询顾问。',
-      ne: 'फारम, पत्र, अनुवाद, जाँच र डाउनलोड सबै निःशुल्क छन्, दिनको 5 प्रश्न र महिनामा 10 पटक फोटो पढ्ने सुविधासहित। वार्षिक योजनामा पूरै परिवारलाई असीमित प्रश्न, महिनामा 100 पटक फोटो पढ्ने सुविधा र सल्लाहकार पाइन्छ।',
+      ne: 'फारम, पत्र, अनुवाद, जाँच र डाउनलोड सबै निःशुल्क छन्, दिनको 5 प्रश्न र महिनामा 10 पटक फोटो पढ्ने सुविधासहित। वार्षिक प्लानमा पूरै परिवारलाई असीमित प्रश्न, महिनामा 100 पटक फोटो पढ्ने सुविधा र सल्लाहकार पाइन्छ।',
     },
   },
   {
@@ -79,7 +79,7 @@ export const APP_USAGE_ENTRIES = [
       en: 'Open your case and go to “Check and download”. Choose “For me”, a ZIP with one file per paper, or “For an office”, one merged PDF. Both are free.',
       vi: 'Mở hồ sơ và vào “Kiểm tra và tải về”. Chọn “Cho tôi” (ZIP, mỗi giấy tờ một tệp) hoặc “Cho văn phòng” (một PDF gộp). Cả hai đều miễn phí.',
       zh: '打开申请并进入“检查并下载”，选择“自己留存”（每份材料一个文件的ZIP）或“交给事务所”（合并为一个PDF）。两者都免费。',
-      ne: 'आवेदन खोलेर “जाँच र डाउनलोड” मा जानुहोस्। आफ्नो प्रति (हरेक कागजात छुट्टै भएको ZIP) वा कार्यालयको प्रति (एउटै PDF) छान्नुहोस्। दुवै निःशुल्क छन्।',
+      ne: 'आवेदन खोलेर “जाँच र डाउनलोड” मा जानुहोस्। “मेरा लागि” (हरेक कागजात छुट्टै भएको ZIP) वा “कानुनी कार्यालयलाई” (एउटै PDF) छान्नुहोस्। दुवै निःशुल्क छन्।',
     },
   },
   {
@@ -121,7 +121,7 @@ export const APP_USAGE_ENTRIES = [
       en: 'Choose an office in Messages and give your consent. The first 3 messages per office are free; after that the office sends its quote. Each office’s card shows its price, and you can send your whole set from your case.',
       vi: 'Chọn văn phòng trong Tin nhắn và đồng ý chia sẻ. Mỗi văn phòng có 3 tin miễn phí, sau đó họ gửi báo giá. Giá có trên thẻ văn phòng, và bạn có thể gửi cả bộ từ hồ sơ.',
       zh: '在“消息”中选择事务所并同意后，每家可免费发3条，之后由事务所报价。事务所卡片上有价格，也可从申请页面发送整套材料。',
-      ne: '“सन्देश” मा कानुनी कार्यालय छानेर सहमति दिनुहोस्। हरेक कार्यालयलाई 3 सन्देश निःशुल्क छन्, त्यसपछि कार्यालयले मूल्य पठाउँछ। मूल्य कार्डमा देखिन्छ र आवेदनबाट पूरै सेट पठाउन सकिन्छ।',
+      ne: '“सन्देश” मा कानुनी कार्यालय छानेर सहमति दिनुहोस्। हरेक कार्यालयलाई 3 सन्देश निःशुल्क छन्, त्यसपछि कार्यालयले कोटेसन पठाउँछ। मूल्य हरेक कार्यालयको कार्डमा देखिन्छ र आवेदनबाट पूरै सेट पठाउन सकिन्छ।',
     },
   },
   {
@@ -161,10 +161,10 @@ export const APP_USAGE_ENTRIES = [
       ne: 'मेरो डाटा कसले देख्छ?',
     },
     answer: {
-      ja: '事務所には、同意して送った内容だけが見え、同意はいつでも取り消せます。「設定」で言語の変更、データの書き出し、アカウントの削除ができます。',
+      ja: '事務所には、あなたが同意して送った内容だけが見えます。同意はいつでも撤回できます。「設定」で言語の変更、データの書き出し、アカウントの削除ができます。',
       en: 'An office sees only what you consent to send, and you can withdraw consent at any time. In Settings you can change the language, export your data or delete your account.',
-      vi: 'Văn phòng chỉ thấy những gì bạn đồng ý gửi, và bạn có thể rút lại bất cứ lúc nào. Trong Cài đặt, bạn có thể đổi ngôn ngữ, xuất dữ liệu hoặc xóa tài khoản.',
-      zh: '事务所只能看到您同意发送的内容，且可随时撤回同意。在“设置”中可以更改语言、导出数据或删除账号。',
+      vi: 'Văn phòng chỉ thấy những gì bạn đồng ý gửi, và bạn có thể rút lại sự đồng ý bất cứ lúc nào. Trong Cài đặt, bạn có thể đổi ngôn ngữ, xuất dữ liệu hoặc xóa tài khoản.',
+      zh: '事务所只能看到您同意发送的内容，且可随时撤回同意。在“设置”中可以更改语言、导出数据或删除账户。',
       ne: 'कार्यालयले तपाईंले सहमति दिएर पठाएको मात्र देख्छ र सहमति जुनसुकै बेला फिर्ता लिन सकिन्छ। “सेटिङ” मा भाषा फेर्न, डाटा निकाल्न वा खाता मेटाउन सकिन्छ।',
     },
   },
@@ -184,7 +184,7 @@ export const APP_USAGE_ENTRIES = [
       en: 'Lay the paper flat in good light and shoot from above with all four corners in view. You can also import a photo or PDF. Answers and photos are saved offline too, and sync when you reconnect.',
       vi: 'Đặt giấy phẳng ở nơi sáng, chụp thẳng từ trên xuống, thấy đủ bốn góc. Cũng có thể nhập ảnh hoặc PDF. Câu trả lời và ảnh được lưu cả khi mất mạng và đồng bộ sau.',
       zh: '在光线充足处放平，从正上方拍摄，四角都要入镜。也可导入照片或PDF。离线时回答和照片也会保存，联网后同步。',
-      ne: 'उज्यालोमा सम्म राखेर चारै कुना देखिने गरी माथिबाट खिच्नुहोस्। फोटो वा PDF पनि ल्याउन सकिन्छ। उत्तर र फोटो अफलाइनमा पनि सुरक्षित हुन्छन् र पछि सिंक हुन्छन्।',
+      ne: 'कागजात उज्यालोमा समतल पारी राखेर चारै कुना देखिने गरी माथिबाट खिच्नुहोस्। फोटो वा PDF पनि ल्याउन सकिन्छ। उत्तर र फोटो अफलाइनमा पनि सुरक्षित हुन्छन् र पछि सिंक हुन्छन्।',
     },
   },
   {

@@ -25,7 +25,7 @@ export const CARD_ENTRIES = [
       ja: 'まず警察に届けて受理番号をもらい、気づいた日（海外なら再入国日）から14日以内に入管で再交付を申請します。写真とパスポートが必要です。無料で、通常は当日に受け取れます。',
       en: 'Report it to the police and keep the report number. Then apply for a reissue at the bureau within 14 days of noticing, or of returning if you were abroad. Bring an ID photo and your passport. It is free and usually ready the same day.',
       vi: 'Báo cảnh sát và lấy số tiếp nhận. Sau đó xin cấp lại tại Cục Xuất nhập cảnh trong 14 ngày từ khi biết bị mất, hoặc từ ngày trở lại Nhật nếu khi đó đang ở nước ngoài. Mang ảnh và hộ chiếu. Miễn phí và thường nhận trong ngày.',
-      zh: '先向警察报失并取得受理号码，再于发现之日（在海外则为返日之日）起14天内到入管局申请补发。需带照片和护照。免费，通常当天领取。',
+      zh: '先向警察报失并取得受理编号，再于发现之日（在海外则为返日之日）起14天内到入管局申请补发。需带照片和护照。免费，通常当天领取。',
       ne: 'प्रहरीमा उजुरी गरेर नम्बर लिनुहोस्। थाहा पाएको (विदेशमा भए फर्केको) 14 दिनभित्र फोटो र राहदानी लिएर अध्यागमनमा नयाँ कार्डको आवेदन दिनुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ।',
     },
   },
@@ -51,7 +51,7 @@ export const CARD_ENTRIES = [
       en: 'A permanent resident or highly skilled professional 2 renews the card but not the status. Apply at the bureau from 3 months before the card expires, or 6 months for a card that ends at age 16. Take a photo, passport and the card. It is free and usually issued the same day. If it has already expired, go to the bureau at once.',
       vi: 'Người vĩnh trú và chuyên gia trình độ cao số 2 chỉ cần gia hạn thẻ. Nộp tại Cục từ 3 tháng trước khi thẻ hết hạn, hoặc 6 tháng với thẻ hết hạn lúc 16 tuổi. Mang ảnh, hộ chiếu và thẻ. Miễn phí và thường cấp trong ngày. Nếu thẻ đã hết hạn, hãy đến Cục ngay.',
       zh: '永住者和高度专门职2号只需更新卡片。可从卡片到期前3个月起（16岁到期的卡为6个月）到入管局办理，需带照片、护照和在留卡。免费，通常当天发放。如已过期，请立即去入管局。',
-      ne: 'स्थायी बासिन्दा र उच्च दक्ष पेसाकर्मी 2 ले कार्ड मात्र नवीकरण गर्नुपर्छ। म्याद सकिनु 3 महिना अघिदेखि (16 वर्षमा सकिने कार्ड 6 महिना अघिदेखि) फोटो, राहदानी र कार्ड लिएर अध्यागमन जानुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ। म्याद सकिइसकेको भए तुरुन्त अध्यागमन जानुहोस्।',
+      ne: 'स्थायी बासिन्दा र उच्च दक्ष पेसाकर्मी 2 ले कार्ड मात्र नवीकरण गर्नुपर्छ। म्याद सकिनु 3 महिना अघिदेखि (16 वर्षको उमेरमा सकिने कार्ड 6 महिना अघिदेखि) फोटो, राहदानी र कार्ड लिएर अध्यागमन जानुहोस्। निःशुल्क हो र प्रायः उही दिन पाइन्छ। म्याद सकिइसकेको भए तुरुन्त अध्यागमन जानुहोस्।',
     },
   },
   {
@@ -120,7 +120,7 @@ export const CARD_ENTRIES = [
     answer: {
       ja: '2026年6月14日以降のカードでは、在留期間の長さ、許可の種類、許可日、交付日がICチップだけに記録されます。満了日と就労制限は引き続き印字されます。古いカードもそのまま使われています。',
       en: 'On cards issued from 14 June 2026, the length of stay, type of permission, and permission and issue dates are only on the chip. The expiry date and work limits are still printed. Old cards remain in use.',
-      vi: 'Thẻ cấp từ 14/6/2026 chỉ lưu thời hạn lưu trú, loại giấy phép, ngày cho phép và ngày cấp trong chip. Ngày hết hạn lưu trú và giới hạn làm việc vẫn được in. Thẻ cũ vẫn được dùng.',
+      vi: 'Với thẻ cấp từ 14/6/2026, thời hạn lưu trú, loại giấy phép, ngày cho phép và ngày cấp chỉ có trong chip. Ngày hết hạn lưu trú và giới hạn làm việc vẫn được in. Thẻ cũ vẫn được dùng.',
       zh: '2026年6月14日起签发的卡，在留期间的长短、许可种类、许可日和签发日只记录在芯片中。到期日和工作限制仍印在卡面。旧卡继续使用。',
       ne: '14 जुन 2026 देखिका कार्डमा बसाइ अवधि, अनुमतिको प्रकार, अनुमति र जारी मिति चिपमा मात्र हुन्छ। म्याद सकिने मिति र कामको सीमा छापिएकै हुन्छ। पुराना कार्ड पनि चल्छन्।',
     },
@@ -161,9 +161,9 @@ export const CARD_ENTRIES = [
       ne: 'विदेश जाँदा रि-एन्ट्री अनुमति चाहिन्छ?',
     },
     answer: {
-      ja: '有効なパスポートと在留カードを持って出国し、1年以内（在留期限が先ならその日まで）に戻るなら、許可の申請は原則不要です（みなし再入国許可）。海外で延長はできません。1年を超えるなら、出発前に入管で再入国許可を取ってください。',
+      ja: '有効なパスポートと在留カードを持って出国し、1年以内（在留期限のほうが早く来る場合はその日まで）に戻るなら、許可の申請は原則不要です（みなし再入国許可）。海外で延長はできません。1年を超えるなら、出発前に入管で再入国許可を取ってください。',
       en: 'You normally need no permit if you leave with a valid passport and residence card and return within 1 year, or before your stay ends if that is sooner (special re-entry). It cannot be extended abroad. For a longer trip, get a re-entry permit at the bureau before leaving.',
-      vi: 'Thường không cần xin phép nếu bạn xuất cảnh với hộ chiếu và thẻ cư trú còn hạn và trở lại trong 1 năm, hoặc trước khi hết hạn lưu trú nếu sớm hơn. Không gia hạn được ở nước ngoài. Đi lâu hơn thì xin giấy phép tái nhập cảnh trước khi đi.',
+      vi: 'Thường không cần xin phép nếu bạn xuất cảnh với hộ chiếu và thẻ cư trú còn hạn và trở lại trong 1 năm, hoặc trước khi hết hạn lưu trú nếu hạn này đến sớm hơn (tái nhập cảnh đặc biệt). Không gia hạn được ở nước ngoài. Đi lâu hơn thì phải được Cục cấp giấy phép tái nhập cảnh trước khi đi.',
       zh: '持有效护照和在留卡出境，并在1年内（在留期限更早的以其为准）返回的，原则上不必申请许可（视同再入国许可）。在海外不能延长。超过1年的，请在出发前到入管局办理再入国许可。',
       ne: 'मान्य राहदानी र कार्ड लिएर गई 1 वर्षभित्र (भिसा पहिले सकिने भए त्यसअघि) फर्किए सामान्यतया अनुमति चाहिँदैन। विदेशबाट बढाउन मिल्दैन। बढी समय जाने भए जानुअघि अध्यागमनबाट रि-एन्ट्री अनुमति लिनुहोस्।',
     },
@@ -181,11 +181,11 @@ export const CARD_ENTRIES = [
       ne: 'भिसा कहिले रद्द हुन सक्छ?',
     },
     answer: {
-      ja: '虚偽の申請をしたとき、就労や留学の活動を3か月以上（配偶者の活動は6か月以上）していないとき、転居後90日以内に住所を届け出ないときなどに、取り消されることがあります。心当たりがあれば専門家へ相談してください。',
+      ja: '虚偽の申請をしたとき、就労や留学の活動を3か月以上（配偶者としての活動は6か月以上）していないとき、転居後90日以内に住所を届け出ないときなどに、取り消されることがあります。心当たりがあれば専門家へ相談してください。',
       en: 'It can be revoked after, for example, a false application, 3 months or more without the work or study it was given for (6 months for living as a spouse), or 90 days without reporting a new address. If one applies to you, talk to a professional.',
       vi: 'Visa có thể bị thu hồi khi, chẳng hạn, bạn khai gian, không làm việc hoặc không đi học đúng tư cách từ 3 tháng trở lên (6 tháng không sống như vợ chồng với diện kết hôn), hoặc không khai báo địa chỉ mới trong 90 ngày. Nếu bạn thuộc trường hợp này, hãy hỏi chuyên gia.',
       zh: '虚假申请、连续3个月以上不从事相应的工作或学习（配偶类为6个月）、搬家后90天内不申报地址等，都可能被取消。如有此类情况，请咨询专业人士。',
-      ne: 'झुटो आवेदन दिए, 3 महिना वा बढी काम वा पढाइ नगरे (स्पाउस भिसामा 6 महिना दाम्पत्य जीवन नबिताए), वा 90 दिनसम्म नयाँ ठेगाना नजनाए रद्द हुन सक्छ। यस्तो भए विज्ञसँग सल्लाह लिनुहोस्।',
+      ne: 'उदाहरणका लागि झुटो आवेदन दिए, जुन काम वा पढाइका लागि भिसा पाएको हो त्यो 3 महिना वा बढी नगरे (स्पाउस भिसामा 6 महिना दाम्पत्य जीवन नबिताए), वा 90 दिनसम्म नयाँ ठेगाना नजनाए रद्द हुन सक्छ। यस्तो भए विज्ञसँग सल्लाह लिनुहोस्।',
     },
   },
   {

@@ -41,7 +41,7 @@ export const EMPLOYMENT_ENTRIES = [
     answer: {
       ja: '1は上場企業や公的機関、2は前年の源泉徴収税額が1,000万円以上かオンライン利用の承認を受けた機関、3はそれ未満で法定調書合計表を出した機関、4はそれ以外です。3と4は書類が増えます。勤務先に確認してください。',
       en: 'Category 1 is listed companies and public bodies. Category 2 withheld ¥10 million or more in payroll tax last year, or is approved for online filing. Category 3 filed the withholding summary (法定調書合計表) below that amount. Category 4 is all others. Categories 3 and 4 need more papers; ask your employer.',
-      vi: 'Nhóm 1 là công ty niêm yết và cơ quan công. Nhóm 2 khấu trừ thuế lương từ 10 triệu yên năm trước hoặc được duyệt nộp trực tuyến. Nhóm 3 đã nộp bảng 法定調書合計表 dưới mức đó. Nhóm 4 là phần còn lại. Nhóm 3 và 4 cần nhiều giấy tờ hơn; hãy hỏi công ty.',
+      vi: 'Nhóm 1 là công ty niêm yết và cơ quan công. Nhóm 2 có số thuế lương đã khấu trừ năm trước từ 10 triệu yên trở lên, hoặc được duyệt nộp trực tuyến. Nhóm 3 đã nộp bảng 法定調書合計表 với số thuế dưới mức đó. Nhóm 4 là phần còn lại. Nhóm 3 và 4 cần nhiều giấy tờ hơn; hãy hỏi công ty.',
       zh: '第1类是上市公司和公共机构；第2类是上年代扣工资税达1,000万日元或获准在线申请的单位；第3类是低于该金额且提交了法定调书合计表的单位；其余为第4类。第3、4类材料较多，请向单位确认。',
       ne: 'वर्ग 1 सूचीकृत कम्पनी र सरकारी निकाय हो। 2 मा गत वर्ष 1 करोड येन वा बढी तलब कर कट्टी गरेका वा अनलाइन आवेदनको स्वीकृति पाएका पर्छन्। 3 मा त्यसभन्दा कम भई 法定調書合計表 बुझाएका र 4 मा बाँकी पर्छन्। 3 र 4 मा बढी कागजात चाहिन्छ; कम्पनीलाई सोध्नुहोस्।',
     },
@@ -63,10 +63,10 @@ export const EMPLOYMENT_ENTRIES = [
       ne: 'कम्पनीबाट कुन कागजात चाहिन्छ?',
     },
     answer: {
-      ja: '申請書の所属機関作成用ページと、法定調書合計表の写しなどカテゴリーの証明です。カテゴリー3・4は代表者に関する申告書も必要で、変更や転職後の初回更新では雇用契約書、登記事項証明書、会社案内、決算文書を加えます。その場合、カテゴリー4は源泉徴収に関する書類も出します。',
+      ja: '申請書の所属機関作成用ページと、法定調書合計表の写しなどカテゴリーの証明です。カテゴリー3・4は代表者に関する申告書も必要で、変更の申請と、転職後の初回更新では雇用契約書、登記事項証明書、会社案内、決算文書を加えます。その場合、カテゴリー4は源泉徴収に関する書類も出します。',
       en: 'Its sheets of the form, and proof of its category, such as a copy of the withholding summary. Categories 3 and 4 add the declaration about the representative and, for a change or the first renewal there, your contract, the company registry certificate, a company outline and the latest accounts. In those cases category 4 also adds papers on payroll tax withholding.',
       vi: 'Phần đơn do công ty lập và giấy chứng minh nhóm, như bản sao 法定調書合計表. Nhóm 3 và 4 thêm bản khai về người đại diện; khi đổi tư cách hoặc gia hạn lần đầu ở đó thì thêm hợp đồng, giấy đăng ký doanh nghiệp, giới thiệu công ty và báo cáo tài chính. Khi đó nhóm 4 còn cần giấy tờ về khấu trừ thuế lương.',
-      zh: '申请表的单位填写页，以及法定调书合计表复印件等类别证明。第3、4类还需代表人申报书；变更或换工作后首次更新时，另加劳动合同、登记事项证明书、公司简介和决算文件。此时第4类还需代扣工资税的相关材料。',
+      zh: '申请表的单位填写页，以及法定调书合计表复印件等类别证明。第3、4类还需代表人申报书；申请变更时，或换工作后首次更新时，另加劳动合同、登记事项证明书、公司简介和决算文件。此时第4类还需代扣工资税的相关材料。',
       ne: 'फारमका कम्पनीले भर्ने पाना र 法定調書合計表 जस्तो वर्गको प्रमाण। वर्ग 3 र 4 मा प्रतिनिधिसम्बन्धी घोषणा, अनि परिवर्तन वा त्यहाँको पहिलो नवीकरणमा सम्झौता, कम्पनी दर्ता प्रमाणपत्र, कम्पनी परिचय र वित्तीय विवरण पनि चाहिन्छ। त्यस्तो बेला वर्ग 4 मा तलब कर कट्टीका कागजात पनि चाहिन्छ।',
     },
   },
@@ -87,7 +87,7 @@ export const EMPLOYMENT_ENTRIES = [
       en: 'A dispatched worker adds a pledge from the dispatch agency and one from the host company, your notice of working conditions and the individual dispatch contract. A renewal adds both companies’ dispatch ledgers and a work status report. The host must be settled when you file.',
       vi: 'Nhân viên phái cử cần thêm bản cam kết của công ty phái cử và của nơi tiếp nhận, thông báo điều kiện lao động và hợp đồng phái cử. Gia hạn cần thêm sổ quản lý của hai bên và báo cáo tình hình làm việc. Khi nộp phải có nơi tiếp nhận rồi.',
       zh: '派遣员工另需派遣公司和接收单位各自的誓约书、劳动条件通知书和派遣个别合同。更新时还需双方的管理台账和就业状况报告书。申请时必须已确定接收单位。',
-      ne: 'हाकेन कम्पनी र काम गर्ने कम्पनी दुवैको कबुलियत, कामका सर्तको सूचना र हाकेन सम्झौता चाहिन्छ। नवीकरणमा दुवैको अभिलेख र कामको प्रतिवेदन पनि चाहिन्छ। आवेदन दिँदा काम गर्ने ठाउँ तय भएको हुनुपर्छ।',
+      ne: 'हाकेन कम्पनी र काम गर्ने कम्पनी दुवैको प्रतिज्ञापत्र, कामका सर्तको सूचना र हाकेन सम्झौता चाहिन्छ। नवीकरणमा दुवैको अभिलेख र कामको प्रतिवेदन पनि चाहिन्छ। आवेदन दिँदा काम गर्ने ठाउँ तय भएको हुनुपर्छ।',
     },
   },
   {
@@ -116,7 +116,7 @@ export const EMPLOYMENT_ENTRIES = [
       en: 'On a work status such as engineer, cook or specified skilled worker, notify immigration within 14 days of leaving and within 14 days of joining an employer. You can notify online, at the counter or by post. The same applies if the employer is renamed, moves or closes. If you are late, notify now.',
       vi: 'Với tư cách lao động như kỹ sư, đầu bếp hay kỹ năng đặc định, hãy báo Cục trong vòng 14 ngày kể từ khi nghỉ và 14 ngày kể từ khi vào công ty mới. Có thể báo trực tuyến, tại quầy hoặc qua bưu điện. Công ty đổi tên, chuyển địa điểm hay đóng cửa cũng vậy. Nếu đã trễ, hãy báo ngay.',
       zh: '持技人国、技能、特定技能等工作资格的，离职和入职都须在14天内申报，可通过网上、窗口或邮寄办理。公司更名、搬迁或倒闭时也一样。如已逾期，请立即申报。',
-      ne: 'इन्जिनियर, कुक वा तोकुतेइ गिनो जस्ता कामको भिसामा काम छोडेको र नयाँ काम सुरु गरेको 14 दिनभित्र अध्यागमनलाई जानकारी दिनुपर्छ। अनलाइन, काउन्टर वा हुलाकबाट दिन सकिन्छ। कम्पनीको नाम वा ठाउँ बदलिए वा बन्द भए पनि यही नियम हो। ढिलो भइसकेको भए अहिले नै दिनुहोस्।',
+      ne: 'इन्जिनियर, कुक वा तोकुतेइ गिनो जस्ता कामको भिसामा काम छोडेको 14 दिनभित्र, र नयाँ काम सुरु गरेको 14 दिनभित्र पनि अध्यागमनलाई जानकारी दिनुपर्छ। अनलाइन, काउन्टर वा हुलाकबाट दिन सकिन्छ। कम्पनीको नाम वा ठाउँ बदलिए वा बन्द भए पनि यही नियम हो। ढिलो भइसकेको भए अहिले नै दिनुहोस्।',
     },
   },
   {
@@ -180,8 +180,8 @@ export const EMPLOYMENT_ENTRIES = [
     answer: {
       ja: '2026年4月15日から、カテゴリー3・4で主に言葉を使う対人業務に就く場合、業務で使う言語のCEFR B2の証明が必要です。日本語ならJLPT N2、BJT 400点、日本の大学卒業などが該当します。更新では新たにその業務に就くときだけです。',
       en: 'Since 15 April 2026, staff of category 3 or 4 employers whose job is mainly dealing with people through language need CEFR B2 in that language. For Japanese, JLPT N2, BJT 400 or a Japanese degree counts. At renewal it applies only if you newly take up such work.',
-      vi: 'Từ 15/4/2026, người làm ở công ty nhóm 3 hoặc 4 với công việc chủ yếu là giao tiếp cần trình độ CEFR B2 của ngôn ngữ đó. Với tiếng Nhật, JLPT N2, BJT 400 hoặc bằng đại học Nhật được tính. Khi gia hạn, chỉ áp dụng nếu bạn mới nhận công việc đó.',
-      zh: '2026年4月15日起，在第3、4类单位主要从事语言类对人业务的，须证明工作语言达到CEFR B2。日语方面，JLPT N2、BJT 400分或日本的大学学历均可。更新时仅限新从事此类业务的人。',
+      vi: 'Từ 15/4/2026, nếu làm ở công ty nhóm 3 hoặc 4 và công việc chủ yếu là giao tiếp bằng ngoại ngữ, bạn cần trình độ CEFR B2 của ngôn ngữ đó. Với tiếng Nhật, JLPT N2, BJT 400 hoặc bằng đại học Nhật được tính. Khi gia hạn, chỉ áp dụng nếu bạn mới nhận công việc đó.',
+      zh: '2026年4月15日起，在第3、4类单位从事主要运用语言能力与人打交道的工作的，须证明工作语言达到CEFR B2。日语方面，JLPT N2、BJT 400分或日本的大学学历均可。更新时仅限新从事此类业务的人。',
       ne: '15 अप्रिल 2026 देखि वर्ग 3 वा 4 मा मुख्यतः भाषाबाट मानिससँग व्यवहार गर्ने काममा त्यो भाषाको CEFR B2 चाहिन्छ। जापानीका लागि JLPT N2, BJT 400 वा जापानको डिग्री मान्य हुन्छ। नवीकरणमा त्यस्तो काम नयाँ सुरु गरेमा मात्र लागू हुन्छ।',
     },
   },

@@ -26,11 +26,11 @@ export const FAMILY_ENTRIES = [
       ne: 'श्रीमान्, श्रीमती वा बच्चालाई जापान कसरी ल्याउने?',
     },
     answer: {
-      ja: '日本にいる家族が、自分の住所地の入管の窓口かオンラインで在留資格認定証明書（COE）を申請します。郵送はできません。無料で、審査は1〜3か月です。交付後に本人がビザを取り、3か月以内に入国します。',
+      ja: '日本にいる家族が、自分の住所地の入管の窓口かオンラインで在留資格認定証明書（COE）を申請します。郵送はできません。無料で、審査は1〜3か月です。来日する家族は、この証明書でビザを取り、証明書の交付から3か月以内に入国する必要があります。',
       en: 'Apply for a certificate of eligibility (COE) at the bureau for your own address or online, never by post. It is free and takes 1 to 3 months. Your family then gets a visa with it and must enter Japan within 3 months of its issue.',
-      vi: 'Bạn xin giấy chứng nhận tư cách lưu trú (COE) tại Cục nơi bạn sống hoặc trực tuyến, không gửi bưu điện được. Miễn phí và mất 1 đến 3 tháng. Người nhà dùng giấy đó xin visa và phải nhập cảnh trong 3 tháng kể từ ngày cấp.',
+      vi: 'Bạn xin giấy chứng nhận tư cách lưu trú (COE) tại Cục nơi bạn sống hoặc trực tuyến, không gửi bưu điện được. Miễn phí và mất 1 đến 3 tháng. Người nhà dùng giấy đó xin visa và phải nhập cảnh trong 3 tháng kể từ ngày cấp COE.',
       zh: '由在日家属到自己住址所属的入管局窗口或在线申请在留资格认定证明书（COE），不能邮寄。免费，审查需1至3个月。家人凭此办签证，并须在签发后3个月内入境。',
-      ne: 'आफ्नो क्षेत्रको अध्यागमनमा वा अनलाइन COE को आवेदन दिनुहोस्; हुलाकबाट मिल्दैन। निःशुल्क हो र 1 देखि 3 महिना लाग्छ। परिवारले त्यसबाट भिसा लिएर जारी भएको 3 महिनाभित्र जापान आउनुपर्छ।',
+      ne: 'आफ्नो क्षेत्रको अध्यागमनमा वा अनलाइन COE को आवेदन दिनुहोस्; हुलाकबाट मिल्दैन। निःशुल्क हो र 1 देखि 3 महिना लाग्छ। परिवारले त्यसबाट भिसा लिनुपर्छ र COE जारी भएको 3 महिनाभित्र जापान आउनुपर्छ।',
     },
   },
   {
@@ -82,7 +82,7 @@ export const FAMILY_ENTRIES = [
     answer: {
       ja: '申請書と写真のほか、結婚証明書や出生証明書など身分関係の証明（外国語なら訳文付き）、扶養者の在留カードかパスポートの写し、扶養者の在職証明書と住民税の課税・納税証明書が必要です。更新でも通常は同じ書類を求められます。',
       en: 'Besides the form and photo: a marriage or birth certificate (translated if foreign), a copy of the sponsor’s residence card or passport, and the sponsor’s employment certificate and resident tax certificates. The same papers are usually asked for at renewal.',
-      vi: 'Ngoài đơn và ảnh: giấy kết hôn hoặc khai sinh (kèm bản dịch), bản sao thẻ cư trú hoặc hộ chiếu của người bảo lãnh, giấy xác nhận đang làm việc và giấy thuế cư trú của người bảo lãnh. Khi gia hạn thường cũng cần các giấy này.',
+      vi: 'Ngoài đơn và ảnh: giấy kết hôn hoặc khai sinh (kèm bản dịch nếu là giấy nước ngoài), bản sao thẻ cư trú hoặc hộ chiếu của người bảo lãnh, giấy xác nhận đang làm việc và giấy thuế cư trú của người bảo lãnh. Khi gia hạn thường cũng cần các giấy này.',
       zh: '除申请表和照片外，需要结婚证或出生证明（外文须附译文）、扶养人的在留卡或护照复印件、扶养人的在职证明和住民税课税、纳税证明。更新时通常也要这些材料。',
       ne: 'फारम र फोटोबाहेक विवाह वा जन्म दर्ता (अनुवादसहित), प्रायोजकको कार्ड वा राहदानीको प्रतिलिपि, अनि प्रायोजकको रोजगारी प्रमाणपत्र र निवासी करका प्रमाणपत्र। नवीकरणमा पनि प्रायः यिनै मागिन्छन्।',
     },
@@ -109,7 +109,7 @@ export const FAMILY_ENTRIES = [
       en: 'A working sponsor gives an employment certificate and resident tax certificates. A sponsor without earnings, such as a student, gives a bank balance certificate or a scholarship certificate with its amount and term. The list of papers names no minimum amount.',
       vi: 'Người bảo lãnh đi làm nộp giấy xác nhận làm việc và giấy thuế cư trú. Người không có thu nhập, như du học sinh, nộp giấy số dư ngân hàng hoặc giấy học bổng ghi số tiền và thời hạn. Danh mục giấy tờ không nêu mức tối thiểu.',
       zh: '有工作的扶养人提交在职证明和住民税课税、纳税证明。留学生等无收入的扶养人提交存款余额证明，或写明金额和期间的奖学金证明。材料清单未列最低金额。',
-      ne: 'काम गर्ने प्रायोजकले रोजगारी प्रमाणपत्र र निवासी करका प्रमाणपत्र दिन्छन्। विद्यार्थी जस्ता आम्दानी नभएकाले बैंक ब्यालेन्स वा रकम र अवधि खुलेको छात्रवृत्ति प्रमाणपत्र दिन्छन्। कागजातको सूचीमा न्यूनतम रकम तोकिएको छैन।',
+      ne: 'काम गर्ने प्रायोजकले रोजगारी प्रमाणपत्र र निवासी करका प्रमाणपत्र दिन्छन्। विद्यार्थी जस्ता आम्दानी नभएका प्रायोजकले बैंक मौज्दात प्रमाणपत्र, वा रकम र अवधि खुलेको छात्रवृत्ति प्रमाणपत्र दिन्छन्। कागजातको सूचीमा न्यूनतम रकम तोकिएको छैन।',
     },
   },
   {
@@ -183,7 +183,7 @@ export const FAMILY_ENTRIES = [
     answer: {
       ja: '60日を超えて日本にいるなら、生まれた日から30日以内に、子どもの住所地の入管で在留資格取得を申請します。手数料は無料です。',
       en: 'If the child will stay more than 60 days, apply to acquire a status of residence within 30 days of birth, at the bureau for the child’s home address. It is free.',
-      vi: 'Nếu bé ở Nhật quá 60 ngày, hãy xin cấp tư cách lưu trú trong vòng 30 ngày kể từ ngày sinh, tại Cục nơi bé sống. Không mất phí.',
+      vi: 'Nếu bé sẽ ở Nhật quá 60 ngày, hãy xin cấp tư cách lưu trú trong vòng 30 ngày kể từ ngày sinh, tại Cục nơi bé sống. Không mất phí.',
       zh: '孩子要在日本停留超过60天的，须在出生后30天内向住址所属入管局申请取得在留资格。不收手续费。',
       ne: 'बच्चा 60 दिनभन्दा बढी बस्ने भए जन्मेको 30 दिनभित्र बच्चा बस्ने क्षेत्रको अध्यागमनमा बसोबास योग्यताको आवेदन दिनुहोस्। शुल्क लाग्दैन।',
     },
@@ -202,7 +202,7 @@ export const FAMILY_ENTRIES = [
       ne: 'नवजात शिशुलाई कुन कागजात चाहिन्छ?',
     },
     answer: {
-      ja: '申請書、出生の証明、質問書、扶養者の在留カードの写し・在職証明書・課税と納税の証明書を、出生から30日以内に出します。1歳未満は写真不要です。パスポートがまだなければ、理由を書いた書面で申請できます。',
+      ja: '申請書、出生の証明、質問書、扶養者の在留カードの写し・在職証明書・課税と納税の証明書を、出生から30日以内に出します。1歳未満は写真不要です。パスポートがまだなければ、理由を書いた書面を添えて申請できます。',
       en: 'Within 30 days of birth: the form, proof of birth, the questionnaire, and the sponsor’s card copy, employment certificate and tax certificates. No photo is needed under age 1. If there is no passport yet, you can apply with a written explanation.',
       vi: 'Trong 30 ngày sau sinh: đơn, giấy chứng minh việc sinh, bản câu hỏi, cùng bản sao thẻ, giấy xác nhận làm việc và giấy thuế của người bảo lãnh. Dưới 1 tuổi không cần ảnh. Chưa có hộ chiếu thì nộp kèm bản giải trình.',
       zh: '出生后30天内提交申请表、出生证明、质问书，以及扶养人的在留卡复印件、在职证明和课税、纳税证明。未满1岁不需照片。还没有护照的，可附书面说明申请。',

@@ -56,7 +56,7 @@ export const FEE_ENTRIES = [
       ja: '更新・変更は、3か月を超える期間ならオンラインのほうが安くなります。',
       en: 'A renewal or change is cheaper online for any period over 3 months.',
       vi: 'Gia hạn hoặc đổi tư cách trực tuyến rẻ hơn với thời hạn trên 3 tháng.',
-      zh: '更新或变更的期间超过3个月时，在线申请更便宜。',
+      zh: '更新或变更获批的在留期间超过3个月时，在线申请更便宜。',
       ne: '3 महिनाभन्दा लामो अवधिको नवीकरण वा परिवर्तन अनलाइन गर्दा सस्तो पर्छ।',
     }),
   },
@@ -88,7 +88,7 @@ export const FEE_ENTRIES = [
       en: 'At the counter you pay with revenue stamps (収入印紙). For an online application you pay at a convenience store or bank; credit cards are not accepted. The amount follows the period granted, so you pay when it is granted.',
       vi: 'Tại quầy, bạn trả bằng tem lệ phí (収入印紙). Nộp trực tuyến thì trả ở cửa hàng tiện lợi hoặc ngân hàng; không dùng được thẻ tín dụng. Số tiền tùy thời hạn được cấp nên bạn trả khi được cấp.',
       zh: '窗口申请用收入印纸缴纳；在线申请在便利店或银行支付，不能用信用卡。金额取决于获批期间，因此在获批时缴纳。',
-      ne: 'काउन्टरमा राजस्व टिकट (収入印紙) बाट तिरिन्छ। अनलाइन आवेदनमा कन्बिनी वा बैंकबाट तिरिन्छ; क्रेडिट कार्ड चल्दैन। रकम पाएको अवधिमा भर पर्ने भएकाले स्वीकृत हुँदा तिरिन्छ।',
+      ne: 'काउन्टरमा राजस्व टिकट (収入印紙) बाट तिरिन्छ। अनलाइन आवेदनमा कन्बिनी वा बैंकबाट तिरिन्छ; क्रेडिट कार्ड चल्दैन। पाएको बसाइ अवधिअनुसार शुल्क लाग्ने भएकाले स्वीकृत हुँदा तिरिन्छ।',
     },
   },
   {

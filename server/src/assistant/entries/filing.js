@@ -28,7 +28,7 @@ export const FILING_ENTRIES = [
       en: 'For a renewal, change or permanent residence, go to the regional bureau that covers your home address, not your workplace, or to its local branch. Enter your postal code in this app and the guide shows your bureau.',
       vi: 'Gia hạn, đổi tư cách và vĩnh trú nộp tại Cục quản lý địa chỉ nhà bạn (không theo nơi làm việc) hoặc chi nhánh của Cục đó. Nhập mã bưu điện vào ứng dụng để xem nơi nộp.',
       zh: '更新、变更和永住在管辖您住址（而非工作单位）的入管局或其出张所申请。在本应用中输入邮编，指南会显示提交地点。',
-      ne: 'नवीकरण, परिवर्तन र स्थायी बसोबास काम गर्ने ठाउँको होइन, घरको ठेगाना हेर्ने अध्यागमन वा त्यसको शाखामा दिइन्छ। एपमा हुलाक कोड हाले तपाईंको कार्यालय देखिन्छ।',
+      ne: 'नवीकरण, परिवर्तन र स्थायी बसोबासको आवेदन काम गर्ने ठाउँको होइन, घरको ठेगाना हेर्ने अध्यागमन वा त्यसको शाखामा दिइन्छ। एपमा हुलाक कोड हाले तपाईंको कार्यालय देखिन्छ।',
     },
   },
   {
@@ -72,9 +72,9 @@ export const FILING_ENTRIES = [
     answer: {
       ja: '本人が16歳未満のときや病気で行けないときは、親族や同居人が申請できます。親権者などの法定代理人も申請できます。それ以外は本人が行くか、事務所に相談してください。',
       en: 'A relative or someone you live with may file for a person under 16 or too ill to attend. A legal representative, such as a minor’s parent, may file too. Otherwise plan to go yourself, or ask an office.',
-      vi: 'Người thân hoặc người sống cùng được nộp thay cho người dưới 16 tuổi hoặc bị bệnh không đi được. Người đại diện hợp pháp như cha mẹ cũng được. Trường hợp khác, bạn nên tự đi hoặc hỏi văn phòng.',
+      vi: 'Người thân hoặc người sống cùng được nộp thay cho người dưới 16 tuổi hoặc bị bệnh không đi được. Người đại diện hợp pháp, như cha mẹ của người chưa thành niên, cũng được nộp thay. Trường hợp khác, bạn nên tự đi hoặc hỏi văn phòng.',
       zh: '本人未满16岁或因病无法前往时，可由亲属或同住人代办。父母等法定代理人也可以申请。其他情况请本人前往，或咨询事务所。',
-      ne: '16 वर्षमुनिका वा बिरामी भएर जान नसक्नेका लागि नातेदार वा सँगै बस्नेले दिन मिल्छ। अभिभावक जस्ता कानुनी प्रतिनिधिले पनि मिल्छ। नत्र आफैँ जानुहोस् वा कानुनी कार्यालयलाई सोध्नुहोस्।',
+      ne: '16 वर्षमुनिका वा बिरामी भएर जान नसक्नेका लागि नातेदार वा सँगै बस्नेले दिन मिल्छ। अभिभावक जस्ता कानुनी प्रतिनिधिले पनि दिन मिल्छ। नत्र आफैँ जानुहोस् वा कानुनी कार्यालयलाई सोध्नुहोस्।',
     },
   },
   {
@@ -94,7 +94,7 @@ export const FILING_ENTRIES = [
     answer: {
       ja: '更新、変更、認定証明書、在留資格取得は、入管の在留申請オンラインシステムで申請できます。本人、法定代理人、近い親族、弁護士・行政書士、承認された勤務先や学校の職員が、利用者登録をして使います。永住とカードの手続きは対象外です。本人が使うには、通常マイナンバーカードを求められます。',
       en: 'A renewal, change, certificate of eligibility or newborn’s status can go through the immigration agency’s online system. You, a legal representative, close relatives, lawyers, scriveners and approved employer or school staff can use it after registering. Permanent residence and card procedures are excluded. To file yourself, a My Number card is usually asked for.',
-      vi: 'Gia hạn, đổi tư cách, COE và tư cách cho trẻ mới sinh nộp được qua hệ thống trực tuyến của Cục. Bạn, người đại diện, người thân gần, luật sư, gyoseishoshi và nhân viên công ty hoặc trường được duyệt có thể dùng sau khi đăng ký. Không áp dụng cho vĩnh trú và thủ tục thẻ. Tự nộp thì thường cần thẻ My Number.',
+      vi: 'Gia hạn, đổi tư cách, COE và tư cách cho trẻ mới sinh nộp được qua hệ thống trực tuyến của Cục. Bạn, người đại diện hợp pháp, người thân gần, luật sư, chuyên viên hành chính (gyoseishoshi) và nhân viên công ty hoặc trường được duyệt có thể dùng sau khi đăng ký. Không áp dụng cho vĩnh trú và thủ tục thẻ. Tự nộp thì thường cần thẻ My Number.',
       zh: '更新、变更、认定证明书和在留资格取得可通过入管的在线系统申请。本人、法定代理人、近亲属、律师、行政书士及获批的单位或学校职员注册后即可使用。永住和在留卡手续除外。本人申请通常需要个人编号卡。',
       ne: 'नवीकरण, परिवर्तन, COE र नवजातको भिसा अध्यागमनको अनलाइन प्रणालीबाट हुन्छ। आफू, कानुनी प्रतिनिधि, नजिकका नातेदार, वकिल, ग्योसेइसोसी र स्वीकृत कम्पनी वा स्कुलका कर्मचारीले दर्ता गरेर चलाउन सक्छन्। स्थायी बसोबास र कार्डका काम हुँदैनन्। आफैँ दिँदा प्रायः माई नम्बर कार्ड मागिन्छ।',
     },
@@ -157,7 +157,7 @@ export const FILING_ENTRIES = [
     answer: {
       ja: '頼まなくても、自分で書類を作って申請できます。報酬を受けて書類を作れるのは行政書士などの資格者だけです。頼みたいときは、「メッセージ」から事務所を選べます。',
       en: 'You may prepare and file your own application without one. Only licensed professionals, such as a scrivener (行政書士), may prepare it for pay. If you want help, choose an office in Messages.',
-      vi: 'Bạn có thể tự làm và tự nộp. Chỉ người có giấy phép, như gyoseishoshi, mới được nhận tiền làm hồ sơ. Nếu cần giúp, hãy chọn văn phòng trong Tin nhắn.',
+      vi: 'Bạn có thể tự làm và tự nộp. Chỉ người có giấy phép, như chuyên viên hành chính (gyoseishoshi, 行政書士), mới được nhận tiền làm hồ sơ. Nếu cần giúp, hãy chọn văn phòng trong Tin nhắn.',
       zh: '您可以自己准备并提交。只有行政书士等持证人士才能收费代写。需要帮助时，可在“消息”中选择事务所。',
       ne: 'आवेदन आफैँ तयार गरेर बुझाउन सकिन्छ। पैसा लिएर कागजात बनाउन ग्योसेइसोसी जस्ता इजाजतप्राप्तले मात्र पाउँछन्। सहयोग चाहिए “सन्देश” मा कानुनी कार्यालय छान्नुहोस्।',
     },

@@ -92,8 +92,8 @@ export const PART_TIME_ENTRIES = [
     answer: {
       ja: '資格外活動許可では、キャバクラなどの風俗営業やパチンコ店、麻雀店、ゲームセンターでは働けません。2026年10月1日から、家族滞在の方に限り、パチンコ・麻雀・ゲームセンターは店ごとの許可を申請できます。',
       en: 'Part-time permission does not cover adult-entertainment or gaming venues, such as hostess bars and pachinko parlours. Since 1 October 2026, only dependents may ask for permission for one particular pachinko, mahjong or game centre.',
-      vi: 'Giấy phép làm thêm không áp dụng cho nơi giải trí người lớn hoặc trò chơi, như quán tiếp rượu và pachinko. Từ 1/10/2026, chỉ visa gia đình mới có thể xin phép riêng cho từng tiệm pachinko, mạt chược hoặc game.',
-      zh: '资格外活动许可不包括陪酒店等风俗场所和弹子房等游戏场所。2026年10月1日起，仅家族滞在者可就特定的弹子房、麻将馆或游戏厅申请个别许可。',
+      vi: 'Giấy phép làm thêm không cho phép làm tại cơ sở giải trí người lớn hoặc tiệm trò chơi, như quán tiếp rượu và pachinko. Từ 1/10/2026, chỉ người có visa gia đình mới có thể xin phép riêng cho một tiệm pachinko, mạt chược hoặc game cụ thể.',
+      zh: '资格外活动许可不包括陪酒店等风俗场所和弹珠店（柏青哥）等游戏场所。2026年10月1日起，仅家族滞在者可就特定的弹珠店、麻将馆或游戏厅申请个别许可。',
       ne: 'होस्टेस बार जस्ता वयस्क मनोरञ्जन र पाचिन्को जस्ता खेल स्थलमा काम गर्न पाइँदैन। 1 अक्टोबर 2026 देखि डिपेन्डेन्टले मात्र कुनै खास पाचिन्को, माजोङ वा गेम सेन्टरका लागि छुट्टै अनुमति माग्न सक्छन्।',
     },
   },
@@ -136,7 +136,7 @@ export const PART_TIME_ENTRIES = [
       en: 'Specified skilled workers and technical interns may not take side jobs, and short-term visitors may not do paid work.',
       vi: 'Lao động kỹ năng đặc định và thực tập sinh không được làm thêm; người lưu trú ngắn hạn không được làm việc có lương.',
       zh: '特定技能和技能实习人员不能做副业，短期滞在者不能从事有报酬的工作。',
-      ne: 'तोकुतेइ गिनो र प्राविधिक प्रशिक्षार्थीले अतिरिक्त काम गर्न पाउँदैनन्, र भिजिटमा आएकाले तलबी काम गर्न पाउँदैनन्।',
+      ne: 'तोकुतेइ गिनो र प्राविधिक प्रशिक्षार्थीले मुख्य जागिरबाहेक अर्को काम गर्न पाउँदैनन्, र भिजिटमा आएकाले तलबी काम गर्न पाउँदैनन्।',
     },
   },
   {
@@ -159,7 +159,7 @@ export const PART_TIME_ENTRIES = [
       en: 'A side job within the scope of the engineer status needs no extra permission. Any other paid work needs permission (資格外活動許可) first, so ask the bureau before you start.',
       vi: 'Việc làm thêm thuộc phạm vi tư cách kỹ sư thì không cần xin phép. Việc ngoài phạm vi đó phải có giấy phép (資格外活動許可) trước, nên hãy hỏi Cục trước khi làm.',
       zh: '副业属于技术·人文知识·国际业务范围的，不需要资格外活动许可。范围以外的工作须事先获得许可，请在开始前向入管局确认。',
-      ne: 'इन्जिनियर भिसाको दायराभित्रको अतिरिक्त काममा छुट्टै अनुमति चाहिँदैन। अरू कामका लागि पहिले अनुमति (資格外活動許可) चाहिने भएकाले सुरु गर्नुअघि अध्यागमनमा सोध्नुहोस्।',
+      ne: 'इन्जिनियर भिसाको दायराभित्रको पार्ट-टाइम काममा छुट्टै अनुमति चाहिँदैन। अरू कामका लागि पहिले अनुमति (資格外活動許可) चाहिने भएकाले सुरु गर्नुअघि अध्यागमनमा सोध्नुहोस्।',
     },
   },
   {
@@ -183,7 +183,7 @@ export const PART_TIME_ENTRIES = [
     answer: {
       ja: '上限はすべての仕事を合わせて7日間で28時間で、超えると許可の範囲外になり、更新に影響することがあります。すぐ時間を減らし、申請書には正直に書いて、申請前に専門家へ相談してください。',
       en: 'The limit is 28 hours in any 7 days across all jobs. More is outside your permission and can affect a renewal. Cut your hours now, answer the form truthfully and talk to a professional before filing.',
-      vi: 'Giới hạn là 28 giờ trong 7 ngày, cộng mọi chỗ làm. Vượt mức là ngoài giấy phép và có thể ảnh hưởng đến gia hạn. Hãy giảm giờ ngay, khai trung thực và hỏi chuyên gia trước khi nộp.',
+      vi: 'Giới hạn là 28 giờ trong 7 ngày bất kỳ, cộng mọi chỗ làm. Làm nhiều hơn là vượt phạm vi giấy phép và có thể ảnh hưởng đến gia hạn. Hãy giảm giờ ngay, khai trung thực và hỏi chuyên gia trước khi nộp.',
       zh: '上限是所有工作合计7天28小时，超出即不在许可范围内，可能影响更新。请立即减少工时，如实填写申请表，并在申请前咨询专业人士。',
       ne: 'सबै काम जोडेर 7 दिनमा 28 घण्टा सीमा हो। बढी गर्नु अनुमतिबाहिर पर्छ र नवीकरणमा असर पर्न सक्छ। अहिले नै घण्टा घटाउनुहोस्, फारममा साँचो लेख्नुहोस् र आवेदनअघि विज्ञसँग सल्लाह लिनुहोस्।',
     },

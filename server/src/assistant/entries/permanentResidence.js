@@ -30,7 +30,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
     answer: {
       ja: '原則、引き続き10年在留し、うち5年は就労か居住の資格であることです（技能実習と特定技能1号は就労の年数に入りません）。素行、安定した収入、税・年金・保険の期限内納付も見られます。2027年3月31日までの申請は、今の在留期間が3年あれば足ります。',
       en: 'Normally 10 unbroken years in Japan, 5 of them on a work or family-based status; intern and specified skilled worker 1 years are not work years. Good conduct, steady income and paying tax, pension and insurance on time also count. If you file by 31 March 2027, holding a 3-year period of stay is enough.',
-      vi: 'Thông thường cần sống liên tục 10 năm ở Nhật, trong đó 5 năm theo tư cách lao động hoặc thân phận; thời gian thực tập và kỹ năng đặc định 1 không tính là năm lao động. Còn xét hạnh kiểm, thu nhập ổn định, đóng thuế, nenkin, bảo hiểm đúng hạn. Nếu nộp chậm nhất ngày 31/3/2027, có visa 3 năm là đủ.',
+      vi: 'Thông thường cần sống liên tục 10 năm ở Nhật, trong đó 5 năm theo tư cách lao động hoặc thân phận; thời gian thực tập và kỹ năng đặc định số 1 không tính là năm lao động. Còn xét hạnh kiểm, thu nhập ổn định, đóng thuế, nenkin, bảo hiểm đúng hạn. Nếu nộp chậm nhất ngày 31/3/2027, thời hạn lưu trú đang có chỉ cần là loại 3 năm.',
       zh: '原则上须连续在日10年，其中5年持工作或居住类资格（技能实习和特定技能1号不算工作年数）。还要看品行、稳定收入，以及是否按时缴纳税、年金和保险。2027年3月31日（含）前申请的，持3年在留期间即可。',
       ne: 'सामान्यतया लगातार 10 वर्ष बसेको, जसमध्ये 5 वर्ष काम वा पारिवारिक हैसियतको भिसामा; प्रशिक्षार्थी र तोकुतेइ गिनो 1 का वर्ष कामका वर्षमा गनिँदैनन्। आचरण, स्थिर आम्दानी र कर, पेन्सन, बीमा समयमै तिरेको पनि हेरिन्छ। 31 मार्च 2027 सम्म आवेदन दिँदा 3 वर्षे भिसा भए पुग्छ।',
     },
@@ -56,7 +56,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
       ja: '就労資格からの申請では、申請書、写真、理由書、住民税の証明書5年分、年金と健康保険の記録2年分が必要です。住民票、在職証明書、国税の納税証明書（その3）、身元保証書、了解書も通常求められます。配偶者の場合、住民税は3年分です。',
       en: 'On the work route: the form, photo, reason letter, 5 years of resident tax certificates and 2 years of pension and health insurance records. A resident record, employment certificate, national tax certificate (その3), guarantee letter and 了解書 are usually asked for too. Spouses give 3 years of tax papers.',
       vi: 'Diện đi làm: đơn, ảnh, thư lý do, giấy thuế cư trú 5 năm, hồ sơ nenkin và bảo hiểm y tế 2 năm. Thường cần thêm phiếu cư dân, giấy xác nhận làm việc, giấy thuế quốc gia (その3), giấy bảo lãnh và 了解書. Diện vợ/chồng nộp giấy thuế 3 năm.',
-      zh: '工作类：申请表、照片、理由书、5年住民税证明、2年年金和健康保险记录。通常还要住民票、在职证明、国税纳税证明（その3）、身元保证书和了解书。配偶类的住民税证明为3年。',
+      zh: '工作类：申请表、照片、理由书、5年住民税证明、2年年金和健康保险记录。通常还要住民票、在职证明、国税纳税证明（その3）、身份保证书和了解书。配偶类的住民税证明为3年。',
       ne: 'कामको आधारमा: फारम, फोटो, कारण पत्र, 5 वर्षका निवासी करका प्रमाणपत्र र 2 वर्षको पेन्सन तथा स्वास्थ्य बीमा रेकर्ड। प्रायः जुमिन्ह्यो, रोजगारी प्रमाणपत्र, राष्ट्रिय कर प्रमाणपत्र (その3), जमानी पत्र र 了解書 पनि मागिन्छ। पति/पत्नीको आधारमा कर 3 वर्षको।',
     },
   },
@@ -119,7 +119,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
     question: {
       ja: '高度人材は何年で永住を申請できますか？',
       en: 'After how many years can a highly skilled professional get permanent residence?',
-      vi: 'Nhân lực chất lượng cao sau mấy năm được xin vĩnh trú?',
+      vi: 'Chuyên gia trình độ cao sau mấy năm được xin vĩnh trú?',
       zh: '高度人才几年可以申请永住？',
       ne: 'उच्च दक्ष भिसामा कति वर्षमा स्थायी बसोबास माग्न मिल्छ?',
     },
@@ -188,7 +188,7 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
       en: 'Permanent residence requires good conduct, with no criminal fine or prison sentence. In any application, state your record truthfully, and ask a professional how much it weighs.',
       vi: 'Vĩnh trú yêu cầu hạnh kiểm tốt, không bị phạt tiền hình sự hay phạt tù. Với mọi hồ sơ, hãy khai trung thực và hỏi chuyên gia về mức ảnh hưởng.',
       zh: '永住要求品行良好，未受过罚金刑或监禁刑。任何申请都请如实填写，影响程度请咨询专业人士。',
-      ne: 'स्थायी बसोबासका लागि असल आचरण र फौजदारी जरिवाना वा कैद नभएको हुनुपर्छ। जुनसुकै आवेदनमा साँचो लेख्नुहोस् र असरबारे विज्ञलाई सोध्नुहोस्।',
+      ne: 'स्थायी बसोबासका लागि आचरण असल हुनुपर्छ र फौजदारी जरिवाना वा कैद भएको हुनु हुँदैन। जुनसुकै आवेदनमा साँचो लेख्नुहोस् र असरबारे विज्ञलाई सोध्नुहोस्।',
     },
   },
   {
@@ -208,11 +208,11 @@ export const PERMANENT_RESIDENCE_ENTRIES = [
       ne: 'स्थायी बसोबासका नयाँ नियम के हुन्?',
     },
     answer: {
-      ja: '2027年4月1日の申請から、原則として最長の在留期間と日本語B1（高度人材などは免除）が必要になり、配偶者は結婚5年・在留3年になります。1回6か月、または10年で計2年半の出国は理由がなければ不利です。永住の取消しの新制度も始まります。',
+      ja: '2027年4月1日の申請から、原則として最長の在留期間と日本語B1（高度人材などは免除）が必要になり、配偶者は結婚5年・在留3年になります。1回6か月、または10年で計2年半の出国は、正当な理由がなければ不利です。永住の取消しの新制度も始まります。',
       en: 'Applications from 1 April 2027 normally need the longest period of stay and B1 Japanese (highly skilled professionals and some others are exempt). Spouses need 5 years of marriage and 3 in Japan. One trip of 6 months, or 2.5 years away in 10, counts against you unless justified. New revocation rules also start.',
-      vi: 'Hồ sơ từ 1/4/2027 thường cần thời hạn lưu trú dài nhất và tiếng Nhật B1 (nhân lực chất lượng cao và một số diện được miễn). Vợ/chồng cần kết hôn 5 năm, ở Nhật 3 năm. Vắng một lần 6 tháng hoặc tổng 2,5 năm trong 10 năm là bất lợi nếu không có lý do. Quy định thu hồi mới cũng bắt đầu.',
+      vi: 'Hồ sơ từ 1/4/2027 thường cần thời hạn lưu trú dài nhất và tiếng Nhật B1 (chuyên gia trình độ cao và một số diện được miễn). Vợ/chồng cần kết hôn 5 năm, ở Nhật 3 năm. Rời Nhật một lần 6 tháng hoặc tổng 2,5 năm trong 10 năm là bất lợi nếu không có lý do chính đáng. Quy định mới về thu hồi cũng bắt đầu áp dụng.',
       zh: '2027年4月1日起的申请，原则上须持最长在留期间并具备B1日语（高度人才等可免）。配偶须结婚5年且在日3年。单次离境6个月或10年内累计2年半，无正当理由即属不利。永住取消的新制度也同时开始。',
-      ne: '1 अप्रिल 2027 देखिका आवेदनमा सामान्यतया सबैभन्दा लामो बसाइ अवधि र B1 जापानी भाषा चाहिन्छ (उच्च दक्ष आदिलाई छुट)। पति/पत्नीलाई विवाहको 5 र जापानमा 3 वर्ष। एकपटक 6 महिना वा 10 वर्षमा 2.5 वर्ष कारणबिना बाहिर बसे नकारात्मक हुन्छ। खारेजीका नयाँ नियम पनि सुरु हुन्छन्।',
+      ne: '1 अप्रिल 2027 देखिका आवेदनमा सामान्यतया सबैभन्दा लामो बसाइ अवधि र B1 जापानी भाषा चाहिन्छ (उच्च दक्ष आदिलाई छुट)। पति/पत्नीलाई विवाहको 5 र जापानमा 3 वर्ष। उचित कारणबिना एकै पटक 6 महिना, वा 10 वर्षमा जम्मा 2.5 वर्ष जापानबाहिर बसे नकारात्मक मानिन्छ। खारेजीका नयाँ नियम पनि सुरु हुन्छन्।',
     },
   },
   {

@@ -23,7 +23,7 @@ export const PREPARATION_ENTRIES = [
       en: 'One photo, 4 cm high by 3 cm wide, taken within 6 months. Face the front with no hat and a plain background, with the head about 25 mm from top to chin. Write your name on the back.',
       vi: 'Một ảnh cao 4 cm, rộng 3 cm, chụp trong vòng 6 tháng. Nhìn thẳng, không đội mũ, nền trơn, từ đỉnh đầu đến cằm khoảng 25 mm. Ghi tên ở mặt sau.',
       zh: '1张高4厘米、宽3厘米的照片，须为6个月内拍摄。正面、免冠、无背景，头顶到下巴约25毫米，背面写上姓名。',
-      ne: '4 से.मि. अग्लो र 3 से.मि. चौडा, 6 महिनाभित्र खिचेको एउटा फोटो। सिधा हेरेको, टोपीबिना, सादा पृष्ठभूमि, टुप्पीदेखि चिउँडोसम्म करिब 25 मि.मि.। पछाडि नाम लेख्नुहोस्।',
+      ne: '4 से.मि. अग्लो र 3 से.मि. चौडा, 6 महिनाभित्र खिचेको एउटा फोटो। सिधा हेरेको, टोपीबिना, सादा पृष्ठभूमि, टाउकोको टुप्पोदेखि चिउँडोसम्म करिब 25 मि.मि.। पछाडि नाम लेख्नुहोस्।',
     },
   },
   {
@@ -57,11 +57,11 @@ export const PREPARATION_ENTRIES = [
       ne: 'फोटोमा पृष्ठभूमि, टोपी र फिल्टरको नियम के छ?',
     },
     answer: {
-      ja: '1人で正面を向き、背景や影がなく、鮮明な写真にしてください。帽子、美肌などの加工、左右反転は不可です。宗教や医療上の理由で頭を覆う場合は、顔がはっきり見えるようにし、説明書を添えます。',
+      ja: '1人で正面を向き、背景や影がなく、鮮明な写真にしてください。帽子、美肌などの加工、左右反転は不可です。宗教や医療上の理由で頭を覆う場合は、顔がはっきり見えるようにし、理由を説明する書面を添えます。',
       en: 'Use a sharp picture of you alone, facing the front, with a plain background and no shadow. No hat, beauty filter or mirroring. A religious or medical head covering is accepted with the face clearly visible and a written statement.',
       vi: 'Chụp một mình, nhìn thẳng, rõ nét, nền trơn, không có bóng. Không đội mũ, không dùng bộ lọc làm đẹp, không lật ảnh. Khăn trùm vì tôn giáo hoặc y tế được chấp nhận nếu thấy rõ mặt và có giải trình.',
       zh: '须单人、正面、清晰，无背景和阴影。不能戴帽子、美颜或镜像。因宗教或医疗原因遮盖头部的，须露出清晰面部并附说明。',
-      ne: 'एक्लै, सिधा हेरेको, स्पष्ट, सादा पृष्ठभूमि र छायाबिनाको हुनुपर्छ। टोपी, फिल्टर वा उल्टाएको मिल्दैन। धार्मिक वा स्वास्थ्य कारणले टाउको छोप्दा अनुहार स्पष्ट देखिनुपर्छ र लिखित कारण दिनुपर्छ।',
+      ne: 'एक्लै, सिधा हेरेको, स्पष्ट, सादा पृष्ठभूमि र छायाबिनाको हुनुपर्छ। टोपी, फिल्टर वा दायाँ-बायाँ उल्टाएको मिल्दैन। धार्मिक वा स्वास्थ्य कारणले टाउको छोप्दा अनुहार स्पष्ट देखिनुपर्छ र लिखित कारण दिनुपर्छ।',
     },
   },
   {
@@ -80,7 +80,7 @@ export const PREPARATION_ENTRIES = [
       en: 'Since 14 June 2026 a photo is needed from age 1. None is needed for a child under 1, or for a renewal of 3 months or less. For a certificate of eligibility, one is usually asked for at any age.',
       vi: 'Từ 14/6/2026, trẻ từ 1 tuổi cần ảnh. Trẻ dưới 1 tuổi và trường hợp gia hạn từ 3 tháng trở xuống không cần. Khi xin COE, thường tuổi nào cũng cần ảnh.',
       zh: '2026年6月14日起，年满1周岁即需要照片。未满1岁或更新3个月以下期间的不需要。申请认定证明书时，通常不论年龄都要照片。',
-      ne: '14 जुन 2026 देखि 1 वर्ष पुगेपछि चाहिन्छ। 1 वर्षमुनिका बच्चा र 3 महिना वा कमको नवीकरणमा चाहिँदैन। COE मा भने प्रायः जुनसुकै उमेरमा फोटो मागिन्छ।',
+      ne: '14 जुन 2026 देखि, उमेर 1 वर्ष पुगेका बच्चाको फोटो चाहिन्छ। 1 वर्षमुनिका बच्चा र 3 महिना वा कमको नवीकरणमा चाहिँदैन। COE मा भने प्रायः जुनसुकै उमेरमा फोटो मागिन्छ।',
     },
   },
   {

@@ -41,7 +41,7 @@ export const SKILLED_WORK_ENTRIES = [
       en: 'The form, contract and conditions, a health check report, tax certificates and the support plan, plus papers on the employer and the industry, such as test results or completion of technical internship 2. Nationals of Vietnam, Thailand and Cambodia add a paper under their country’s arrangement.',
       vi: 'Đơn, hợp đồng và điều kiện lao động, phiếu khám sức khỏe, giấy thuế, kế hoạch hỗ trợ, cùng giấy tờ về công ty và ngành, như chứng chỉ thi hoặc giấy hoàn thành thực tập số 2. Người Việt Nam, Thái Lan, Campuchia cần thêm giấy theo thỏa thuận song phương.',
       zh: '申请表、雇用合同和条件书、体检表、税务证明、支援计划书，以及单位和行业材料（如考试合格证或技能实习2号结业证明）。越南、泰国、柬埔寨籍还需双边协议规定的材料。',
-      ne: 'फारम, सम्झौता र सर्त, स्वास्थ्य जाँच रिपोर्ट, करका प्रमाणपत्र, सहयोग योजना, अनि कम्पनी र क्षेत्रका कागजात (परीक्षा वा प्रशिक्षार्थी 2 पूरा गरेको प्रमाण)। भियतनाम, थाइल्यान्ड र कम्बोडियाका नागरिकलाई थप एक कागजात चाहिन्छ।',
+      ne: 'फारम, सम्झौता र सर्त, स्वास्थ्य जाँच रिपोर्ट, करका प्रमाणपत्र, सहयोग योजना, अनि कम्पनी र क्षेत्रका कागजात (परीक्षा वा प्राविधिक प्रशिक्षण 2 पूरा गरेको प्रमाण)। भियतनाम, थाइल्यान्ड र कम्बोडियाका नागरिकलाई थप एक कागजात चाहिन्छ।',
     },
   },
   {
@@ -82,8 +82,8 @@ export const SKILLED_WORK_ENTRIES = [
       ja: '分野によって異なります。たとえば飲食料品製造業では、技能試験と、JLPT N4またはJFT-Basicの合格が必要です。技能実習2号を良好に修了していれば、試験の代わりになります。',
       en: 'It depends on the industry. Food manufacturing, for example, needs its skills test and JLPT N4 or JFT-Basic. Completing technical internship 2 in good standing can replace the tests.',
       vi: 'Tùy ngành. Ví dụ ngành chế biến thực phẩm cần thi kỹ năng và JLPT N4 hoặc JFT-Basic. Hoàn thành tốt thực tập kỹ năng số 2 có thể thay cho các kỳ thi.',
-      zh: '因行业而异。例如食品制造业需通过技能考试，以及JLPT N4或JFT-Basic。良好完成技能实习2号的，可以免考。',
-      ne: 'क्षेत्रअनुसार फरक हुन्छ। जस्तै खाद्य उत्पादनमा सीप परीक्षा र JLPT N4 वा JFT-Basic चाहिन्छ। प्राविधिक प्रशिक्षार्थी 2 राम्ररी पूरा गरेको भए परीक्षाको सट्टा मान्य हुन सक्छ।',
+      zh: '因行业而异。例如食品制造业需通过技能考试，以及JLPT N4或JFT-Basic。顺利完成技能实习2号的，可以免考。',
+      ne: 'क्षेत्रअनुसार फरक हुन्छ। जस्तै खाद्य उत्पादनमा सीप परीक्षा र JLPT N4 वा JFT-Basic चाहिन्छ। प्राविधिक प्रशिक्षण 2 राम्ररी पूरा गरेको भए परीक्षाको सट्टा मान्य हुन सक्छ।',
     },
   },
   {
@@ -98,7 +98,7 @@ export const SKILLED_WORK_ENTRIES = [
     question: {
       ja: '高度専門職には何点必要ですか？',
       en: 'How many points does a highly skilled professional need?',
-      vi: 'Visa nhân lực chất lượng cao cần bao nhiêu điểm?',
+      vi: 'Visa chuyên gia trình độ cao cần bao nhiêu điểm?',
       zh: '高度人才需要多少分？',
       ne: 'उच्च दक्ष भिसाका लागि कति पोइन्ट चाहिन्छ?',
     },
@@ -202,15 +202,15 @@ export const SKILLED_WORK_ENTRIES = [
     question: {
       ja: '高度専門職で転職するときはどうしますか？',
       en: 'What if a highly skilled professional changes jobs?',
-      vi: 'Visa nhân lực chất lượng cao chuyển việc thì sao?',
+      vi: 'Visa chuyên gia trình độ cao chuyển việc thì sao?',
       zh: '高度人才换工作怎么办？',
       ne: 'उच्च दक्ष भिसामा काम फेर्दा के गर्ने?',
     },
     answer: {
-      ja: '高度専門職1号は勤務先が指定されているため、在留期間が残っていても、新しい会社で働く前に在留資格変更の申請が必要です。',
+      ja: '高度専門職1号は勤務先が指定されているため、在留期間が残っていても、新しい会社で働く前に在留資格の変更許可を受ける必要があります。',
       en: 'Highly skilled professional 1 is tied to one employer. Even with time left on your stay, you need a change of status before you work for a new one.',
-      vi: 'Tư cách chuyên gia trình độ cao số 1 gắn với một công ty. Dù còn thời hạn, bạn phải xin đổi tư cách trước khi làm ở công ty mới.',
-      zh: '高度专门职1号与工作单位绑定。即使在留期间未满，到新公司工作前也须申请在留资格变更。',
+      vi: 'Tư cách chuyên gia trình độ cao số 1 gắn với một công ty. Dù còn thời hạn, bạn phải được cấp phép đổi tư cách trước khi làm ở công ty mới.',
+      zh: '高度专门职1号与工作单位绑定。即使在留期间未满，到新公司工作前也须先获得在留资格变更许可。',
       ne: 'उच्च दक्ष 1 भिसा एउटै रोजगारदातासँग जोडिएको हुन्छ। अवधि बाँकी भए पनि नयाँ ठाउँमा काम गर्नुअघि भिसा परिवर्तन गर्नुपर्छ।',
     },
   },

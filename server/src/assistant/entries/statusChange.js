@@ -73,7 +73,7 @@ export const STATUS_CHANGE_ENTRIES = [
       ne: 'विद्यार्थीबाट वर्किङ भिसामा परिवर्तन गर्न के चाहिन्छ?',
     },
     answer: {
-      ja: '在留資格変更を申請します。申請書、写真、パスポート、在留カード、勤務先のカテゴリーの証明が必要で、カテゴリー3・4は履歴書、卒業証明書、雇用契約書、会社の書類も出します。日本の大学の卒業者などは一部を省略できます。許可前は働けません。',
+      ja: '在留資格変更を申請します。申請書、写真、パスポート、在留カード、勤務先のカテゴリーの証明が必要で、カテゴリー3・4は履歴書、卒業証明書、雇用契約書、会社の書類も出します。日本の大学の卒業者などは一部を省略できます。許可されるまで、その仕事は始められません。',
       en: 'Apply for a change of status with the form, a photo, passport, residence card and proof of the employer’s category. Categories 3 and 4 add your résumé, graduation certificate, contract and company papers; graduates of Japanese universities can omit some. Do not start the job before it is granted.',
       vi: 'Nộp đơn đổi tư cách cùng ảnh, hộ chiếu, thẻ cư trú và giấy chứng minh nhóm của công ty. Nhóm 3 và 4 thêm sơ yếu lý lịch, bằng tốt nghiệp, hợp đồng và giấy tờ công ty; người tốt nghiệp đại học Nhật được miễn một phần. Chưa được cấp thì chưa được đi làm.',
       zh: '须申请在留资格变更，提交申请表、照片、护照、在留卡和单位类别证明。第3、4类另加简历、毕业证明、劳动合同和公司材料；日本的大学毕业生可省略一部分。获批前不能入职工作。',

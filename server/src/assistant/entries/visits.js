@@ -32,7 +32,7 @@ export const VISIT_ENTRIES = [
       ja: '日本側が招へい理由書と滞在予定表を作り、在留カードとパスポートの写しと一緒に送り、本人が自国で短期滞在ビザを申請します。本人はパスポート、写真付き申請書、親族関係と資金の証明、航空便の予約を用意します。費用を日本側が持つなら、負担する人の身元保証書、所得証明、住民票も必要です。滞在は最長90日です。',
       en: 'You write an invitation letter and a schedule of stay and send them with copies of your residence card and passport; the visitor applies for a short-stay visa at home with a passport, form with photo, proof of kinship and funds, and a flight reservation. If you or someone else in Japan pays, that person adds a guarantee letter, income certificate and resident record. The stay is at most 90 days.',
       vi: 'Bạn lập thư mời và lịch trình rồi gửi về kèm bản sao thẻ cư trú và hộ chiếu của bạn; người thân xin visa ngắn hạn ở nước mình với hộ chiếu, đơn có ảnh, giấy chứng minh quan hệ, tài chính và đặt chỗ máy bay. Nếu bạn hoặc người khác ở Nhật chi trả, người đó nộp thêm giấy bảo lãnh, chứng nhận thu nhập và phiếu cư dân. Ở tối đa 90 ngày.',
-      zh: '您写好邀请理由书和滞在预定表，连同在留卡和护照复印件寄回，由本人在本国申请短期签证，并准备护照、贴照片的申请表、亲属关系和资金证明、机票预订。费用由您或其他在日人员承担的，承担者另交身元保证书、收入证明和住民票。最长停留90天。',
+      zh: '您写好邀请理由书和滞在预定表，连同在留卡和护照复印件寄给来访者，由其在本国申请短期签证，并准备护照、贴照片的申请表、亲属关系和资金证明、机票预订。费用由您或其他在日人员承担的，承担者另交身份保证书、收入证明和住民票。最长停留90天。',
       ne: 'तपाईंले निमन्त्रणा पत्र, बसाइ तालिका र आफ्नो कार्ड तथा राहदानीको प्रतिलिपि पठाउनुहुन्छ; आउने व्यक्तिले राहदानी, फोटोसहितको फारम, नाता र खर्चको प्रमाण, टिकट बुकिङसहित आफ्नै देशमा आवेदन दिन्छन्। खर्च तपाईं वा जापानमा रहेका अरू कसैले बेहोर्ने भए बेहोर्नेको जमानी पत्र, आय प्रमाणपत्र र जुमिन्ह्यो थप्नुहोस्। बसाइ बढीमा 90 दिन।',
     },
   },
@@ -149,7 +149,7 @@ export const VISIT_ENTRIES = [
       en: 'In Nepal it is filed at VFS Global by appointment, not at the embassy. Papers from Japan must be at most 3 months old.',
       vi: 'Ở Nepal, hãy đặt lịch và nộp tại VFS Global, không nộp ở Đại sứ quán. Giấy tờ từ Nhật phải được cấp trong vòng 3 tháng.',
       zh: '在尼泊尔须预约后到VFS Global申请，不在大使馆办理。日本方面的材料须为3个月内开具。',
-      ne: 'दूतावासमा होइन, समय लिएर VFS Global मा दिनुपर्छ। जापानका कागजात 3 महिनाभित्र जारी भएको हुनुपर्छ।',
+      ne: 'दूतावासमा होइन, अपोइन्टमेन्ट लिएर VFS Global मा दिनुपर्छ। जापानका कागजात 3 महिनाभित्र जारी भएको हुनुपर्छ।',
     },
   },
   {

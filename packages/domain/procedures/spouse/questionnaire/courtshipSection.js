@@ -121,7 +121,7 @@ export const COURTSHIP_SECTION = {
         ja: '連絡の方法',
         en: 'You kept in touch by…',
         vi: 'Hai bạn liên lạc bằng…',
-        zh: '联系方式',
+        zh: '联系途径',
         ne: 'सम्पर्कको माध्यम',
       },
     },

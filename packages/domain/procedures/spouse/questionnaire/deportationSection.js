@@ -25,7 +25,7 @@ export const DEPORTATION_SECTION = {
     en: 'Departure orders count too',
     vi: 'Tính cả lệnh xuất cảnh',
     zh: '包括出境命令',
-    ne: 'प्रस्थान आदेश पनि गनिन्छ',
+    ne: 'देश छोड्ने आदेश पनि पर्छ',
   },
   fields: [
     ...ENTRY_HISTORY_SECTION.fields.filter(({ key }) => DEPORTATION_KEYS.includes(key)),

@@ -80,7 +80,7 @@ export const VISITS_SECTION = {
           hint: {
             ja: '滞在中は空欄にします。',
             en: 'Leave blank for the present stay.',
-            vi: 'Để trống nếu đang ở Nhật.',
+            vi: 'Để trống nếu là lần lưu trú hiện tại.',
             zh: '仍在日本时留空。',
             ne: 'अहिलेको बसाइ भए खाली छोड्नुहोस्।',
           },
