@@ -1,6 +1,6 @@
 import { cleanLine } from '../../text/cleanText.js';
 import { foldSpelling } from '../../text/romanize.js';
-import { YES_NO_OPTIONS } from '../options/yesNo.js';
+import { getYesNoOptions } from '../options/yesNo.js';
 
 /** @typedef {import('../normalizeValue.js').Parser} Parser */
 
@@ -10,7 +10,7 @@ import { YES_NO_OPTIONS } from '../options/yesNo.js';
  * @returns {import('../types.js').Option[] | undefined} Undefined when the field is typed, not chosen.
  */
 export function getFieldOptions(field, context) {
-  if (field.type === 'yesNo' || field.type === 'toggle') return YES_NO_OPTIONS;
+  if (field.type === 'yesNo' || field.type === 'toggle') return getYesNoOptions(field);
   return field.getOptions ? field.getOptions(context) : field.options;
 }
 
