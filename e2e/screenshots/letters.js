@@ -23,6 +23,7 @@ async function editParagraph(device) {
     .getByRole('button', { name: device.t('letters:reason.edit') })
     .first()
     .click();
+  await device.page.getByRole('textbox').first().fill('私は、2020年3月14日に就職のため来日いたしました。');
 }
 
 export const scenes = [

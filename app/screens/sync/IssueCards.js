@@ -85,7 +85,11 @@ export function RejectedWriteCard({ issue }) {
   });
 
   async function confirmDiscard() {
-    const request = { title: t('rejected.discardTitle'), message: t('rejected.discardMessage') };
+    const request = {
+      title: t('rejected.discardTitle'),
+      message: t('rejected.discardMessage'),
+      cancelLabel: t('case:keep'),
+    };
     if (await confirm({ ...request, confirmLabel: t('rejected.discard'), isDestructive: true })) {
       actions.discardRejectedWrite(issue);
     }

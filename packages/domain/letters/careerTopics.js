@@ -123,7 +123,7 @@ export const CAREER_TOPICS = [
             label: {
               ja: '前の勤務先を会社の都合で退職したため',
               en: 'because my previous employer ended my job for its own reasons',
-              vi: 'vì công ty cũ cho nghỉ do lý do của họ',
+              vi: 'vì phải nghỉ việc do phía công ty cũ',
               zh: '因原单位方面的原因离职',
               ne: 'अघिल्लो कम्पनीकै कारणले काम छुटेकाले',
             },
@@ -223,7 +223,7 @@ export const CAREER_TOPICS = [
     label: {
       ja: '仕事と学歴・職歴の関係',
       en: 'How my work uses my background',
-      vi: 'Công việc liên quan thế nào đến nền tảng của tôi',
+      vi: 'Công việc gắn với học vấn, kinh nghiệm của tôi',
       zh: '工作与我的背景的关系',
       ne: 'काम र मेरो पृष्ठभूमिको सम्बन्ध',
     },

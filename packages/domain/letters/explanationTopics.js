@@ -16,7 +16,7 @@ export const EXPLANATION_TOPICS = [
       en: 'Why my income differs from my tax papers',
       vi: 'Lý do thu nhập khác với giấy thuế',
       zh: '收入与课税证明不同的原因',
-      ne: 'आम्दानी कर कागजातभन्दा फरक हुनुको कारण',
+      ne: 'कर कागजातमा भन्दा आम्दानी फरक हुनुको कारण',
     },
     fields: [
       {
@@ -91,10 +91,10 @@ export const EXPLANATION_TOPICS = [
     key: 'mentionsPayments',
     isVisible: hasValue('hasArrears', 'no'),
     label: {
-      ja: '税金・年金・保険を納めている',
+      ja: '税金・年金・保険料を納めている',
       en: 'My tax, pension and insurance are paid',
       vi: 'Tôi đã đóng đủ thuế, nenkin và bảo hiểm',
-      zh: '我已缴清税款、年金和保险',
+      zh: '我已缴清税款、年金和保险费',
       ne: 'मैले कर, पेन्सन र बीमा तिरेको छु',
     },
     sentences: [

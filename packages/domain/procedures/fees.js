@@ -54,7 +54,7 @@ export const RENEWAL_AND_CHANGE_FEES = [
       ja: '金額は許可された期間で決まります。窓口では収入印紙で納めます。オンラインは別に330円または550円の決済手数料がかかります。',
       en: 'The amount depends on the period granted. At the counter you pay with revenue stamps (収入印紙). Paying online adds a charge of ¥330 or ¥550.',
       vi: 'Số tiền tùy theo thời hạn được cấp. Tại quầy nộp bằng tem lệ phí (収入印紙). Trả trực tuyến mất thêm phí 330 hoặc 550 yên.',
-      zh: '金额取决于获批的期间。窗口用收入印纸缴纳，在线缴纳另收330或550日元支付手续费。',
+      zh: '金额（日元）取决于获批的期间。窗口用收入印纸缴纳，在线缴纳另收330或550日元支付手续费。',
       ne: 'पाएको बसाइ अवधिअनुसार शुल्क लाग्छ। काउन्टरमा राजस्व टिकट (収入印紙) बाट तिरिन्छ। अनलाइन तिर्दा 330 वा 550 येन थपिन्छ।',
     },
     bands: [

@@ -62,7 +62,7 @@ const LAYOUT_QUESTIONS = [
         label: {
           ja: '親族関係証明書',
           en: 'Kinship certificate',
-          vi: 'Giấy xác nhận quan hệ nhân thân',
+          vi: 'Giấy xác nhận quan hệ thân nhân',
           zh: '亲属关系证明',
           ne: 'नाता प्रमाणपत्र',
         },

@@ -295,7 +295,7 @@ export const LANGUAGE_PROOF = {
     context.values.hasLanguageWork === 'yes' && context.filingDate >= REPRESENTATIVE_DECLARATION_START_DATE,
   conditionText: {
     ja: 'カテゴリー3・4で、主に語学力を使う対人業務に新たに就く場合',
-    en: 'In category 3 or 4, on taking up work that mainly uses languages with people',
+    en: 'In category 3 or 4, when starting a job that mainly uses language skills to deal with people',
     vi: 'Thuộc nhóm 3, 4 và mới làm công việc chủ yếu dùng ngôn ngữ để giao tiếp',
     zh: '第3、4类单位，且新从事主要靠语言与人打交道的工作时',
     ne: 'वर्ग 3 वा 4 मा, मुख्यतः मानिससँग भाषा प्रयोग गर्ने काम नयाँ सुरु गर्दा',

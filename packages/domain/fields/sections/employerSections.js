@@ -99,7 +99,7 @@ export const EMPLOYER_SECTION = {
           value: '3',
           label: {
             ja: 'カテゴリー3：法定調書合計表を提出したその他の機関',
-            en: '3: Any other that filed last year’s withholding summary',
+            en: '3: Any other employer that filed last year’s withholding summary',
             vi: '3: Công ty khác đã nộp bảng tổng hợp khấu trừ thuế năm trước',
             zh: '3：已提交上年度法定调书合计表的其他单位',
             ne: '3: गत वर्षको कर कट्टी सारांश बुझाएको अन्य कम्पनी',

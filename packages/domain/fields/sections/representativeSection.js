@@ -58,7 +58,7 @@ export const REPRESENTATIVE_SECTION = {
   summary: {
     ja: '親などが代わりに申請する場合',
     en: 'When a parent or guardian files',
-    vi: 'Khi cha mẹ hoặc giám hộ nộp',
+    vi: 'Khi cha mẹ hoặc người giám hộ nộp',
     zh: '由父母或监护人申请时',
     ne: 'अभिभावकले आवेदन दिँदा',
   },

@@ -81,7 +81,7 @@ export const CARD_REISSUE = {
   summary: {
     ja: '在留カードを紛失、盗難、災害などで失った方',
     en: 'If your residence card was lost, stolen or destroyed',
-    vi: 'Khi thẻ cư trú bị mất, bị lấy cắp hoặc bị tiêu hủy',
+    vi: 'Khi thẻ cư trú bị mất, bị lấy cắp hoặc bị hủy hoại',
     zh: '适用于在留卡遗失、被盗或灭失者',
     ne: 'रेसिडेन्स कार्ड हराएमा, चोरी भएमा वा नष्ट भएमा',
   },

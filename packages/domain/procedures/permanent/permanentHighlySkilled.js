@@ -33,7 +33,7 @@ export const PERMANENT_HIGHLY_SKILLED = createPermanentProcedure({
   officialName: '永住許可申請（高度人材外国人）',
   summary: {
     ja: '70点以上で3年、または80点以上で1年の方',
-    en: 'For the highly skilled: 70 points for 3 years, or 80 for 1',
+    en: 'For the highly skilled: 70 points for 3 years, or 80 for 1 year',
     vi: '70 điểm trong 3 năm, hoặc 80 điểm trong 1 năm',
     zh: '70分满3年，或80分满1年',
     ne: 'उच्च दक्षका लागि: 3 वर्ष 70 अङ्क, वा 1 वर्ष 80 अङ्क',

@@ -61,7 +61,7 @@ export const CHANGE_SPOUSE = {
   code: 'change-spouse',
   title: {
     ja: '配偶者への変更',
-    en: 'Change to Spouse',
+    en: 'Change to spouse',
     vi: 'Đổi sang diện vợ/chồng',
     zh: '变更为配偶',
     ne: 'जीवनसाथी योग्यतामा परिवर्तन',
