@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { COMPLETE_CASE, TEST_MEMBERS } from '../../test/fixtures.js';
 import { renderScreen } from '../../test/renderScreen.js';
 
-const PLEDGE = '今後、日本の法令を守り、誠実に生活してまいります。';
+const PLEDGE = '日本の法令を守り、誠実に生活してまいります。';
 
 function renderLetter(answers) {
   const cases = [{ ...COMPLETE_CASE, answers: { ...COMPLETE_CASE.answers, ...answers } }];
