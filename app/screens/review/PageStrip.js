@@ -60,6 +60,7 @@ const Thumbnail = memo(function Thumbnail({ item: { page, pdfDocument }, tones }
 
 /** The first page of a document carries its name, and each later page its number. */
 function PageButton({ item, tones, ...props }) {
+  const { isLargeText } = useLayout();
   const { t } = useTranslation('capture');
   const localize = useLocalizedText();
   const name = localize(item.entry.name);
@@ -71,7 +72,7 @@ function PageButton({ item, tones, ...props }) {
       <Text
         variant="caption"
         color={isFirstPage ? '$color' : undefined}
-        numberOfLines={2}
+        numberOfLines={isLargeText ? 3 : 2}
         maxFontSizeMultiplier={MAX_CAPTION_SCALE}
       >
         {isFirstPage ? name : pageLabel}
