@@ -1,4 +1,4 @@
-import { cancelCase } from '../support/cancelCase.js';
+import { cancelCase } from '../support/caseChanges.js';
 
 const scenarioName = 'renewal-engineer';
 

@@ -1,5 +1,5 @@
 import { MAX_MEMBER_COUNT } from '@sorotta/domain/limits.js';
-import { cancelCase } from '../support/cancelCase.js';
+import { cancelCase } from '../support/caseChanges.js';
 import { TEST_MEMBERS } from '../support/fixtures.js';
 
 const GIVEN_NAMES = ['Bình', 'Châu', 'Dũng', 'Giang', 'Hà', 'Khánh', 'Linh', 'Phương', 'Thanh'];

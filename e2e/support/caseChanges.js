@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-/** Cancels the device's case, which makes it read-only. */
-export function cancelCase({ page, account }) {
-  return page.evaluate(
-    (caseId) => globalThis.sorotta.services.actions.changeCaseState(caseId, 'cancelled'),
-    account.caseId,
-  );
+/** Cancels the account's case on `device`, which makes it read-only. */
+export async function cancelCase({ page, synchronize, account }) {
+  await synchronize();
+  await page.evaluate((id) => globalThis.sorotta.services.actions.changeCaseState(id, 'cancelled'), account.caseId);
 }
 
 /** Returns a `changeCase` that replaces the document of `docCode` with one copy for each entry of `changesList`. */
