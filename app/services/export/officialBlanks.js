@@ -41,12 +41,12 @@ function getCachedFlags({ files }, blanks) {
  */
 export async function cacheOfficialBlanks(services, resolvedCase) {
   const blanks = await listBlanks(resolvedCase);
-  const initialCachedFlags = await getCachedFlags(services.platform, blanks);
-  const missingBlanks = blanks.filter((blank, index) => blank && !initialCachedFlags[index]);
+  let cachedFlags = await getCachedFlags(services.platform, blanks);
+  const missingBlanks = blanks.filter((blank, index) => blank && !cachedFlags[index]);
   if (missingBlanks.length > 0 && services.environment.store.getState().isOnline) {
     await downloadBlanks(services, missingBlanks).catch(ignoreApiError);
+    cachedFlags = await getCachedFlags(services.platform, blanks);
   }
-  const cachedFlags = await getCachedFlags(services.platform, blanks);
   if (cachedFlags.some(Boolean)) {
     return cachedFlags.every(Boolean) ? 'official' : 'mixed';
   }
