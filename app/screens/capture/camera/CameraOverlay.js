@@ -1,3 +1,4 @@
+import { CARD_SIZE_MM } from '@sorotta/domain/documents/cardSize.js';
 import { G, Path, Rect } from 'react-native-svg';
 import { VISA_FRAME_MM } from '../../../services/documents/facePhoto.js';
 import { getContainedSize } from '../../../services/documents/rectangles.js';
@@ -11,8 +12,7 @@ export const FRAME_FRACTION = 0.86;
 /** In millimetres. `portrait` and `lines` hint at what the front of the document shows. */
 const SHAPES = {
   card: {
-    width: 85.6,
-    height: 54,
+    ...CARD_SIZE_MM,
     portrait: { x: 61, y: 13, width: 20, height: 27 },
     lines: 'M5 9h76M5 47h76',
   },

@@ -1,3 +1,4 @@
+import { CARD_ASPECT_RATIO } from '@sorotta/domain/documents/cardSize.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -24,7 +25,6 @@ import { useReadAvailability } from './useReadAvailability.js';
  * @property {() => void} onType
  */
 
-const CARD_ASPECT_RATIO = 85.6 / 54;
 const MAX_PHOTO_WIDTH = 364;
 
 /** The address on the front is out of date when the back has one, even if the back cannot be read. */

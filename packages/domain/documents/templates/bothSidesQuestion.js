@@ -1,6 +1,6 @@
+import { CARD_ASPECT_RATIO } from '../cardSize.js';
 import { FILE_QUESTION } from '../../fields/sections/situationSection.js';
 
-const CARD_ASPECT_RATIO = 85.6 / 54;
 // Narrow enough to exclude an uncropped 3:2 or 16:9 photo, and an A4 scan.
 const ASPECT_RATIO_TOLERANCE = 0.07;
 
